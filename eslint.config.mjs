@@ -1,0 +1,89 @@
+import babelParser from '@babel/eslint-parser';
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+
+const PRODUCTS = ['mobile', 'server/src', 'owner-center'];
+const TOOLING = ['dev', 'test', 'bench', 'server/test'];
+
+const NATIVE_MODULES = [
+  '@react-native-community/netinfo',
+  'expo-camera',
+  'expo-file-system',
+  'expo-haptics',
+  'expo-image-manipulator',
+  'expo-image-picker',
+  'expo-linking',
+  'expo-location',
+  'expo-notifications',
+  'expo-secure-store',
+  'react-native-maps',
+].map((name) => ({ name, message: 'Only mobile/device/ imports this. Call useDevice().' }));
+
+const ADAPTERS = { group: ['**/device', '**/device/*'], message: 'Call useDevice().' };
+const AXIOS = { group: ['axios', '**/api/client'], message: 'Call a hook from api/.' };
+const NOT_IN_HERMES = 'Hermes does not have this.';
+
+export default defineConfig([
+  globalIgnores(['**/dist/', '**/.expo/', '**/test-results/', 'dev/.data/']),
+  expo,
+  {
+    languageOptions: { ecmaVersion: 'latest' },
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-restricted-paths': [
+        'error',
+        {
+          basePath: import.meta.dirname,
+          zones: [...PRODUCTS, 'rules'].map((target) => ({
+            target,
+            from: [...PRODUCTS, ...TOOLING].filter((folder) => folder !== target),
+          })),
+        },
+      ],
+      'no-nested-ternary': 'error',
+      'prefer-const': 'error',
+    },
+  },
+  {
+    files: ['{server,dev,test,bench,.ci}/**', '**/*.config.{js,mjs}'],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    files: ['server/src/**'],
+    languageOptions: {
+      parser: babelParser,
+      parserOptions: {
+        babelOptions: { configFile: `${import.meta.dirname}/server/babel.config.json` },
+      },
+    },
+  },
+  {
+    files: ['test/{app,device}/**'],
+    languageOptions: { globals: globals.jest },
+  },
+  {
+    files: ['mobile/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { object: 'Intl', property: 'RelativeTimeFormat', message: NOT_IN_HERMES },
+        { object: 'Intl', property: 'Segmenter', message: NOT_IN_HERMES },
+        { property: 'toSorted', message: NOT_IN_HERMES },
+      ],
+    },
+  },
+  {
+    files: ['mobile/**'],
+    ignores: ['mobile/device/**', 'mobile/index.js'],
+    rules: { 'no-restricted-imports': ['error', { paths: NATIVE_MODULES, patterns: [ADAPTERS] }] },
+  },
+  {
+    files: ['{mobile,owner-center}/{views,components}/**'],
+    rules: {
+      'no-restricted-imports': ['error', { paths: NATIVE_MODULES, patterns: [ADAPTERS, AXIOS] }],
+    },
+  },
+]);

@@ -1,0 +1,10 @@
+export const CATEGORIES = [
+  'cafe',
+  'bakery',
+  'dessert',
+  'korean',
+  'asian',
+  'western',
+  'snack',
+  'bar',
+];

@@ -1,0 +1,2 @@
+export const LANGUAGES = ['en', 'ko'];
+export const DEFAULT_LANGUAGE = 'en';

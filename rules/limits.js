@@ -1,0 +1,40 @@
+import { HOUR_MS, SECOND_MS } from './time.js';
+
+export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
+export const UPLOAD_TIMEOUT_MS = 60 * SECOND_MS;
+
+export const CODE_DIGITS = 6;
+export const CODE_LIFETIME_MINUTES = 10;
+export const MIN_PASSWORD_LENGTH = 8;
+export const MAX_PASSWORD_LENGTH = 128;
+export const MAX_NAME_LENGTH = 60;
+
+export const MAP_DEBOUNCE_MS = 300;
+export const MAX_MAP_SHOPS = 200;
+
+export const MAX_DISTANCE_METRES = 100;
+export const MAX_ACCURACY_METRES = 100;
+export const VISIT_COOLDOWN_MS = 6 * HOUR_MS;
+export const REWARD_LIFETIME_MS = 2 * HOUR_MS;
+export const STAFF_CODE_DIGITS = 4;
+
+export const MAX_STARS = 5;
+export const MIN_REVIEW_LENGTH = 10;
+export const MAX_REVIEW_LENGTH = 1000;
+export const MAX_REVIEW_PHOTOS = 3;
+
+export const MAX_PHOTO_BYTES = 5 * 1024 * 1024;
+export const MAX_PHOTO_SIDE = 1600;
+
+export const MAX_BOOKMARKS = 500;
+export const ALERT_COOLDOWN_MS = 6 * HOUR_MS;
+
+export const MAX_SHOPS_PER_OWNER = 20;
+export const MAX_SHOP_PHOTOS = 10;
+export const MAX_ADDRESS_LENGTH = 200;
+export const MAX_MENU_ITEMS = 200;
+export const MAX_PRICE_KRW = 10_000_000;
+
+export const MAX_OFFER_MS = 12 * HOUR_MS;
+export const MAX_OFFER_QUANTITY = 1000;
+export const MAX_SLOTS = 70;

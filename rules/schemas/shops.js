@@ -1,0 +1,50 @@
+import * as z from 'zod';
+import { CATEGORIES } from '../categories.js';
+import { MAX_ADDRESS_LENGTH, MAX_PRICE_KRW, MAX_SHOP_PHOTOS } from '../limits.js';
+import {
+  idField,
+  latitudeField,
+  lineField,
+  longitudeField,
+  nameField,
+  photoKeysField,
+} from './fields.js';
+
+// 4500, 4,500, ₩4,500 or 4500원. The won key of a Korean keyboard types a backslash on Windows.
+const TYPED_PRICE = /^[₩\\]? ?(\d+|\d{1,3}(?:[, ]\d{3})+) ?(?:원|won|krw)?$/i;
+
+function readPrice(price) {
+  if (typeof price !== 'string') return price;
+  const amount = price.normalize('NFKC').trim().match(TYPED_PRICE)?.[1];
+  return amount ? Number(amount.replace(/\D/g, '')) : price;
+}
+
+const photoKeys = photoKeysField(MAX_SHOP_PHOTOS);
+
+const shop = z.object({
+  name: nameField,
+  category: z.enum(CATEGORIES, 'required'),
+  addressText: lineField({ max: MAX_ADDRESS_LENGTH }),
+  lat: latitudeField,
+  lng: longitudeField,
+});
+
+export const newShopSchema = shop.extend({ photoKeys: photoKeys.default([]) });
+export const shopChangesSchema = shop.extend({ photoKeys }).partial();
+
+export const menuItemSchema = z.object({
+  name: nameField,
+  priceKrw: z.preprocess(
+    readPrice,
+    z.int('invalidPrice').min(0).max(MAX_PRICE_KRW, 'priceTooHigh'),
+  ),
+  photoKey: idField.nullish(),
+});
+
+export const menuItemChangesSchema = menuItemSchema.partial();
+
+export const RESULT_PERIODS = [7, 30];
+
+export const resultsQuerySchema = z.object({
+  days: z.coerce.number().pipe(z.literal(RESULT_PERIODS)).default(7),
+});

@@ -1,0 +1,39 @@
+// A slot is a weekly quiet hour, { weekday (0 is Sunday), start, end }, in Seoul time as "HH:mm".
+import { DAY_MS, HOUR_MS, MINUTE_MS, timeAfter } from './time.js';
+
+const WEEK_MS = 7 * DAY_MS;
+// Korea has no daylight saving time, so every week starts a whole number of weeks from this one.
+const A_WEEK_START = new Date('2023-01-01T00:00:00+09:00');
+
+function sinceMidnight(clockTime) {
+  const [hours, minutes] = clockTime.split(':').map(Number);
+  return hours * HOUR_MS + minutes * MINUTE_MS;
+}
+
+function sinceWeekStart(slot) {
+  return slot.weekday * DAY_MS + sinceMidnight(slot.start);
+}
+
+// An end before the start is on the next day.
+export function slotLength({ start, end }) {
+  return (sinceMidnight(end) - sinceMidnight(start) + DAY_MS) % DAY_MS;
+}
+
+function startsDuring(slot, other) {
+  const gap = (sinceWeekStart(slot) - sinceWeekStart(other) + WEEK_MS) % WEEK_MS;
+  return gap < slotLength(other);
+}
+
+export function slotsOverlap(slots) {
+  return slots.some((slot, index) =>
+    slots.some((other, otherIndex) => index !== otherIndex && startsDuring(slot, other)),
+  );
+}
+
+// The slot's run that is under way now, or else its next one.
+export function comingRun(slot, now = new Date()) {
+  const firstEnd = timeAfter(A_WEEK_START, sinceWeekStart(slot) + slotLength(slot));
+  const endedRuns = Math.floor((now - firstEnd) / WEEK_MS) + 1;
+  const endsAt = timeAfter(firstEnd, endedRuns * WEEK_MS);
+  return { startsAt: timeAfter(endsAt, -slotLength(slot)), endsAt };
+}
