@@ -1,0 +1,58 @@
+import { randomBytes } from 'node:crypto';
+import pg from 'pg';
+
+const POSTGRES_URL = process.env.DATABASE_URL || 'postgres://postgres@localhost:5432/postgres';
+
+// Only the server and the login are taken from DATABASE_URL. Its own database is never opened.
+function urlOf(databaseName) {
+  const url = new URL(POSTGRES_URL);
+  url.pathname = databaseName;
+  return url.href;
+}
+
+async function administer(sql) {
+  const client = new pg.Client(urlOf('postgres'));
+  await client.connect().catch((error) => {
+    throw new Error(
+      `The tests need a PostgreSQL server (${error.message || error.code}): start one, and set ` +
+        'DATABASE_URL to an address like postgres://user:password@localhost:5432/postgres.',
+    );
+  });
+  await client.query(sql).finally(() => client.end());
+}
+
+export class Database {
+  name = `hanip_test_${randomBytes(6).toString('hex')}`;
+  url = urlOf(this.name);
+  pool = new pg.Pool({ connectionString: this.url, max: 2 });
+
+  create() {
+    return administer(`CREATE DATABASE ${this.name} TEMPLATE template0 ENCODING 'UTF8'`);
+  }
+
+  async query(sql, values) {
+    const { rows } = await this.pool.query(sql, values);
+    return rows;
+  }
+
+  // Names every table, the job queue's included, that holds the text anywhere in a row.
+  async tablesHolding(text) {
+    const tables = await this.query(`
+      SELECT format('%I.%I', schemaname, tablename) AS name FROM pg_tables
+      WHERE schemaname NOT IN ('pg_catalog', 'information_schema') ORDER BY name`);
+
+    const holders = [];
+    for (const { name } of tables) {
+      const sql = `SELECT FROM ${name} AS found WHERE strpos(found::text, $1) > 0`;
+      const rows = await this.query(sql, [text]);
+      if (rows.length > 0) holders.push(name);
+    }
+    return holders;
+  }
+
+  // PostgreSQL gives the connections that are still closing a few seconds to go.
+  async drop() {
+    await this.pool.end();
+    await administer(`DROP DATABASE IF EXISTS ${this.name}`);
+  }
+}

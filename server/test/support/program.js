@@ -1,0 +1,29 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
+
+// What pg may need to log in. No other setting leaks in from the developer's shell.
+const DATABASE_LOGIN = Object.fromEntries(
+  Object.entries(process.env).filter(([name]) => /^(PG[A-Z]+|USER|HOME)$/.test(name)),
+);
+
+// A script of the server's build, running as a process of its own.
+export class Program {
+  stdout = '';
+  stderr = '';
+  hasEnded = false;
+
+  constructor(script, commandLine, settings) {
+    const file = fileURLToPath(new URL(`../../dist/${script}`, import.meta.url));
+    this.child = spawn(process.execPath, [file, ...commandLine], {
+      env: { ...DATABASE_LOGIN, ...settings },
+    });
+    this.child.stdout.setEncoding('utf8').on('data', (text) => (this.stdout += text));
+    this.child.stderr.setEncoding('utf8').on('data', (text) => (this.stderr += text));
+
+    this.ended = once(this.child, 'close').then(([exitCode, signal]) => {
+      this.hasEnded = true;
+      return { exitCode, signal, stdout: this.stdout, stderr: this.stderr };
+    });
+  }
+}

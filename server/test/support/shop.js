@@ -1,0 +1,43 @@
+import { HOUR_MS, timeAfter } from '@hanip/rules';
+import { bodyOf } from './client.js';
+
+// A shop as the API gave it to its owner, with its `owner`, `qrPayload` and first `menuItem`.
+export class Shop {
+  constructor(owner, fields) {
+    Object.assign(this, fields, { owner, path: `/owner/shops/${fields.id}` });
+  }
+
+  // Gives the reply, whatever it is.
+  requestOffer(changes) {
+    return this.owner.post(`${this.path}/session`, {
+      menuItemId: this.menuItem.id,
+      endsAt: timeAfter(new Date(), HOUR_MS),
+      ...changes,
+    });
+  }
+
+  // The rest give the reply's body, and throw on a refusal.
+
+  async startOffer(changes) {
+    this.offer = await bodyOf(this.requestOffer(changes));
+    return this.offer;
+  }
+
+  endOffer() {
+    return bodyOf(this.owner.delete(`${this.path}/session`));
+  }
+
+  addMenuItem(changes) {
+    const item = { name: 'Americano', priceKrw: 4500, ...changes };
+    return bodyOf(this.owner.post(`${this.path}/menu`, item));
+  }
+
+  change(changes) {
+    return bodyOf(this.owner.patch(this.path, changes));
+  }
+
+  // Reads the shop as its owner does, or a part of it such as '/visits'.
+  read(part = '') {
+    return bodyOf(this.owner.get(this.path + part));
+  }
+}

@@ -1,0 +1,104 @@
+import { randomBytes } from 'node:crypto';
+import { mkdir, readdir, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { accountFixtures } from './account-fixtures.js';
+import { Ageing } from './ageing.js';
+import { Client } from './client.js';
+import { Database } from './database.js';
+import { Inbox, SMS_GATEWAY_DOMAIN } from './inbox.js';
+import { Jobs } from './jobs.js';
+import { MAINLAND } from './places.js';
+import { Program } from './program.js';
+import { Relay } from './relay.js';
+import { Server } from './server.js';
+import { shopFixtures } from './shop-fixtures.js';
+
+// The built server with a database, an inbox, a relay and a photo folder of its own. Nothing runs
+// until start(), but every part exists at once, so a test file can take the ones it needs up front.
+export function createStack(extraSettings) {
+  const database = new Database();
+  const inbox = new Inbox();
+  const relay = new Relay();
+  const server = new Server();
+  const servers = [server];
+  const scratchFolder = path.join(tmpdir(), database.name);
+  const mediaFolder = path.join(scratchFolder, 'media');
+  const appSecret = randomBytes(32).toString('hex');
+  const accounts = accountFixtures({ database, server });
+  const shops = shopFixtures({ database, signedInOwner: accounts.signedInOwner });
+
+  function settingsWith(changes) {
+    return {
+      DATABASE_URL: database.url,
+      APP_SECRET: appSecret,
+      SMTP_URL: inbox.url,
+      MAIL_FROM: 'Hanip <hello@example.com>',
+      SMS_GATEWAY_DOMAIN,
+      PUSH_RELAY_URL: relay.url,
+      MEDIA_DIR: mediaFolder,
+      PORT: '0',
+      ...extraSettings,
+      ...changes,
+    };
+  }
+
+  // All but the server. The database is left empty.
+  async function prepare() {
+    await database.create();
+    await Promise.all([inbox.start(), relay.start(), mkdir(scratchFolder)]);
+  }
+
+  async function start() {
+    await prepare();
+    await server.start(settingsWith());
+    await shops.region(MAINLAND);
+  }
+
+  // One more process on the same database, inbox, relay and photo folder.
+  function startAnotherServer(changes) {
+    const another = new Server();
+    servers.push(another);
+    return another.start(settingsWith(changes));
+  }
+
+  // Gives { exitCode, stdout, stderr }.
+  function operator(...commandLine) {
+    return new Program('operator/main.js', commandLine, settingsWith()).ended;
+  }
+
+  // The names of the files on disk: all of them, or one photo's.
+  async function photoFiles(key = '') {
+    const entries = await readdir(mediaFolder, { recursive: true, withFileTypes: true });
+    const names = entries.filter((entry) => entry.isFile()).map((file) => file.name);
+    return names.filter((name) => name.includes(key));
+  }
+
+  async function stop() {
+    await Promise.all(servers.map((running) => running.stop('SIGKILL')));
+    await Promise.all([inbox.stop(), relay.stop()]);
+    await rm(scratchFolder, { recursive: true, force: true });
+    await database.drop();
+  }
+
+  return {
+    database,
+    inbox,
+    relay,
+    server,
+    scratchFolder,
+    mediaFolder,
+    settingsWith,
+    prepare,
+    start,
+    startAnotherServer,
+    operator,
+    photoFiles,
+    stop,
+    ...accounts,
+    ...shops,
+    guest: new Client(server),
+    age: new Ageing(database),
+    jobs: new Jobs(database),
+  };
+}

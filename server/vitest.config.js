@@ -1,0 +1,12 @@
+import { availableParallelism } from 'node:os';
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['test/**/*.test.js'],
+    // Each file runs a server or two, and each server holds up to 11 of PostgreSQL's 100 connections.
+    maxWorkers: Math.min(3, availableParallelism()),
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+  },
+});
