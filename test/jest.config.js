@@ -1,0 +1,36 @@
+const path = require('node:path');
+
+// Packages whose names start with these ship code that only a bundler can load.
+const UNCOMPILED = [
+  '@expo',
+  '@gorhom',
+  '@react-native',
+  '@react-navigation',
+  '@reduxjs/toolkit',
+  'expo',
+  'immer',
+  'p-timeout',
+  'react-native',
+  'react-redux',
+  'standard-navigation',
+];
+
+const gestureHandler = path.dirname(require.resolve('react-native-gesture-handler/package.json'));
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/{app,device}/**/*.test.js'],
+    transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
+    moduleNameMapper: {
+      // The phone's build needs a real XMLHttpRequest, which Jest doesn't have.
+      '^axios$': require.resolve('axios'),
+      // Metro takes this from src/ like the rest of its library; Jest would load a second copy.
+      '^react-native-gesture-handler/(ReanimatedSwipeable)$': `${gestureHandler}/src/components/$1`,
+    },
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/app/support/libraryMocks.js'],
+    setupFilesAfterEnv: ['<rootDir>/app/support/failOnConsole.js'],
+  })),
+};
