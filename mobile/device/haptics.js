@@ -1,0 +1,5 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+
+export const haptics = {
+  success: () => notificationAsync(NotificationFeedbackType.Success),
+};

@@ -1,0 +1,23 @@
+import { MAX_PHOTO_SIDE } from '@hanip/rules';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+
+const JPEG_QUALITY = 0.8;
+
+// A picker may give HEIC under a JPEG name, or a wrong size, so every photo is decoded,
+// measured and encoded afresh. Gives the address of a temporary file.
+export async function encodeAsJpeg(sourceUri) {
+  const context = ImageManipulator.manipulate(sourceUri);
+  const original = await context.renderAsync();
+
+  const longSide = original.width >= original.height ? 'width' : 'height';
+  if (original[longSide] > MAX_PHOTO_SIDE) context.resize({ [longSide]: MAX_PHOTO_SIDE });
+
+  const resized = await context.renderAsync();
+  const { uri } = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+
+  // A decoded photo holds tens of megabytes, too much to leave to the garbage collector.
+  context.release();
+  original.release();
+  resized.release();
+  return uri;
+}

@@ -1,0 +1,22 @@
+import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
+
+export async function pickFromGallery(limit) {
+  // To the picker, a limit of 0 means no limit.
+  if (limit < 1) return [];
+
+  const result = await launchImageLibraryAsync({
+    mediaTypes: ['images'],
+    allowsMultipleSelection: limit > 1,
+    selectionLimit: limit,
+  });
+  // Some Android galleries ignore the limit.
+  return urisOf(result).slice(0, limit);
+}
+
+export async function takePhoto() {
+  return urisOf(await launchCameraAsync({ mediaTypes: ['images'] }));
+}
+
+function urisOf({ canceled, assets }) {
+  return canceled ? [] : assets.map((asset) => asset.uri);
+}
