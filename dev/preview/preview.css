@@ -1,0 +1,91 @@
+.desk,
+.notice {
+  padding: 16px;
+  color: #333333;
+  font:
+    14px/1.5 system-ui,
+    sans-serif;
+}
+
+.desk {
+  display: flex;
+  flex: 1;
+  gap: 4vw;
+  align-items: center;
+  justify-content: center;
+  background: #e9e9e9;
+}
+
+.desk iframe {
+  flex: none;
+  width: 390px;
+  height: min(844px, 100vh - 48px);
+  border: 8px solid #111111;
+  border-radius: 46px;
+  background: #ffffff;
+}
+
+.controls {
+  width: 360px;
+  max-height: 100%;
+  overflow-y: auto;
+}
+
+.controls h1 {
+  margin: 0;
+  font-size: 20px;
+}
+
+.controls ol {
+  margin: 4px 0 0;
+  padding-left: 20px;
+}
+
+.controls code {
+  padding: 1px 4px;
+  border-radius: 4px;
+  background: #ffffff;
+  user-select: all;
+}
+
+.controls fieldset {
+  display: grid;
+  gap: 6px;
+  margin: 14px 0 0;
+  padding: 4px 0 0;
+  border: 0;
+}
+
+.controls legend {
+  padding: 0;
+  font-weight: 700;
+}
+
+.controls .choice {
+  display: grid;
+  grid-template-columns: 2fr 3fr;
+  align-items: center;
+}
+
+.controls select,
+.controls button {
+  width: 100%;
+  padding: 6px 8px;
+  border: 1px solid #c4c4c4;
+  border-radius: 8px;
+  background: #ffffff;
+  font: inherit;
+  cursor: pointer;
+}
+
+.controls .alert {
+  padding: 12px;
+  border-color: #ff8c00;
+  background: #fff8e7;
+  text-align: left;
+}
+
+/* Closes the hairline gaps between the map's tiles. */
+.pigeon-tiles img {
+  scale: 1.005;
+}

@@ -1,0 +1,48 @@
+import { camera, Scanner } from './camera';
+import { watchControls } from './controls';
+import { location } from './location';
+import { Map } from './map/Map';
+import { Marker } from './map/Marker';
+import { network } from './network';
+import { openPhotos } from './photos';
+import { connectPush } from './push';
+import { SafeAreaProvider } from './SafeAreaProvider';
+
+const TOKEN_KEY = 'dev.sessionToken';
+
+const tokenStore = {
+  read: async () => localStorage.getItem(TOKEN_KEY),
+  write: async (token) => localStorage.setItem(TOKEN_KEY, token),
+  clear: async () => localStorage.removeItem(TOKEN_KEY),
+};
+
+const links = {
+  openSettings: async () =>
+    window.alert('A phone would open its settings. Here, the controls set the permissions.'),
+  openDirections: async ({ name }) => window.alert(`A phone would open its maps app at ${name}.`),
+};
+
+// The same parts as mobile/device/index.js, for a browser.
+export async function openBrowserDevice(devServices) {
+  // On a phone, permissions change in Settings, and then the app returns to the foreground.
+  watchControls(
+    (controls) => [controls.location, controls.camera, controls.notifications],
+    () => document.dispatchEvent(new Event('visibilitychange')),
+  );
+
+  return {
+    SafeAreaProvider,
+    Map,
+    Marker,
+    Scanner,
+    camera,
+    location,
+    network,
+    tokenStore,
+    links,
+    haptics: { success() {} },
+    photos: await openPhotos(),
+    push: connectPush(devServices),
+    platform: 'ios',
+  };
+}

@@ -1,0 +1,45 @@
+import { DEFAULT_CENTRE } from '@hanip/rules';
+import { getControls, setControl, shopWhereIStand, watchControls } from './controls';
+
+const METRES_PER_DEGREE_OF_LATITUDE = 111_195;
+const METRES_FROM_SHOP = { inside: 15, far: 500 };
+const ACCURACY_METRES = { good: 10, weak: 250 };
+
+export const location = {
+  getAccess: async () => access(),
+
+  async requestAccess() {
+    if (getControls().location === 'undetermined') setControl('location', 'precise');
+    return access();
+  },
+
+  async getPosition() {
+    if (!mayLocate(getControls())) throw new Error('Location is not allowed.');
+    // With no signal, a phone simply never answers.
+    return myPosition(getControls()) ?? new Promise(() => {});
+  },
+
+  watchPosition: (handler) =>
+    watchControls(myPosition, (position) => position && handler(position)),
+};
+
+export function myPosition(controls) {
+  if (!mayLocate(controls) || controls.signal === 'none') return null;
+
+  const { lat, lng } = shopWhereIStand(controls) ?? DEFAULT_CENTRE;
+  return {
+    lat: lat + METRES_FROM_SHOP[controls.distance] / METRES_PER_DEGREE_OF_LATITUDE,
+    lng,
+    accuracy: ACCURACY_METRES[controls.signal],
+    mocked: false,
+  };
+}
+
+function access() {
+  const status = getControls().location;
+  return { status, canAskAgain: status !== 'denied' };
+}
+
+function mayLocate(controls) {
+  return ['precise', 'approximate'].includes(controls.location);
+}

@@ -1,0 +1,62 @@
+import { Map as PigeonMap } from 'pigeon-maps';
+import { useImperativeHandle, useState } from 'react';
+import { View } from 'react-native';
+import { MarkerLayer, UserDot } from './Marker';
+import { frameOf, regionOf, viewOf } from './regions';
+import { streetTile } from './streets';
+
+export function Map({ style, ...props }) {
+  const [size, setSize] = useState(null);
+
+  function measure({ nativeEvent: { layout } }) {
+    // A screen that another one covers measures nothing.
+    if (layout.width > 0) setSize(layout);
+  }
+
+  return (
+    <View testID="map" style={style} onLayout={measure}>
+      {size && <MeasuredMap size={size} {...props} />}
+    </View>
+  );
+}
+
+function MeasuredMap({
+  ref,
+  size,
+  initialRegion,
+  mapPadding,
+  showsUserLocation,
+  onMapReady,
+  onRegionChangeComplete,
+  children,
+}) {
+  const frame = frameOf(size, mapPadding);
+  const [view, setView] = useState(() => viewOf(initialRegion, frame));
+
+  useImperativeHandle(ref, () => ({ animateToRegion: (region) => setView(viewOf(region, frame)) }));
+
+  function settle({ center, zoom, initial }) {
+    if (initial) onMapReady?.();
+    else setView({ center, zoom });
+    onRegionChangeComplete(regionOf({ center, zoom }, frame));
+  }
+
+  return (
+    <PigeonMap
+      {...view}
+      width={size.width}
+      height={size.height}
+      provider={streetTile}
+      maxZoom={20}
+      animate={false}
+      zoomSnap={false}
+      attribution={false}
+      onBoundsChanged={settle}
+    >
+      <MarkerLayer>
+        {showsUserLocation && <UserDot />}
+        {children}
+      </MarkerLayer>
+    </PigeonMap>
+  );
+}
