@@ -1,0 +1,24 @@
+import { DataSource } from 'typeorm';
+import { UsageError } from '../common/usage-error.js';
+import { installQueues } from '../jobs/install-queues.js';
+import { databaseOptions } from './database-options.js';
+
+export async function migrate(url) {
+  const database = await connect(url);
+  try {
+    // Processes that start together take turns. The lock goes with its connection.
+    await database.createQueryRunner().query(`SELECT pg_advisory_lock(hashtext('hanip:migrate'))`);
+    await database.runMigrations();
+    await installQueues(database);
+  } finally {
+    await database.destroy();
+  }
+}
+
+async function connect(url) {
+  try {
+    return await new DataSource(databaseOptions(url)).initialize();
+  } catch (error) {
+    throw new UsageError(`Can't open the database at DATABASE_URL: ${error.message || error.code}`);
+  }
+}

@@ -1,0 +1,31 @@
+import { idField } from '@hanip/rules';
+import * as z from 'zod';
+
+const PAGE_SIZE = 20;
+
+// A cursor is the last row's time and id, so the last page costs no more than the first.
+export const cursorSchema = z
+  .string()
+  .regex(/^\d{1,13}_[^_]+$/, 'Expected the nextCursor of a page')
+  .transform((cursor) => cursor.split('_'))
+  .pipe(z.tuple([z.string(), idField]))
+  .transform(([time, id]) => ({ cursorTime: new Date(Number(time)), cursorId: id }))
+  .optional();
+
+export async function readPage(query, { newestBy, cursor, present }) {
+  const time = `${query.alias}.${newestBy}`;
+  const id = `${query.alias}.id`;
+  if (cursor) query.andWhere(`(${time}, ${id}) < (:cursorTime, :cursorId)`, cursor);
+
+  const rows = await query
+    .orderBy({ [time]: 'DESC', [id]: 'DESC' })
+    .limit(PAGE_SIZE + 1)
+    .getMany();
+
+  const items = rows.slice(0, PAGE_SIZE);
+  const last = items.at(-1);
+  return {
+    items: items.map(present),
+    nextCursor: rows.length > PAGE_SIZE ? `${last[newestBy].getTime()}_${last.id}` : null,
+  };
+}

@@ -1,0 +1,20 @@
+import { SECOND_MS } from '@hanip/rules';
+
+const LONGEST_HOLD_MS = 8 * SECOND_MS;
+
+// TypeORM's own pg pool, for other libraries and for prepared statements, which TypeORM lacks.
+export function poolOf(database) {
+  return database.driver.master;
+}
+
+// A database that falls silent would hang calls for ever. pg's query_timeout is no cure, since it
+// can return a connection to the pool with its transaction still open.
+export function cutStuckConnections(database) {
+  const timers = new WeakMap();
+  poolOf(database)
+    .on('acquire', (client) => {
+      const timer = setTimeout(() => client.end(), LONGEST_HOLD_MS);
+      timers.set(client, timer);
+    })
+    .on('release', (error, client) => clearTimeout(timers.get(client)));
+}

@@ -1,0 +1,21 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { DataSource } from 'typeorm';
+import { createBoss, WITHOUT_TIMERS } from './create-boss.js';
+
+@Injectable()
+@Dependencies(DataSource)
+export class JobSender {
+  constructor(database) {
+    this.boss = createBoss(database, WITHOUT_TIMERS);
+  }
+
+  onModuleInit() {
+    return this.boss.start();
+  }
+
+  // The job is part of the manager's transaction: it exists only if that commits.
+  async send(manager, queue, data = {}, options = {}) {
+    const executeSql = async (text, values) => ({ rows: await manager.query(text, values) });
+    await this.boss.send(queue.name, data, { ...options, db: { executeSql } });
+  }
+}
