@@ -1,0 +1,71 @@
+import {
+  emailStartSchema,
+  loginSchema,
+  phoneStartSchema,
+  phoneVerifySchema,
+  resetSchema,
+  signUpSchema,
+} from '@hanip/rules';
+import { Bind, Body, Controller, Dependencies, HttpCode, Ip, Post } from '@nestjs/common';
+import { Public } from '../common/access.js';
+import { Language } from '../common/parameters.js';
+import { EmailAuthService } from './email-auth.service.js';
+import { PhoneAuthService } from './phone-auth.service.js';
+
+@Controller('auth')
+@Public()
+@Dependencies(EmailAuthService, PhoneAuthService)
+export class AuthController {
+  constructor(emailAuth, phoneAuth) {
+    this.emailAuth = emailAuth;
+    this.phoneAuth = phoneAuth;
+  }
+
+  @Post('signup/start')
+  @HttpCode(204)
+  @Bind(Body({ schema: emailStartSchema }), Ip(), Language())
+  startSignUp(form, ip, language) {
+    return this.emailAuth.startSignUp(form, { ip, language });
+  }
+
+  @Post('signup/verify')
+  @Bind(Body({ schema: signUpSchema }))
+  finishSignUp(form) {
+    return this.emailAuth.finishSignUp(form);
+  }
+
+  @Post('login')
+  @HttpCode(200)
+  @Bind(Body({ schema: loginSchema }), Ip())
+  logIn(form, ip) {
+    return this.emailAuth.logIn(form, ip);
+  }
+
+  @Post('reset/start')
+  @HttpCode(204)
+  @Bind(Body({ schema: emailStartSchema }), Ip(), Language())
+  startReset(form, ip, language) {
+    return this.emailAuth.startReset(form, { ip, language });
+  }
+
+  @Post('reset/verify')
+  @HttpCode(200)
+  @Bind(Body({ schema: resetSchema }))
+  finishReset(form) {
+    return this.emailAuth.finishReset(form);
+  }
+
+  @Post('phone/start')
+  @HttpCode(204)
+  @Bind(Body({ schema: phoneStartSchema }), Ip(), Language())
+  startPhoneSignIn(form, ip, language) {
+    return this.phoneAuth.start(form, { ip, language });
+  }
+
+  @Post('phone/verify')
+  @HttpCode(200)
+  @Bind(Body({ schema: phoneVerifySchema }), Language())
+  finishPhoneSignIn(form, language) {
+    return this.phoneAuth.finish(form, language);
+  }
+}

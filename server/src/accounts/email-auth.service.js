@@ -1,0 +1,91 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import argon2 from '@node-rs/argon2';
+import { DataSource } from 'typeorm';
+import { unauthorized } from '../common/api-error.js';
+import { randomSecret } from '../common/random.js';
+import { CodesService } from './codes.service.js';
+import { emailIdentity } from './identity.js';
+import { RateLimitsService } from './rate-limits.service.js';
+import { SignInsService } from './sign-ins.service.js';
+import { User } from './user.entity.js';
+import { UsersService } from './users.service.js';
+
+// Checked when there is no account, so that the refusal takes as long as for a wrong password.
+const DECOY_HASH = argon2.hashSync(randomSecret(32));
+
+function wrongPassword() {
+  return unauthorized('Wrong email or password.');
+}
+
+@Injectable()
+@Dependencies(DataSource, UsersService, SignInsService, CodesService, RateLimitsService)
+export class EmailAuthService {
+  constructor(database, users, signIns, codes, rateLimits) {
+    this.database = database;
+    this.users = users;
+    this.signIns = signIns;
+    this.codes = codes;
+    this.rateLimits = rateLimits;
+  }
+
+  startSignUp(form, caller) {
+    const recipient = { email: form.email };
+    return this.codes.send('signUp', { ...caller, identity: emailIdentity(form), recipient });
+  }
+
+  async finishSignUp(form) {
+    const identity = emailIdentity(form);
+    await this.codes.consume('signUp', identity, form.code);
+    const passwordHash = await argon2.hash(form.password);
+
+    const fields = { ...identity, email: form.email, displayName: form.displayName, passwordHash };
+    return this.database.transaction(async (manager) => {
+      const user = await this.users.create(manager, fields);
+      return this.signIns.begin(manager, user);
+    });
+  }
+
+  async logIn(form, ip) {
+    const identity = emailIdentity(form);
+    // Spent first and refunded if the password is right, so parallel guesses get no extra tries.
+    const charges = { wrongPasswordsPerIp: ip, wrongPasswordsPerAccount: identity };
+    await this.rateLimits.spend(charges);
+
+    const user = await this.users.find(identity);
+    const isRight = await argon2.verify(user?.passwordHash ?? DECOY_HASH, form.password);
+    if (!isRight) throw wrongPassword();
+    await this.rateLimits.refund(charges);
+
+    return this.database.transaction(async (manager) => {
+      const { passwordHash } = await this.users.lock(manager, user.id);
+      const wasResetMeanwhile = passwordHash !== user.passwordHash;
+      if (wasResetMeanwhile) throw wrongPassword();
+      return this.signIns.begin(manager, user);
+    });
+  }
+
+  async startReset(form, caller) {
+    const identity = emailIdentity(form);
+    const user = await this.users.find(identity);
+    // To the spelling that the account proved, since a look-alike may be someone else's mailbox.
+    const request = { ...caller, identity, recipient: { email: user?.email ?? form.email } };
+
+    if (!user) return this.codes.sendNoAccountNotice(request);
+    return this.codes.send('reset', request);
+  }
+
+  async finishReset(form) {
+    const identity = emailIdentity(form);
+    await this.codes.consume('reset', identity, form.code);
+    const user = await this.users.find(identity);
+    if (!user) throw unauthorized('This account has been deleted.');
+
+    const passwordHash = await argon2.hash(form.password);
+    await this.rateLimits.forgive('wrongPasswordsPerAccount', identity);
+    return this.database.transaction(async (manager) => {
+      await manager.update(User, user.id, { passwordHash });
+      await this.signIns.end({ userId: user.id }, manager);
+      return this.signIns.begin(manager, user);
+    });
+  }
+}

@@ -1,0 +1,70 @@
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@hanip/rules';
+import { Dependencies, Injectable } from '@nestjs/common';
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { DataSource } from 'typeorm';
+import { ApiError } from '../common/api-error.js';
+import { KeyedHasher } from './keyed-hasher.js';
+
+@Injectable()
+@Dependencies(DataSource, KeyedHasher)
+export class RateLimitsService {
+  constructor(database, hasher) {
+    this.database = database;
+    this.hasher = hasher;
+    this.limiters = {
+      codesPerAddress: this.createLimiter(5, HOUR_MS),
+      // Generous, because mobile carriers put many people behind one IP address.
+      codesPerIp: this.createLimiter(100, HOUR_MS),
+      wrongPasswordsPerAccount: this.createLimiter(10, 15 * MINUTE_MS),
+      wrongPasswordsPerIp: this.createLimiter(200, 15 * MINUTE_MS),
+      uploadsPerAccount: this.createLimiter(60, HOUR_MS),
+      verificationsPerAccount: this.createLimiter(120, MINUTE_MS),
+    };
+  }
+
+  createLimiter(points, windowMs) {
+    return new RateLimiterPostgres({
+      storeClient: this.database,
+      storeType: 'typeorm',
+      tableName: 'rate_limits',
+      tableCreated: true,
+      clearExpiredByTimeout: false,
+      points,
+      duration: windowMs / SECOND_MS,
+    });
+  }
+
+  // Takes { limit: subject }, such as { codesPerIp: '203.0.113.7' }, and spends a point of each.
+  // A refused call costs nothing, so one person's retries can't use up their IP address's points.
+  async spend(charges) {
+    const spent = {};
+    try {
+      for (const [limit, subject] of Object.entries(charges)) {
+        spent[limit] = subject;
+        await this.limiters[limit].consume(this.hasher.hash(limit, subject));
+      }
+    } catch (error) {
+      if (!(error instanceof RateLimiterRes)) throw error;
+      await this.refund(spent);
+      throw new ApiError(429, {
+        code: 'RATE_LIMITED',
+        message: 'Too many tries. Wait a while and try again.',
+        retryAfterSeconds: Math.max(1, Math.ceil(error.msBeforeNext / SECOND_MS)),
+      });
+    }
+  }
+
+  async refund(charges) {
+    for (const [limit, subject] of Object.entries(charges)) {
+      await this.limiters[limit].reward(this.hasher.hash(limit, subject));
+    }
+  }
+
+  async forgive(limit, subject) {
+    await this.limiters[limit].delete(this.hasher.hash(limit, subject));
+  }
+
+  async deleteExpired() {
+    await this.database.query('DELETE FROM rate_limits WHERE expire < $1', [Date.now()]);
+  }
+}

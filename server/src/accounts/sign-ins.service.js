@@ -1,0 +1,59 @@
+import { createHash } from 'node:crypto';
+import { DAY_MS, timeAfter } from '@hanip/rules';
+import { Dependencies, Injectable } from '@nestjs/common';
+import { Subject } from 'rxjs';
+import { DataSource, LessThan } from 'typeorm';
+import { randomSecret } from '../common/random.js';
+import { deleteReturning } from '../database/delete-returning.js';
+import { poolOf } from '../database/pool.js';
+import { presentUser } from './present-user.js';
+import { SignIn } from './sign-in.entity.js';
+
+const SIGN_IN_LIFETIME_MS = 90 * DAY_MS;
+
+function hashToken(token) {
+  return createHash('sha256').update(token).digest('hex');
+}
+
+@Injectable()
+@Dependencies(DataSource)
+export class SignInsService {
+  // Emits the id of each sign-in that ends.
+  ended = new Subject();
+
+  constructor(database) {
+    this.database = database;
+  }
+
+  async begin(manager, user) {
+    const token = randomSecret(32);
+    await manager.insert(SignIn, {
+      userId: user.id,
+      tokenHash: hashToken(token),
+      expiresAt: timeAfter(new Date(), SIGN_IN_LIFETIME_MS),
+    });
+    return { token, user: presentUser(user) };
+  }
+
+  // Every call starts with this, so it is a prepared statement.
+  async findByToken(token) {
+    const { rows } = await poolOf(this.database).query({
+      name: 'find-sign-in',
+      text: `
+        SELECT sign_ins.id, users.id AS "userId", users.role
+        FROM sign_ins JOIN users ON users.id = sign_ins.user_id
+        WHERE sign_ins.token_hash = $1 AND sign_ins.expires_at > now()`,
+      values: [hashToken(token)],
+    });
+    return rows[0] ?? null;
+  }
+
+  async end(where, manager = this.database.manager) {
+    const ids = await deleteReturning(manager, SignIn, where, 'id');
+    for (const id of ids) this.ended.next(id);
+  }
+
+  endExpired() {
+    return this.end({ expiresAt: LessThan(new Date()) });
+  }
+}

@@ -1,0 +1,41 @@
+import { secondsUntil } from '@hanip/rules';
+import { Dependencies, Injectable } from '@nestjs/common';
+import { DataSource, LessThan, MoreThan } from 'typeorm';
+import { conflict } from '../common/api-error.js';
+import { KeyedHasher } from './keyed-hasher.js';
+import { SignUpBlock } from './sign-up-block.entity.js';
+
+// Stops a customer from resetting the 6-hour rule by deleting the account and signing up again.
+@Injectable()
+@Dependencies(DataSource, KeyedHasher)
+export class SignUpBlocksService {
+  constructor(database, hasher) {
+    this.database = database;
+    this.hasher = hasher;
+  }
+
+  async block(manager, identity, expiresAt) {
+    const block = { addressHash: this.hash(identity), expiresAt };
+    await manager.upsert(SignUpBlock, block, ['addressHash']);
+  }
+
+  async refuseIfBlocked(manager, identity) {
+    const block = await manager.findOneBy(SignUpBlock, {
+      addressHash: this.hash(identity),
+      expiresAt: MoreThan(new Date()),
+    });
+    if (!block) return;
+
+    throw conflict('RECENTLY_DELETED', 'This account was deleted soon after a visit.', {
+      remainingSeconds: secondsUntil(block.expiresAt),
+    });
+  }
+
+  async deleteExpired() {
+    await this.database.manager.delete(SignUpBlock, { expiresAt: LessThan(new Date()) });
+  }
+
+  hash({ role, address }) {
+    return this.hasher.hash('deleted', role, address);
+  }
+}

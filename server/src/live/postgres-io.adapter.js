@@ -1,0 +1,35 @@
+import { Logger } from '@nestjs/common';
+import { IoAdapter } from '@nestjs/platform-socket.io';
+import { createAdapter } from '@socket.io/postgres-adapter';
+import pg from 'pg';
+import { poolOf } from '../database/pool.js';
+
+const logger = new Logger('Live');
+const logError = (error) => logger.error(error.stack);
+
+// Carries socket events between server processes through PostgreSQL's LISTEN and NOTIFY.
+export class PostgresIoAdapter extends IoAdapter {
+  constructor(app, database) {
+    super(app);
+    this.pool = poolOf(database);
+  }
+
+  createIOServer(port, options) {
+    const connections = {
+      query: (text, values) => this.pool.query(text, values),
+      connect: () => this.connectListener(),
+    };
+    const adapter = createAdapter(connections, { errorHandler: logError });
+    return super.createIOServer(port, { ...options, adapter });
+  }
+
+  // The adapter neither handles its listener's errors nor releases a dead one. Taken from the pool,
+  // it would crash the process in an outage, or cost the pool a connection each time.
+  async connectListener() {
+    const listener = new pg.Client(this.pool.options);
+    listener.on('error', logError);
+    listener.release = () => listener.end();
+    await listener.connect();
+    return listener;
+  }
+}

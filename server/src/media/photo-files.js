@@ -1,0 +1,58 @@
+import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { Dependencies, Injectable, Logger } from '@nestjs/common';
+import { notFound, unavailable } from '../common/api-error.js';
+import { UsageError } from '../common/usage-error.js';
+import { SETTINGS } from '../settings/settings.module.js';
+
+const SIZES = ['full', 'thumb'];
+
+@Injectable()
+@Dependencies(SETTINGS)
+export class PhotoFiles {
+  logger = new Logger('Photos');
+
+  constructor(settings) {
+    this.folder = path.resolve(settings.MEDIA_DIR);
+  }
+
+  async prepareFolder() {
+    await mkdir(this.folder, { recursive: true }).catch((error) => {
+      throw new UsageError(`MEDIA_DIR must be a folder: ${error.message}`);
+    });
+  }
+
+  async write(key, images) {
+    try {
+      for (const size of SIZES) {
+        const file = this.pathOf(key, size);
+        await mkdir(path.dirname(file), { recursive: true });
+        await writeFile(file, images[size], { flush: true });
+      }
+    } catch (error) {
+      throw this.folderFailure(error);
+    }
+  }
+
+  read(key, size) {
+    return readFile(this.pathOf(key, size)).catch((error) => {
+      throw error.code === 'ENOENT' ? notFound() : this.folderFailure(error);
+    });
+  }
+
+  async remove(keys) {
+    for (const key of keys) {
+      await Promise.all(SIZES.map((size) => rm(this.pathOf(key, size), { force: true })));
+    }
+  }
+
+  // Spread over 256 subfolders, so that none grows huge.
+  pathOf(key, size) {
+    return path.join(this.folder, key.slice(0, 2), `${key}.${size}.jpg`);
+  }
+
+  folderFailure(error) {
+    this.logger.error(`MEDIA_DIR failed at ${error.syscall}: ${error.code}`);
+    return unavailable("Photos can't be stored or read right now.");
+  }
+}
