@@ -1,0 +1,37 @@
+import { bookmarkSchema } from '@hanip/rules';
+import {
+  Bind,
+  Body,
+  Controller,
+  Delete,
+  Dependencies,
+  HttpCode,
+  Post,
+  Query,
+} from '@nestjs/common';
+import { ForCustomers } from '../common/access.js';
+import { CurrentUserId } from '../common/parameters.js';
+import { BookmarksService } from './bookmarks.service.js';
+
+@Controller('bookmarks')
+@ForCustomers()
+@Dependencies(BookmarksService)
+export class BookmarksController {
+  constructor(bookmarks) {
+    this.bookmarks = bookmarks;
+  }
+
+  @Post()
+  @HttpCode(204)
+  @Bind(CurrentUserId(), Body({ schema: bookmarkSchema }))
+  add(userId, { shopId }) {
+    return this.bookmarks.add(userId, shopId);
+  }
+
+  @Delete()
+  @HttpCode(204)
+  @Bind(CurrentUserId(), Query({ schema: bookmarkSchema }))
+  remove(userId, { shopId }) {
+    return this.bookmarks.remove(userId, shopId);
+  }
+}

@@ -1,0 +1,60 @@
+import { readFile, stat } from 'node:fs/promises';
+import { lineField } from '@hanip/rules';
+import { UsageError } from '../common/usage-error.js';
+import { readPolygons } from './region-shape.js';
+
+const MAX_FILE_MEGABYTES = 50;
+const regionName = lineField({ max: 200 });
+
+// Reads a GeoJSON file into one { name, polygon, featureCount } for each distinct name.
+export async function readRegionFile(file, nameProperty) {
+  const features = featuresOf(await readJson(file));
+  const shapesByName = new Map();
+
+  for (const [index, feature] of features.entries()) {
+    const label = `Feature ${index + 1}`;
+    const name = readName(feature?.properties ?? {}, nameProperty, label);
+    const polygons = readPolygons(feature.geometry, `${label} ("${name}")`);
+    if (!shapesByName.has(name)) shapesByName.set(name, []);
+    shapesByName.get(name).push(polygons);
+  }
+
+  return [...shapesByName].map(([name, shapes]) => ({
+    name,
+    polygon: { type: 'MultiPolygon', coordinates: shapes.flat() },
+    featureCount: shapes.length,
+  }));
+}
+
+async function readJson(file) {
+  try {
+    const { size } = await stat(file);
+    if (size > MAX_FILE_MEGABYTES * 1_000_000) {
+      throw new Error(`it is over the limit of ${MAX_FILE_MEGABYTES} MB`);
+    }
+    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(await readFile(file)));
+  } catch (error) {
+    throw new UsageError(`Can't read ${file} as GeoJSON in UTF-8: ${error.message}`);
+  }
+}
+
+function featuresOf(geoJson) {
+  const features = geoJson?.type === 'Feature' ? [geoJson] : geoJson?.features;
+  if (Array.isArray(features) && features.length > 0) return features;
+  throw new UsageError('The file has no features. Expected a Feature or a FeatureCollection.');
+}
+
+function readName(properties, key, label) {
+  const value = properties[key];
+  if (value === undefined) {
+    const existing = Object.keys(properties).join(', ') || 'none';
+    throw new UsageError(
+      `${label} has no property "${key}". Choose one with --name-property. It has: ${existing}.`,
+    );
+  }
+
+  const { data: name } = regionName.safeParse(typeof value === 'number' ? String(value) : value);
+  if (!name)
+    throw new UsageError(`${label} has no usable name: "${key}" is ${JSON.stringify(value)}.`);
+  return name;
+}

@@ -1,0 +1,19 @@
+import { regionCheckSchema } from '@hanip/rules';
+import { Bind, Controller, Dependencies, Get, Query } from '@nestjs/common';
+import { ForCustomers } from '../common/access.js';
+import { RegionsService } from './regions.service.js';
+
+@Controller('regions')
+@ForCustomers()
+@Dependencies(RegionsService)
+export class RegionsController {
+  constructor(regions) {
+    this.regions = regions;
+  }
+
+  @Get('check')
+  @Bind(Query({ schema: regionCheckSchema }))
+  check(point) {
+    return this.regions.check(point);
+  }
+}

@@ -1,0 +1,82 @@
+import { tidyLine } from '@hanip/rules';
+import { Dependencies, Injectable } from '@nestjs/common';
+import { bbox } from '@turf/bbox';
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+import { DataSource, In } from 'typeorm';
+import { ApiError } from '../common/api-error.js';
+import { UsageError } from '../common/usage-error.js';
+import { Region } from './region.entity.js';
+
+@Injectable()
+@Dependencies(DataSource)
+export class RegionsService {
+  constructor(database) {
+    this.database = database;
+  }
+
+  async check(point) {
+    const candidates = await regionsAround(this.database.manager, point).getMany();
+    const region = firstContaining(candidates, point);
+    return { enabled: region?.enabled ?? false, name: region?.name ?? null };
+  }
+
+  // The lock keeps the region open until the manager's transaction ends.
+  async requireOpenAt(manager, point) {
+    const candidates = await regionsAround(manager, point)
+      .andWhere('region.enabled')
+      .setLock('pessimistic_read')
+      .getMany();
+    const region = firstContaining(candidates, point);
+    if (region) return region;
+
+    const message = "Service isn't available in this area yet.";
+    throw new ApiError(422, { code: 'REGION_CLOSED', message });
+  }
+
+  async filterUnserved(manager, points) {
+    const openRegions = await manager.findBy(Region, { enabled: true });
+    return points.filter((point) => !firstContaining(openRegions, point));
+  }
+
+  list(manager = this.database.manager) {
+    const select = { id: true, name: true, enabled: true };
+    return manager.find(Region, { select, order: { name: 'ASC' } });
+  }
+
+  // A new region starts closed. A known one keeps its state and takes the new shape.
+  async save(manager, { name, polygon }) {
+    const [west, south, east, north] = bbox(polygon);
+    await manager.upsert(Region, { name, polygon, west, south, east, north }, ['name']);
+  }
+
+  async setEnabled(manager, names, enabled) {
+    const known = await this.list(manager);
+    const regions = names.flatMap((name) => regionsNamed(name, known));
+    await manager.update(Region, { id: In(regions.map(({ id }) => id)) }, { enabled });
+    return regions;
+  }
+}
+
+// The regions whose bounding box holds the point, open ones first.
+function regionsAround(manager, { lat, lng }) {
+  return manager
+    .createQueryBuilder(Region, 'region')
+    .where('box(point(west, south), point(east, north)) @> box(point(:lng, :lat))', { lat, lng })
+    .orderBy({ 'region.enabled': 'DESC', 'region.name': 'ASC' });
+}
+
+function firstContaining(regions, { lat, lng }) {
+  return regions.find(({ west, south, east, north, polygon }) => {
+    const isInBounds = west <= lng && lng <= east && south <= lat && lat <= north;
+    return isInBounds && booleanPointInPolygon([lng, lat], polygon);
+  });
+}
+
+function regionsNamed(typedName, regions) {
+  const name = tidyLine(typedName).toLowerCase();
+  const matches = regions.filter((region) => region.name.toLowerCase() === name);
+  if (matches.length > 0) return matches;
+  throw new UsageError(
+    `No region is named "${typedName}". See "regions list", and quote a name that has spaces.`,
+  );
+}

@@ -1,0 +1,14 @@
+import { EntitySchema } from 'typeorm';
+
+export const MenuItem = new EntitySchema({
+  name: 'MenuItem',
+  tableName: 'menu_items',
+  columns: {
+    id: { type: 'uuid', primary: true, generated: 'uuid' },
+    shopId: { type: 'uuid' },
+    name: { type: 'text' },
+    priceKrw: { type: 'integer' },
+    photoKey: { type: 'uuid', nullable: true },
+    createdAt: { type: 'timestamptz', createDate: true },
+  },
+});

@@ -1,0 +1,69 @@
+import { MAX_MENU_ITEMS } from '@hanip/rules';
+import { Dependencies, Injectable } from '@nestjs/common';
+import { DataSource } from 'typeorm';
+import { conflict, limitReached, notFound } from '../common/api-error.js';
+import { isForeignKeyViolation } from '../database/database-errors.js';
+import { PhotosService } from '../media/photos.service.js';
+import { MenuItem } from './menu-item.entity.js';
+import { presentMenuItem } from './present-shop.js';
+import { ShopsService } from './shops.service.js';
+
+@Injectable()
+@Dependencies(DataSource, ShopsService, PhotosService)
+export class MenuService {
+  constructor(database, shops, photos) {
+    this.database = database;
+    this.shops = shops;
+    this.photos = photos;
+  }
+
+  async list(shopId) {
+    const items = await this.database.manager.find(MenuItem, {
+      where: { shopId },
+      order: { createdAt: 'ASC', id: 'ASC' },
+    });
+    return items.map(presentMenuItem);
+  }
+
+  async getItem(manager, shop, id) {
+    const item = await manager.findOneBy(MenuItem, { id, shopId: shop.id });
+    if (!item) throw notFound();
+    return item;
+  }
+
+  add(ownShop, form) {
+    return this.database.transaction(async (manager) => {
+      const shop = await this.shops.lock(manager, ownShop);
+      const itemCount = await manager.countBy(MenuItem, { shopId: shop.id });
+      if (itemCount >= MAX_MENU_ITEMS) throw limitReached(MAX_MENU_ITEMS, 'menu items');
+      return this.save(manager, shop, { ...form, shopId: shop.id });
+    });
+  }
+
+  edit(ownShop, itemId, changes) {
+    return this.database.transaction(async (manager) => {
+      const shop = await this.shops.lock(manager, ownShop);
+      const item = await this.getItem(manager, shop, itemId);
+      return this.save(manager, shop, { ...item, ...changes });
+    });
+  }
+
+  remove(ownShop, itemId) {
+    return this.database.transaction(async (manager) => {
+      const shop = await this.shops.lock(manager, ownShop);
+      const item = await this.getItem(manager, shop, itemId);
+      await manager.delete(MenuItem, item.id).catch((error) => {
+        if (!isForeignKeyViolation(error)) throw error;
+        throw conflict('ITEM_IN_USE', 'The weekly quiet hours give this item away.');
+      });
+      await this.photos.discard(manager, { holderId: item.id });
+    });
+  }
+
+  async save(manager, shop, fields) {
+    const item = await manager.save(MenuItem, fields);
+    const keys = item.photoKey ? [item.photoKey] : [];
+    await this.photos.attach(manager, { holderId: item.id, uploaderId: shop.ownerId, keys });
+    return presentMenuItem(item);
+  }
+}

@@ -1,0 +1,22 @@
+import { EntitySchema } from 'typeorm';
+
+export const Shop = new EntitySchema({
+  name: 'Shop',
+  tableName: 'shops',
+  columns: {
+    id: { type: 'uuid', primary: true, generated: 'uuid' },
+    ownerId: { type: 'uuid' },
+    regionId: { type: 'uuid' },
+    name: { type: 'text' },
+    category: { type: 'text' },
+    addressText: { type: 'text' },
+    lat: { type: 'double precision' },
+    lng: { type: 'double precision' },
+    photoKeys: { type: 'uuid', array: true, default: '{}' },
+    status: { type: 'text', default: 'pending' },
+    wasApproved: { type: 'boolean', default: false },
+    ratingAvg: { type: 'double precision', default: 0 },
+    ratingCount: { type: 'integer', default: 0 },
+    createdAt: { type: 'timestamptz', createDate: true },
+  },
+});

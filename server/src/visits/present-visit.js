@@ -1,0 +1,28 @@
+import { rewardExpiresAt, visitStatus } from '@hanip/rules';
+import { thumbUrl } from '../media/photo-urls.js';
+
+function presentReward(visit) {
+  const { id, serviceItemName, code, verifiedAt, redeemedAt } = visit;
+  const expiresAt = rewardExpiresAt(visit);
+  return {
+    id,
+    serviceItemName,
+    code,
+    status: visitStatus(visit),
+    verifiedAt,
+    expiresAt,
+    redeemedAt,
+  };
+}
+
+// A visit as its customer sees it.
+export function presentVisit(visit, shop, review = null) {
+  const photoUrl = thumbUrl(shop.photoKeys[0]);
+  return { ...presentReward(visit), shopId: shop.id, shopName: shop.name, photoUrl, review };
+}
+
+// A visit as the shop sees it. A customer who deleted their account has no name.
+export function presentArrival(visit) {
+  const displayName = visit.user?.displayName ?? null;
+  return { ...presentReward(visit), displayName, visitNumber: visit.visitNumber };
+}
