@@ -1,0 +1,21 @@
+import { pushTokenSchema } from '@hanip/rules';
+import { Bind, Body, Controller, Dependencies, HttpCode, Put } from '@nestjs/common';
+import { ForCustomers } from '../common/access.js';
+import { CurrentSignIn, Language } from '../common/parameters.js';
+import { PushTokensService } from './push-tokens.service.js';
+
+@Controller('push-token')
+@ForCustomers()
+@Dependencies(PushTokensService)
+export class PushTokensController {
+  constructor(pushTokens) {
+    this.pushTokens = pushTokens;
+  }
+
+  @Put()
+  @HttpCode(204)
+  @Bind(CurrentSignIn(), Body({ schema: pushTokenSchema }), Language())
+  register(signIn, phone, language) {
+    return this.pushTokens.register(signIn, phone, language);
+  }
+}

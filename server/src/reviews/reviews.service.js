@@ -1,0 +1,93 @@
+import { isReviewable } from '@hanip/rules';
+import { Dependencies, Injectable } from '@nestjs/common';
+import { Any, DataSource } from 'typeorm';
+import { UsersService } from '../accounts/users.service.js';
+import { ApiError, conflict, notFound } from '../common/api-error.js';
+import { PhotosService } from '../media/photos.service.js';
+import { ShopsService } from '../shops/shops.service.js';
+import { Visit } from '../visits/visit.entity.js';
+import { presentReview } from './present-review.js';
+import { recomputeRatings } from './ratings.js';
+import { Review } from './review.entity.js';
+
+// Writes, edits and deletes reviews, and keeps each shop's rating in step.
+@Injectable()
+@Dependencies(DataSource, UsersService, ShopsService, PhotosService)
+export class ReviewsService {
+  constructor(database, users, shops, photos) {
+    this.database = database;
+    this.users = users;
+    this.shops = shops;
+    this.photos = photos;
+  }
+
+  write(userId, form) {
+    return this.database.transaction(async (manager) => {
+      const author = await this.users.lock(manager, userId);
+      const { shopId, serviceItemName } = await getReviewableVisit(manager, userId, form.visitId);
+
+      await this.shops.lock(manager, { id: shopId });
+      const review = await manager.save(Review, { ...form, userId, shopId, serviceItemName });
+      return this.publish(manager, review, author);
+    });
+  }
+
+  edit(userId, id, changes) {
+    return this.database.transaction(async (manager) => {
+      const author = await this.users.lock(manager, userId);
+      const review = await manager.findOneBy(Review, { id, userId });
+      if (!review) throw notFound();
+
+      await this.shops.lock(manager, { id: review.shopId });
+      const edits = { ...changes, updatedAt: new Date() };
+      const { affected } = await manager.update(Review, id, edits);
+      // The operator may have removed it while we waited for the lock.
+      if (affected === 0) throw notFound();
+      return this.publish(manager, { ...review, ...edits }, author);
+    });
+  }
+
+  deleteOwn(userId, id) {
+    return this.database.transaction(async (manager) => {
+      const deleted = await this.deleteWhere(manager, { id, userId });
+      if (deleted.length === 0) throw notFound();
+    });
+  }
+
+  async deleteWhere(manager, where) {
+    const reviews = await manager.find(Review, { select: { id: true, shopId: true }, where });
+    const ids = reviews.map((review) => review.id);
+    const shopIds = reviews.map((review) => review.shopId);
+
+    await this.shops.lockAll(manager, { id: Any(shopIds) });
+    await manager.delete(Review, { id: Any(ids) });
+    await this.photos.discard(manager, { holderId: Any(ids) });
+    await recomputeRatings(manager, shopIds);
+    return reviews;
+  }
+
+  async publish(manager, review, author) {
+    await this.photos.attach(manager, {
+      holderId: review.id,
+      uploaderId: author.id,
+      keys: review.photoKeys,
+    });
+    await recomputeRatings(manager, [review.shopId]);
+    return presentReview({ ...review, author }, author.id);
+  }
+}
+
+async function getReviewableVisit(manager, userId, visitId) {
+  // Checked first: a resubmit after a lost reply must find its review, even if the visit expired.
+  const earlier = await manager.findOneBy(Review, { visitId, userId });
+  if (earlier) {
+    throw conflict('ALREADY_REVIEWED', 'This visit already has a review.', {
+      reviewId: earlier.id,
+    });
+  }
+
+  const visit = await manager.findOneBy(Visit, { id: visitId, userId });
+  if (visit && isReviewable(visit)) return visit;
+  const message = 'Only a verified visit can be reviewed.';
+  throw new ApiError(403, { code: 'NO_VERIFIED_VISIT', message });
+}
