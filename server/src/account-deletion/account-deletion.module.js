@@ -1,0 +1,14 @@
+import { Module } from '@nestjs/common';
+import { AccountsModule } from '../accounts/accounts.module.js';
+import { MediaModule } from '../media/media.module.js';
+import { ReviewsModule } from '../reviews/reviews.module.js';
+import { VisitsModule } from '../visits/visits.module.js';
+import { AccountDeletionController } from './account-deletion.controller.js';
+import { AccountDeletionService } from './account-deletion.service.js';
+
+@Module({
+  imports: [AccountsModule, MediaModule, VisitsModule, ReviewsModule],
+  controllers: [AccountDeletionController],
+  providers: [AccountDeletionService],
+})
+export class AccountDeletionModule {}

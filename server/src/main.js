@@ -1,0 +1,39 @@
+import { ConsoleLogger } from '@nestjs/common';
+import { NestFactory } from '@nestjs/core';
+import { DataSource } from 'typeorm';
+import { AppModule } from './app.module.js';
+import { exitWith, UsageError } from './common/usage-error.js';
+import { migrate } from './database/migrate.js';
+import { cutStuckConnections } from './database/pool.js';
+import { configureHttp } from './http/configure-http.js';
+import { JobRunner } from './jobs/job-runner.js';
+import { PostgresIoAdapter } from './live/postgres-io.adapter.js';
+import { PhotoFiles } from './media/photo-files.js';
+import { readSettings } from './settings/read-settings.js';
+
+const logger = new ConsoleLogger('Hanip', { json: true });
+
+// pg-boss doesn't await the query that completes a job, so an outage would end the process here.
+process.on('unhandledRejection', (error) => logger.error(error.stack));
+
+async function serve() {
+  const settings = readSettings();
+  await migrate(settings.DATABASE_URL);
+
+  const app = await NestFactory.create(AppModule, { logger, bodyParser: false });
+  const database = app.get(DataSource);
+  cutStuckConnections(database);
+  configureHttp(app, settings);
+  app.useWebSocketAdapter(new PostgresIoAdapter(app, database));
+  app.enableShutdownHooks(['SIGINT', 'SIGTERM'], { useProcessExit: true });
+
+  await app.init();
+  await app.get(PhotoFiles).prepareFolder();
+  await app.get(JobRunner).start();
+  await app.listen(settings.PORT, settings.HOST).catch((error) => {
+    throw new UsageError(`Can't listen on HOST and PORT: ${error.message}`);
+  });
+  logger.log(`Listening on ${await app.getUrl()}`);
+}
+
+await serve().catch(exitWith);

@@ -1,0 +1,46 @@
+import { Command } from 'commander';
+import wrap from 'wrap-ansi';
+import { photoUrl } from '../media/photo-urls.js';
+import { ReportsService } from '../reviews/reports.service.js';
+import { printLine, printTable, readIds } from './terminal.js';
+import { withService } from './with-service.js';
+
+const TEXT_COLUMNS = 50;
+
+export const reviewsCommand = new Command('reviews').description('decide on reported reviews');
+
+reviewsCommand
+  .command('reported')
+  .description('show the reviews that wait for a decision')
+  .action(async () => {
+    const reviews = await withService(ReportsService, (reports) => reports.listUnsettled());
+    const rows = reviews.map((review) => [
+      [review.shopName, '★'.repeat(review.stars), review.id],
+      [
+        ...wrap(review.text, TEXT_COLUMNS, { hard: true }).split('\n'),
+        ...review.photoKeys.map(photoUrl),
+      ],
+      [review.reports, ...review.reasons],
+    ]);
+    printTable(['Review', 'Text and photos', 'Reports'], rows, 'No reviews are reported.');
+  });
+
+reviewsCommand
+  .command('remove')
+  .description('delete these reviews and their photos')
+  .argument('<ids...>')
+  .action(async (words) => {
+    const ids = readIds(words);
+    await withService(ReportsService, (reports) => reports.removeReviews(ids));
+    for (const id of ids) printLine(`Removed ${id}`);
+  });
+
+reviewsCommand
+  .command('keep')
+  .description('dismiss the reports on these reviews')
+  .argument('<ids...>')
+  .action(async (words) => {
+    const ids = readIds(words);
+    await withService(ReportsService, (reports) => reports.keepReviews(ids));
+    for (const id of ids) printLine(`Kept ${id}`);
+  });

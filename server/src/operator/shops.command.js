@@ -1,0 +1,53 @@
+import { Command } from 'commander';
+import { ApprovalsService } from '../shop-admin/approvals.service.js';
+import { printLine, printTable, readIds } from './terminal.js';
+import { withService } from './with-service.js';
+
+export const shopsCommand = new Command('shops').description('approve and suspend shops');
+
+shopsCommand
+  .command('pending')
+  .description('show the shops that wait for approval')
+  .action(async () => {
+    const shops = await withService(ApprovalsService, (approvals) => approvals.listPending());
+    printShops(shops, 'No shops are waiting for approval.');
+  });
+
+shopsCommand
+  .command('find')
+  .description('show the shops whose name contains this text')
+  .argument('<text>')
+  .action(async (text) => {
+    const shops = await withService(ApprovalsService, (approvals) => approvals.findByName(text));
+    printShops(shops, `No shop's name contains "${text}".`);
+  });
+
+shopsCommand
+  .command('approve')
+  .description('show these shops to customers, or lift their suspension')
+  .argument('<ids...>')
+  .action(async (words) => {
+    const ids = readIds(words);
+    const shops = await withService(ApprovalsService, (approvals) => approvals.approve(ids));
+    for (const { name } of shops) printLine(`Approved ${name}`);
+  });
+
+shopsCommand
+  .command('suspend')
+  .description("end these shops' offers and block new ones")
+  .argument('<ids...>')
+  .action(async (words) => {
+    const ids = readIds(words);
+    const shops = await withService(ApprovalsService, (approvals) => approvals.suspend(ids));
+    for (const { name } of shops) printLine(`Suspended ${name}`);
+  });
+
+function printShops(shops, emptyMessage) {
+  const rows = shops.map((shop) => [
+    [`${shop.name} (${shop.category})`, shop.id],
+    [shop.addressText, `${shop.lat}, ${shop.lng}`],
+    [shop.owner.displayName, shop.owner.email],
+    shop.status,
+  ]);
+  printTable(['Shop', 'Address', 'Owner', 'Status'], rows, emptyMessage);
+}

@@ -1,0 +1,33 @@
+import { idField } from '@hanip/rules';
+import Table from 'cli-table3';
+import { printable, UsageError } from '../common/usage-error.js';
+
+export function printLine(text) {
+  console.log(printable(text));
+}
+
+// A cell is a value, or an array of lines.
+export function printTable(head, rows, emptyMessage) {
+  if (rows.length === 0) {
+    printLine(emptyMessage);
+    return;
+  }
+  const hasTallCells = rows[0].some(Array.isArray);
+  const table = new Table({ head, style: { head: [], border: [], compact: !hasTallCells } });
+  for (const row of rows) table.push(row.map(toCell));
+  console.log(table.toString());
+}
+
+function toCell(value) {
+  return Array.isArray(value) ? value.map(printable).join('\n') : printable(value);
+}
+
+// Ids may be pasted with commas between them, or in capitals.
+export function readIds(words) {
+  const typedIds = words.flatMap((word) => word.split(/[\s,]+/)).filter(Boolean);
+  return typedIds.map((typed) => {
+    const { data: id } = idField.safeParse(typed);
+    if (!id) throw new UsageError(`"${typed}" is not an id.`);
+    return id;
+  });
+}
