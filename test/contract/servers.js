@@ -1,0 +1,74 @@
+import { afterAll, beforeAll } from 'vitest';
+import { Client, bodyOf } from '../../server/test/support/client.js';
+import { Customer } from '../../server/test/support/customer.js';
+import { jpeg } from '../../server/test/support/photos.js';
+import { unusedSpot } from '../../server/test/support/places.js';
+import { stackForThisFile } from '../../server/test/support/vitest.js';
+import { FakeServer } from '../fake-server/index.js';
+import { qrPayloadOf } from '../fake-server/queries.js';
+import { findById } from '../fake-server/refusals.js';
+
+function realServer() {
+  const { guest, signedInCustomer, withToken, offeringShop, inbox, age } = stackForThisFile();
+
+  return {
+    name: 'real',
+    guest,
+    signedInCustomer,
+    withToken,
+    offeringShop,
+    codeSentTo: (address) => inbox.nextCodeFor(address),
+    endOffer: (shop) => shop.endOffer(),
+    ageVisit: (visit, milliseconds) => age.visit(visit, milliseconds),
+    async addShopPhoto(shop) {
+      const key = await shop.owner.uploadedPhoto();
+      await shop.change({ photoKeys: [key] });
+      return key;
+    },
+    replyTo: (review, shop, text) =>
+      bodyOf(shop.owner.put(`${shop.path}/reviews/${review.id}/reply`, { text })),
+  };
+}
+
+function fakeServer() {
+  const server = new FakeServer();
+  const { records, live } = server;
+  beforeAll(() => server.start());
+  afterAll(() => server.stop());
+
+  return {
+    name: 'fake',
+    guest: new Client(server),
+    signedInCustomer(changes) {
+      const user = records.addUser(changes);
+      const { id, email, password } = user;
+      return new Customer(server, { id, email, password, token: records.signIn(user) });
+    },
+    withToken: (token) => new Customer(server, { token }),
+    offeringShop(changes) {
+      const shop = records.addOfferingShop({ ...unusedSpot(), ...changes });
+      return Object.assign(shop, { qrPayload: qrPayloadOf(shop), menuItem: shop.menu[0] });
+    },
+    codeSentTo: (address) => records.codes.get(address).code,
+    endOffer(shop) {
+      records.endOffer(shop);
+      live.announce('offers:changed');
+    },
+    ageVisit({ id }, milliseconds) {
+      const visit = findById(records.visits, id);
+      visit.verifiedAt = new Date(visit.verifiedAt - milliseconds);
+    },
+    async addShopPhoto(shop) {
+      shop.photoKeys = [records.addPhoto(null, await jpeg())];
+      return shop.photoKeys[0];
+    },
+    replyTo({ id }, _shop, text) {
+      findById(records.reviews, id).reply = text;
+    },
+  };
+}
+
+// Both servers, each with the same ways to arrange what no call of the phone's can.
+export function bothServers() {
+  return [fakeServer(), realServer()];
+}

@@ -1,0 +1,94 @@
+import {
+  MAX_PHOTO_BYTES,
+  isReviewable,
+  newReviewSchema,
+  reportSchema,
+  reviewChangesSchema,
+} from '@hanip/rules';
+import { Router } from 'express';
+import multer from 'multer';
+import { pageOf, reviewOf, reviewsOf, visitsOf } from '../queries.js';
+import { findById, parse, refuse } from '../refusals.js';
+import { reviewReply } from '../replies.js';
+
+const JPEG_OR_PNG_START = /^(ffd8ff|89504e47)/;
+
+function isHiddenFrom(user, review) {
+  return user.reports.some(
+    (report) =>
+      report.review === review ||
+      (report.hideAuthor && report.review.visit.user === review.visit.user),
+  );
+}
+
+export function reviewRoutes(records) {
+  const router = Router();
+  const holderOf = (key) => records.reviews.find((review) => review.photoKeys.includes(key));
+  const writtenBy = (user) => records.reviews.filter((review) => review.visit.user === user);
+
+  function isSpare(key, user) {
+    return records.photos.get(key)?.user === user && !holderOf(key);
+  }
+
+  function checkPhotos(newKeys, user) {
+    if (newKeys.every((key) => isSpare(key, user))) return;
+    refuse(400, 'INVALID', { fields: { photoKeys: 'unknownPhoto' } });
+  }
+
+  function create(user, { visitId, ...fields }) {
+    const visit = visitsOf(records, user).find(({ id }) => id === visitId);
+    const earlier = reviewOf(records, visit);
+    if (earlier) refuse(409, 'ALREADY_REVIEWED', { reviewId: earlier.id });
+    if (!visit || !isReviewable(visit)) refuse(403, 'NO_VERIFIED_VISIT');
+    checkPhotos(fields.photoKeys, user);
+    return records.addReview(visit, fields);
+  }
+
+  router.post('/media', multer().single('file'), ({ user, file }, response) => {
+    if (!file) refuse(400, 'INVALID', { fields: { file: 'required' } });
+    if (file.size > MAX_PHOTO_BYTES) refuse(413, 'TOO_LARGE');
+    if (!JPEG_OR_PNG_START.test(file.buffer.toString('hex', 0, 4))) {
+      refuse(415, 'UNSUPPORTED_PHOTO');
+    }
+    response.status(201).json({ key: records.addPhoto(user, file.buffer) });
+  });
+
+  router.get('/shops/:id/reviews', ({ user, params, query }, response) => {
+    const reviews = reviewsOf(records, findById(records.shops, params.id))
+      .filter((review) => !isHiddenFrom(user, review))
+      .map((review) => reviewReply(review, user));
+    response.json(pageOf(reviews, query.cursor));
+  });
+
+  router.post('/reviews', ({ user, body }, response) => {
+    const form = parse(newReviewSchema, body);
+    try {
+      response.status(201).json(reviewReply(create(user, form), user));
+    } catch (refusal) {
+      const spareKeys = form.photoKeys.filter((key) => isSpare(key, user));
+      spareKeys.forEach((key) => records.photos.delete(key));
+      throw refusal;
+    }
+  });
+
+  router.patch('/reviews/:id', ({ user, params, body }, response) => {
+    const changes = parse(reviewChangesSchema, body);
+    const review = findById(writtenBy(user), params.id);
+    checkPhotos(changes.photoKeys?.filter((key) => holderOf(key) !== review) ?? [], user);
+    response.json(reviewReply(Object.assign(review, changes, { updatedAt: new Date() }), user));
+  });
+
+  router.delete('/reviews/:id', ({ user, params }, response) => {
+    const review = findById(writtenBy(user), params.id);
+    records.reviews = records.reviews.filter((other) => other !== review);
+    response.sendStatus(204);
+  });
+
+  router.post('/reviews/:id/report', ({ user, params, body }, response) => {
+    const report = parse(reportSchema, body);
+    user.reports.push({ ...report, review: findById(records.reviews, params.id) });
+    response.sendStatus(204);
+  });
+
+  return router;
+}
