@@ -1,0 +1,54 @@
+import { useMutation, useMutationState, useQuery, useQueryClient } from '@tanstack/react-query';
+import useErrorToast from '../hooks/useErrorToast';
+import useServices from '../hooks/useServices';
+import { keys, refresh } from './keys';
+
+// Changes still on their way are laid over the server's data. So a toggle answers at once, and
+// one that fails rolls back by itself.
+function usePendingChanges() {
+  const changes = useMutationState({
+    filters: { mutationKey: keys.bookmarks, status: 'pending' },
+    select: (mutation) => mutation.state.variables,
+  });
+  return new Map(changes.map(({ shopId, bookmarked }) => [shopId, bookmarked]));
+}
+
+export function useIsBookmarked(shop) {
+  return usePendingChanges().get(shop.id) ?? shop.bookmarked;
+}
+
+export function useBookmarks() {
+  const { api } = useServices();
+  const pending = usePendingChanges();
+  return useQuery({
+    queryKey: keys.bookmarks,
+    queryFn: ({ signal }) => api.get('/bookmarks', { signal }),
+    select: (shops) => shops.filter((shop) => pending.get(shop.id) !== false),
+  });
+}
+
+export function useSetBookmark() {
+  const { api } = useServices();
+  const queryClient = useQueryClient();
+  const showError = useErrorToast();
+
+  return useMutation({
+    mutationKey: keys.bookmarks,
+    // One at a time, so that quick taps reach the server in order.
+    scope: { id: 'bookmarks' },
+    mutationFn({ shopId, bookmarked }) {
+      if (bookmarked) return api.post('/bookmarks', { shopId });
+      return api.delete('/bookmarks', { params: { shopId } });
+    },
+    onSuccess(_reply, { shopId, bookmarked }) {
+      queryClient.setQueryData(keys.shop(shopId), (shop) => shop && { ...shop, bookmarked });
+      if (!bookmarked) {
+        queryClient.setQueryData(keys.bookmarks, (shops) =>
+          shops?.filter((shop) => shop.id !== shopId),
+        );
+      }
+    },
+    onError: showError,
+    onSettled: () => refresh(queryClient, [keys.bookmarks, keys.shops]),
+  });
+}

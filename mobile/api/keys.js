@@ -1,0 +1,29 @@
+// Query keys. Invalidating one also reaches every key that starts with it.
+export const keys = {
+  me: ['me'],
+  pushRegistration: ['pushRegistration'],
+  lastMap: ['lastMap'],
+  areas: ['areas'],
+  area: (bbox, category) => ['areas', bbox, category],
+  regionCheck: (point) => ['regionCheck', point],
+  shops: ['shops'],
+  shop: (shopId) => ['shops', shopId],
+  reviews: ['reviews'],
+  shopReviews: (shopId) => ['reviews', shopId],
+  bookmarks: ['bookmarks'],
+  visits: ['visits'],
+  history: ['visits', 'history'],
+  visitSummary: ['visits', 'summary'],
+  visit: (visitId) => ['visits', visitId],
+};
+
+// What must be fetched again after each kind of change.
+export const affectedBy = {
+  offers: [keys.areas, keys.shops, keys.bookmarks],
+  visits: [keys.visits, keys.shops],
+  reviews: [keys.reviews, keys.shops, keys.visits, keys.areas],
+};
+
+export function refresh(queryClient, queryKeys) {
+  queryKeys.forEach((queryKey) => queryClient.invalidateQueries({ queryKey }));
+}

@@ -1,0 +1,52 @@
+import { SECOND_MS } from '@hanip/rules';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import useServices from '../hooks/useServices';
+import { affectedBy, keys, refresh } from './keys';
+import { itemsOf, usePages } from './pages';
+
+export const REWARD_REFETCH_MS = 10 * SECOND_MS;
+
+export function useHistory() {
+  return usePages(keys.history, '/visits');
+}
+
+export function useVisitSummary() {
+  const { api } = useServices();
+  return useQuery({
+    queryKey: keys.visitSummary,
+    queryFn: ({ signal }) => api.get('/visits/summary', { signal }),
+  });
+}
+
+export function useVisit(visitId, { refetchInterval } = {}) {
+  const { api } = useServices();
+  const history = useQueryClient().getQueryState(keys.history);
+  return useQuery({
+    queryKey: keys.visit(visitId),
+    queryFn: ({ signal }) => api.get(`/visits/${visitId}`, { signal }),
+    refetchInterval,
+    // A visit that History has shown opens at once, and offline too.
+    initialData: () => history?.data && itemsOf(history.data).find(({ id }) => id === visitId),
+    initialDataUpdatedAt: history?.dataUpdatedAt,
+  });
+}
+
+function useVisitChange(mutationFn) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSuccess: (visit) => queryClient.setQueryData(keys.visit(visit.id), visit),
+    // After a failure too: the server may have made the change, and only its reply was lost.
+    onSettled: () => refresh(queryClient, affectedBy.visits),
+  });
+}
+
+export function useVerifyVisit() {
+  const { api } = useServices();
+  return useVisitChange((attempt) => api.post('/visits', attempt));
+}
+
+export function useRedeemVisit() {
+  const { api } = useServices();
+  return useVisitChange((visitId) => api.patch(`/visits/${visitId}/redeem`));
+}

@@ -1,0 +1,45 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import useDevice from './useDevice';
+import useErrorToast from './useErrorToast';
+
+// A query, so that it is read again whenever the app returns from the phone's settings.
+function usePermission(name, { read, request }) {
+  const queryClient = useQueryClient();
+  const showError = useErrorToast();
+  const queryKey = ['permission', name];
+
+  const { data } = useQuery({ queryKey, queryFn: () => read(), networkMode: 'always' });
+  const asking = useMutation({
+    mutationFn: () => request(),
+    onSuccess: (answer) => queryClient.setQueryData(queryKey, answer),
+    onError: showError,
+  });
+
+  return {
+    ...data,
+    isKnown: data !== undefined,
+    wasAsked: !asking.isIdle,
+    isAsking: asking.isPending,
+    ask: asking.mutate,
+  };
+}
+
+export function useCameraPermission() {
+  const { camera } = useDevice();
+  return usePermission('camera', { read: camera.getPermission, request: camera.requestPermission });
+}
+
+export function useLocationPermission() {
+  const { location } = useDevice();
+  const permission = usePermission('location', {
+    read: location.getAccess,
+    request: location.requestAccess,
+  });
+  const { status, canAskAgain } = permission;
+
+  return {
+    ...permission,
+    granted: status === 'precise' || status === 'approximate',
+    canAsk: status === 'undetermined' || (status === 'denied' && canAskAgain),
+  };
+}

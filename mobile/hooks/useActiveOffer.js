@@ -1,0 +1,8 @@
+import { isOfferActive } from '@hanip/rules';
+import useNowAtDeadlines from './useNowAtDeadlines';
+
+// The shop's offer until the moment it ends, and otherwise null.
+export default function useActiveOffer({ session }) {
+  const now = useNowAtDeadlines([session?.endsAt]);
+  return isOfferActive(session, now) ? session : null;
+}

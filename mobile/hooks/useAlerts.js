@@ -1,0 +1,29 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { affectedBy, refresh } from '../api/keys';
+import { usePushRegistration } from '../api/push';
+import { showToast } from '../components/Toasts';
+import useDevice from './useDevice';
+import useOpenShop from './useOpenShop';
+
+// Call it only once a shop can be opened: the tap that started the app is delivered just once.
+export default function useAlerts() {
+  const { t } = useTranslation();
+  const { push } = useDevice();
+  const queryClient = useQueryClient();
+  const openShop = useOpenShop();
+
+  usePushRegistration();
+
+  useEffect(() => push.onOpen(({ shopId }) => openShop(shopId)), [push, openShop]);
+
+  useEffect(
+    () =>
+      push.onReceive(({ shopId, body }) => {
+        refresh(queryClient, affectedBy.offers);
+        showToast(body, { title: t('bookmarks.viewShop'), onPress: () => openShop(shopId) });
+      }),
+    [push, queryClient, openShop, t],
+  );
+}

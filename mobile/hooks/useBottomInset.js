@@ -1,0 +1,7 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GUTTER } from '../components/themes';
+
+// Clears the home bar, and leaves a margin on phones that have none.
+export default function useBottomInset() {
+  return Math.max(useSafeAreaInsets().bottom, GUTTER);
+}

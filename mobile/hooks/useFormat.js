@@ -1,0 +1,49 @@
+import dayjs from 'dayjs';
+import 'dayjs/locale/ko';
+import duration from 'dayjs/plugin/duration';
+import localizedFormat from 'dayjs/plugin/localizedFormat';
+import relativeTime from 'dayjs/plugin/relativeTime';
+import { useTranslation } from 'react-i18next';
+
+dayjs.extend(duration);
+dayjs.extend(localizedFormat);
+dayjs.extend(relativeTime);
+
+// Times, amounts and distances, in the user's language.
+export default function useFormat() {
+  const { t, i18n } = useTranslation();
+  const local = (time) => dayjs(time).locale(i18n.language);
+
+  function day(time) {
+    const today = dayjs();
+    if (today.isSame(time, 'day')) return t('formats.today');
+    if (today.subtract(1, 'day').isSame(time, 'day')) return t('formats.yesterday');
+    return local(time).format(today.isSame(time, 'year') ? t('formats.monthAndDay') : 'll');
+  }
+
+  function age(time) {
+    if (dayjs().diff(time, 'minute') < 1) return t('formats.justNow');
+    return dayjs().diff(time, 'day') < 1 ? local(time).fromNow() : day(time);
+  }
+
+  function distance(exactMetres) {
+    const metres = Math.max(10, Math.round(exactMetres / 10) * 10);
+    if (metres < 1000) return t('formats.metres', { metres });
+    return t('formats.kilometres', { kilometres: metres / 1000 });
+  }
+
+  return {
+    day,
+    age,
+    distance,
+    time: (time) => local(time).format('LT'),
+    timeWithSeconds: (time) => local(time).format('LTS'),
+    dayAndTime: (time) =>
+      t('formats.dayAndTime', { day: day(time), time: local(time).format('LT') }),
+    // Rounded up, so that it never reads 00:00 while there is still a wait.
+    wait: (seconds) => dayjs.duration(Math.ceil(seconds / 60), 'minutes').format('HH:mm'),
+    won: (amount) => t('formats.won', { amount }),
+    rating: (average) => average.toFixed(1),
+    facts: (...facts) => facts.filter(Boolean).join(' · '),
+  };
+}

@@ -1,0 +1,8 @@
+import { boxCentre } from '@hanip/rules';
+import { useSelector } from 'react-redux';
+import { boxOf } from '../components/map/regions';
+import { selectRegion } from '../redux/slices/map.slice';
+
+export default function useMapCentre() {
+  return boxCentre(boxOf(useSelector(selectRegion)));
+}

@@ -1,0 +1,54 @@
+import { MAX_REVIEW_PHOTOS } from '@hanip/rules';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../components/Toasts';
+import useDevice from './useDevice';
+import useLinks from './useLinks';
+import useServices from './useServices';
+
+const mutationKey = ['addPhotos'];
+
+export function useIsAddingPhotos() {
+  return useIsMutating({ mutationKey }) > 0;
+}
+
+// Adds to a draft's photos from the gallery or the camera, each one as soon as it is safely kept.
+export default function usePhotoPicker({ photos, onChange }) {
+  const { t } = useTranslation();
+  const { storePersistor } = useServices();
+  const device = useDevice();
+  const { openSettings } = useLinks();
+  const room = MAX_REVIEW_PHOTOS - photos.length;
+
+  async function takePhoto() {
+    const { granted } = await device.camera.requestPermission();
+    if (granted) return device.photos.takePhoto();
+    showToast(t('writeReview.cameraDenied'), {
+      title: t('common.openSettings'),
+      onPress: openSettings,
+    });
+    return [];
+  }
+
+  const picking = useMutation({
+    mutationKey,
+    async mutationFn(pick) {
+      // Android may kill the app while the picker is open, so the draft is written out first.
+      await storePersistor.flush();
+      const uris = await pick();
+      const added = [];
+      // Some Android galleries ignore the limit they are given.
+      for (const uri of uris.slice(0, room)) {
+        added.push({ name: await device.photos.keep(uri) });
+        onChange([...photos, ...added]);
+      }
+    },
+    onError: () => showToast(t('errors.PHOTO_FAILED')),
+  });
+
+  return {
+    isBusy: picking.isPending,
+    addFromGallery: () => picking.mutate(() => device.photos.pickFromGallery(room)),
+    addFromCamera: () => picking.mutate(takePhoto),
+  };
+}

@@ -1,0 +1,14 @@
+import { isReviewable, rewardExpiresAt, visitStatus } from '@hanip/rules';
+import useNowAtDeadlines from './useNowAtDeadlines';
+
+// Turns to expired on time, without waiting to hear it from the server.
+export default function useVisitStatus(visit) {
+  const now = useNowAtDeadlines([rewardExpiresAt(visit)]);
+  const status = visitStatus(visit, now);
+  return {
+    status,
+    isOpen: status === 'verified',
+    // A review written in time stays the author's to edit.
+    canReview: isReviewable(visit, now) || Boolean(visit.review),
+  };
+}
