@@ -1,0 +1,90 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import TabBar from './components/layout/TabBar';
+import { navigationTheme } from './components/themes';
+import useSocket from './config/useSocket';
+import useAlerts from './hooks/useAlerts';
+import { PositionProvider } from './hooks/usePosition';
+import { selectStage } from './redux/slices/session.slice';
+import BookmarksView from './views/BookmarksView';
+import CreateAccountView from './views/CreateAccountView';
+import HistoryView from './views/HistoryView';
+import MapView from './views/MapView';
+import MenuView from './views/MenuView';
+import PermissionsView from './views/PermissionsView';
+import PhotosView from './views/PhotosView';
+import PrivacyView from './views/PrivacyView';
+import ResetPasswordView from './views/ResetPasswordView';
+import RewardView from './views/RewardView';
+import SettingsView from './views/SettingsView';
+import ShopDetailView from './views/ShopDetailView';
+import SignInView from './views/SignInView';
+import VerifyVisitView from './views/VerifyVisitView';
+import WriteReviewView from './views/WriteReviewView';
+
+const Stack = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
+
+function Tabs() {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen name="Map" component={MapView} />
+      <Tab.Screen name="Bookmarks" component={BookmarksView} />
+      <Tab.Screen name="History" component={HistoryView} />
+    </Tab.Navigator>
+  );
+}
+
+function LiveUpdates() {
+  useSocket();
+  useAlerts();
+  return null;
+}
+
+export default function Navigation({ onReady }) {
+  const stage = useSelector(selectStage);
+  const [canNavigate, setCanNavigate] = useState(false);
+
+  function handleReady() {
+    setCanNavigate(true);
+    onReady();
+  }
+
+  return (
+    <PositionProvider isEnabled={stage === 'ready'}>
+      <NavigationContainer theme={navigationTheme} onReady={handleReady}>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {stage === 'signedOut' && (
+            <>
+              <Stack.Screen name="SignIn" component={SignInView} />
+              <Stack.Screen name="CreateAccount" component={CreateAccountView} />
+              <Stack.Screen name="ResetPassword" component={ResetPasswordView} />
+            </>
+          )}
+          {stage === 'permissions' && (
+            <Stack.Screen name="Permissions" component={PermissionsView} />
+          )}
+          {stage === 'ready' && (
+            <>
+              <Stack.Screen name="Tabs" component={Tabs} />
+              <Stack.Screen name="ShopDetail" component={ShopDetailView} />
+              <Stack.Screen name="Menu" component={MenuView} />
+              <Stack.Screen name="WriteReview" component={WriteReviewView} />
+              <Stack.Screen name="Settings" component={SettingsView} />
+              <Stack.Screen name="Privacy" component={PrivacyView} />
+              <Stack.Group screenOptions={{ animation: 'fade', gestureEnabled: false }}>
+                <Stack.Screen name="VerifyVisit" component={VerifyVisitView} />
+                <Stack.Screen name="Reward" component={RewardView} />
+                <Stack.Screen name="Photos" component={PhotosView} />
+              </Stack.Group>
+            </>
+          )}
+        </Stack.Navigator>
+        {stage === 'ready' && canNavigate && <LiveUpdates />}
+      </NavigationContainer>
+    </PositionProvider>
+  );
+}

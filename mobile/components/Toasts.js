@@ -1,0 +1,73 @@
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import Toast from 'react-native-toast-message';
+import useTabBarLayout from '../hooks/useTabBarLayout';
+import LinkButton from './LinkButton';
+import Text from './Text';
+import { GUTTER, colors, radii, shadows } from './themes';
+
+const READING_MS = 4000;
+const ACTING_MS = 8000;
+const NO_MOTION = { type: 'timing', duration: 0 };
+
+// An action is { title, onPress }.
+export function showToast(message, action) {
+  AccessibilityInfo.announceForAccessibility(message);
+  Toast.show({
+    text1: message,
+    props: { action },
+    visibilityTime: action ? ACTING_MS : READING_MS,
+  });
+}
+
+export function hideToast() {
+  Toast.hide();
+}
+
+function renderNotice({ isVisible, text1: message, props: { action } }) {
+  // The library only slides a toast away, where a screen reader would still find it.
+  if (!isVisible) return null;
+
+  function act() {
+    hideToast();
+    action.onPress();
+  }
+
+  return (
+    <View style={styles.toast}>
+      <Text size="small" color="white" style={styles.message}>
+        {message}
+      </Text>
+      {action && <LinkButton title={action.title} color="gold" onPress={act} />}
+    </View>
+  );
+}
+
+export default function Toasts() {
+  const { clearance } = useTabBarLayout();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Toast
+      type="notice"
+      config={{ notice: renderNotice }}
+      position="bottom"
+      bottomOffset={clearance}
+      animationConfig={isMotionReduced ? NO_MOTION : undefined}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    marginHorizontal: GUTTER,
+    paddingHorizontal: GUTTER,
+    borderRadius: radii.card,
+    backgroundColor: colors.ink,
+    boxShadow: shadows.floating,
+  },
+  message: { flex: 1, paddingVertical: 14 },
+});

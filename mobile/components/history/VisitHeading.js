@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+import useFormat from '../../hooks/useFormat';
+import Row from '../layout/Row';
+import Photo from '../Photo';
+import Text from '../Text';
+import { radii } from '../themes';
+
+export default function VisitHeading({ visit, when, children }) {
+  const format = useFormat();
+  return (
+    <Row>
+      <Photo path={visit.photoUrl} style={styles.photo} />
+      <View style={styles.words}>
+        <Text bold numberOfLines={2}>
+          {visit.shopName}
+        </Text>
+        <Text size="small" color="quiet">
+          {format.facts(visit.serviceItemName, when)}
+        </Text>
+      </View>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { width: 46, height: 46, borderRadius: radii.round },
+  words: { flex: 1 },
+});

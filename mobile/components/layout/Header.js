@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import IconButton from '../IconButton';
+import Text from '../Text';
+import { TOUCH_TARGET, colors } from '../themes';
+import TopBar from './TopBar';
+
+const LOOKS = {
+  plain: { bar: 'white', button: 'chip', content: 'text' },
+  overColour: { bar: 'clearWhite', button: 'white', content: 'text' },
+  overDark: { bar: 'clearWhite', button: 'scrim', content: 'white' },
+};
+
+export default function Header({ title, look = 'plain', closes, action, style }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { bar, button, content } = LOOKS[look];
+
+  return (
+    <TopBar style={[{ backgroundColor: colors[bar] }, style]}>
+      <IconButton
+        icon={closes ? 'close' : 'arrow-left'}
+        label={closes ? t('common.close') : t('common.back')}
+        color={content}
+        fill={button}
+        onPress={() => navigation.goBack()}
+      />
+      <View style={styles.title}>
+        {title && (
+          <Text
+            role="heading"
+            bold
+            centred
+            size="header"
+            color={content}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.5}
+          >
+            {title}
+          </Text>
+        )}
+      </View>
+      <View style={styles.action}>{action}</View>
+    </TopBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flex: 1 },
+  action: { width: TOUCH_TARGET },
+});

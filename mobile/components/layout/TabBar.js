@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+import { useVisitSummary } from '../../api/visits';
+import useTabBarLayout from '../../hooks/useTabBarLayout';
+import { colors, radii, shadows } from '../themes';
+import Frosted from './Frosted';
+import TabButton from './TabButton';
+
+const SIDE_MARGIN = 20;
+const INDICATOR_WIDTH = 48;
+
+export default function TabBar({ state, navigation }) {
+  const { t } = useTranslation();
+  const { height, bottom } = useTabBarLayout();
+  const { width } = useWindowDimensions();
+  const openRewards = useVisitSummary().data?.openRewards ?? 0;
+
+  const tabWidth = (width - 2 * SIDE_MARGIN) / state.routes.length;
+  const offset = (state.index + 0.5) * tabWidth - INDICATOR_WIDTH / 2;
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: withSpring(offset) }] }));
+
+  const tabFor = (name) => ({
+    isSelected: state.routes[state.index].name === name,
+    onPress: () => navigation.navigate(name),
+  });
+
+  return (
+    <View style={[styles.bar, { bottom }]}>
+      <Frosted style={styles.pill}>
+        <View role="tablist" style={[styles.tabs, { height }]}>
+          <TabButton icon="map" title={t('map.title')} {...tabFor('Map')} />
+          <TabButton icon="bookmark" title={t('bookmarks.title')} {...tabFor('Bookmarks')} />
+          <TabButton
+            icon="clipboard-list"
+            title={t('history.title')}
+            count={openRewards}
+            countLabel={t('history.openRewards', { count: openRewards })}
+            {...tabFor('History')}
+          />
+        </View>
+        <Animated.View style={[styles.indicator, slide]} />
+      </Frosted>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    left: SIDE_MARGIN,
+    right: SIDE_MARGIN,
+    borderRadius: radii.round,
+    boxShadow: shadows.floating,
+  },
+  pill: { overflow: 'hidden', borderRadius: radii.round },
+  tabs: { flexDirection: 'row' },
+  indicator: {
+    position: 'absolute',
+    top: 0,
+    width: INDICATOR_WIDTH,
+    height: 5,
+    borderBottomLeftRadius: radii.tag,
+    borderBottomRightRadius: radii.tag,
+    backgroundColor: colors.orange,
+  },
+});

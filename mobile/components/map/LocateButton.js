@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useLocationPermission } from '../../hooks/permissions';
+import useLinks from '../../hooks/useLinks';
+import usePosition from '../../hooks/usePosition';
+import IconButton from '../IconButton';
+import { GUTTER, shadows } from '../themes';
+import { showToast } from '../Toasts';
+
+export default function LocateButton({ above, onLocate }) {
+  const { t } = useTranslation();
+  const position = usePosition();
+  const location = useLocationPermission();
+  const { openSettings } = useLinks();
+
+  function locate() {
+    if (position) onLocate(position);
+    else if (location.granted) showToast(t('map.locating'));
+    else if (location.canAsk) location.ask();
+    else openSettings();
+  }
+
+  return (
+    <IconButton
+      icon={position ? 'crosshairs-gps' : 'crosshairs-question'}
+      label={t('map.locate')}
+      fill="white"
+      onPress={locate}
+      style={[styles.button, { bottom: above + GUTTER }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { position: 'absolute', right: GUTTER, boxShadow: shadows.floating },
+});

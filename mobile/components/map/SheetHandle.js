@@ -1,0 +1,31 @@
+import { useBottomSheet } from '@gorhom/bottom-sheet';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { TOUCH_TARGET, colors, radii } from '../themes';
+import Touchable from '../Touchable';
+
+const VISIBLE_HEIGHT = 22;
+
+// A tap does what a drag does, so the list can be opened with a screen reader too.
+export default function SheetHandle() {
+  const { t } = useTranslation();
+  const { animatedIndex, expand, collapse } = useBottomSheet();
+  const toggle = () => (animatedIndex.get() < 0.5 ? expand() : collapse());
+
+  return (
+    <Touchable aria-label={t('map.toggleList')} onPress={toggle} style={styles.handle}>
+      <View style={styles.grip} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  handle: {
+    alignSelf: 'center',
+    alignItems: 'center',
+    width: 80,
+    marginBottom: VISIBLE_HEIGHT - TOUCH_TARGET,
+    paddingTop: 10,
+  },
+  grip: { width: 40, height: 4, borderRadius: radii.round, backgroundColor: colors.outline },
+});

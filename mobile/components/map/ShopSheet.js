@@ -1,0 +1,66 @@
+import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { metresBetween } from '@hanip/rules';
+import { StyleSheet, View } from 'react-native';
+import useMapCentre from '../../hooks/useMapCentre';
+import useOpenShop from '../../hooks/useOpenShop';
+import usePosition from '../../hooks/usePosition';
+import useTabBarLayout from '../../hooks/useTabBarLayout';
+import { GUTTER, colors, radii, shadows } from '../themes';
+import SheetHandle from './SheetHandle';
+import SheetHeading from './SheetHeading';
+import ShopRow from './ShopRow';
+
+function nearestFirst(shops, origin) {
+  return shops
+    .map((shop) => ({ shop, metres: metresBetween(origin, shop) }))
+    .sort((one, other) => one.metres - other.metres);
+}
+
+// The library's own background calls itself "Bottom Sheet" to screen readers, in English.
+function Background({ style }) {
+  return <View style={[style, styles.background]} />;
+}
+
+export default function ShopSheet({ shops, isCapped, empty, top, restingHeight }) {
+  const position = usePosition();
+  const centre = useMapCentre();
+  const openShop = useOpenShop();
+  const { clearance } = useTabBarLayout();
+  const heading = (
+    <SheetHeading count={shops.length} isFromUser={position !== null} isCapped={isCapped} />
+  );
+
+  return (
+    <BottomSheet
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      animateOnMount={false}
+      enableDynamicSizing={false}
+      snapPoints={[restingHeight, '100%']}
+      topInset={top}
+      backgroundComponent={Background}
+      handleComponent={SheetHandle}
+    >
+      <BottomSheetFlatList
+        data={nearestFirst(shops, position ?? centre)}
+        keyExtractor={({ shop }) => shop.id}
+        renderItem={({ item: { shop, metres } }) => (
+          <ShopRow shop={shop} metres={position ? metres : null} onOpen={openShop} />
+        )}
+        ListHeaderComponent={shops.length > 0 ? heading : null}
+        ListEmptyComponent={<View>{empty}</View>}
+        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: clearance }}
+      />
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.white,
+    boxShadow: shadows.floating,
+  },
+});

@@ -1,0 +1,75 @@
+import { REPORT_REASONS, reportSchema } from '@hanip/rules';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useReportReview } from '../../api/reviews';
+import useServerForm from '../../hooks/useServerForm';
+import Choice from '../form/Choice';
+import ErrorText from '../form/ErrorText';
+import Form from '../form/Form';
+import SubmitButton from '../form/SubmitButton';
+import { colors } from '../themes';
+import { showToast } from '../Toasts';
+import Dialog from './Dialog';
+
+function ReasonField() {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ name: 'reason' });
+  return (
+    <View role="radiogroup">
+      {REPORT_REASONS.map((reason) => (
+        <Choice
+          key={reason}
+          role="radio"
+          label={t(`report.reasons.${reason}`)}
+          checked={field.value === reason}
+          onPress={() => field.onChange(reason)}
+        />
+      ))}
+      {fieldState.error && <ErrorText message={t('report.reasonRequired')} />}
+    </View>
+  );
+}
+
+function HideAuthorField({ author }) {
+  const { t } = useTranslation();
+  const { field } = useController({ name: 'hideAuthor' });
+  return (
+    <View style={styles.hideAuthor}>
+      <Choice
+        role="checkbox"
+        label={t('report.hideAuthor', { author })}
+        checked={field.value}
+        onPress={() => field.onChange(!field.value)}
+      />
+    </View>
+  );
+}
+
+export default function ReportDialog({ review, onClose }) {
+  const { t } = useTranslation();
+  const reportReview = useReportReview(review.id);
+  const { form, submit } = useServerForm({
+    schema: reportSchema,
+    defaultValues: { reason: null, hideAuthor: false },
+    async send(report) {
+      await reportReview.mutateAsync(report);
+      onClose();
+      showToast(t('report.sent'));
+    },
+  });
+
+  return (
+    <Dialog title={t('report.title')} message={t('report.intro')} onClose={onClose}>
+      <Form form={form} submit={submit}>
+        <ReasonField />
+        <HideAuthorField author={review.authorName} />
+        <SubmitButton title={t('report.send')} />
+      </Form>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  hideAuthor: { paddingTop: 12, borderTopWidth: 1, borderTopColor: colors.line },
+});

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import useDialog from '../../hooks/useDialog';
+import Avatar from '../Avatar';
+import IconButton from '../IconButton';
+import Row from '../layout/Row';
+import NameDialog from '../modals/NameDialog';
+import Text from '../Text';
+
+export default function Profile({ user }) {
+  const { t } = useTranslation();
+  const dialog = useDialog();
+
+  return (
+    <>
+      <Row>
+        <Avatar name={user.displayName} size={56} />
+        <View style={styles.words}>
+          <Text bold size="large" numberOfLines={2}>
+            {user.displayName}
+          </Text>
+          <Text size="small" color="quiet" numberOfLines={1} ellipsizeMode="middle">
+            {user.email ?? user.phone}
+          </Text>
+        </View>
+        <IconButton
+          icon="pencil-outline"
+          label={t('settings.changeName')}
+          color="quiet"
+          fill="white"
+          onPress={dialog.open}
+          style={styles.edit}
+        />
+      </Row>
+      {dialog.isOpen && <NameDialog displayName={user.displayName} onClose={dialog.close} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { flex: 1 },
+  edit: { marginHorizontal: -8 },
+});

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import useActiveOffer from '../../hooks/useActiveOffer';
+import useFormat from '../../hooks/useFormat';
+import useNowAtDeadlines from '../../hooks/useNowAtDeadlines';
+import Button from '../Button';
+import ActionBar from '../layout/ActionBar';
+import Text from '../Text';
+
+export default function ShopActions({ shop }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const offer = useActiveOffer(shop);
+  const now = useNowAtDeadlines([shop.cooldownEndsAt]);
+  const isCoolingDown = shop.cooldownEndsAt !== null && new Date(shop.cooldownEndsAt) > now;
+
+  return (
+    <ActionBar>
+      {shop.openVisitId && (
+        <Button
+          icon="gift-outline"
+          title={t('reward.show')}
+          onPress={() => navigation.navigate('Reward', { visitId: shop.openVisitId })}
+        />
+      )}
+      {offer && isCoolingDown && !shop.openVisitId && (
+        <Text centred size="caption" color="quiet">
+          {t('shop.cooldown', { time: format.time(shop.cooldownEndsAt) })}
+        </Text>
+      )}
+      {offer ? (
+        <Button
+          icon="qrcode-scan"
+          title={t('verify.title')}
+          look={isCoolingDown ? 'secondary' : 'primary'}
+          onPress={() =>
+            navigation.navigate('VerifyVisit', { shopId: shop.id, shopName: shop.name })
+          }
+        />
+      ) : (
+        <Button disabled title={t('shop.notOffering')} />
+      )}
+    </ActionBar>
+  );
+}

@@ -1,0 +1,83 @@
+import { useRef, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useShopReviews } from '../../api/reviews';
+import useLoadMore from '../../hooks/useLoadMore';
+import usePullToRefresh from '../../hooks/usePullToRefresh';
+import BookmarkButton from '../bookmarks/BookmarkButton';
+import Header from '../layout/Header';
+import NoReviews from '../review/NoReviews';
+import RatingSummary from '../review/RatingSummary';
+import ReviewCard from '../review/ReviewCard';
+import ReviewInvitation from '../review/ReviewInvitation';
+import NextPage from '../states/NextPage';
+import { GUTTER, HEADER_HEIGHT, radii } from '../themes';
+import { CAROUSEL_HEIGHT } from './PhotoCarousel';
+import ShopOverview from './ShopOverview';
+
+// One list: the shop is its header, and the reviews are its rows.
+export default function ShopPage({ query }) {
+  const shop = query.data;
+  const reviews = useShopReviews(shop.id);
+  const pullToRefresh = usePullToRefresh([query, reviews]);
+  const loadMore = useLoadMore(reviews);
+
+  const listRef = useRef(null);
+  const headerHeight = useSafeAreaInsets().top + HEADER_HEIGHT;
+  const [overviewHeight, setOverviewHeight] = useState(0);
+  const [isPastPhoto, setIsPastPhoto] = useState(false);
+
+  function handleScroll({ nativeEvent }) {
+    setIsPastPhoto(nativeEvent.contentOffset.y > CAROUSEL_HEIGHT - radii.panel - headerHeight);
+  }
+
+  const aboveReviews = (
+    <>
+      <ShopOverview
+        query={query}
+        onLayout={({ nativeEvent }) => setOverviewHeight(nativeEvent.layout.height)}
+        onSeeReviews={() =>
+          listRef.current.scrollToOffset({ offset: overviewHeight - headerHeight })
+        }
+      />
+      {shop.ratingCount > 0 && <RatingSummary shop={shop} style={styles.spaced} />}
+      {shop.reviewableVisitId && (
+        <ReviewInvitation visitId={shop.reviewableVisitId} style={styles.spaced} />
+      )}
+    </>
+  );
+
+  return (
+    <>
+      <Header
+        look={isPastPhoto ? 'plain' : 'overColour'}
+        title={isPastPhoto && shop.name}
+        action={<BookmarkButton shop={shop} fill={isPastPhoto ? 'chip' : 'white'} />}
+        style={styles.header}
+      />
+      <FlatList
+        ref={listRef}
+        testID="shop-page"
+        data={reviews.data}
+        renderItem={({ item }) => <ReviewCard review={item} style={styles.spaced} />}
+        ListHeaderComponent={aboveReviews}
+        ListEmptyComponent={
+          <View style={styles.spaced}>
+            <NoReviews query={reviews} />
+          </View>
+        }
+        ListFooterComponent={<NextPage query={reviews} />}
+        onEndReached={loadMore}
+        onScroll={handleScroll}
+        contentContainerStyle={styles.content}
+        {...pullToRefresh}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
+  content: { paddingBottom: GUTTER },
+  spaced: { marginTop: 12, marginHorizontal: GUTTER },
+});

@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+import Button from '../Button';
+import Halo from '../Halo';
+import Text from '../Text';
+
+// An action is { title, onPress }.
+export default function EmptyState({ icon, message, hint, action }) {
+  return (
+    <View style={styles.state}>
+      {icon && <Halo icon={icon} />}
+      <View style={styles.words}>
+        <Text bold centred size="large">
+          {message}
+        </Text>
+        {hint && (
+          <Text centred size="small" color="quiet">
+            {hint}
+          </Text>
+        )}
+      </View>
+      {action && <Button look="secondary" {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 14, padding: 8 },
+  words: { gap: 6, maxWidth: 300 },
+});

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import useAnnouncement from '../../hooks/useAnnouncement';
+import useErrorMessage from '../../hooks/useErrorMessage';
+import EmptyState from './EmptyState';
+
+export default function FailedState({ error, onRetry }) {
+  const { t } = useTranslation();
+  const messageFor = useErrorMessage();
+  const message = messageFor(error);
+  useAnnouncement(message);
+
+  return (
+    <EmptyState
+      icon="cloud-alert-outline"
+      message={message}
+      action={{ title: t('common.retry'), onPress: onRetry }}
+    />
+  );
+}

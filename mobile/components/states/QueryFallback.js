@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import EmptyState from './EmptyState';
+import FailedState from './FailedState';
+
+// What stands in for a query's data while it has none: offline, failed or loading.
+export default function QueryFallback({ query, skeleton }) {
+  const { t } = useTranslation();
+
+  if (query.isPaused) {
+    return <EmptyState icon="wifi-off" message={t('errors.OFFLINE')} hint={t('stale.waiting')} />;
+  }
+  if (query.isError) return <FailedState error={query.error} onRetry={() => query.refetch()} />;
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')}>
+      {skeleton}
+    </View>
+  );
+}

@@ -1,0 +1,61 @@
+import { MAX_REVIEW_LENGTH, MIN_REVIEW_LENGTH, countCharacters } from '@hanip/rules';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+import FieldError from '../form/FieldError';
+import Row from '../layout/Row';
+import Text from '../Text';
+import { colors, radii, textSizes } from '../themes';
+
+const LIMITS = { min: MIN_REVIEW_LENGTH, max: MAX_REVIEW_LENGTH };
+
+export default function ReviewTextField({ control, isLocked, hasDraft, onChange }) {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name: 'text', rules: { onChange } });
+  const length = countCharacters(field.value);
+
+  // No maxLength: it counts an emoji twice, and would cut a pasted text short without a word.
+  return (
+    <View style={styles.field}>
+      <TextInput
+        multiline
+        aria-label={t('writeReview.text')}
+        placeholder={t('writeReview.placeholder')}
+        placeholderTextColor={colors.quiet}
+        value={field.value}
+        onChangeText={field.onChange}
+        readOnly={isLocked}
+        style={[styles.input, fieldState.error && styles.faulty]}
+      />
+      <FieldError error={fieldState.error} limits={LIMITS} style={styles.note} />
+      <Row style={styles.note}>
+        {hasDraft && (
+          <Text size="caption" color="quiet">
+            {t('writeReview.draftSaved')}
+          </Text>
+        )}
+        <Text size="caption" color={length > LIMITS.max ? 'bad' : 'quiet'} style={styles.counter}>
+          {t('writeReview.length', { length, max: LIMITS.max })}
+        </Text>
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  input: {
+    ...textSizes.body,
+    minHeight: 150,
+    maxHeight: 220,
+    padding: 14,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radii.card,
+    color: colors.text,
+    verticalAlign: 'top',
+  },
+  faulty: { borderColor: colors.bad },
+  note: { paddingHorizontal: 4 },
+  counter: { marginLeft: 'auto' },
+});

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import Header from '../components/layout/Header';
+import Screen from '../components/layout/Screen';
+import MenuCard, { MENU_GAP } from '../components/shop/MenuCard';
+import { GUTTER } from '../components/themes';
+import useBottomInset from '../hooks/useBottomInset';
+
+export default function MenuView({ route }) {
+  const { t } = useTranslation();
+  const paddingBottom = useBottomInset();
+
+  return (
+    <Screen>
+      <Header title={t('shop.menu')} />
+      <FlatList
+        data={route.params.menu}
+        numColumns={2}
+        renderItem={({ item }) => <MenuCard item={item} />}
+        columnWrapperStyle={styles.pair}
+        contentContainerStyle={{ paddingBottom }}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { gap: MENU_GAP, paddingTop: MENU_GAP, paddingHorizontal: GUTTER },
+});

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { usePushRegistration } from '../api/push';
+import AuthScreen from '../components/auth/AuthScreen';
+import Button from '../components/Button';
+import Explanation from '../components/Explanation';
+import Text from '../components/Text';
+import { useLocationPermission } from '../hooks/permissions';
+import { permissionsSeen } from '../redux/slices/session.slice';
+
+// Whatever the answers, the map comes next: it and Settings say what a refusal has turned off.
+export default function PermissionsView() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const location = useLocationPermission();
+  const pushRegistration = usePushRegistration({ enabled: false, networkMode: 'always' });
+
+  async function askForAlerts() {
+    await pushRegistration.refetch();
+    dispatch(permissionsSeen());
+  }
+
+  return (
+    <AuthScreen title={t('permissions.title')}>
+      <Explanation
+        icon="map-marker-radius-outline"
+        title={t('permissions.locationTitle')}
+        detail={t('permissions.locationReason')}
+      />
+      <Explanation
+        icon="bell-outline"
+        title={t('permissions.alertsTitle')}
+        detail={t('permissions.alertsReason')}
+      />
+      <Button
+        title={t('permissions.continue')}
+        busy={location.wasAsked}
+        onPress={() => location.ask(undefined, { onSettled: askForAlerts })}
+      />
+      <Text centred size="caption" color="quiet">
+        {t('permissions.later')}
+      </Text>
+    </AuthScreen>
+  );
+}

@@ -1,0 +1,66 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import IconButton from '../components/IconButton';
+import DarkScreen from '../components/layout/DarkScreen';
+import Header from '../components/layout/Header';
+import { colors } from '../components/themes';
+import ProblemPanel from '../components/verify/ProblemPanel';
+import Viewfinder from '../components/verify/Viewfinder';
+import useDevice from '../hooks/useDevice';
+import useLinks from '../hooks/useLinks';
+import useVerification from '../hooks/useVerification';
+
+export default function VerifyVisitView({ navigation, route }) {
+  const { shopId, shopName } = route.params;
+  const { t } = useTranslation();
+  const { Scanner } = useDevice();
+  const { openSettings } = useLinks();
+  const isFocused = useIsFocused();
+  const [isTorchOn, setIsTorchOn] = useState(false);
+
+  const showReward = (visitId) => navigation.replace('Reward', { visitId });
+  const otherShops = () => navigation.popTo('Tabs', { screen: 'Map' });
+  const verification = useVerification({ shopId, onVerified: (visit) => showReward(visit.id) });
+  const { canScan, problem, progress, scanAgain, tryAgain } = verification;
+
+  const torchButton = (
+    <IconButton
+      icon="flashlight"
+      label={isTorchOn ? t('verify.torchOff') : t('verify.torchOn')}
+      color={isTorchOn ? 'ink' : 'white'}
+      fill={isTorchOn ? 'white' : 'scrim'}
+      onPress={() => setIsTorchOn(!isTorchOn)}
+    />
+  );
+
+  return (
+    <DarkScreen>
+      {canScan && isFocused && (
+        <Scanner
+          torch={isTorchOn}
+          onScan={verification.handleScan}
+          onError={verification.handleCameraError}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {problem && <View style={[StyleSheet.absoluteFill, styles.dimmer]} />}
+      <Header closes look="overDark" title={t('verify.title')} action={canScan && torchButton} />
+      {problem ? (
+        <ProblemPanel
+          problem={problem}
+          shopName={shopName}
+          remedies={{ scanAgain, tryAgain, otherShops, openSettings }}
+          onShowReward={showReward}
+        />
+      ) : (
+        <Viewfinder shopName={shopName} progress={progress} />
+      )}
+    </DarkScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  dimmer: { backgroundColor: colors.scrim },
+});
