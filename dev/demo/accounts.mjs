@@ -1,0 +1,32 @@
+import { hashSync } from '@node-rs/argon2';
+import axios from 'axios';
+import { PASSWORD } from './data/people.mjs';
+
+const passwordHash = hashSync(PASSWORD);
+
+// Gives { id, api }. The account is written directly, which spends none of the limit on codes.
+export async function signIn({ settings, database }, { role, email, displayName }) {
+  await database.query(
+    `INSERT INTO users (role, address, email, display_name, password_hash)
+     VALUES ($1, $2, $2, $3, $4)
+     ON CONFLICT (role, address) DO UPDATE SET password_hash = $4`,
+    [role, email, displayName, passwordHash],
+  );
+
+  const guest = connectApi(settings);
+  const { token, user } = await guest.post('/auth/login', { role, email, password: PASSWORD });
+  return { id: user.id, api: connectApi(settings, { Authorization: `Bearer ${token}` }) };
+}
+
+// An axios client whose calls give the reply's body.
+function connectApi(settings, headers) {
+  const api = axios.create({ baseURL: settings.urls.api, headers, proxy: false });
+  api.interceptors.response.use(
+    (response) => response.data,
+    ({ config, response, message }) => {
+      const cause = response ? JSON.stringify(response.data) : message;
+      throw new Error(`The demo's ${config.method.toUpperCase()} ${config.url} failed: ${cause}`);
+    },
+  );
+  return api;
+}

@@ -1,0 +1,47 @@
+// {free} stands for the item that the shop gives away, and {paid} for the next on its menu.
+export const REVIEWS = [
+  { stars: 5, text: 'Quiet at three. I came for the {free} and stayed for the {paid}.', photos: 3 },
+  { stars: 4, text: 'Friendly staff. The window seats have sockets.' },
+  {
+    stars: 5,
+    text: 'I have walked past for a year and never gone in. My mistake.',
+    reply: 'We are glad the door finally won. See you soon!',
+  },
+  { stars: 5, text: 'Scanned, showed the code, and had my {free} two minutes later.', photos: 1 },
+  { stars: 4, text: 'A little hard to find. Look for the small sign in the side alley.' },
+  { stars: 5, text: 'The free one was full size, exactly what everyone else was paying for.' },
+  {
+    stars: 3,
+    text: 'Tasty, but only one person was working and I waited a quarter of an hour.',
+    reply: 'Sorry about the wait. There are two of us in the afternoons now.',
+  },
+  {
+    stars: 5,
+    text: '공강 시간에 들렀는데 사장님이 정말 친절하세요. 또 올게요!',
+    reply: '들러 주셔서 감사합니다. 다음 공강에도 기다릴게요!',
+  },
+  {
+    stars: 5,
+    text: 'Order the {paid} as well. You will want it once you see it go by.',
+    photos: 2,
+  },
+  { stars: 4, text: 'Only five tables, so come before the evening crowd does.' },
+  { stars: 5, text: 'Nobody made me feel awkward for taking the free item. Lovely people.' },
+  { stars: 5, text: 'The alert came as I left the station, and I was there in five minutes.' },
+  { stars: 4, text: 'Good {free}, fair prices, and the music was not too loud to talk.' },
+  { stars: 5, text: '서비스라서 기대 안 했는데 양도 많고 맛있었어요.', photos: 1 },
+  { stars: 5, text: 'Brought my sister the next day, and we paid happily.' },
+  { stars: 4, text: 'Spotless, bright and calm. A good place to sit on your own.' },
+  {
+    stars: 5,
+    text: 'The best {free} I have had on this side of the river.',
+    reply: 'That made our day. Thank you!',
+  },
+  { stars: 5, text: 'Ducked in out of the rain and ended up staying for two hours.' },
+  { stars: 4, text: '골목 안쪽이라 조용해서 좋아요. 혼자 가기에도 편해요.' },
+  { stars: 5, text: 'You can watch them make everything behind the counter.' },
+  { stars: 4, text: 'The {free} was lovely. The {paid} had sold out, so I will be back.' },
+  { stars: 5, text: 'They brought out a bowl of water for my dog without being asked.' },
+  { stars: 5, text: 'A short menu, and everything on it is done properly.', photos: 2 },
+  { stars: 5, text: 'My new stop between classes.' },
+];

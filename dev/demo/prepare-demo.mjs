@@ -1,0 +1,40 @@
+import { DEFAULT_CENTRE } from '@hanip/rules';
+import { signIn } from './accounts.mjs';
+import { NEIGHBOURS, TEST_CUSTOMER, TEST_OWNER } from './data/people.mjs';
+import { NEARBY_SHOP, SHOPS } from './data/shops.mjs';
+import { addCustomerHistory, addShopHistory } from './history.mjs';
+import { renewOffers } from './offers.mjs';
+import { openRegionAround } from './regions.mjs';
+import { backdateReviews } from './reviews.mjs';
+import { seedOnce } from './seed-once.mjs';
+import { approveShops, placeShop, registerShop } from './shops.mjs';
+
+// Throughout this folder, `demo` is { settings, database }.
+export async function prepareDemo(demo, { shopAt, reset }) {
+  await seedOnce(demo, { reset }, () => seed(demo));
+
+  // This restores a test login that was deleted or given another password.
+  await Promise.all([signIn(demo, TEST_CUSTOMER), signIn(demo, TEST_OWNER)]);
+
+  const nearbyShop = shopAt && (await placeShop(demo, NEARBY_SHOP, shopAt));
+  await renewOffers(demo, [...SHOPS, NEARBY_SHOP]);
+  return { nearbyShop };
+}
+
+async function seed(demo) {
+  console.log(`Seeding the demo with ${SHOPS.length} shops. Later starts skip this.`);
+  const [customer, neighbours] = await Promise.all([
+    signIn(demo, TEST_CUSTOMER),
+    Promise.all(NEIGHBOURS.map((neighbour) => signIn(demo, neighbour))),
+    openRegionAround(demo, 'Hongdae', DEFAULT_CENTRE),
+  ]);
+
+  // In order, because the preview starts at the oldest shop.
+  const shops = [];
+  for (const plan of SHOPS) shops.push(await registerShop(demo, plan));
+  await approveShops(demo, shops);
+
+  for (const shop of shops) await addShopHistory(demo, shop, neighbours);
+  await addCustomerHistory(demo, customer, shops);
+  await backdateReviews(demo);
+}

@@ -1,0 +1,56 @@
+import { runOperator } from '../runner/operator.mjs';
+import { signIn } from './accounts.mjs';
+import { ownerOf } from './data/people.mjs';
+import { uploadPhotos } from './photos.mjs';
+import { openRegionAround } from './regions.mjs';
+
+const PHOTOS_PER_SHOP = 3;
+
+// A plan is a shop as data/shops.mjs describes it. Gives the shop, with its plan and its owner.
+export async function registerShop(demo, plan) {
+  const owner = await signIn(demo, ownerOf(plan));
+  const [photoKeys, menuPhotoKeys] = await Promise.all([
+    uploadPhotos(owner, plan.menu.slice(0, PHOTOS_PER_SHOP)),
+    uploadPhotos(owner, plan.menu),
+  ]);
+
+  const { name, category, addressText, lat, lng } = plan;
+  const form = { name, category, addressText, lat, lng, photoKeys };
+  const shop = await owner.api.post('/owner/shops', form);
+
+  const menu = [];
+  for (const [index, item] of plan.menu.entries()) {
+    const itemForm = { name: item.name, priceKrw: item.priceKrw, photoKey: menuPhotoKeys[index] };
+    menu.push(await owner.api.post(`/owner/shops/${shop.id}/menu`, itemForm));
+  }
+
+  if (plan.quietHours) {
+    const slots = plan.quietHours.map((slot) => ({ ...slot, menuItemId: menu[0].id }));
+    await owner.api.put(`/owner/shops/${shop.id}/schedule`, { slots });
+  }
+  return { ...shop, menu, plan, owner };
+}
+
+// Gives nothing for a shop that was never registered, or has been renamed since.
+export async function findShop(demo, plan) {
+  const owner = await signIn(demo, ownerOf(plan));
+  const shops = await owner.api.get('/owner/shops');
+  const shop = shops.find(({ name }) => name === plan.name);
+  return shop && { ...shop, plan, owner };
+}
+
+export function approveShops({ settings }, shops) {
+  return runOperator(settings, ['shops', 'approve', ...shops.map(({ id }) => id)]);
+}
+
+// Registers the shop at any position in the world, or moves it there.
+export async function placeShop(demo, plan, position) {
+  await openRegionAround(demo, `Around ${plan.name}`, position);
+
+  const placed = await findShop(demo, plan);
+  const shop = placed
+    ? await placed.owner.api.patch(`/owner/shops/${placed.id}`, position)
+    : await registerShop(demo, { ...plan, ...position });
+  await approveShops(demo, [shop]);
+  return shop;
+}

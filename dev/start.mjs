@@ -1,0 +1,37 @@
+import { TEST_CUSTOMER } from './demo/data/people.mjs';
+import { prepareDemo } from './demo/prepare-demo.mjs';
+import { refuseRealData } from './demo/seed-once.mjs';
+import { openDatabase } from './runner/database.mjs';
+import { readOptions } from './runner/options.mjs';
+import { requireFreePorts } from './runner/ports.mjs';
+import { runWithPrograms } from './runner/programs.mjs';
+import { readSettings } from './runner/settings.mjs';
+import { exitWith } from './runner/setup-error.mjs';
+import { printSummary } from './runner/summary.mjs';
+import { startDevServices } from './services/dev-services.mjs';
+
+async function start() {
+  const { phone, shopAt, reset } = readOptions();
+  const settings = await readSettings({ phone });
+  await requireFreePorts(settings);
+
+  const database = await openDatabase(settings.server.DATABASE_URL);
+  await refuseRealData(database);
+
+  await startDevServices({
+    host: settings.host,
+    port: settings.ports.services,
+    origins: settings.previewOrigins,
+    database,
+    getApiPort: () => settings.ports.api,
+    customer: TEST_CUSTOMER,
+  });
+
+  await runWithPrograms(settings, async () => {
+    const { nearbyShop } = await prepareDemo({ settings, database }, { shopAt, reset });
+    await printSummary(settings, nearbyShop);
+  });
+  process.exit(0);
+}
+
+await start().catch(exitWith);
