@@ -1,0 +1,39 @@
+import { File, Paths } from 'expo-file-system';
+import { randomUUID } from 'node:crypto';
+
+// expo-image-manipulator as its native code behaves, over files that hold a photo's description
+// as JSON: it renders a photo upright, keeps the ratio when given one side, and saves to the cache.
+export const SaveFormat = { JPEG: 'jpeg', PNG: 'png' };
+
+export const ImageManipulator = {
+  manipulate(uri) {
+    const { width, height, turned } = JSON.parse(new File(uri).textSync());
+    let size = turned ? { width: height, height: width } : { width, height };
+
+    return {
+      resize(wanted) {
+        const ratio = size.width / size.height;
+        size = {
+          width: wanted.width ?? Math.round(wanted.height * ratio),
+          height: wanted.height ?? Math.round(wanted.width / ratio),
+        };
+      },
+      renderAsync: async () => renderedImage(size),
+      release() {},
+    };
+  },
+};
+
+export function cachePhoto(description) {
+  const file = new File(Paths.cache, `${randomUUID()}.jpg`);
+  file.write(JSON.stringify(description));
+  return file.uri;
+}
+
+function renderedImage(size) {
+  return {
+    ...size,
+    saveAsync: async ({ format }) => ({ ...size, uri: cachePhoto({ ...size, format }) }),
+    release() {},
+  };
+}

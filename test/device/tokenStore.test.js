@@ -1,0 +1,59 @@
+import { tokenStore } from '@hanip/mobile/device/tokenStore';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getItemAsync } from 'expo-secure-store';
+
+const mockKeychain = new Map();
+
+jest.mock('expo-secure-store', () => ({
+  getItemAsync: jest.fn(async (key) => mockKeychain.get(key) ?? null),
+  setItemAsync: async (key, value) => mockKeychain.set(key, value),
+  deleteItemAsync: async (key) => mockKeychain.delete(key),
+}));
+
+beforeEach(async () => {
+  mockKeychain.clear();
+  await AsyncStorage.clear();
+});
+
+test('has no token at first', async () => {
+  expect(await tokenStore.read()).toBeNull();
+});
+
+test('gives back the token that was written', async () => {
+  await tokenStore.write('secret');
+
+  expect(await tokenStore.read()).toBe('secret');
+});
+
+test('keeps the token out of plain storage', async () => {
+  await tokenStore.write('secret');
+
+  const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+
+  expect(JSON.stringify(stored)).not.toContain('secret');
+});
+
+test('leaves nothing in the keychain once cleared', async () => {
+  await tokenStore.write('secret');
+
+  await tokenStore.clear();
+
+  expect(mockKeychain.size).toBe(0);
+});
+
+test('ignores a token that the keychain kept across a reinstall', async () => {
+  await tokenStore.write('secret');
+
+  await AsyncStorage.clear();
+
+  expect(await tokenStore.read()).toBeNull();
+});
+
+test('treats a token that cannot be read as none', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation();
+  await tokenStore.write('secret');
+  getItemAsync.mockRejectedValueOnce(new Error('Could not decrypt the value'));
+
+  expect(await tokenStore.read()).toBeNull();
+  warn.mockRestore();
+});
