@@ -31,6 +31,13 @@ export function useVisit(visitId, { refetchInterval } = {}) {
   });
 }
 
+// A visit that is checked again and again for as long as its reward is open.
+export function useReward(visitId) {
+  return useVisit(visitId, {
+    refetchInterval: (query) => query.state.data?.status === 'verified' && REWARD_REFETCH_MS,
+  });
+}
+
 function useVisitChange(mutationFn) {
   const queryClient = useQueryClient();
   return useMutation({

@@ -10,7 +10,7 @@ const READING_MS = 4000;
 const ACTING_MS = 8000;
 const NO_MOTION = { type: 'timing', duration: 0 };
 
-// An action is { title, onPress }.
+// An action is { title, onPress }. With `onAnyTap`, a tap on the message takes it too.
 export function showToast(message, action) {
   AccessibilityInfo.announceForAccessibility(message);
   Toast.show({
@@ -35,7 +35,12 @@ function renderNotice({ isVisible, text1: message, props: { action } }) {
 
   return (
     <View style={styles.toast}>
-      <Text size="small" color="white" style={styles.message}>
+      <Text
+        size="small"
+        color="white"
+        onPress={action?.onAnyTap ? act : undefined}
+        style={styles.message}
+      >
         {message}
       </Text>
       {action && <LinkButton title={action.title} color="gold" onPress={act} />}

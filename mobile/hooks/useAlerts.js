@@ -22,7 +22,11 @@ export default function useAlerts() {
     () =>
       push.onReceive(({ shopId, body }) => {
         refresh(queryClient, affectedBy.offers);
-        showToast(body, { title: t('bookmarks.viewShop'), onPress: () => openShop(shopId) });
+        showToast(body, {
+          title: t('bookmarks.viewShop'),
+          onPress: () => openShop(shopId),
+          onAnyTap: true,
+        });
       }),
     [push, queryClient, openShop, t],
   );

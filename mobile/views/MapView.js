@@ -28,14 +28,16 @@ export default function MapView() {
       <CategoryBar selected={category} onSelect={setCategory} />
       <View style={styles.banners}>
         {hasSomethingToShow && <StaleBanner query={query} />}
-        <RegionBanner />
+        <RegionBanner onGoTo={camera.centreOn} />
         <LocationBanner openedOnLastRegion={camera.openedOnLastRegion} />
       </View>
       <LocateButton above={padding.bottom} onLocate={camera.centreOn} />
       <ShopSheet
         shops={shops}
         isCapped={isCapped}
-        empty={<NoShops query={query} isFiltered={category !== null} />}
+        empty={
+          <NoShops query={query} isFiltered={category !== null} sheetHeight={padding.bottom} />
+        }
         top={padding.top}
         restingHeight={padding.bottom}
       />

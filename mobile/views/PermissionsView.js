@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { usePushRegistration } from '../api/push';
 import AuthScreen from '../components/auth/AuthScreen';
@@ -32,14 +33,18 @@ export default function PermissionsView() {
         title={t('permissions.alertsTitle')}
         detail={t('permissions.alertsReason')}
       />
+      <Text centred size="small" color="quiet" style={styles.footnote}>
+        {t('permissions.later')}
+      </Text>
       <Button
         title={t('permissions.continue')}
         busy={location.wasAsked}
         onPress={() => location.ask(undefined, { onSettled: askForAlerts })}
       />
-      <Text centred size="caption" color="quiet">
-        {t('permissions.later')}
-      </Text>
     </AuthScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  footnote: { marginTop: 'auto' },
+});

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
-import { REWARD_REFETCH_MS, useVisit } from '../api/visits';
+import { useReward } from '../api/visits';
 import Card from '../components/Card';
 import Header from '../components/layout/Header';
 import Screen from '../components/layout/Screen';
@@ -12,7 +12,7 @@ import QueryFallback from '../components/states/QueryFallback';
 import { gradients, radii, shadows } from '../components/themes';
 
 export default function RewardView({ route }) {
-  const visit = useVisit(route.params.visitId, { refetchInterval: REWARD_REFETCH_MS });
+  const visit = useReward(route.params.visitId);
 
   return (
     <Screen>

@@ -12,21 +12,29 @@ export default function WriteReviewView({ navigation, route }) {
   const { t } = useTranslation();
   const query = useVisit(route.params.visitId);
   const visit = query.data;
-  const leave = () => navigation.goBack();
 
-  function thankAndLeave() {
+  // Uploads can be slow, so the user may have left by the time either of these is called.
+  function handleSaved() {
     showToast(t('writeReview.saved'));
-    leave();
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  function handleFailed() {
+    if (!navigation.isFocused()) showToast(t('writeReview.failed'));
   }
 
   return (
     <Screen hasForm>
       <Header
         title={visit?.review ? t('writeReview.editTitle') : t('writeReview.title')}
-        action={visit?.review && <DeleteReviewButton visit={visit} onDeleted={leave} />}
+        action={
+          visit?.review && (
+            <DeleteReviewButton visit={visit} onDeleted={() => navigation.goBack()} />
+          )
+        }
       />
       {visit ? (
-        <ReviewForm visit={visit} onSaved={thankAndLeave} />
+        <ReviewForm visit={visit} onSaved={handleSaved} onFailed={handleFailed} />
       ) : (
         <QueryFallback query={query} skeleton={<ReviewFormSkeleton />} />
       )}

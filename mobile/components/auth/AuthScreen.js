@@ -41,5 +41,5 @@ const styles = StyleSheet.create({
   statusBar: { backgroundColor: colors.gold },
   page: { gap: 28, paddingTop: 0, paddingHorizontal: 0 },
   back: { position: 'absolute', top: 8, left: GUTTER, zIndex: 1 },
-  body: { gap: 18, paddingHorizontal: '7.5%' },
+  body: { flexGrow: 1, gap: 18, paddingHorizontal: '7.5%' },
 });

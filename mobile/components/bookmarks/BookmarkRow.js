@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useDistanceTo from '../../hooks/useDistanceTo';
 import useFormat from '../../hooks/useFormat';
-import useNowAtDeadlines from '../../hooks/useNowAtDeadlines';
+import useIsBefore from '../../hooks/useIsBefore';
 import Card from '../Card';
 import Icon from '../Icon';
 import Photo from '../Photo';
@@ -16,8 +16,7 @@ export default function BookmarkRow({ shop, onPress, onRemove }) {
   const { t } = useTranslation();
   const format = useFormat();
   const distance = useDistanceTo(shop);
-  const now = useNowAtDeadlines([shop.endsAt]);
-  const isOffering = shop.endsAt !== null && new Date(shop.endsAt) > now;
+  const isOffering = useIsBefore(shop.endsAt);
 
   return (
     <SwipeToRemove onRemove={onRemove}>

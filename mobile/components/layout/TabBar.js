@@ -1,9 +1,10 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 import { useVisitSummary } from '../../api/visits';
 import useTabBarLayout from '../../hooks/useTabBarLayout';
-import { colors, radii, shadows } from '../themes';
+import { colors, gradients, radii, shadows } from '../themes';
 import Frosted from './Frosted';
 import TabButton from './TabButton';
 
@@ -26,26 +27,35 @@ export default function TabBar({ state, navigation }) {
   });
 
   return (
-    <View style={[styles.bar, { bottom }]}>
-      <Frosted style={styles.pill}>
-        <View role="tablist" style={[styles.tabs, { height }]}>
-          <TabButton icon="map" title={t('map.title')} {...tabFor('Map')} />
-          <TabButton icon="bookmark" title={t('bookmarks.title')} {...tabFor('Bookmarks')} />
-          <TabButton
-            icon="clipboard-list"
-            title={t('history.title')}
-            count={openRewards}
-            countLabel={t('history.openRewards', { count: openRewards })}
-            {...tabFor('History')}
-          />
-        </View>
-        <Animated.View style={[styles.indicator, slide]} />
-      </Frosted>
-    </View>
+    <>
+      <LinearGradient
+        colors={gradients.fadeOut}
+        locations={[0, 0.55]}
+        style={[styles.fade, { height: bottom + height }]}
+      />
+      <View style={[styles.bar, { bottom }]}>
+        <Frosted style={styles.pill}>
+          <View role="tablist" style={[styles.tabs, { height }]}>
+            <TabButton icon="map" title={t('map.title')} {...tabFor('Map')} />
+            <TabButton icon="bookmark" title={t('bookmarks.title')} {...tabFor('Bookmarks')} />
+            <TabButton
+              icon="clipboard-list"
+              title={t('history.title')}
+              count={openRewards}
+              countLabel={t('history.openRewards', { count: openRewards })}
+              {...tabFor('History')}
+            />
+          </View>
+          <Animated.View style={[styles.indicator, slide]} />
+        </Frosted>
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  // Keeps a list's text from showing around the home bar.
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
     left: SIDE_MARGIN,

@@ -1,10 +1,19 @@
+import { DEFAULT_CENTRE } from '@hanip/rules';
 import { useTranslation } from 'react-i18next';
 import { useIsRegionClosed } from '../../api/map';
 import useMapCentre from '../../hooks/useMapCentre';
 import Banner from '../states/Banner';
 
-export default function RegionBanner() {
+export default function RegionBanner({ onGoTo }) {
   const { t } = useTranslation();
   const isClosed = useIsRegionClosed(useMapCentre());
-  return isClosed && <Banner icon="map-clock-outline" message={t('map.regionClosed')} />;
+  if (!isClosed) return null;
+
+  return (
+    <Banner
+      icon="map-clock-outline"
+      message={t('map.regionClosed')}
+      action={{ title: t('map.seeDefaultArea'), onPress: () => onGoTo(DEFAULT_CENTRE) }}
+    />
+  );
 }

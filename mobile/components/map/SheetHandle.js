@@ -1,10 +1,8 @@
 import { useBottomSheet } from '@gorhom/bottom-sheet';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { TOUCH_TARGET, colors, radii } from '../themes';
+import { colors, radii } from '../themes';
 import Touchable from '../Touchable';
-
-const VISIBLE_HEIGHT = 22;
 
 // A tap does what a drag does, so the list can be opened with a screen reader too.
 export default function SheetHandle() {
@@ -21,10 +19,11 @@ export default function SheetHandle() {
 
 const styles = StyleSheet.create({
   handle: {
+    position: 'absolute',
+    zIndex: 1,
     alignSelf: 'center',
     alignItems: 'center',
     width: 80,
-    marginBottom: VISIBLE_HEIGHT - TOUCH_TARGET,
     paddingTop: 10,
   },
   grip: { width: 40, height: 4, borderRadius: radii.round, backgroundColor: colors.outline },

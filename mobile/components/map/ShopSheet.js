@@ -26,9 +26,6 @@ export default function ShopSheet({ shops, isCapped, empty, top, restingHeight }
   const centre = useMapCentre();
   const openShop = useOpenShop();
   const { clearance } = useTabBarLayout();
-  const heading = (
-    <SheetHeading count={shops.length} isFromUser={position !== null} isCapped={isCapped} />
-  );
 
   return (
     <BottomSheet
@@ -40,15 +37,20 @@ export default function ShopSheet({ shops, isCapped, empty, top, restingHeight }
       snapPoints={[restingHeight, '100%']}
       topInset={top}
       backgroundComponent={Background}
-      handleComponent={SheetHandle}
+      handleComponent={null}
     >
+      <SheetHandle />
+      <View style={styles.top}>
+        {shops.length > 0 && (
+          <SheetHeading count={shops.length} isFromUser={position !== null} isCapped={isCapped} />
+        )}
+      </View>
       <BottomSheetFlatList
         data={nearestFirst(shops, position ?? centre)}
         keyExtractor={({ shop }) => shop.id}
         renderItem={({ item: { shop, metres } }) => (
           <ShopRow shop={shop} metres={position ? metres : null} onOpen={openShop} />
         )}
-        ListHeaderComponent={shops.length > 0 ? heading : null}
         ListEmptyComponent={<View>{empty}</View>}
         contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: clearance }}
       />
@@ -57,6 +59,7 @@ export default function ShopSheet({ shops, isCapped, empty, top, restingHeight }
 }
 
 const styles = StyleSheet.create({
+  top: { paddingTop: 22, paddingHorizontal: GUTTER },
   background: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,

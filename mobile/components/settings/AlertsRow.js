@@ -1,12 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Switch } from 'react-native';
 import useAlertsSetting from '../../hooks/useAlertsSetting';
 import useDialog from '../../hooks/useDialog';
 import ConfirmDialog from '../modals/ConfirmDialog';
-import { colors } from '../themes';
 import SettingsRow from './SettingsRow';
-
-const TRACK = { false: colors.outline, true: colors.orange };
+import Toggle from './Toggle';
 
 export default function AlertsRow({ user }) {
   const { t } = useTranslation();
@@ -25,7 +22,7 @@ export default function AlertsRow({ user }) {
         aria-checked={isOn}
         icon="bell-outline"
         title={t('settings.alerts')}
-        accessory={<Switch value={isOn} trackColor={TRACK} thumbColor={colors.white} />}
+        accessory={<Toggle isOn={isOn} />}
         onPress={() => setIsOn(!isOn)}
       />
       {refusal.isOpen && (

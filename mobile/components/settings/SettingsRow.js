@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Icon from '../Icon';
 import Text from '../Text';
 import { GUTTER } from '../themes';
@@ -11,9 +11,7 @@ export default function SettingsRow({ icon, title, color = 'text', accessory, ..
       <Text color={color} style={styles.title}>
         {title}
       </Text>
-      <View aria-hidden style={styles.accessory}>
-        {accessory}
-      </View>
+      {accessory}
     </Touchable>
   );
 }
@@ -27,6 +25,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
   },
   title: { flex: 1, paddingVertical: 8 },
-  // The whole row is the control, so its accessory is only a picture.
-  accessory: { pointerEvents: 'none' },
 });

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import useActiveOffer from '../../hooks/useActiveOffer';
 import useFormat from '../../hooks/useFormat';
-import useNowAtDeadlines from '../../hooks/useNowAtDeadlines';
+import useIsBefore from '../../hooks/useIsBefore';
 import Button from '../Button';
 import ActionBar from '../layout/ActionBar';
 import Text from '../Text';
@@ -12,8 +12,7 @@ export default function ShopActions({ shop }) {
   const navigation = useNavigation();
   const format = useFormat();
   const offer = useActiveOffer(shop);
-  const now = useNowAtDeadlines([shop.cooldownEndsAt]);
-  const isCoolingDown = shop.cooldownEndsAt !== null && new Date(shop.cooldownEndsAt) > now;
+  const isCoolingDown = useIsBefore(shop.cooldownEndsAt);
 
   return (
     <ActionBar>

@@ -11,7 +11,7 @@ import RatingSummary from '../review/RatingSummary';
 import ReviewCard from '../review/ReviewCard';
 import ReviewInvitation from '../review/ReviewInvitation';
 import NextPage from '../states/NextPage';
-import { GUTTER, HEADER_HEIGHT, radii } from '../themes';
+import { GUTTER, HEADER_HEIGHT, radii, shadows } from '../themes';
 import { CAROUSEL_HEIGHT } from './PhotoCarousel';
 import ShopOverview from './ShopOverview';
 
@@ -52,8 +52,12 @@ export default function ShopPage({ query }) {
       <Header
         look={isPastPhoto ? 'plain' : 'overColour'}
         title={isPastPhoto && shop.name}
-        action={<BookmarkButton shop={shop} fill={isPastPhoto ? 'chip' : 'white'} />}
-        style={styles.header}
+        action={
+          !query.isPlaceholderData && (
+            <BookmarkButton shop={shop} fill={isPastPhoto ? 'chip' : 'white'} />
+          )
+        }
+        style={[styles.header, isPastPhoto && styles.raised]}
       />
       <FlatList
         ref={listRef}
@@ -70,6 +74,7 @@ export default function ShopPage({ query }) {
         onEndReached={loadMore}
         onScroll={handleScroll}
         contentContainerStyle={styles.content}
+        progressViewOffset={headerHeight}
         {...pullToRefresh}
       />
     </>
@@ -78,6 +83,7 @@ export default function ShopPage({ query }) {
 
 const styles = StyleSheet.create({
   header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
+  raised: { boxShadow: shadows.card },
   content: { paddingBottom: GUTTER },
   spaced: { marginTop: 12, marginHorizontal: GUTTER },
 });

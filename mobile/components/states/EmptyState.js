@@ -3,11 +3,11 @@ import Button from '../Button';
 import Halo from '../Halo';
 import Text from '../Text';
 
-// An action is { title, onPress }.
-export default function EmptyState({ icon, message, hint, action }) {
+// An action is { title, onPress }. Where room is tight, `compact` leaves the picture out.
+export default function EmptyState({ icon, message, hint, action, compact }) {
   return (
     <View style={styles.state}>
-      {icon && <Halo icon={icon} />}
+      {!compact && <Halo icon={icon} />}
       <View style={styles.words}>
         <Text bold centred size="large">
           {message}

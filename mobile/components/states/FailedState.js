@@ -3,7 +3,7 @@ import useAnnouncement from '../../hooks/useAnnouncement';
 import useErrorMessage from '../../hooks/useErrorMessage';
 import EmptyState from './EmptyState';
 
-export default function FailedState({ error, onRetry }) {
+export default function FailedState({ error, onRetry, compact }) {
   const { t } = useTranslation();
   const messageFor = useErrorMessage();
   const message = messageFor(error);
@@ -13,6 +13,7 @@ export default function FailedState({ error, onRetry }) {
     <EmptyState
       icon="cloud-alert-outline"
       message={message}
+      compact={compact}
       action={{ title: t('common.retry'), onPress: onRetry }}
     />
   );

@@ -31,5 +31,6 @@ export const colors = {
 export const gradients = {
   brand: [colors.orange, '#FFA500', '#FF6347'],
   reward: [colors.orange, colors.white],
+  fadeOut: [colors.clearWhite, colors.white],
   shimmer: [colors.clearWhite, 'rgba(255, 255, 255, 0.6)', colors.clearWhite],
 };

@@ -17,7 +17,7 @@ import ReviewTextField from './ReviewTextField';
 import StarsField from './StarsField';
 import UploadProgress from './UploadProgress';
 
-export default function ReviewForm({ visit, onSaved }) {
+export default function ReviewForm({ visit, onSaved, onFailed }) {
   const { t } = useTranslation();
   const format = useFormat();
   const messageFor = useErrorMessage();
@@ -29,7 +29,7 @@ export default function ReviewForm({ visit, onSaved }) {
 
   function submit() {
     Keyboard.dismiss();
-    const send = (draft) => submission.mutate(draft, { onSuccess: onSaved });
+    const send = (draft) => submission.mutateAsync(draft).then(onSaved, onFailed);
     const showFaults = () => bodyRef.current.scrollTo({ y: 0 });
     form.handleSubmit(send, showFaults)();
   }
