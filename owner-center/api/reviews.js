@@ -1,0 +1,13 @@
+import { api } from './client';
+import { usePages, useWrite } from './queries';
+import { shopPath } from './shops';
+
+export function useReviews(shopId) {
+  return usePages(shopPath(shopId, '/reviews'));
+}
+
+export function useReply(shopId, reviewId) {
+  return useWrite('news.replyPosted', (form) =>
+    api.put(shopPath(shopId, `/reviews/${reviewId}/reply`), form),
+  );
+}

@@ -1,0 +1,35 @@
+import { Button } from '@mantine/core';
+import { mdiAlertCircleOutline, mdiWifiOff } from '@mdi/js';
+import { useTranslation } from 'react-i18next';
+import { errorMessage } from '../config/errorMessages';
+import EmptyState from './EmptyState';
+import Skeletons from './Skeletons';
+
+// Draws a query's data, or says why there is none yet. `skeleton` is the heights of what will come.
+export default function QueryState({ query, skeleton, children: draw }) {
+  const { t } = useTranslation();
+
+  if (query.data !== undefined) return draw(query.data);
+  if (query.isPaused) {
+    return (
+      <EmptyState
+        role="status"
+        icon={mdiWifiOff}
+        title={t('states.offlineTitle')}
+        message={t('states.offlineWaiting')}
+      />
+    );
+  }
+  if (query.isError) {
+    return (
+      <EmptyState
+        role="alert"
+        icon={mdiAlertCircleOutline}
+        title={t('states.failedTitle')}
+        message={errorMessage(query.error)}
+        action={<Button onClick={() => query.refetch()}>{t('common.retry')}</Button>}
+      />
+    );
+  }
+  return <Skeletons heights={skeleton} />;
+}

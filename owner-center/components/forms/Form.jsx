@@ -1,0 +1,38 @@
+import { Button, Stack } from '@mantine/core';
+import { mdiAlertCircleOutline, mdiHistory } from '@mdi/js';
+import { FormProvider, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import Notice from '../Notice';
+
+// Draws a form made by useServerForm: its fields, then any refusal, then its button.
+export default function Form({ form, submitLabel, isWaiting = false, children }) {
+  const { t } = useTranslation();
+  const { errors, isSubmitting } = useFormState({ control: form.methods.control });
+
+  const discardButton = (
+    <Button variant="subtle" size="sm" px="xs" onClick={form.draft.discard}>
+      {t('forms.discard')}
+    </Button>
+  );
+
+  return (
+    <FormProvider {...form.methods}>
+      <Stack component="form" noValidate onSubmit={form.submit}>
+        {form.draft.isRestored && (
+          <Notice icon={mdiHistory} action={discardButton}>
+            {t('forms.restored')}
+          </Notice>
+        )}
+        {children}
+        {errors.root && (
+          <Notice tone="problem" icon={mdiAlertCircleOutline}>
+            {errors.root.message}
+          </Notice>
+        )}
+        <Button type="submit" loading={isSubmitting} disabled={isWaiting}>
+          {submitLabel}
+        </Button>
+      </Stack>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,43 @@
+import { comingRun } from '@hanip/rules';
+import { Group, Paper, Text, Title } from '@mantine/core';
+import { useTranslation } from 'react-i18next';
+import { formatTimeRange, joinFacts } from '../../config/format';
+import EditAndRemove from '../EditAndRemove';
+import classes from './RoutineCard.module.css';
+import { toSlots, WEEKDAYS } from './routines';
+
+export default function RoutineCard({ routine, menu, ...actions }) {
+  const { t } = useTranslation();
+  const { weekdays, quantity } = routine;
+
+  const item = menu.find(({ id }) => id === routine.menuItemId);
+  const times = formatTimeRange(comingRun(toSlots(routine)[0]));
+  const days = WEEKDAYS.filter((day) => weekdays.includes(day)).map((day) => t(`weekdays.${day}`));
+  const name = `${days.join(', ')} ${times}`;
+
+  return (
+    <Paper component="article" aria-label={name} p="md" pb={6}>
+      <Title order={2} fz={22}>
+        {times}
+      </Title>
+      <div className={classes.week} aria-hidden>
+        {WEEKDAYS.map((day) => (
+          <span key={day} className={weekdays.includes(day) ? classes.chosenDay : classes.day}>
+            {t(`weekdays.${day}`)}
+          </span>
+        ))}
+      </div>
+      <Group justify="space-between" gap="xs" wrap="nowrap" mr={-10}>
+        <Text size="sm">{joinFacts(item?.name, quantity && t('offer.atMost', { quantity }))}</Text>
+        <EditAndRemove
+          name={name}
+          question={{
+            title: t('quietHours.removeTitle'),
+            message: t('quietHours.removeWarning', { name }),
+          }}
+          {...actions}
+        />
+      </Group>
+    </Paper>
+  );
+}

@@ -1,0 +1,42 @@
+import { SimpleGrid } from '@mantine/core';
+import { useTranslation } from 'react-i18next';
+import { useSaveSlots } from '../../api/schedule';
+import useServerForm from '../../hooks/useServerForm';
+import ChipsField from '../forms/ChipsField';
+import Field from '../forms/Field';
+import Form from '../forms/Form';
+import FreeItemField from '../forms/FreeItemField';
+import QuantityField from '../forms/QuantityField';
+import { routineFormSchema, slotsWithout, WEEKDAYS } from './routines';
+
+const AFTERNOON_LULL = { weekdays: [], start: '15:00', end: '17:00', quantity: null };
+
+function valuesOf({ weekdays, start, end, menuItemId, quantity }) {
+  return { weekdays: weekdays.map(String), start, end, menuItemId, quantity: `${quantity ?? ''}` };
+}
+
+// With no routine, it adds a new one to the week's slots.
+export default function RoutineForm({ shop, routine, slots, onSaved }) {
+  const { t } = useTranslation();
+  const days = WEEKDAYS.map((day) => ({ value: String(day), label: t(`weekdays.${day}`) }));
+
+  const form = useServerForm({
+    schema: routineFormSchema(slotsWithout(routine, slots)),
+    defaultValues: valuesOf(routine ?? { ...AFTERNOON_LULL, menuItemId: shop.menu[0].id }),
+    draftKey: `quietHours/${shop.id}/${routine?.id ?? 'new'}`,
+    send: useSaveSlots(shop.id).mutateAsync,
+    onSent: onSaved,
+  });
+
+  return (
+    <Form form={form} submitLabel={t('common.save')}>
+      <ChipsField name="weekdays" label={t('quietHours.days')} options={days} />
+      <SimpleGrid type="container" cols={{ base: 1, '290px': 2 }} spacing="xs" verticalSpacing="md">
+        <Field name="start" type="time" label={t('quietHours.start')} />
+        <Field name="end" type="time" label={t('quietHours.end')} />
+      </SimpleGrid>
+      <FreeItemField menu={shop.menu} />
+      <QuantityField />
+    </Form>
+  );
+}

@@ -1,0 +1,50 @@
+// The server keeps one slot a day. Owners think of a routine: the same offer on several weekdays.
+import { comingRun, slotSchema, slotsOverlap } from '@hanip/rules';
+import * as z from 'zod';
+import typedQuantity from '../forms/typedQuantity';
+
+// Monday first.
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
+
+export function toRoutines(slots) {
+  const routines = new Map();
+  for (const { weekday, start, end, menuItemId, quantity } of slots) {
+    const id = [start, end, menuItemId, quantity].join('/');
+    if (!routines.has(id)) routines.set(id, { id, start, end, menuItemId, quantity, weekdays: [] });
+    routines.get(id).weekdays.push(weekday);
+  }
+  return [...routines.values()].sort((one, other) => one.start.localeCompare(other.start));
+}
+
+export function toSlots({ weekdays, start, end, menuItemId, quantity }) {
+  return weekdays.map((weekday) => ({ weekday, start, end, menuItemId, quantity }));
+}
+
+export function slotsWithout(routine, slots) {
+  return toRoutines(slots)
+    .filter(({ id }) => id !== routine?.id)
+    .flatMap(toSlots);
+}
+
+// Reads the form of one routine, and gives the whole week's slots with it added.
+export function routineFormSchema(otherSlots) {
+  const { weekday } = slotSchema.shape;
+
+  return slotSchema
+    .safeExtend({
+      weekday: weekday.optional(),
+      weekdays: z.array(z.coerce.number().pipe(weekday)).min(1, 'daysRequired'),
+      quantity: typedQuantity,
+    })
+    .transform((routine) => [...otherSlots, ...toSlots(routine)])
+    .refine((slots) => !slotsOverlap(slots), { path: ['weekdays'], error: 'slotsOverlap' });
+}
+
+// The first run that has yet to start, if there are any slots.
+export function nextRun(slots, now) {
+  const runs = slots.map((slot) => {
+    const run = comingRun(slot, now);
+    return run.startsAt > now ? run : comingRun(slot, run.endsAt);
+  });
+  return runs.sort((one, other) => one.startsAt - other.startsAt)[0];
+}

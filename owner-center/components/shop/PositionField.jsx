@@ -1,0 +1,57 @@
+import { Button, Stack } from '@mantine/core';
+import {
+  mdiAlertOutline,
+  mdiCrosshairsGps,
+  mdiMapMarkerOffOutline,
+  mdiMapMarkerOutline,
+} from '@mdi/js';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { errorMessage } from '../../config/errorMessages';
+import useLocate from '../../hooks/useLocate';
+import Field from '../forms/Field';
+import Icon from '../Icon';
+import Notice from '../Notice';
+import { showToast } from '../Toast';
+import { formatPosition, needsApprovalAgain, typedPosition } from './position';
+
+export default function PositionField({ shop }) {
+  const { t } = useTranslation();
+  const { setValue } = useFormContext();
+  const { data: position } = typedPosition.safeParse(useWatch({ name: 'position' }));
+
+  const locate = useLocate((here) => {
+    setValue('position', formatPosition(here), { shouldValidate: true });
+    showToast(t('news.located'));
+  });
+
+  return (
+    <Stack gap="xs">
+      <Field
+        name="position"
+        label={t('shop.position')}
+        description={t('shop.positionHint')}
+        icon={mdiMapMarkerOutline}
+        autoComplete="off"
+        onInput={locate.reset}
+      />
+      <Button
+        variant="light"
+        size="sm"
+        leftSection={<Icon path={mdiCrosshairsGps} size={20} />}
+        loading={locate.isPending}
+        onClick={() => locate.mutate()}
+      >
+        {t('shop.locate')}
+      </Button>
+      {locate.isError && (
+        <Notice tone="problem" icon={mdiMapMarkerOffOutline}>
+          {errorMessage(locate.error)}
+        </Notice>
+      )}
+      {position && needsApprovalAgain(shop, position) && (
+        <Notice icon={mdiAlertOutline}>{t('shop.moveWarning')}</Notice>
+      )}
+    </Stack>
+  );
+}

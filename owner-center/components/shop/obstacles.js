@@ -1,0 +1,7 @@
+// Names what keeps a shop from starting an offer that only the operator can lift, or gives null.
+export function findObstacle(shop) {
+  if (shop.status === 'suspended') return 'suspended';
+  if (!shop.regionOpen) return 'regionClosed';
+  if (shop.status === 'pending') return 'pending';
+  return null;
+}

@@ -1,0 +1,20 @@
+export default {
+  orange: '#FF8C00',
+  amber: '#FFA500',
+  tomato: '#FF6347',
+  gold: '#F2BB26',
+  cream: '#FFF8E7',
+  // For text on orange or gold, where white is too faint.
+  ink: '#1A1A1A',
+  link: '#A85200',
+  text: '#333333',
+  quiet: '#666666',
+  ground: '#F6F6F6',
+  field: '#FAFAFA',
+  chip: '#F0F0F0',
+  line: '#E6E6E6',
+  good: '#1B7A43',
+  mint: '#E6F7EE',
+  bad: '#C0392B',
+  blush: '#FDECEA',
+};

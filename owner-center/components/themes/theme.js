@@ -1,0 +1,67 @@
+import { colorsTuple, createTheme, darken } from '@mantine/core';
+import colours from './colours';
+import classes from './theme.module.css';
+
+const SYSTEM_FONT =
+  "system-ui, -apple-system, 'Apple SD Gothic Neo', 'Noto Sans KR', 'Malgun Gothic', sans-serif";
+
+const field = { defaultProps: { size: 'md', radius: 'xl', errorProps: { role: 'alert' } } };
+
+export const theme = createTheme({
+  colors: { brand: colorsTuple(colours.orange) },
+  primaryColor: 'brand',
+  black: colours.ink,
+  autoContrast: true,
+  respectReducedMotion: true,
+  cursorType: 'pointer',
+  fontFamily: SYSTEM_FONT,
+  headings: {
+    fontFamily: `Kanit, ${SYSTEM_FONT}`,
+    fontWeight: '600',
+    sizes: {
+      h1: { fontSize: '1.625rem', lineHeight: '1.25' },
+      h2: { fontSize: '1.625rem', lineHeight: '1.25' },
+    },
+  },
+  radius: { sm: '0.5rem', md: '0.75rem', lg: '1.25rem', xl: '1.625rem' },
+  shadows: { xs: '0 1px 4px rgb(0 0 0 / 8%)' },
+  components: {
+    ActionIcon: {
+      defaultProps: { size: 44, radius: 'xl', variant: 'subtle', color: colours.text },
+    },
+    Button: { defaultProps: { size: 'md', radius: 'xl' }, classNames: { root: classes.button } },
+    Chip: { defaultProps: { icon: null }, classNames: { label: classes.chip } },
+    CloseButton: { defaultProps: { size: 44, iconSize: 24, radius: 'xl' } },
+    Input: { classNames: { wrapper: classes.input, section: classes.inputSection } },
+    InputWrapper: {
+      defaultProps: { inputWrapperOrder: ['label', 'input', 'error', 'description'] },
+      classNames: { label: classes.label, description: classes.note, error: classes.note },
+    },
+    NativeSelect: field,
+    Paper: { defaultProps: { radius: 'md', shadow: 'xs' } },
+    PasswordInput: field,
+    Textarea: { defaultProps: { ...field.defaultProps, radius: 'md' } },
+    TextInput: field,
+  },
+});
+
+// Style sheets read each colour as var(--hanip-<name>).
+export function cssVariables() {
+  const named = Object.entries(colours).map(([name, colour]) => [`--hanip-${name}`, colour]);
+  return {
+    variables: Object.fromEntries(named),
+    light: {
+      '--mantine-color-text': colours.text,
+      '--mantine-color-dimmed': colours.quiet,
+      '--mantine-color-placeholder': colours.quiet,
+      '--mantine-color-error': colours.bad,
+      '--mantine-color-anchor': colours.link,
+      '--mantine-color-default-border': colours.line,
+      '--mantine-color-brand-filled-hover': darken(colours.orange, 0.06),
+      '--mantine-color-brand-light': colours.cream,
+      '--mantine-color-brand-light-hover': darken(colours.cream, 0.03),
+      '--mantine-color-brand-light-color': colours.link,
+    },
+    dark: {},
+  };
+}

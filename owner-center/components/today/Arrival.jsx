@@ -1,0 +1,59 @@
+import { visitStatus } from '@hanip/rules';
+import { Button, Text } from '@mantine/core';
+import { useId } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useHandOver } from '../../api/visits';
+import { formatPastTime, joinFacts } from '../../config/format';
+import Tag from '../Tag';
+import colours from '../themes/colours';
+import { showErrorToast } from '../Toast';
+import classes from './Counter.module.css';
+
+export default function Arrival({ shop, visit, now }) {
+  const { t } = useTranslation();
+  const codeId = useId();
+  const handOver = useHandOver(shop.id, visit.id);
+
+  const status = visitStatus(visit, now);
+  const isWaiting = status === 'verified';
+  // A reward outlives its offer, so it may not be the item that the screen shows above.
+  const isOtherItem = visit.serviceItemName !== shop.session?.serviceItemName;
+  const whichVisit =
+    visit.visitNumber === 1
+      ? t('counter.firstVisit')
+      : t('counter.visit', { count: visit.visitNumber, ordinal: true });
+
+  return (
+    <li className={classes.arrival}>
+      <span id={codeId} className={classes.code}>
+        {visit.code}
+      </span>
+      <div className={classes.customer}>
+        <Text size="sm" fw={700}>
+          {visit.displayName ?? t('counter.formerCustomer')}
+        </Text>
+        <Text size="xs" c="dimmed">
+          {joinFacts(formatPastTime(visit.verifiedAt, now), whichVisit)}
+        </Text>
+        {isWaiting && isOtherItem && (
+          <Text size="xs" fw={700} c={colours.link}>
+            {visit.serviceItemName}
+          </Text>
+        )}
+      </div>
+      {isWaiting ? (
+        <Button
+          size="sm"
+          className={classes.handOver}
+          aria-describedby={codeId}
+          loading={handOver.isPending}
+          onClick={() => handOver.mutate(undefined, { onError: showErrorToast })}
+        >
+          {t('counter.handOver')}
+        </Button>
+      ) : (
+        <Tag tone={status === 'redeemed' ? 'good' : 'quiet'}>{t(`counter.${status}`)}</Tag>
+      )}
+    </li>
+  );
+}

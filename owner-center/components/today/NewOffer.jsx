@@ -1,0 +1,55 @@
+import { Paper, Text, Title } from '@mantine/core';
+import { mdiClockOutline } from '@mdi/js';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useStartOffer } from '../../api/offers';
+import { formatLength } from '../../config/format';
+import useServerForm from '../../hooks/useServerForm';
+import ChipsField from '../forms/ChipsField';
+import Field from '../forms/Field';
+import Form from '../forms/Form';
+import FreeItemField from '../forms/FreeItemField';
+import QuantityField from '../forms/QuantityField';
+import { offerFormSchema, UNTIL } from './offerForm';
+
+const USUAL_MINUTES = [30, 60, 120];
+
+export default function NewOffer({ shop }) {
+  const { t } = useTranslation();
+  const form = useServerForm({
+    schema: offerFormSchema,
+    defaultValues: { menuItemId: shop.menu[0].id, duration: '60', until: '', quantity: '' },
+    send: useStartOffer(shop.id).mutateAsync,
+  });
+  const duration = useWatch({ control: form.methods.control, name: 'duration' });
+
+  const durations = [
+    ...USUAL_MINUTES.map((minutes) => ({ value: String(minutes), label: formatLength(minutes) })),
+    { value: UNTIL, label: t('offer.chooseEnd') },
+  ];
+
+  return (
+    <Paper p="md">
+      <Title order={2}>{t('offer.quietNow')}</Title>
+      <Text size="sm" c="dimmed" mb="sm">
+        {shop.bookmarkCount > 0
+          ? t('offer.followers', { count: shop.bookmarkCount })
+          : t('offer.intro')}
+      </Text>
+      <Form form={form} submitLabel={t('offer.start')}>
+        <FreeItemField menu={shop.menu} />
+        <ChipsField name="duration" label={t('offer.duration')} options={durations} />
+        {duration === UNTIL && (
+          <Field
+            name="until"
+            type="time"
+            label={t('offer.endTime')}
+            description={t('offer.seoulTime')}
+            icon={mdiClockOutline}
+          />
+        )}
+        <QuantityField />
+      </Form>
+    </Paper>
+  );
+}

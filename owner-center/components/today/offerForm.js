@@ -1,0 +1,49 @@
+import {
+  findEndProblem,
+  MAX_OFFER_MS,
+  MINUTE_MS,
+  newOfferSchema,
+  SHOP_TIME_ZONE,
+  slotLength,
+  timeAfter,
+} from '@hanip/rules';
+import * as z from 'zod';
+import typedQuantity from '../forms/typedQuantity';
+
+// The form's `duration` is a number of minutes, or this to end at its `until` instead.
+export const UNTIL = 'until';
+
+const seoulClock = new Intl.DateTimeFormat('en-GB', {
+  timeZone: SHOP_TIME_ZONE,
+  timeStyle: 'short',
+});
+
+// When Seoul's clocks next show "HH:mm", which may be tomorrow.
+function nextClockTime(clockTime, now) {
+  const thisMinute = Math.floor(now / MINUTE_MS) * MINUTE_MS;
+  return timeAfter(thisMinute, slotLength({ start: seoulClock.format(now), end: clockTime }));
+}
+
+// Stops a minute short of the limit, which a clock slightly ahead of the server's would pass.
+export function endAfterMinutes(minutes) {
+  return timeAfter(new Date(), Math.min(minutes * MINUTE_MS, MAX_OFFER_MS - MINUTE_MS));
+}
+
+export function plannedMinutes({ startedAt, endsAt }) {
+  return Math.max(1, Math.round((new Date(endsAt) - new Date(startedAt)) / MINUTE_MS));
+}
+
+function endOf({ duration, until }) {
+  return duration === UNTIL ? nextClockTime(until, new Date()) : endAfterMinutes(Number(duration));
+}
+
+function hasUsableEnd(values) {
+  if (values.duration === UNTIL && values.until === '') return false;
+  return findEndProblem({ startedAt: new Date(), endsAt: endOf(values) }) === null;
+}
+
+export const offerFormSchema = newOfferSchema
+  .omit({ endsAt: true })
+  .extend({ duration: z.string(), until: z.string(), quantity: typedQuantity })
+  .refine(hasUsableEnd, { path: ['until'], error: 'endOutOfReach' })
+  .transform(({ menuItemId, quantity, ...end }) => ({ menuItemId, quantity, endsAt: endOf(end) }));

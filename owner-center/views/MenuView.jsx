@@ -1,0 +1,47 @@
+import { Paper, SimpleGrid } from '@mantine/core';
+import { mdiSilverwareForkKnife } from '@mdi/js';
+import { useTranslation } from 'react-i18next';
+import AddButton from '../components/AddButton';
+import EmptyState from '../components/EmptyState';
+import MenuItemCard from '../components/menu/MenuItemCard';
+import MenuItemForm from '../components/menu/MenuItemForm';
+import Dialog from '../components/modals/Dialog';
+import Page from '../components/Page';
+import useCurrentShop from '../hooks/useCurrentShop';
+import useEditor from '../hooks/useEditor';
+
+export default function MenuView() {
+  const { t } = useTranslation();
+  const shop = useCurrentShop();
+  const editor = useEditor();
+
+  return (
+    <Page
+      title={t('menu.title')}
+      intro={t('menu.intro')}
+      action={<AddButton onClick={editor.add}>{t('menu.add')}</AddButton>}
+    >
+      {shop.menu.length === 0 && (
+        <Paper>
+          <EmptyState
+            icon={mdiSilverwareForkKnife}
+            title={t('menu.emptyTitle')}
+            message={t('menu.empty')}
+          />
+        </Paper>
+      )}
+      <SimpleGrid cols={{ base: 2, xs: 3, md: 4 }} spacing="sm">
+        {shop.menu.map((item) => (
+          <MenuItemCard key={item.id} item={item} onEdit={() => editor.edit(item)} />
+        ))}
+      </SimpleGrid>
+      <Dialog
+        opened={editor.isOpen}
+        title={t(editor.subject ? 'menu.edit' : 'menu.add')}
+        onClose={editor.close}
+      >
+        <MenuItemForm shop={shop} item={editor.subject} onSaved={editor.close} />
+      </Dialog>
+    </Page>
+  );
+}

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { useSlots } from '../api/schedule';
+import AddButton from '../components/AddButton';
+import Dialog from '../components/modals/Dialog';
+import Page from '../components/Page';
+import QueryState from '../components/QueryState';
+import RoutineForm from '../components/quiet-hours/RoutineForm';
+import RoutineList from '../components/quiet-hours/RoutineList';
+import ObstacleNotice from '../components/shop/ObstacleNotice';
+import useCurrentShop from '../hooks/useCurrentShop';
+import useEditor from '../hooks/useEditor';
+
+export default function QuietHoursView() {
+  const { t } = useTranslation();
+  const shop = useCurrentShop();
+  const slotsQuery = useSlots(shop.id);
+  const editor = useEditor();
+  const canEdit = slotsQuery.data !== undefined && shop.menu.length > 0;
+
+  return (
+    <Page
+      title={t('quietHours.title')}
+      intro={t('quietHours.intro')}
+      action={canEdit && <AddButton onClick={editor.add}>{t('quietHours.add')}</AddButton>}
+    >
+      <ObstacleNotice shop={shop} />
+      <QueryState query={slotsQuery} skeleton={[140, 140]}>
+        {(slots) => <RoutineList shop={shop} slots={slots} onEdit={editor.edit} />}
+      </QueryState>
+      {canEdit && (
+        <Dialog
+          opened={editor.isOpen}
+          title={t(editor.subject ? 'quietHours.edit' : 'quietHours.add')}
+          onClose={editor.close}
+        >
+          <RoutineForm
+            shop={shop}
+            routine={editor.subject}
+            slots={slotsQuery.data}
+            onSaved={editor.close}
+          />
+        </Dialog>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,29 @@
+import { signUpSchema } from '@hanip/rules';
+import { mdiAccountOutline } from '@mdi/js';
+import { useTranslation } from 'react-i18next';
+import CodeFlow from '../components/auth/CodeFlow';
+import PasswordField from '../components/auth/PasswordField';
+import Field from '../components/forms/Field';
+
+export default function SignUpView() {
+  const { t } = useTranslation();
+
+  return (
+    <CodeFlow
+      purpose="signup"
+      title={t('auth.createAnAccount')}
+      intro={t('auth.signUpIntro')}
+      schema={signUpSchema}
+      defaultValues={{ displayName: '', password: '' }}
+      submitLabel={t('auth.createAccount')}
+    >
+      <Field
+        name="displayName"
+        label={t('auth.name')}
+        icon={mdiAccountOutline}
+        autoComplete="name"
+      />
+      <PasswordField label={t('auth.password')} isNew />
+    </CodeFlow>
+  );
+}

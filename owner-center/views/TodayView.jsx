@@ -1,0 +1,46 @@
+import { isOfferActive, rewardExpiresAt } from '@hanip/rules';
+import { Stack, VisuallyHidden } from '@mantine/core';
+import { useTranslation } from 'react-i18next';
+import { useArrivals } from '../api/visits';
+import Columns from '../components/Columns';
+import PageTitle from '../components/PageTitle';
+import ObstacleNotice from '../components/shop/ObstacleNotice';
+import { findObstacle } from '../components/shop/obstacles';
+import Checklist from '../components/today/Checklist';
+import Counter from '../components/today/Counter';
+import LiveOffer from '../components/today/LiveOffer';
+import OfferChoices from '../components/today/OfferChoices';
+import useCurrentShop from '../hooks/useCurrentShop';
+import useNow from '../hooks/useNow';
+
+export default function TodayView() {
+  const { t } = useTranslation();
+  const shop = useCurrentShop();
+  const now = useNow();
+  const arrivalsQuery = useArrivals(shop.id);
+
+  const isNewShop = shop.lastSession === null;
+  const isOffering = isOfferActive(shop.session, now);
+  const canStart = !isOffering && !findObstacle(shop);
+
+  // Whoever takes the last item ends the offer, and mustn't drop below the form for the next one.
+  const hasRecentArrival = arrivalsQuery.data?.some((visit) => rewardExpiresAt(visit) > now);
+  const isCounterFirst = isOffering || hasRecentArrival;
+  const counter = !isNewShop && <Counter shop={shop} query={arrivalsQuery} now={now} />;
+
+  return (
+    <Stack gap="sm">
+      <VisuallyHidden component="div">
+        <PageTitle>{t('today.title')}</PageTitle>
+      </VisuallyHidden>
+      <ObstacleNotice shop={shop} />
+      <Columns>
+        {isNewShop && <Checklist shop={shop} />}
+        {isOffering && <LiveOffer offer={shop.session} />}
+        {isCounterFirst && counter}
+        {canStart && <OfferChoices shop={shop} now={now} />}
+        {!isCounterFirst && counter}
+      </Columns>
+    </Stack>
+  );
+}
