@@ -16,9 +16,13 @@ const tokenStore = {
   clear: async () => localStorage.removeItem(TOKEN_KEY),
 };
 
+async function openSettings() {
+  window.alert('A phone would open its settings. Here, the controls set the permissions.');
+}
+
 const links = {
-  openSettings: async () =>
-    window.alert('A phone would open its settings. Here, the controls set the permissions.'),
+  openSettings,
+  openLocationSettings: openSettings,
   openDirections: async ({ name }) => window.alert(`A phone would open its maps app at ${name}.`),
 };
 

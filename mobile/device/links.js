@@ -1,9 +1,15 @@
-import { openSettings, openURL } from 'expo-linking';
+import { openSettings, openURL, sendIntent } from 'expo-linking';
 import { Platform } from 'react-native';
 
 export const links = {
   openSettings: () => openSettings(),
   openDirections: (place) => openURL(directionsUrl(place)),
+
+  // The switch for the whole phone is not on the app's own page. Only Android can open it.
+  openLocationSettings() {
+    if (Platform.OS === 'ios') return openSettings();
+    return sendIntent('android.settings.LOCATION_SOURCE_SETTINGS');
+  },
 };
 
 function directionsUrl({ name, lat, lng }) {

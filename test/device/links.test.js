@@ -1,6 +1,7 @@
 import { links } from '@hanip/mobile/device/links';
 import { Linking, Platform } from 'react-native';
 
+beforeEach(() => jest.clearAllMocks());
 afterEach(() => jest.restoreAllMocks());
 
 test.each([
@@ -26,6 +27,22 @@ test('rejects when the phone has no maps app', async () => {
 
 test("opens the app's page in the system's settings", async () => {
   await links.openSettings();
+
+  expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+test("on Android, leads to the phone's own location switch", async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+
+  await links.openLocationSettings();
+
+  expect(Linking.sendIntent.mock.lastCall[0]).toBe('android.settings.LOCATION_SOURCE_SETTINGS');
+});
+
+test('on iOS, which has no link to that switch, leads to the settings', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+
+  await links.openLocationSettings();
 
   expect(Linking.openSettings).toHaveBeenCalled();
 });
