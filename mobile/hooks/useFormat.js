@@ -9,10 +9,13 @@ dayjs.extend(duration);
 dayjs.extend(localizedFormat);
 dayjs.extend(relativeTime);
 
+const NO_BREAK_SPACE = '\u00a0';
+
 // Times, amounts and distances, in the user's language.
 export default function useFormat() {
   const { t, i18n } = useTranslation();
   const local = (time) => dayjs(time).locale(i18n.language);
+  const timeOfDay = (time) => local(time).format('LT').replace(' ', NO_BREAK_SPACE);
 
   function day(time) {
     const today = dayjs();
@@ -36,10 +39,9 @@ export default function useFormat() {
     day,
     age,
     distance,
-    time: (time) => local(time).format('LT'),
+    time: timeOfDay,
     timeWithSeconds: (time) => local(time).format('LTS'),
-    dayAndTime: (time) =>
-      t('formats.dayAndTime', { day: day(time), time: local(time).format('LT') }),
+    dayAndTime: (time) => t('formats.dayAndTime', { day: day(time), time: timeOfDay(time) }),
     // Rounded up, so that it never reads 00:00 while there is still a wait.
     wait: (seconds) => dayjs.duration(Math.ceil(seconds / 60), 'minutes').format('HH:mm'),
     won: (amount) => t('formats.won', { amount }),

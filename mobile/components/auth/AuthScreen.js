@@ -39,7 +39,7 @@ export default function AuthScreen({ title, onBack, children }) {
 
 const styles = StyleSheet.create({
   statusBar: { backgroundColor: colors.gold },
-  page: { gap: 28, paddingTop: 0, paddingHorizontal: 0 },
+  page: { gap: 22, paddingTop: 0, paddingHorizontal: 0 },
   back: { position: 'absolute', top: 8, left: GUTTER, zIndex: 1 },
   body: { flexGrow: 1, gap: 18, paddingHorizontal: '7.5%' },
 });

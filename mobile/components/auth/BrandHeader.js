@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import useIsShortScreen from '../../hooks/useIsShortScreen';
 import DisplayText from '../DisplayText';
 import Icon from '../Icon';
 import Row from '../layout/Row';
@@ -10,17 +11,21 @@ const CORNER = 50;
 
 export default function BrandHeader() {
   const { t } = useTranslation();
+  const isShortScreen = useIsShortScreen();
+
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isShortScreen && styles.compact]}>
       <Row gap={0}>
         <Icon name="map-marker-star" size={46} color="ink" />
         <DisplayText size="wordmark" color="ink" allowFontScaling={false}>
           hanip
         </DisplayText>
       </Row>
-      <Text centred color="ink">
-        {t('auth.tagline')}
-      </Text>
+      {!isShortScreen && (
+        <Text centred color="ink">
+          {t('auth.tagline')}
+        </Text>
+      )}
     </View>
   );
 }
@@ -36,4 +41,5 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: CORNER,
     backgroundColor: colors.gold,
   },
+  compact: { paddingTop: 0, paddingBottom: 16 },
 });

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -8,9 +8,11 @@ import { colors, radii } from '../themes';
 
 const ACTION_WIDTH = 110;
 
+// `children` is a function of isSwiping, so that letting go of a swipe need not count as a tap.
 export default function SwipeToRemove({ onRemove, children }) {
   const { t } = useTranslation();
   const swipeableRef = useRef(null);
+  const [isSwiping, setIsSwiping] = useState(false);
 
   function remove() {
     // Closed again, in case the removal fails and the row stays.
@@ -34,10 +36,12 @@ export default function SwipeToRemove({ onRemove, children }) {
       renderRightActions={renderAction}
       rightThreshold={ACTION_WIDTH * 0.7}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
       onSwipeableOpen={remove}
+      onSwipeableClose={() => setIsSwiping(false)}
       containerStyle={styles.container}
     >
-      {children}
+      {children(isSwiping)}
     </ReanimatedSwipeable>
   );
 }

@@ -10,20 +10,24 @@ export default function VisitHeading({ visit, when, children }) {
   return (
     <Row>
       <Photo path={visit.photoUrl} style={styles.photo} />
-      <View style={styles.words}>
-        <Text bold numberOfLines={2}>
-          {visit.shopName}
-        </Text>
-        <Text size="small" color="quiet">
-          {format.facts(visit.serviceItemName, when)}
-        </Text>
+      <View style={styles.besidePhoto}>
+        <View style={styles.words}>
+          <Text bold numberOfLines={2}>
+            {visit.shopName}
+          </Text>
+          <Text size="small" color="quiet">
+            {format.facts(visit.serviceItemName, when)}
+          </Text>
+        </View>
+        {children}
       </View>
-      {children}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   photo: { width: 46, height: 46, borderRadius: radii.round },
-  words: { flex: 1 },
+  // On a narrow screen, the children drop below the words.
+  besidePhoto: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+  words: { flexGrow: 1, flexBasis: 150 },
 });

@@ -9,7 +9,8 @@ import Frosted from './Frosted';
 import TabButton from './TabButton';
 
 const SIDE_MARGIN = 20;
-const INDICATOR_WIDTH = 48;
+const SIDE_PADDING = 10;
+const INDICATOR_WIDTH = 44;
 
 export default function TabBar({ state, navigation }) {
   const { t } = useTranslation();
@@ -17,7 +18,7 @@ export default function TabBar({ state, navigation }) {
   const { width } = useWindowDimensions();
   const openRewards = useVisitSummary().data?.openRewards ?? 0;
 
-  const tabWidth = (width - 2 * SIDE_MARGIN) / state.routes.length;
+  const tabWidth = (width - 2 * (SIDE_MARGIN + SIDE_PADDING)) / state.routes.length;
   const offset = (state.index + 0.5) * tabWidth - INDICATOR_WIDTH / 2;
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: withSpring(offset) }] }));
 
@@ -64,10 +65,11 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
   },
   pill: { overflow: 'hidden', borderRadius: radii.round },
-  tabs: { flexDirection: 'row' },
+  tabs: { flexDirection: 'row', paddingHorizontal: SIDE_PADDING },
   indicator: {
     position: 'absolute',
     top: 0,
+    left: SIDE_PADDING,
     width: INDICATOR_WIDTH,
     height: 5,
     borderBottomLeftRadius: radii.tag,

@@ -36,7 +36,7 @@ function ShopRow({ shop, metres, onOpen }) {
       />
       <View style={styles.words}>
         <Row gap={8}>
-          <Text bold numberOfLines={1} style={styles.wide}>
+          <Text bold numberOfLines={2} style={styles.wide}>
             {shop.name}
           </Text>
           <RatingTag shop={shop} />

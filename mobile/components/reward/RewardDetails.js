@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useAnnouncement from '../../hooks/useAnnouncement';
 import useFormat from '../../hooks/useFormat';
+import useIsShortScreen from '../../hooks/useIsShortScreen';
 import useVisitStatus from '../../hooks/useVisitStatus';
 import DisplayText from '../DisplayText';
 import Icon from '../Icon';
@@ -10,6 +11,8 @@ import Text from '../Text';
 import { GUTTER, colors, radii } from '../themes';
 import LiveClock from './LiveClock';
 import StaffCode from './StaffCode';
+
+const LONG_NAME_LENGTH = 14;
 
 const MARKS = {
   verified: { icon: 'check-circle', color: 'good' },
@@ -59,17 +62,19 @@ export default function RewardDetails({ query }) {
   const format = useFormat();
   const { status, isOpen } = useVisitStatus(visit);
   const { icon, color } = MARKS[status];
+  const hasLongName = visit.serviceItemName.length > LONG_NAME_LENGTH;
+  const isShortScreen = useIsShortScreen();
   const heading = t(`reward.headings.${status}`);
   useAnnouncement(heading);
 
   return (
     <>
       <View style={styles.summary}>
-        <Icon name={icon} size={54} color={color} />
+        {!isShortScreen && <Icon name={icon} size={54} color={color} />}
         <Text bold centred color={color}>
           {heading}
         </Text>
-        <DisplayText role="heading" centred size="large">
+        <DisplayText role="heading" centred size={hasLongName ? 'small' : 'large'}>
           {visit.serviceItemName}
         </DisplayText>
         <Text centred color="quiet">

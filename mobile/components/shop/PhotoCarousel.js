@@ -1,12 +1,15 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Carousel } from 'react-native-reanimated-carousel';
-import { useTranslation } from 'react-i18next';
+import useIsShortScreen from '../../hooks/useIsShortScreen';
 import Photo from '../Photo';
 import Tag from '../Tag';
 import { GUTTER, categoryIcons, radii } from '../themes';
 
-export const CAROUSEL_HEIGHT = 270;
+export function useCarouselHeight() {
+  return useIsShortScreen() ? 200 : 270;
+}
 
 // Leaves vertical drags to the page.
 function claimSidewaysDrags(gesture) {
@@ -18,7 +21,7 @@ export default function PhotoCarousel({ shop }) {
   const { width } = useWindowDimensions();
   const [shownIndex, setShownIndex] = useState(0);
   const total = shop.photoUrls.length;
-  const size = { width, height: CAROUSEL_HEIGHT };
+  const size = { width, height: useCarouselHeight() };
 
   if (total < 2) {
     return (

@@ -12,7 +12,7 @@ import ReviewCard from '../review/ReviewCard';
 import ReviewInvitation from '../review/ReviewInvitation';
 import NextPage from '../states/NextPage';
 import { GUTTER, HEADER_HEIGHT, radii, shadows } from '../themes';
-import { CAROUSEL_HEIGHT } from './PhotoCarousel';
+import { useCarouselHeight } from './PhotoCarousel';
 import ShopOverview from './ShopOverview';
 
 // One list: the shop is its header, and the reviews are its rows.
@@ -24,11 +24,12 @@ export default function ShopPage({ query }) {
 
   const listRef = useRef(null);
   const headerHeight = useSafeAreaInsets().top + HEADER_HEIGHT;
+  const panelTop = useCarouselHeight() - radii.panel;
   const [overviewHeight, setOverviewHeight] = useState(0);
   const [isPastPhoto, setIsPastPhoto] = useState(false);
 
   function handleScroll({ nativeEvent }) {
-    setIsPastPhoto(nativeEvent.contentOffset.y > CAROUSEL_HEIGHT - radii.panel - headerHeight);
+    setIsPastPhoto(nativeEvent.contentOffset.y > panelTop - headerHeight);
   }
 
   const aboveReviews = (
