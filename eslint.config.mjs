@@ -25,7 +25,7 @@ const AXIOS = { group: ['axios', '**/api/client'], message: 'Call a hook from ap
 const NOT_IN_HERMES = 'Hermes does not have this.';
 
 export default defineConfig([
-  globalIgnores(['**/dist/', '**/.expo/', '**/test-results/', 'dev/.data/']),
+  globalIgnores(['**/dist/', '**/.expo/', '**/test-results/']),
   expo,
   {
     languageOptions: { ecmaVersion: 'latest' },

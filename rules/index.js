@@ -13,6 +13,7 @@ export * from './schemas/alerts.js';
 export * from './schemas/fields.js';
 export * from './schemas/map.js';
 export * from './schemas/offers.js';
+export * from './schemas/phone.js';
 export * from './schemas/reviews.js';
 export * from './schemas/shops.js';
 export * from './schemas/visits.js';

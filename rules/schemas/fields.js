@@ -1,7 +1,7 @@
 // A failed rule's message is a short key, such as `required`, that each screen words in its own
 // language. A rule that only a faulty client can break keeps zod's English message.
 import * as z from 'zod';
-import { MAX_NAME_LENGTH } from '../limits.js';
+import { CODE_DIGITS, MAX_NAME_LENGTH } from '../limits.js';
 import { countCharacters, tidyLine, tidyText } from '../text.js';
 
 // Control characters other than line breaks and tabs, and halves of a surrogate pair.
@@ -29,6 +29,11 @@ export const nameField = lineField({ max: MAX_NAME_LENGTH });
 export const idField = z.guid().toLowerCase();
 export const latitudeField = z.number('invalidPosition').min(-90).max(90);
 export const longitudeField = z.number('invalidPosition').min(-180).max(180);
+
+export const codeField = z
+  .string('required')
+  .overwrite((typed) => typed.normalize('NFKC').replace(/[\s-]/g, ''))
+  .regex(new RegExp(`^\\d{${CODE_DIGITS}}$`), 'invalidCode');
 
 export function photoKeysField(max) {
   return z

@@ -5,8 +5,10 @@ import { latitudeField, longitudeField } from './fields.js';
 
 // Not z.coerce, which reads an empty string as 0.
 const numberInText = z.string().trim().min(1, 'required').transform(Number);
-const latitude = numberInText.pipe(latitudeField);
-const longitude = numberInText.pipe(longitudeField);
+// Rounded, because a number as small as 5e-324 underflows in PostgreSQL's geometry.
+const degrees = numberInText.transform((number) => Number(number.toFixed(20)));
+const latitude = degrees.pipe(latitudeField);
+const longitude = degrees.pipe(longitudeField);
 
 const bbox = z
   .string('required')

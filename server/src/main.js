@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { ConsoleLogger } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import { DataSource } from 'typeorm';
@@ -30,10 +31,15 @@ async function serve() {
   await app.init();
   await app.get(PhotoFiles).prepareFolder();
   await app.get(JobRunner).start();
-  await app.listen(settings.PORT, settings.HOST).catch((error) => {
+  await listen(app.getHttpServer(), settings);
+}
+
+// Not app.listen(), which logs a failure in its own words before we can name the setting.
+async function listen(server, { HOST, PORT }) {
+  await once(server.listen(PORT, HOST), 'listening').catch((error) => {
     throw new UsageError(`Can't listen on HOST and PORT: ${error.message}`);
   });
-  logger.log(`Listening on ${await app.getUrl()}`);
+  logger.log(`Listening on http://${HOST}:${server.address().port}`);
 }
 
 await serve().catch(exitWith);

@@ -1,27 +1,15 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { DataSource } from 'typeorm';
 import { SignInsService } from '../accounts/sign-ins.service.js';
 import { SignUpBlocksService } from '../accounts/sign-up-blocks.service.js';
 import { User } from '../accounts/user.entity.js';
-import { UsersService } from '../accounts/users.service.js';
 import { PhotosService } from '../media/photos.service.js';
 import { ReviewsService } from '../reviews/reviews.service.js';
 import { VisitsService } from '../visits/visits.service.js';
 
 @Injectable()
-@Dependencies(
-  DataSource,
-  UsersService,
-  SignInsService,
-  SignUpBlocksService,
-  PhotosService,
-  VisitsService,
-  ReviewsService,
-)
+@Dependencies(SignInsService, SignUpBlocksService, PhotosService, VisitsService, ReviewsService)
 export class AccountDeletionService {
-  constructor(database, users, signIns, signUpBlocks, photos, visits, reviews) {
-    this.database = database;
-    this.users = users;
+  constructor(signIns, signUpBlocks, photos, visits, reviews) {
     this.signIns = signIns;
     this.signUpBlocks = signUpBlocks;
     this.photos = photos;
@@ -30,16 +18,13 @@ export class AccountDeletionService {
   }
 
   delete(userId) {
-    return this.database.transaction(async (manager) => {
-      const user = await this.users.lock(manager, userId);
-
+    return this.signIns.endAllAnd(userId, async (manager, user) => {
       const cooldownEndsAt = await this.visits.lastCooldownEnd(manager, userId);
       if (cooldownEndsAt) await this.signUpBlocks.block(manager, user, cooldownEndsAt);
 
       await this.reviews.deleteWhere(manager, { userId });
       await this.photos.discard(manager, { uploaderId: userId });
       await this.visits.anonymise(manager, userId);
-      await this.signIns.end({ userId }, manager);
       // Bookmarks, push tokens, reports and the record of alerts go with this row.
       await manager.delete(User, userId);
     });

@@ -82,9 +82,8 @@ export class EmailAuthService {
 
     const passwordHash = await argon2.hash(form.password);
     await this.rateLimits.forgive('wrongPasswordsPerAccount', identity);
-    return this.database.transaction(async (manager) => {
+    return this.signIns.endAllAnd(user.id, async (manager) => {
       await manager.update(User, user.id, { passwordHash });
-      await this.signIns.end({ userId: user.id }, manager);
       return this.signIns.begin(manager, user);
     });
   }

@@ -8,6 +8,7 @@ import { deleteReturning } from '../database/delete-returning.js';
 import { poolOf } from '../database/pool.js';
 import { presentUser } from './present-user.js';
 import { SignIn } from './sign-in.entity.js';
+import { UsersService } from './users.service.js';
 
 const SIGN_IN_LIFETIME_MS = 90 * DAY_MS;
 
@@ -16,13 +17,14 @@ function hashToken(token) {
 }
 
 @Injectable()
-@Dependencies(DataSource)
+@Dependencies(DataSource, UsersService)
 export class SignInsService {
   // Emits the id of each sign-in that ends.
   ended = new Subject();
 
-  constructor(database) {
+  constructor(database, users) {
     this.database = database;
+    this.users = users;
   }
 
   async begin(manager, user) {
@@ -48,12 +50,26 @@ export class SignInsService {
     return rows[0] ?? null;
   }
 
-  async end(where, manager = this.database.manager) {
-    const ids = await deleteReturning(manager, SignIn, where, 'id');
-    for (const id of ids) this.ended.next(id);
+  async end(where) {
+    this.announceEnded(await deleteReturning(this.database.manager, SignIn, where, 'id'));
+  }
+
+  // Ends all of an account's sign-ins in one transaction with `work`, and gives its result.
+  async endAllAnd(userId, work) {
+    const [ids, result] = await this.database.transaction(async (manager) => {
+      const user = await this.users.lock(manager, userId);
+      const endedIds = await deleteReturning(manager, SignIn, { userId }, 'id');
+      return [endedIds, await work(manager, user)];
+    });
+    this.announceEnded(ids);
+    return result;
   }
 
   endExpired() {
     return this.end({ expiresAt: LessThan(new Date()) });
+  }
+
+  announceEnded(ids) {
+    for (const id of ids) this.ended.next(id);
   }
 }

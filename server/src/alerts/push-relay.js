@@ -1,15 +1,17 @@
 import { SECOND_MS } from '@hanip/rules';
-import { Dependencies, Injectable, Logger } from '@nestjs/common';
+import { Dependencies, HttpStatus, Injectable, Logger } from '@nestjs/common';
 import { SETTINGS } from '../settings/settings.module.js';
 import { toRelayNotification } from './relay-notification.js';
 
 const MAX_ALERTS_PER_POST = 100;
-const TIMEOUT_MS = 10 * SECOND_MS;
+// Longer than fetch's own 10 s to connect, which tells us that nothing was sent.
+const TIMEOUT_MS = 12 * SECOND_MS;
 
 const DEAD_TOKEN = /Unregistered|ExpiredToken|NotRegistered|Requested entity was not found/;
 // One wrong relay setting gives these for every token, so they are no reason to drop one.
 const MISMATCHED_TOKEN = /BadDeviceToken|DeviceTokenNotForTopic/;
-const NEVER_CONNECTED = /^(ECONNREFUSED|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH|ENETUNREACH)$/;
+const NEVER_CONNECTED =
+  /ECONNREFUSED|ENOTFOUND|EAI_AGAIN|UNREACH|CONNECT_TIMEOUT|CERT|SSL|SIGNATURE/;
 
 // Speaks to the operator's gorush relay. Each alert comes back with one outcome:
 //   done       delivered, or possibly so, and never to be sent again
@@ -49,7 +51,8 @@ export class PushRelay {
 
       await response.body?.cancel();
       this.logger.error(`The relay refused a batch with status ${response.status}`);
-      return withOutcome(alerts, 'relayDown');
+      const proxyTimedOut = response.status === HttpStatus.GATEWAY_TIMEOUT;
+      return withOutcome(alerts, proxyTimedOut ? 'done' : 'relayDown');
     } catch (error) {
       const cause = error.cause?.code ?? error.name;
       this.logger.error(`The relay didn't answer a batch: ${cause}`);

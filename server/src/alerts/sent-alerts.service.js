@@ -14,9 +14,11 @@ const CLAIM_SQL = `
     FOR SHARE
   ),
   phones AS (
-    SELECT user_id, token, md5(token) AS token_hash, platform, language
-    FROM push_tokens JOIN users ON users.id = push_tokens.user_id
-    WHERE user_id = ANY($2) AND users.notify_enabled
+    SELECT users.id AS user_id, token, md5(token) AS token_hash, platform, language
+    FROM users
+    JOIN push_tokens ON push_tokens.user_id = users.id
+    JOIN sign_ins ON sign_ins.id = push_tokens.sign_in_id
+    WHERE users.id = ANY($2) AND users.notify_enabled AND sign_ins.expires_at > now()
   ),
   claimed AS (
     INSERT INTO sent_alerts (user_id, shop_id, session_id, token_hash)

@@ -19,7 +19,6 @@ export function databaseOptions(url) {
     url,
     applicationName: 'hanip',
     connectTimeoutMS: 5 * SECOND_MS,
-    extra: { keepAlive: true },
     installExtensions: false,
     parseInt8: true,
     namingStrategy: new SnakeCaseColumns(),

@@ -2,6 +2,12 @@ import { SECOND_MS } from '@hanip/rules';
 
 const LONGEST_HOLD_MS = 8 * SECOND_MS;
 
+// PostgreSQL gives up soon after we do, or a connection that we lost would keep its row locks.
+export const POOL_OPTIONS = {
+  statement_timeout: LONGEST_HOLD_MS + SECOND_MS,
+  idle_in_transaction_session_timeout: LONGEST_HOLD_MS + SECOND_MS,
+};
+
 // TypeORM's own pg pool, for other libraries and for prepared statements, which TypeORM lacks.
 export function poolOf(database) {
   return database.driver.master;

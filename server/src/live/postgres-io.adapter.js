@@ -1,8 +1,11 @@
+import { SECOND_MS } from '@hanip/rules';
 import { Logger } from '@nestjs/common';
 import { IoAdapter } from '@nestjs/platform-socket.io';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import pg from 'pg';
 import { poolOf } from '../database/pool.js';
+
+const PING_MS = 5 * SECOND_MS;
 
 const logger = new Logger('Live');
 const logError = (error) => logger.error(error.stack);
@@ -26,10 +29,18 @@ export class PostgresIoAdapter extends IoAdapter {
   // The adapter neither handles its listener's errors nor releases a dead one. Taken from the pool,
   // it would crash the process in an outage, or cost the pool a connection each time.
   async connectListener() {
-    const listener = new pg.Client(this.pool.options);
+    const listener = new pg.Client({ ...this.pool.options, query_timeout: PING_MS });
     listener.on('error', logError);
     listener.release = () => listener.end();
     await listener.connect();
+    endWhenSilent(listener);
     return listener;
   }
+}
+
+// A connection that only listens would never notice that the database is gone. Once it has ended,
+// the adapter asks for a new one.
+function endWhenSilent(listener) {
+  const pings = setInterval(() => listener.query('SELECT 1').catch(() => listener.end()), PING_MS);
+  listener.on('end', () => clearInterval(pings));
 }

@@ -1,4 +1,4 @@
-import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { access, constants, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { Dependencies, Injectable, Logger } from '@nestjs/common';
 import { notFound, unavailable } from '../common/api-error.js';
@@ -17,9 +17,12 @@ export class PhotoFiles {
   }
 
   async prepareFolder() {
-    await mkdir(this.folder, { recursive: true }).catch((error) => {
-      throw new UsageError(`MEDIA_DIR must be a folder: ${error.message}`);
-    });
+    try {
+      await mkdir(this.folder, { recursive: true });
+      await access(this.folder, constants.W_OK);
+    } catch (error) {
+      throw new UsageError(`MEDIA_DIR must be a folder that can be written: ${error.message}`);
+    }
   }
 
   async write(key, images) {

@@ -43,6 +43,7 @@ export class PhotosService {
       await this.files.write(key, images);
     } catch (error) {
       await this.discardUnattached({ key });
+      await this.rateLimits.refund({ uploadsPerAccount: uploaderId });
       throw error;
     }
     return { key };

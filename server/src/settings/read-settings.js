@@ -27,7 +27,10 @@ const settingsSchema = z.object({
     (domain) => validator.isFQDN(domain, { require_tld: false }),
     'must be a domain like sms.example.com',
   ),
-  PUSH_RELAY_URL: address(/^https?$/, 'http://localhost:8088'),
+  PUSH_RELAY_URL: address(/^https?$/, 'http://localhost:8088').refine(
+    (url) => !url.includes('@'),
+    'must not hold a login',
+  ),
   MEDIA_DIR: text,
   IOS_BUNDLE_ID: text.regex(/^[\w.-]+$/, 'must be a bundle id like app.hanip').default('app.hanip'),
   HOST: text.default('127.0.0.1'),

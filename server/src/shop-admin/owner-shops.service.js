@@ -69,9 +69,11 @@ export class OwnerShopsService {
 
   async present(shop) {
     const lastSession = await this.offers.latest(shop.id);
+    const region = await this.regions.check(shop);
     return {
       ...presentShop(shop),
       status: shop.status,
+      regionOpen: region.enabled,
       photoKeys: shop.photoKeys,
       menu: await this.menu.list(shop.id),
       session: isOfferActive(lastSession) ? lastSession : null,
