@@ -1,0 +1,60 @@
+import { unusedEmail, unusedPhone } from '../../../server/test/support/account-fixtures.js';
+import { expect, test } from './support/test.js';
+
+test('check 1: a fresh account sees the empty messages of Bookmarks and History', async ({
+  stack,
+  phone,
+}) => {
+  await phone.openAs(await stack.signedInCustomer(), { at: await stack.offeringShop() });
+
+  await phone.openTab('Bookmarks');
+  await expect(phone.text('Bookmark shops to hear when they start service.')).toBeVisible();
+
+  await phone.openTab('History');
+  await expect(phone.text('Your verified visits will appear here.')).toBeVisible();
+});
+
+test('a newcomer creates an account with the code from their mail', async ({ stack, phone }) => {
+  const account = { email: unusedEmail(), password: 'a long enough password' };
+  await phone.open();
+
+  await phone.press('Create an account');
+  await phone.fill('Display name', 'Night owl');
+  await phone.fill('Email address', account.email);
+  await phone.fill('Password', account.password);
+  await phone.press('Send code');
+  await phone.fill('6-digit code', await stack.inbox.nextCodeFor(account.email));
+  await phone.press('Create account');
+
+  await expect(phone.heading('Before you start')).toBeVisible();
+  expect((await stack.logIn(account)).body.user).toMatchObject({ displayName: 'Night owl' });
+});
+
+test('a phone number signs in with the code that was texted to it', async ({ stack, phone }) => {
+  const number = unusedPhone();
+  await phone.open();
+
+  await phone.openTab('Phone');
+  await phone.fill('Phone number', number.replace('+82', '0'));
+  await phone.press('Send code');
+  await phone.fill('6-digit code', await stack.inbox.nextCodeFor(number));
+  await phone.press('Sign in');
+
+  await expect(phone.heading('Before you start')).toBeVisible();
+});
+
+test('a forgotten password is reset with the code from the mail', async ({ stack, phone }) => {
+  const { email } = await stack.signedInCustomer();
+  const password = 'a password to remember';
+  await phone.open();
+
+  await phone.press('Forgot password?');
+  await phone.fill('Email address', email);
+  await phone.press('Send code');
+  await phone.fill('6-digit code', await stack.inbox.nextCodeFor(email));
+  await phone.fill('New password', password);
+  await phone.press('Save and sign in');
+
+  await expect(phone.heading('Before you start')).toBeVisible();
+  expect((await stack.logIn({ email, password })).status).toBe(200);
+});

@@ -1,0 +1,102 @@
+import { SECOND_MS } from '@hanip/rules';
+import { expect } from '@playwright/test';
+
+// The app in one page, and in another the preview's controls, which set the world around it.
+export class Phone {
+  constructor({ page, controls, previewUrl }) {
+    this.page = page;
+    this.controls = controls;
+    this.previewUrl = previewUrl;
+  }
+
+  async open() {
+    await this.page.clock.install();
+    await this.page.goto(this.previewUrl);
+  }
+
+  // Ends on the map, with the customer standing in the shop.
+  async openAs(customer, { at: shop }) {
+    await this.controls.goto(`${this.previewUrl}&controls`);
+    await this.set('Where I stand', shop.id);
+    await this.open();
+    await this.fill('Email address', customer.email);
+    await this.fill('Password', customer.password);
+    await this.press('Sign in');
+    await this.press('Continue');
+  }
+
+  async set(control, option) {
+    await this.controls.getByLabel(control, { exact: true }).selectOption(option);
+  }
+
+  tapAlert(message) {
+    return this.controls.getByRole('button', { name: message }).click();
+  }
+
+  // Screens stay in the page while others cover them, so these look only at what shows.
+
+  text(text) {
+    return this.page.getByText(text, { exact: true }).visible();
+  }
+
+  part(testId) {
+    return this.page.getByTestId(testId).visible();
+  }
+
+  heading(name) {
+    return this.page.getByRole('heading', { name, exact: true });
+  }
+
+  button(name) {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  pinOf(shop) {
+    return this.button(`${shop.name}, ${shop.menuItem.name}`);
+  }
+
+  fill(label, value) {
+    return this.page.getByLabel(label, { exact: true }).visible().fill(value);
+  }
+
+  press(name) {
+    return this.button(name).click();
+  }
+
+  openTab(name) {
+    return this.page.getByRole('tab', { name }).click();
+  }
+
+  // A negative distance drags to the left.
+  async drag({ x, y }, distance) {
+    await this.page.mouse.move(x, y);
+    await this.page.mouse.down();
+    await this.page.mouse.move(x + distance, y, { steps: 10 });
+    await this.page.mouse.up();
+  }
+
+  // These two move the map by most of a screen, about 800 m.
+
+  panEast() {
+    return this.drag({ x: 360, y: 220 }, -330);
+  }
+
+  panWest() {
+    return this.drag({ x: 30, y: 220 }, 330);
+  }
+
+  // The second passes on the app's own clock, which stands still otherwise. So a slow computer
+  // can't fail this, and a periodic refetch can't pass it.
+  async expectWithinASecond(action, locator) {
+    const { clock } = this.page;
+    // A clock can be paused only at a time to come.
+    await clock.pauseAt((await this.page.evaluate(() => Date.now())) + 5 * SECOND_MS);
+    await action();
+    await clock.runFor(SECOND_MS);
+
+    await expect(async () => {
+      await clock.runFor(0);
+      expect(await locator.isVisible(), `${locator} shows`).toBe(true);
+    }).toPass({ timeout: 30 * SECOND_MS });
+  }
+}

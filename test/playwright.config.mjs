@@ -1,0 +1,28 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './e2e/support/find-chromium.js';
+
+export default defineConfig({
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
+  use: {
+    actionTimeout: 60_000,
+    locale: 'en-US',
+    timezoneId: 'Asia/Seoul',
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium(), args: ['--disable-background-networking'] },
+  },
+  projects: [
+    { name: 'export', testDir: 'e2e/app/support', testMatch: 'export.setup.js', timeout: 900_000 },
+    {
+      name: 'app',
+      testDir: 'e2e/app',
+      dependencies: ['export'],
+      use: { viewport: { width: 390, height: 844 } },
+    },
+    { name: 'owner', testDir: 'e2e/owner' },
+  ],
+});
