@@ -14,10 +14,6 @@ export class Ageing {
     return this.moveBack('service_sessions', columns, milliseconds, ['shop_id', shop.id]);
   }
 
-  slotsOf(shop, milliseconds) {
-    return this.moveBack('slots', ['due_at'], milliseconds, ['shop_id', shop.id]);
-  }
-
   alertsOf(shop, milliseconds) {
     return this.moveBack('sent_alerts', ['sent_at'], milliseconds, ['shop_id', shop.id]);
   }

@@ -3,7 +3,7 @@ import { bodyOf, Client } from './client.js';
 import { bboxAround, northOf } from './places.js';
 
 export class Customer extends Client {
-  // These two give the reply, whatever it is.
+  // These three give the reply, whatever it is.
 
   verifyAt(shop, { metresAway = 0, ...changes } = {}) {
     return this.post('/visits', {
@@ -18,6 +18,10 @@ export class Customer extends Client {
   submitReview(visit, changes) {
     const review = { stars: 4, text: 'Warm room, kind staff, good coffee.', photoKeys: [] };
     return this.post('/reviews', { visitId: visit.id, ...review, ...changes });
+  }
+
+  report(review, changes) {
+    return this.post(`/reviews/${review.id}/report`, { reason: 'spam', ...changes });
   }
 
   // The rest give the reply's body, and throw on a refusal.
@@ -37,6 +41,10 @@ export class Customer extends Client {
 
   pinsAround(centre, metres) {
     return bodyOf(this.get('/shops', { bbox: bboxAround(centre, metres) }));
+  }
+
+  regionAt({ lat, lng }) {
+    return bodyOf(this.get('/regions/check', { lat, lng }));
   }
 
   detailOf(shop) {

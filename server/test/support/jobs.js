@@ -9,8 +9,8 @@ export class Jobs {
   }
 
   // Has a server run a scheduled job now, and not at the next minute.
-  async run(queue) {
-    const id = await this.boss.send(queue, {});
+  async run(queue, data = {}) {
+    const id = await this.boss.send(queue, data);
     if (!id) throw new Error(`There is no queue named ${queue}.`);
 
     await waitFor(`the ${queue} job`, async () => {

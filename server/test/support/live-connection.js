@@ -14,6 +14,7 @@ export class LiveConnection {
       forceNew: true,
     });
     this.socket.onAny((name, details) => this.events.push({ name, ...details }));
+    this.socket.on('disconnect', (reason) => (this.closeReason = reason));
     this.opened = new Promise((resolve, reject) => {
       this.socket.once('connect', () => resolve(this)).once('connect_error', reject);
     });
@@ -27,7 +28,18 @@ export class LiveConnection {
     return waitFor(`the event ${name}`, () => this.events.find((event) => event.name === name));
   }
 
+  firstEvent() {
+    return waitFor('an event', () => this.events[0]);
+  }
+
+  // A socket keeps its order, so whatever the server has sent arrives before this refusal does.
+  async eventsSoFar() {
+    await this.socket.emitWithAck('map:watch', {});
+    return this.events;
+  }
+
+  // Gives socket.io's reason, such as 'io server disconnect'.
   closed() {
-    return waitFor('the socket to close', () => this.socket.disconnected);
+    return waitFor('the socket to close', () => this.closeReason);
   }
 }

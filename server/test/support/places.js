@@ -19,6 +19,12 @@ export function unusedSpot() {
   return { lat: (346_123 + row * 1000) / 10_000, lng: (1_266_123 + column * 1000) / 10_000 };
 }
 
+// The same, but south of the mainland and in no region.
+export function unservedSpot() {
+  const { lat, lng } = unusedSpot();
+  return { lat: lat - 4, lng };
+}
+
 export function northOf({ lat, lng }, metres) {
   return { lat: lat + metres / METRES_PER_DEGREE, lng };
 }

@@ -23,3 +23,10 @@ export class Server {
     return this.program?.ended;
   }
 }
+
+// Settings under which a server's clock stands at that time. PostgreSQL's clock runs on, so choose
+// a time some days ahead, when new offers are on and sign-ins are good by both clocks.
+export function clockAt(time) {
+  const preload = new URL('./fixed-clock.js', import.meta.url);
+  return { NODE_OPTIONS: `--import=${preload}`, FIXED_TIME: time };
+}

@@ -7,13 +7,23 @@ export class Shop {
     Object.assign(this, fields, { owner, path: `/owner/shops/${fields.id}` });
   }
 
-  // Gives the reply, whatever it is.
+  get menuItemPath() {
+    return `${this.path}/menu/${this.menuItem.id}`;
+  }
+
+  // These two give the reply, whatever it is.
+
   requestOffer(changes) {
     return this.owner.post(`${this.path}/session`, {
       menuItemId: this.menuItem.id,
       endsAt: timeAfter(new Date(), HOUR_MS),
       ...changes,
     });
+  }
+
+  requestSchedule(times) {
+    const slots = times.map((slot) => ({ menuItemId: this.menuItem.id, ...slot }));
+    return this.owner.put(`${this.path}/schedule`, { slots });
   }
 
   // The rest give the reply's body, and throw on a refusal.

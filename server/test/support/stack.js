@@ -13,6 +13,7 @@ import { Program } from './program.js';
 import { Relay } from './relay.js';
 import { Server } from './server.js';
 import { shopFixtures } from './shop-fixtures.js';
+import { signInFlows } from './sign-in-flows.js';
 
 // The built server with a database, an inbox, a relay and a photo folder of its own. Nothing runs
 // until start(), but every part exists at once, so a test file can take the ones it needs up front.
@@ -22,6 +23,8 @@ export function createStack(extraSettings) {
   const relay = new Relay();
   const server = new Server();
   const servers = [server];
+  const jobs = new Jobs(database);
+  const guest = new Client(server);
   const scratchFolder = path.join(tmpdir(), database.name);
   const mediaFolder = path.join(scratchFolder, 'media');
   const appSecret = randomBytes(32).toString('hex');
@@ -67,11 +70,16 @@ export function createStack(extraSettings) {
     return new Program('operator/main.js', commandLine, settingsWith()).ended;
   }
 
-  // The names of the files on disk: all of them, or one photo's.
-  async function photoFiles(key = '') {
+  async function photoFiles() {
     const entries = await readdir(mediaFolder, { recursive: true, withFileTypes: true });
-    const names = entries.filter((entry) => entry.isFile()).map((file) => file.name);
-    return names.filter((name) => name.includes(key));
+    return entries.filter((entry) => entry.isFile()).map((file) => file.name);
+  }
+
+  // Those of the photos that still have a file once the queued removals are done.
+  async function photosOnDisk(keys) {
+    await jobs.finished('remove-photo-files');
+    const files = await photoFiles();
+    return keys.filter((key) => files.some((file) => file.includes(key)));
   }
 
   async function stop() {
@@ -94,11 +102,13 @@ export function createStack(extraSettings) {
     startAnotherServer,
     operator,
     photoFiles,
+    photosOnDisk,
     stop,
     ...accounts,
     ...shops,
-    guest: new Client(server),
+    ...signInFlows({ guest, inbox }),
+    guest,
     age: new Ageing(database),
-    jobs: new Jobs(database),
+    jobs,
   };
 }

@@ -1,10 +1,31 @@
-import { afterAll, beforeAll } from 'vitest';
+// The only file of support/ that knows Vitest, so that other runners can use the rest.
+import { afterAll, beforeAll, expect, onTestFinished } from 'vitest';
 import { createStack } from './stack.js';
 
-// A stack that runs for the length of the test file. Only this file of support/ knows Vitest.
+expect.extend({
+  toBeRefused(reply, status, code, details) {
+    const actual = { status: reply.status, body: reply.body };
+    const body = expect.objectContaining({ code, message: expect.any(String), ...details });
+    const expected = { status, body };
+    return {
+      pass: this.equals(actual, expected),
+      message: () => `expected ${status} ${code}, and got ${reply.status} ${reply.text}`,
+      actual,
+      expected,
+    };
+  },
+});
+
+// A stack that runs for the length of the test file. A server that a test adds ends with that test.
 export function stackForThisFile(extraSettings) {
   const stack = createStack(extraSettings);
   beforeAll(stack.start);
   afterAll(stack.stop);
-  return stack;
+
+  async function startAnotherServer(changes) {
+    const server = await stack.startAnotherServer(changes);
+    onTestFinished(() => server.stop());
+    return server;
+  }
+  return { ...stack, startAnotherServer };
 }

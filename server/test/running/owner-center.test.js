@@ -1,0 +1,53 @@
+import { expect, test } from 'vitest';
+import { stackForThisFile } from '../support/vitest.js';
+
+// These need the owner center's build as well as the server's.
+const { guest } = stackForThisFile();
+
+async function openPage(path = '/owner-center/') {
+  const { headers, text } = await guest.get(path).expect(200);
+  const policy = headers['content-security-policy'];
+  return { headers, html: text, policy, nonce: policy.match(/'nonce-(.+?)'/)[1] };
+}
+
+test('the page may load and call only its own server, and runs no inline script', async () => {
+  const { policy, nonce } = await openPage();
+
+  expect(policy.split(';').toSorted()).toEqual([
+    "base-uri 'none'",
+    "connect-src 'self'",
+    "default-src 'none'",
+    "font-src 'self'",
+    "form-action 'self'",
+    "frame-ancestors 'none'",
+    "img-src 'self' blob: data:",
+    "script-src 'self'",
+    `style-src 'self' 'nonce-${nonce}'`,
+  ]);
+});
+
+test("each load carries a nonce of its own for the theme's styles", async () => {
+  const [first, second] = [await openPage(), await openPage()];
+
+  expect(first.html).toContain(first.nonce);
+  expect(second.nonce).not.toBe(first.nonce);
+});
+
+test.each(['/owner-center', '/owner-center/menu'])('%s gives the page too', async (path) => {
+  const { headers } = await openPage(path);
+
+  expect(headers['content-type']).toContain('text/html');
+});
+
+test('its script may be cached for good, and the page that names it may not', async () => {
+  const page = await openPage();
+
+  const script = await guest.get(page.html.match(/src="(.+?\.js)"/)[1]).expect(200);
+
+  expect(script.headers['cache-control']).toContain('immutable');
+  expect(page.headers['cache-control']).toBe('no-store');
+});
+
+test("an earlier build's script is not found, rather than answered with the page", async () => {
+  expect(await guest.get('/owner-center/assets/index-old.js')).toBeRefused(404, 'NOT_FOUND');
+});
