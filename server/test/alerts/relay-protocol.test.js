@@ -1,0 +1,74 @@
+import { expect, test } from 'vitest';
+import { inParallel } from '../support/parallel.js';
+import { stackForThisFile } from '../support/vitest.js';
+
+const { approvedShop, followerWithPhone, jobs, relay } = stackForThisFile({
+  IOS_BUNDLE_ID: 'com.example.hanip',
+});
+
+async function alertFor(phone) {
+  const shop = await approvedShop({ name: 'Morning Loaf', menuItem: { name: 'Scone' } });
+  const { pushToken } = await followerWithPhone(shop, phone);
+  await shop.startOffer();
+  return { shop, pushToken, alert: await relay.firstAlertTo(pushToken) };
+}
+
+test("an iPhone's alert names the app, and lapses with the offer", async () => {
+  const { shop, pushToken, alert } = await alertFor({ platform: 'ios' });
+
+  expect(alert).toEqual({
+    notif_id: expect.any(String),
+    tokens: [pushToken],
+    title: 'Hanip',
+    message: 'Morning Loaf is offering Scone now',
+    data: { body: { shopId: shop.id } },
+    platform: 1,
+    topic: 'com.example.hanip',
+    push_type: 'alert',
+    priority: 'high',
+    sound: 'default',
+    expiration: Math.floor(Date.parse(shop.offer.endsAt) / 1000),
+    collapse_id: shop.id,
+  });
+});
+
+test("an Android phone's alert has no topic, which would broadcast it", async () => {
+  const { shop, pushToken, alert } = await alertFor({ platform: 'android' });
+
+  expect(alert).toEqual({
+    notif_id: expect.any(String),
+    tokens: [pushToken],
+    title: 'Hanip',
+    message: 'Morning Loaf is offering Scone now',
+    data: { body: { shopId: shop.id } },
+    platform: 2,
+    android: {
+      priority: 'high',
+      ttl: expect.stringMatching(/^(35\d\d|3600)s$/),
+      notification: { channel_id: 'offers', tag: shop.id, sound: 'default' },
+    },
+  });
+});
+
+test('a phone that registered in Korean is alerted in Korean', async () => {
+  const { alert } = await alertFor({ language: 'ko-KR' });
+
+  expect(alert).toMatchObject({
+    title: '한입',
+    message: 'Morning Loaf에서 지금 Scone 서비스 중이에요',
+  });
+});
+
+test('more than 100 phones are posted in batches, each alert with an id of its own', async () => {
+  const shop = await approvedShop();
+  const followers = await inParallel(60, () => followerWithPhone(shop));
+  await Promise.all(followers.map((follower) => follower.registerPhone()));
+  const batchesBefore = relay.batches.length;
+
+  await shop.startOffer();
+  await jobs.finished('send-alerts');
+
+  const batches = relay.batches.slice(batchesBefore);
+  expect(new Set(batches.map((batch) => batch.length))).toEqual(new Set([100, 20]));
+  expect(new Set(batches.flat().map((alert) => alert.notif_id)).size).toBe(120);
+});
