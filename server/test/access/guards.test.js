@@ -1,0 +1,96 @@
+import { expect, test } from 'vitest';
+import { stackForThisFile } from '../support/vitest.js';
+import { callRoute, createScene, isForOwners, routesOf } from './routes.js';
+
+const stack = stackForThisFile();
+const { approvedShop, guest, server, signedInCustomer, signedInOwner } = stack;
+
+// A route that no list names must want a token, one role, and the caller's own ids.
+const PUBLIC = [
+  'GET /health',
+  'GET /media/:key',
+  'GET /media/:key/thumb',
+  'POST /auth/login',
+  'POST /auth/phone/start',
+  'POST /auth/phone/verify',
+  'POST /auth/reset/start',
+  'POST /auth/reset/verify',
+  'POST /auth/signup/start',
+  'POST /auth/signup/verify',
+];
+const FOR_EITHER_ROLE = ['GET /me', 'PATCH /me', 'POST /auth/logout', 'POST /media'];
+const FOR_ANYONES_ID = ['GET /shops/:id', 'GET /shops/:id/reviews', 'POST /reviews/:id/report'];
+
+function privateRoutes() {
+  return routesOf(server).filter((route) => !PUBLIC.includes(route));
+}
+
+async function routesNotAnswering(status, routes, call) {
+  const exceptions = [];
+  for (const route of routes) {
+    const reply = await call(route);
+    if (reply.status !== status) exceptions.push(route);
+  }
+  return exceptions.toSorted();
+}
+
+test('every route but the public ones refuses a missing token', async () => {
+  const scene = await createScene(stack);
+
+  const open = await routesNotAnswering(401, routesOf(server), (route) =>
+    callRoute(guest, route, scene),
+  );
+
+  expect(open).toEqual(PUBLIC);
+});
+
+test('every private route but those for either role refuses the wrong one', async () => {
+  const scene = await createScene(stack);
+
+  const open = await routesNotAnswering(403, privateRoutes(), async (route) => {
+    const wrongRole = isForOwners(route) ? await signedInCustomer() : await signedInOwner();
+    return callRoute(wrongRole, route, scene);
+  });
+
+  expect(open).toEqual(FOR_EITHER_ROLE);
+});
+
+test("every route that takes an id refuses another owner's or customer's", async () => {
+  const scene = await createScene(stack);
+  const routes = privateRoutes().filter((route) => route.includes(':'));
+
+  const open = await routesNotAnswering(404, routes, async (route) => {
+    const stranger = isForOwners(route) ? await signedInOwner() : await signedInCustomer();
+    return callRoute(stranger, route, scene);
+  });
+
+  expect(open).toEqual(FOR_ANYONES_ID);
+});
+
+test("every route that takes an id finds the caller's own", async () => {
+  const routes = privateRoutes().filter((route) => route.includes(':'));
+
+  const found = await routesNotAnswering(404, routes, async (route) => {
+    const scene = await createScene(stack);
+    return callRoute(isForOwners(route) ? scene.shop.owner : scene.customer, route, scene);
+  });
+
+  expect(found).toEqual(routes.toSorted());
+});
+
+test("an owner can't reach another shop's item, visit or review through their own", async () => {
+  const { shop: otherShop, visit, review } = await createScene(stack);
+  const shop = await approvedShop();
+  const mixedIds = { shop, menuItem: otherShop.menuItem, visit, review };
+  const routes = [
+    ...privateRoutes().filter((route) => /:.*:/.test(route)),
+    'POST /owner/shops/:id/session',
+    'PUT /owner/shops/:id/schedule',
+  ];
+
+  const open = await routesNotAnswering(404, routes, (route) =>
+    callRoute(shop.owner, route, mixedIds),
+  );
+
+  expect(open).toEqual([]);
+});

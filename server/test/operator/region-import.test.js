@@ -1,0 +1,103 @@
+import { beforeEach, describe, expect, test } from 'vitest';
+import { northOf, unservedSpot } from '../support/places.js';
+import { stackForThisFile } from '../support/vitest.js';
+import { collection, feature, importRegions, squareAround } from './geojson.js';
+
+const stack = stackForThisFile();
+
+const CENTRE = { lat: 33.25, lng: 126.56 };
+const SQUARE = squareAround(CENTRE, 1000);
+const TOWN = feature('서귀동', SQUARE);
+
+beforeEach(() => stack.database.query('DELETE FROM regions'));
+
+async function regionAt(point) {
+  const customer = await stack.signedInCustomer();
+  return customer.regionAt(point);
+}
+
+describe('imports a region, closed, from', () => {
+  const crs = { type: 'name', properties: { name: 'urn:ogc:def:crs:OGC:1.3:CRS84' } };
+  const twoParts = {
+    type: 'MultiPolygon',
+    coordinates: [[squareAround(unservedSpot())], [SQUARE]],
+  };
+  const withHeights = SQUARE.map((point) => [...point, 12.5]);
+
+  test.each([
+    ['a plain file', collection(TOWN)],
+    ['a file with a BOM', `\ufeff${collection(TOWN)}`],
+    ['a file with CRLF line ends', collection(TOWN).replaceAll('\n', '\r\n')],
+    [
+      'a file with a crs member',
+      JSON.stringify({ type: 'FeatureCollection', crs, features: [TOWN] }),
+    ],
+    ['a single Feature', JSON.stringify(TOWN)],
+    ['a MultiPolygon', collection({ ...TOWN, geometry: twoParts })],
+    ['a clockwise ring', collection(feature('서귀동', SQUARE.toReversed()))],
+    ['points with a third coordinate', collection(feature('서귀동', withHeights))],
+    ['a name in decomposed Hangul', collection(TOWN).normalize('NFD')],
+  ])('%s', async (_, content) => {
+    await importRegions(stack, content);
+
+    expect(await regionAt(CENTRE)).toEqual({ name: '서귀동', enabled: false });
+  });
+});
+
+test('--name-property chooses what names a region', async () => {
+  const content = collection({ ...TOWN, properties: { adm_nm: '서귀동', sggnm: '서귀포시' } });
+
+  await importRegions(stack, content, '--name-property', 'sggnm');
+
+  expect(await regionAt(CENTRE)).toMatchObject({ name: '서귀포시' });
+});
+
+test('a hole is not part of its region', async () => {
+  await importRegions(stack, collection(feature('Ring road', SQUARE, squareAround(CENTRE, 100))));
+
+  expect(await regionAt(CENTRE)).toMatchObject({ name: null });
+  expect(await regionAt(northOf(CENTRE, 500))).toMatchObject({ name: 'Ring road' });
+});
+
+test('features of one name are merged, and the command says which', async () => {
+  const [east, west] = [unservedSpot(), unservedSpot()];
+  const islands = [east, west].map((island) => feature('Islands', squareAround(island)));
+
+  const { stdout } = await importRegions(stack, collection(TOWN, ...islands));
+
+  expect(stdout.match(/^Merged.*/gm)).toEqual(['Merged 2 features into Islands']);
+  expect(await regionAt(east)).toMatchObject({ name: 'Islands' });
+  expect(await regionAt(west)).toMatchObject({ name: 'Islands' });
+});
+
+describe('refuses, names the cause and imports nothing, given', () => {
+  const inMetres = SQUARE.map(([lng, lat]) => [lng * 7500, lat * 58_000]);
+  const latitudeFirst = SQUARE.map((point) => point.toReversed());
+  const point = { type: 'Point', coordinates: SQUARE[0] };
+  const withoutName = { ...TOWN, properties: { adm_nm: '서귀동', sggnm: '서귀포시' } };
+
+  test.each([
+    ['projected metres', collection(TOWN, feature('Next', inMetres)), 'projected metres'],
+    ['latitude first', collection(TOWN, feature('Next', latitudeFirst)), 'latitude first'],
+    ['no name property', collection(TOWN, withoutName), 'adm_nm, sggnm'],
+    ['a blank name', collection(TOWN, feature(' ', SQUARE)), 'no usable name'],
+    ['a point', collection(TOWN, { ...TOWN, geometry: point }), 'Found: Point'],
+    ['no features', collection(), 'no features'],
+    ['a file cut short', collection(TOWN).slice(0, -20), 'as GeoJSON'],
+    ['a file in UTF-16', Buffer.from(`\ufeff${collection(TOWN)}`, 'utf16le'), 'in UTF-8'],
+  ])('%s', async (_, content, cause) => {
+    const result = await importRegions(stack, content);
+
+    expect(result).toMatchObject({ exitCode: 1, stderr: expect.stringContaining(cause) });
+    expect(await regionAt(CENTRE)).toMatchObject({ name: null });
+  });
+});
+
+test.each([
+  [50_000_000, { exitCode: 0 }],
+  [50_000_001, { exitCode: 1, stderr: expect.stringContaining('50 MB') }],
+])('a file of %i bytes is held to the limit of 50 MB', async (bytes, result) => {
+  const content = collection(feature('Padded', SQUARE)).padEnd(bytes);
+
+  expect(await importRegions(stack, content)).toMatchObject(result);
+});
