@@ -1,0 +1,59 @@
+import { HOUR_MS, MINUTE_MS } from '@hanip/rules';
+import fc from 'fast-check';
+import { expect, test, vi } from 'vitest';
+import { routesOf } from '../access/routes.js';
+import { stackForThisFile } from '../support/vitest.js';
+import { accountCalls } from './support/account-calls.js';
+import { checkAll } from './support/check.js';
+import { customerCalls } from './support/customer-calls.js';
+import { ownerCalls } from './support/owner-calls.js';
+import { send } from './support/send.js';
+import { SPOILERS } from './support/spoilers.js';
+
+// One test makes thousands of calls.
+vi.setConfig({ testTimeout: 5 * MINUTE_MS });
+
+// Behind a proxy, so that X-Forwarded-For is read too.
+const stack = stackForThisFile({ TRUST_PROXY: '1' });
+const validCalls = { ...accountCalls(stack), ...customerCalls(stack), ...ownerCalls(stack) };
+const unspentCalls = {};
+
+// Setting a call up is the slow part, so it is kept until a write that goes through may have spent
+// its token, code or visit.
+async function callRoute(route, change = (call) => call) {
+  const reply = await send(route, change(await validCallTo(route)));
+  if (reply.status < 300 && !route.startsWith('GET')) delete unspentCalls[route];
+  return reply;
+}
+
+async function validCallTo(route) {
+  if (!unspentCalls[route]) {
+    await stack.age.rateLimits(HOUR_MS);
+    unspentCalls[route] = await validCalls[route]();
+  }
+  return unspentCalls[route];
+}
+
+test("each route on the server's own list has a valid call here to spoil", async () => {
+  expect(Object.keys(validCalls).sort()).toEqual(routesOf(stack.server).sort());
+
+  for (const route of routesOf(stack.server)) {
+    const reply = await callRoute(route);
+    expect(reply.status, `${route}: ${reply.text}`).toBeLessThan(300);
+  }
+});
+
+test.each(SPOILERS)('no route answers 5xx to a malformed $part', async (spoiler) => {
+  for (const route of routesOf(stack.server)) {
+    const places = spoiler.placesIn(await validCallTo(route), route);
+    if (places.length === 0) continue;
+    const examples = places.flatMap((place) => spoiler.awkward.map((value) => ({ place, value })));
+    const anyCase = fc.record({ place: fc.constantFrom(...places), value: spoiler.anyValue });
+
+    await checkAll(anyCase, { examples, runs: spoiler.runs }, async ({ place, value }) => {
+      const reply = await callRoute(route, (call) => spoiler.spoil(call, place, value));
+
+      expect(reply.status, route).toBeLessThan(500);
+    });
+  }
+});
