@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { api } from './client';
 import { useRead, useWrite } from './queries';
 import { shopPath } from './shops';
@@ -7,12 +6,13 @@ export function useSlots(shopId) {
   return useRead(shopPath(shopId, '/schedule'), { select: (schedule) => schedule.slots });
 }
 
-// The reply is cached at once: a save sends the whole week, so one made from old slots loses some.
-export function useSaveSlots(shopId) {
-  const queryClient = useQueryClient();
+// Takes a function from the week's slots to the new ones. A save replaces the whole week, so it
+// starts from the server's copy, not the screen's, which may lack what another device added.
+export function useChangeSlots(shopId) {
   const path = shopPath(shopId, '/schedule');
 
-  return useWrite('news.quietHoursSaved', async (slots) => {
-    queryClient.setQueryData([path], await api.put(path, { slots }));
+  return useWrite('news.quietHoursSaved', async (change) => {
+    const { slots } = await api.get(path);
+    return api.put(path, { slots: change(slots) });
   });
 }

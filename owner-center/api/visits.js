@@ -1,10 +1,22 @@
+import { rewardExpiresAt } from '@hanip/rules';
+import { useEffect } from 'react';
 import { POLL_MS } from '../config/queryClient';
 import { api } from './client';
 import { usePages, useRead, useWrite } from './queries';
 import { shopPath } from './shops';
 
-export function useArrivals(shopId) {
-  return usePages(shopPath(shopId, '/visits'), { refetchInterval: POLL_MS });
+// Loads pages by itself until they reach back past every reward that may still be open.
+export function useArrivals(shopId, now) {
+  const query = usePages(shopPath(shopId, '/visits'), { refetchInterval: POLL_MS });
+  const { data, hasNextPage, isSuccess, fetchStatus, fetchNextPage } = query;
+
+  const isSettled = isSuccess && fetchStatus === 'idle';
+  const needsMore = isSettled && hasNextPage && rewardExpiresAt(data.at(-1)) > now;
+  useEffect(() => {
+    if (needsMore) fetchNextPage();
+  }, [needsMore, fetchNextPage, data]);
+
+  return query;
 }
 
 export function useHandOver(shopId, visitId) {

@@ -4,7 +4,7 @@ import Icon from './Icon';
 
 export default function Wordmark({ size, withPin = false }) {
   return (
-    <Group gap={0} wrap="nowrap" flex="none" ff="heading" fw={600} fz={size} lh={1.1} c="black">
+    <Group gap={0} wrap="nowrap" flex="none" ff="heading" fw={600} fz={size} lh={1.1} c="ink">
       {withPin && <Icon path={mdiMapMarkerStar} size="0.9em" />}
       hanip
     </Group>

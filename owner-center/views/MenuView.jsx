@@ -7,6 +7,7 @@ import MenuItemCard from '../components/menu/MenuItemCard';
 import MenuItemForm from '../components/menu/MenuItemForm';
 import Dialog from '../components/modals/Dialog';
 import Page from '../components/Page';
+import ChecklistLink from '../components/today/ChecklistLink';
 import useCurrentShop from '../hooks/useCurrentShop';
 import useEditor from '../hooks/useEditor';
 
@@ -21,6 +22,7 @@ export default function MenuView() {
       intro={t('menu.intro')}
       action={<AddButton onClick={editor.add}>{t('menu.add')}</AddButton>}
     >
+      <ChecklistLink shop={shop} />
       {shop.menu.length === 0 && (
         <Paper>
           <EmptyState

@@ -13,6 +13,7 @@ import Poster from '../components/poster/Poster';
 import ReplaceCode from '../components/poster/ReplaceCode';
 import QueryState from '../components/QueryState';
 import Section from '../components/Section';
+import ChecklistLink from '../components/today/ChecklistLink';
 import { rememberPrintedPoster } from '../config/session';
 import useCurrentShop from '../hooks/useCurrentShop';
 
@@ -39,6 +40,7 @@ export default function PosterView() {
 
   return (
     <Page title={t('poster.title')} intro={t('poster.intro')} action={qrQuery.data && printButton}>
+      <ChecklistLink shop={shop} />
       <QueryState query={qrQuery} skeleton={[480]}>
         {(qr) => (
           <Columns>

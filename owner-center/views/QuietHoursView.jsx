@@ -15,32 +15,25 @@ export default function QuietHoursView() {
   const shop = useCurrentShop();
   const slotsQuery = useSlots(shop.id);
   const editor = useEditor();
-  const canEdit = slotsQuery.data !== undefined && shop.menu.length > 0;
+  const hasMenu = shop.menu.length > 0;
 
   return (
     <Page
       title={t('quietHours.title')}
       intro={t('quietHours.intro')}
-      action={canEdit && <AddButton onClick={editor.add}>{t('quietHours.add')}</AddButton>}
+      action={hasMenu && <AddButton onClick={editor.add}>{t('quietHours.add')}</AddButton>}
     >
       <ObstacleNotice shop={shop} />
       <QueryState query={slotsQuery} skeleton={[140, 140]}>
         {(slots) => <RoutineList shop={shop} slots={slots} onEdit={editor.edit} />}
       </QueryState>
-      {canEdit && (
-        <Dialog
-          opened={editor.isOpen}
-          title={t(editor.subject ? 'quietHours.edit' : 'quietHours.add')}
-          onClose={editor.close}
-        >
-          <RoutineForm
-            shop={shop}
-            routine={editor.subject}
-            slots={slotsQuery.data}
-            onSaved={editor.close}
-          />
-        </Dialog>
-      )}
+      <Dialog
+        opened={editor.isOpen}
+        title={t(editor.subject ? 'quietHours.edit' : 'quietHours.add')}
+        onClose={editor.close}
+      >
+        <RoutineForm shop={shop} routine={editor.subject} onSaved={editor.close} />
+      </Dialog>
     </Page>
   );
 }

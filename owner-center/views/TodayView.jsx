@@ -5,7 +5,7 @@ import { useArrivals } from '../api/visits';
 import Columns from '../components/Columns';
 import PageTitle from '../components/PageTitle';
 import ObstacleNotice from '../components/shop/ObstacleNotice';
-import { findObstacle } from '../components/shop/obstacles';
+import { findObstacle, isSettingUp } from '../components/shop/standing';
 import Checklist from '../components/today/Checklist';
 import Counter from '../components/today/Counter';
 import LiveOffer from '../components/today/LiveOffer';
@@ -17,16 +17,15 @@ export default function TodayView() {
   const { t } = useTranslation();
   const shop = useCurrentShop();
   const now = useNow();
-  const arrivalsQuery = useArrivals(shop.id);
+  const arrivalsQuery = useArrivals(shop.id, now);
 
-  const isNewShop = shop.lastSession === null;
   const isOffering = isOfferActive(shop.session, now);
   const canStart = !isOffering && !findObstacle(shop);
 
   // Whoever takes the last item ends the offer, and mustn't drop below the form for the next one.
   const hasRecentArrival = arrivalsQuery.data?.some((visit) => rewardExpiresAt(visit) > now);
   const isCounterFirst = isOffering || hasRecentArrival;
-  const counter = !isNewShop && <Counter shop={shop} query={arrivalsQuery} now={now} />;
+  const counter = !isSettingUp(shop) && <Counter shop={shop} query={arrivalsQuery} now={now} />;
 
   return (
     <Stack gap="sm">
@@ -35,7 +34,7 @@ export default function TodayView() {
       </VisuallyHidden>
       <ObstacleNotice shop={shop} />
       <Columns>
-        {isNewShop && <Checklist shop={shop} />}
+        {isSettingUp(shop) && <Checklist shop={shop} />}
         {isOffering && <LiveOffer offer={shop.session} />}
         {isCounterFirst && counter}
         {canStart && <OfferChoices shop={shop} now={now} />}

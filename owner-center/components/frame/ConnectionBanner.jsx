@@ -36,7 +36,7 @@ export default function ConnectionBanner() {
 
 function Banner({ icon, message, children }) {
   return (
-    <Group justify="center" gap="xs" wrap="nowrap" mih={44} px="md" bg="black" c="white">
+    <Group justify="center" gap="xs" wrap="nowrap" mih={44} px="md" bg="ink" c="white">
       <Icon path={icon} size={18} />
       <Text size="sm" py={6}>
         {message}

@@ -26,7 +26,7 @@ export default function ShopSwitcher() {
       <Menu.Target>
         <Button
           variant="subtle"
-          color="black"
+          color="ink"
           size="sm"
           px={8}
           aria-label={t('frame.switchShop', { name: chosen.name })}

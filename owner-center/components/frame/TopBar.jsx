@@ -17,7 +17,6 @@ export default function TopBar() {
       <IconButton
         icon={mdiMenu}
         label={t('frame.openNavigation')}
-        color="black"
         hiddenFrom="sm"
         onClick={drawer.open}
       />
@@ -34,7 +33,7 @@ export default function TopBar() {
         <Drawer.Content radius={0}>
           <div className={classes.drawerTop}>
             <Drawer.Title fw={700}>{t('frame.fullName')}</Drawer.Title>
-            <Drawer.CloseButton aria-label={t('common.close')} c="black" variant="transparent" />
+            <Drawer.CloseButton aria-label={t('common.close')} c="ink" variant="transparent" />
           </div>
           <Drawer.Body p="xs">
             <Navigation onNavigate={drawer.close} />

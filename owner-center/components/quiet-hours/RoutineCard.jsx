@@ -1,19 +1,26 @@
 import { comingRun } from '@hanip/rules';
 import { Group, Paper, Text, Title } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
+import { useChangeSlots } from '../../api/schedule';
 import { formatTimeRange, joinFacts } from '../../config/format';
 import EditAndRemove from '../EditAndRemove';
+import { showErrorToast } from '../Toast';
 import classes from './RoutineCard.module.css';
-import { toSlots, WEEKDAYS } from './routines';
+import { slotsWithout, toSlots, WEEKDAYS } from './routines';
 
-export default function RoutineCard({ routine, menu, ...actions }) {
+export default function RoutineCard({ shop, routine, onEdit }) {
   const { t } = useTranslation();
+  const changeSlots = useChangeSlots(shop.id);
   const { weekdays, quantity } = routine;
 
-  const item = menu.find(({ id }) => id === routine.menuItemId);
+  const item = shop.menu.find(({ id }) => id === routine.menuItemId);
   const times = formatTimeRange(comingRun(toSlots(routine)[0]));
   const days = WEEKDAYS.filter((day) => weekdays.includes(day)).map((day) => t(`weekdays.${day}`));
   const name = `${days.join(', ')} ${times}`;
+
+  function remove() {
+    changeSlots.mutate((slots) => slotsWithout(routine, slots), { onError: showErrorToast });
+  }
 
   return (
     <Paper component="article" aria-label={name} p="md" pb={6}>
@@ -35,7 +42,9 @@ export default function RoutineCard({ routine, menu, ...actions }) {
             title: t('quietHours.removeTitle'),
             message: t('quietHours.removeWarning', { name }),
           }}
-          {...actions}
+          isRemoving={changeSlots.isPending}
+          onEdit={onEdit}
+          onRemove={remove}
         />
       </Group>
     </Paper>

@@ -1,13 +1,13 @@
 import { SimpleGrid } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
-import { useSaveSlots } from '../../api/schedule';
+import { useChangeSlots } from '../../api/schedule';
 import useServerForm from '../../hooks/useServerForm';
 import ChipsField from '../forms/ChipsField';
 import Field from '../forms/Field';
 import Form from '../forms/Form';
 import FreeItemField from '../forms/FreeItemField';
 import QuantityField from '../forms/QuantityField';
-import { routineFormSchema, slotsWithout, WEEKDAYS } from './routines';
+import { routineSchema, slotsWithout, toSlots, WEEKDAYS } from './routines';
 
 const AFTERNOON_LULL = { weekdays: [], start: '15:00', end: '17:00', quantity: null };
 
@@ -15,16 +15,18 @@ function valuesOf({ weekdays, start, end, menuItemId, quantity }) {
   return { weekdays: weekdays.map(String), start, end, menuItemId, quantity: `${quantity ?? ''}` };
 }
 
-// With no routine, it adds a new one to the week's slots.
-export default function RoutineForm({ shop, routine, slots, onSaved }) {
+// With no routine, it adds a new one.
+export default function RoutineForm({ shop, routine, onSaved }) {
   const { t } = useTranslation();
+  const changeSlots = useChangeSlots(shop.id);
   const days = WEEKDAYS.map((day) => ({ value: String(day), label: t(`weekdays.${day}`) }));
 
   const form = useServerForm({
-    schema: routineFormSchema(slotsWithout(routine, slots)),
+    schema: routineSchema,
     defaultValues: valuesOf(routine ?? { ...AFTERNOON_LULL, menuItemId: shop.menu[0].id }),
     draftKey: `quietHours/${shop.id}/${routine?.id ?? 'new'}`,
-    send: useSaveSlots(shop.id).mutateAsync,
+    send: (edited) =>
+      changeSlots.mutateAsync((slots) => [...slotsWithout(routine, slots), ...toSlots(edited)]),
     onSent: onSaved,
   });
 

@@ -1,5 +1,5 @@
 // The server keeps one slot a day. Owners think of a routine: the same offer on several weekdays.
-import { comingRun, slotSchema, slotsOverlap } from '@hanip/rules';
+import { comingRun, slotSchema } from '@hanip/rules';
 import * as z from 'zod';
 import typedQuantity from '../forms/typedQuantity';
 
@@ -26,19 +26,12 @@ export function slotsWithout(routine, slots) {
     .flatMap(toSlots);
 }
 
-// Reads the form of one routine, and gives the whole week's slots with it added.
-export function routineFormSchema(otherSlots) {
-  const { weekday } = slotSchema.shape;
-
-  return slotSchema
-    .safeExtend({
-      weekday: weekday.optional(),
-      weekdays: z.array(z.coerce.number().pipe(weekday)).min(1, 'daysRequired'),
-      quantity: typedQuantity,
-    })
-    .transform((routine) => [...otherSlots, ...toSlots(routine)])
-    .refine((slots) => !slotsOverlap(slots), { path: ['weekdays'], error: 'slotsOverlap' });
-}
+// A slot's rules, with several days in place of one. The server checks the week for overlaps.
+export const routineSchema = slotSchema.safeExtend({
+  weekday: slotSchema.shape.weekday.optional(),
+  weekdays: z.array(z.coerce.number()).min(1, 'daysRequired'),
+  quantity: typedQuantity,
+});
 
 // The first run that has yet to start, if there are any slots.
 export function nextRun(slots, now) {

@@ -1,7 +1,7 @@
 import { mdiMapMarkerOffOutline, mdiPauseCircleOutline, mdiTimerSand } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import Notice from '../Notice';
-import { findObstacle } from './obstacles';
+import { findObstacle } from './standing';
 
 const LOOKS = {
   pending: { tone: 'note', icon: mdiTimerSand },

@@ -1,4 +1,4 @@
-import { colorsTuple, createTheme, darken } from '@mantine/core';
+import { alpha, colorsTuple, createTheme, darken } from '@mantine/core';
 import colours from './colours';
 import classes from './theme.module.css';
 
@@ -8,7 +8,7 @@ const SYSTEM_FONT =
 const field = { defaultProps: { size: 'md', radius: 'xl', errorProps: { role: 'alert' } } };
 
 export const theme = createTheme({
-  colors: { brand: colorsTuple(colours.orange) },
+  colors: { brand: colorsTuple(colours.orange), ink: colorsTuple(colours.ink) },
   primaryColor: 'brand',
   black: colours.ink,
   autoContrast: true,
@@ -27,7 +27,7 @@ export const theme = createTheme({
   shadows: { xs: '0 1px 4px rgb(0 0 0 / 8%)' },
   components: {
     ActionIcon: {
-      defaultProps: { size: 44, radius: 'xl', variant: 'subtle', color: colours.text },
+      defaultProps: { size: 44, radius: 'xl', variant: 'subtle', color: 'ink' },
     },
     Button: { defaultProps: { size: 'md', radius: 'xl' }, classNames: { root: classes.button } },
     Chip: { defaultProps: { icon: null }, classNames: { label: classes.chip } },
@@ -61,6 +61,8 @@ export function cssVariables() {
       '--mantine-color-brand-light': colours.cream,
       '--mantine-color-brand-light-hover': darken(colours.cream, 0.03),
       '--mantine-color-brand-light-color': colours.link,
+      '--mantine-color-ink-filled-hover': colours.text,
+      '--mantine-color-ink-light-hover': alpha(colours.ink, 0.08),
     },
     dark: {},
   };

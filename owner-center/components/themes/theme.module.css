@@ -8,15 +8,15 @@
 
 .chip {
   justify-content: center;
-  min-width: 2.75rem;
+  min-width: clamp(3rem, 15vw, 3.75rem);
   height: 2.75rem;
-  padding-inline: 0.8125rem;
+  padding-inline: clamp(0.5rem, 7vw - 0.9rem, 0.8125rem);
   background: var(--hanip-chip);
+  font-weight: 600;
 
   &[data-checked] {
     background: var(--hanip-orange);
     color: var(--hanip-ink);
-    font-weight: 700;
   }
 
   :focus-visible + & {

@@ -37,14 +37,14 @@ export default function LiveOffer({ offer }) {
       <Group grow gap="sm" mt="sm">
         <Button
           variant="white"
-          color="black"
+          color="ink"
           px="xs"
           loading={extendOffer.isPending}
           onClick={extend}
         >
           +{formatLength(EXTRA_MINUTES)}
         </Button>
-        <Button color="black" px="xs" loading={endOffer.isPending} onClick={end}>
+        <Button color="ink" px="xs" loading={endOffer.isPending} onClick={end}>
           {t('offer.end')}
         </Button>
       </Group>

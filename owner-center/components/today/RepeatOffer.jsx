@@ -39,7 +39,7 @@ export default function RepeatOffer({ shop }) {
           </Text>
         </Box>
         <Button
-          color="black"
+          color="ink"
           size="sm"
           aria-describedby={summaryId}
           leftSection={<Icon path={mdiRepeat} size={18} />}

@@ -5,3 +5,8 @@ export function findObstacle(shop) {
   if (shop.status === 'pending') return 'pending';
   return null;
 }
+
+// A shop is being set up until its first offer.
+export function isSettingUp(shop) {
+  return shop.lastSession === null;
+}
