@@ -17,6 +17,10 @@ export class Mailer {
     this.transport = nodemailer.createTransport(
       {
         url: settings.SMTP_URL,
+        // Codes that come close together share a connection, and skip the server's slow greeting.
+        pool: true,
+        maxConnections: 50,
+        maxRequeues: 0,
         dnsTimeout: SMTP_TIMEOUT_MS,
         connectionTimeout: SMTP_TIMEOUT_MS,
         greetingTimeout: SMTP_TIMEOUT_MS,
@@ -35,5 +39,9 @@ export class Mailer {
       this.logger.error(`SMTP failed at ${error.command}: ${error.responseCode ?? error.code}`);
       throw unavailable("The code couldn't be sent.");
     }
+  }
+
+  onApplicationShutdown() {
+    this.transport.close();
   }
 }

@@ -8,7 +8,8 @@ const BOX = 'box(point($1::float * 0.79, $2), point($3::float * 0.79, $4))';
 // Takes west, south, east, north, a category or null, and the limit. Gives the reply as JSON text.
 //
 // The index can deliver rows nearest first and stop at the limit, but left alone the planner sorts
-// every match in the box. The two sub-selects hide values that lead it to that choice.
+// every match in the box. The two sub-selects hide values that lead it to that choice, and the pool
+// turns off the bitmap scan that it would take when it expects few rows.
 export const MAP_SQL = `
   SELECT coalesce(json_agg(pin), '[]')::text AS json
   FROM (

@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { LiveModule } from '../live/live.module.js';
 import { RegionsModule } from '../regions/regions.module.js';
 import { ShopsModule } from '../shops/shops.module.js';
+import { OfferSweeper } from './offer-sweeper.js';
 import { OffersController } from './offers.controller.js';
 import { OffersService } from './offers.service.js';
 import { QuietHoursStarter } from './quiet-hours-starter.js';
@@ -11,7 +12,7 @@ import { ScheduleService } from './schedule.service.js';
 @Module({
   imports: [LiveModule, RegionsModule, ShopsModule],
   controllers: [OffersController, ScheduleController],
-  providers: [OffersService, QuietHoursStarter, ScheduleService],
+  providers: [OffersService, OfferSweeper, QuietHoursStarter, ScheduleService],
   exports: [OffersService],
 })
 export class OffersModule {}

@@ -1,9 +1,8 @@
 import { findEndProblem } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { DataSource, LessThanOrEqual, MoreThan } from 'typeorm';
+import { DataSource, MoreThan } from 'typeorm';
 import { conflict, invalid } from '../common/api-error.js';
 import { ROW_LOCK } from '../database/row-lock.js';
-import { JobRunner } from '../jobs/job-runner.js';
 import { JobSender } from '../jobs/job-sender.js';
 import { QUEUES } from '../jobs/queues.js';
 import { LiveGateway } from '../live/live.gateway.js';
@@ -14,26 +13,15 @@ import { presentOffer } from './present-offer.js';
 import { ServiceSession } from './service-session.entity.js';
 
 @Injectable()
-@Dependencies(
-  DataSource,
-  ShopsService,
-  MenuService,
-  RegionsService,
-  LiveGateway,
-  JobSender,
-  JobRunner,
-)
+@Dependencies(DataSource, ShopsService, MenuService, RegionsService, LiveGateway, JobSender)
 export class OffersService {
-  constructor(database, shops, menu, regions, live, jobs, jobRunner) {
+  constructor(database, shops, menu, regions, live, jobs) {
     this.database = database;
     this.shops = shops;
     this.menu = menu;
     this.regions = regions;
     this.live = live;
     this.jobs = jobs;
-
-    // No event is sent: every screen drops an offer at its endsAt by itself.
-    jobRunner.everyMinute(QUEUES.endOffers, () => this.endWhere(database.manager, pastItsEnd()));
   }
 
   async current(shopId) {
@@ -122,10 +110,6 @@ export class OffersService {
 
 function activeAt(shopId) {
   return { shopId, status: 'active', endsAt: MoreThan(new Date()) };
-}
-
-function pastItsEnd() {
-  return { endsAt: LessThanOrEqual(new Date()) };
 }
 
 function checkEnd(times) {
