@@ -50,7 +50,10 @@ export function useSubmitReview(visit) {
 export function useDeleteReview({ reviewId, visitId }) {
   const { api } = useServices();
   return useOwnReviewChange(visitId, async () => {
-    await api.delete(`/reviews/${reviewId}`);
+    await api.delete(`/reviews/${reviewId}`).catch((error) => {
+      // It is already gone if an earlier try worked and only its reply was lost.
+      if (error.code !== 'NOT_FOUND') throw error;
+    });
     return null;
   });
 }

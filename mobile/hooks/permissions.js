@@ -1,14 +1,20 @@
+import { SECOND_MS } from '@hanip/rules';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import useDevice from './useDevice';
 import useErrorToast from './useErrorToast';
 
 // A query, so that it is read again whenever the app returns from the phone's settings.
-function usePermission(name, { read, request }) {
+function usePermission(name, { read, request, refetchInterval }) {
   const queryClient = useQueryClient();
   const showError = useErrorToast();
   const queryKey = ['permission', name];
 
-  const { data } = useQuery({ queryKey, queryFn: () => read(), networkMode: 'always' });
+  const { data } = useQuery({
+    queryKey,
+    queryFn: () => read(),
+    networkMode: 'always',
+    refetchInterval,
+  });
   const asking = useMutation({
     mutationFn: () => request(),
     onSuccess: (answer) => queryClient.setQueryData(queryKey, answer),
@@ -34,6 +40,8 @@ export function useLocationPermission() {
   const permission = usePermission('location', {
     read: location.getAccess,
     request: location.requestAccess,
+    // Android's quick settings turn location on without the app leaving the foreground.
+    refetchInterval: (query) => query.state.data?.status === 'servicesOff' && 2 * SECOND_MS,
   });
   const { status, canAskAgain } = permission;
 

@@ -2,7 +2,7 @@ import { MAP_DEBOUNCE_MS } from '@hanip/rules';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useDispatch, useStore } from 'react-redux';
 import { useDebouncedCallback } from 'use-debounce';
-import { regionAround } from '../components/map/regions';
+import { regionAround } from '../config/mapRegions';
 import { regionViewed, selectHasLastRegion, selectRegion } from '../redux/slices/map.slice';
 import usePosition from './usePosition';
 

@@ -1,6 +1,6 @@
 import { boxCentre } from '@hanip/rules';
 import { useSelector } from 'react-redux';
-import { boxOf } from '../components/map/regions';
+import { boxOf } from '../config/mapRegions';
 import { selectRegion } from '../redux/slices/map.slice';
 
 export default function useMapCentre() {

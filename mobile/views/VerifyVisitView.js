@@ -7,6 +7,7 @@ import DarkScreen from '../components/layout/DarkScreen';
 import Header from '../components/layout/Header';
 import { colors } from '../components/themes';
 import ProblemPanel from '../components/verify/ProblemPanel';
+import ScanHints from '../components/verify/ScanHints';
 import Viewfinder from '../components/verify/Viewfinder';
 import useDevice from '../hooks/useDevice';
 import useLinks from '../hooks/useLinks';
@@ -47,6 +48,7 @@ export default function VerifyVisitView({ navigation, route }) {
       )}
       {problem && <View style={[StyleSheet.absoluteFill, styles.dimmer]} />}
       <Header closes look="overDark" title={t('verify.title')} action={canScan && torchButton} />
+      <Viewfinder isDimmed={problem !== null} />
       {problem ? (
         <ProblemPanel
           problem={problem}
@@ -55,7 +57,7 @@ export default function VerifyVisitView({ navigation, route }) {
           onShowReward={showReward}
         />
       ) : (
-        <Viewfinder shopName={shopName} progress={progress} />
+        <ScanHints shopName={shopName} progress={progress} />
       )}
     </DarkScreen>
   );

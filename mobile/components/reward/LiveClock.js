@@ -15,11 +15,12 @@ export default function LiveClock({ query }) {
   const format = useFormat();
   const isOnline = useIsOnline();
   const now = useTickingNow();
-  const isConfirmed = !query.isError && now - query.dataUpdatedAt < CONFIRMATION_LASTS_MS;
+  const hasFailed = !isOnline || query.isError;
+  const isConfirmed = now - query.dataUpdatedAt < CONFIRMATION_LASTS_MS;
 
-  if (!isOnline || !isConfirmed) {
+  if (hasFailed || !isConfirmed) {
     return (
-      <Tag tone="bad" icon="wifi-off">
+      <Tag tone={hasFailed ? 'bad' : 'quiet'} icon="sync">
         {t('reward.notLive')}
       </Tag>
     );

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import useAnnouncement from '../../hooks/useAnnouncement';
 import EmptyState from './EmptyState';
 import FailedState from './FailedState';
 
 // What stands in for a query's data while it has none: offline, failed or loading.
 export default function QueryFallback({ query, skeleton, compact }) {
   const { t } = useTranslation();
+  useAnnouncement(query.isPaused && t('errors.OFFLINE'));
 
   if (query.isPaused) {
     return (

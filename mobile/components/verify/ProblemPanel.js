@@ -62,8 +62,11 @@ export default function ProblemPanel({ problem, shopName, remedies, onShowReward
 
 const styles = StyleSheet.create({
   panel: {
-    flexShrink: 1,
-    marginTop: 'auto',
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    maxHeight: '78%',
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.white,

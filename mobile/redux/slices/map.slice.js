@@ -1,6 +1,6 @@
 import { DEFAULT_CENTRE, formatBbox } from '@hanip/rules';
 import { createSlice } from '@reduxjs/toolkit';
-import { boxOf, regionAround } from '../../components/map/regions';
+import { boxOf, regionAround } from '../../config/mapRegions';
 import { signedOut } from './session.slice';
 
 const DEFAULT_REGION = regionAround(DEFAULT_CENTRE);
