@@ -10,7 +10,7 @@ export function createQueryClient() {
       queries: { retry: false },
       // By default a change made offline is sent on reconnect, which would record a visit that
       // the user was told had failed.
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: { networkMode: 'always' },
     },
   });
 }

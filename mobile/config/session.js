@@ -11,7 +11,7 @@ export default function createSession({ tokenStore, store, queryClient, i18n }) 
     await tokenStore.write(reply.token);
     token = reply.token;
     // A reply that came late for the last account may have been cached since it left.
-    queryClient.removeQueries();
+    queryClient.clear();
     queryClient.setQueryData(keys.me, reply.user);
     store.dispatch(signedIn(reply.user.id));
   }

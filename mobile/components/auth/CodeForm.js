@@ -1,7 +1,7 @@
 import { CODE_LIFETIME_MINUTES } from '@hanip/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useSendCode, useVerifyCode } from '../../api/accounts';
 import useAnnouncement from '../../hooks/useAnnouncement';
 import useErrorToast from '../../hooks/useErrorToast';
@@ -49,6 +49,7 @@ export default function CodeForm({ purpose, addressName, defaultValues, start, v
   }
 
   function resend() {
+    Keyboard.dismiss();
     sendCode.mutate(
       { [addressName]: sentTo },
       { onSuccess: () => showToast(t('auth.resent')), onError: showError },
