@@ -30,7 +30,11 @@ module.exports = {
       // Metro takes this from src/ like the rest of its library; Jest would load a second copy.
       '^react-native-gesture-handler/(ReanimatedSwipeable)$': `${gestureHandler}/src/components/$1`,
     },
-    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/app/support/libraryMocks.js'],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/app/support/libraryMocks.js',
+      '<rootDir>/app/support/likeHermes.js',
+    ],
     setupFilesAfterEnv: ['<rootDir>/app/support/failOnConsole.js'],
   })),
 };

@@ -32,6 +32,17 @@ export class Live {
     this.io.emit(event);
   }
 
+  // Connections are cut, and so are new ones until comeUp().
+  goDown() {
+    this.isUp = false;
+    this.io.of('/').sockets.forEach((socket) => socket.conn.close());
+  }
+
+  comeUp() {
+    this.isUp = true;
+  }
+
+  // As the real server does when a token ends.
   dismissAll() {
     this.io.disconnectSockets(true);
   }

@@ -22,6 +22,10 @@ export class Traffic {
     return this.requests.filter((request) => request.call === call);
   }
 
+  forget() {
+    this.requests = [];
+  }
+
   // The server refuses, and does nothing.
   fail(call, { status = 503, code = 'UNAVAILABLE', ...details } = {}) {
     this.faults.set(call, (response) => {

@@ -7,10 +7,12 @@ function keepComplaint(...parts) {
   complaints.push(new Error(`The console got a warning or an error: ${format(...parts)}`));
 }
 
-console.warn = keepComplaint;
-console.error = keepComplaint;
-
-afterEach(() => {
+function failOnComplaint() {
   const [first] = complaints.splice(0);
   if (first) throw first;
-});
+}
+
+console.warn = keepComplaint;
+console.error = keepComplaint;
+afterEach(failOnComplaint);
+afterAll(failOnComplaint);

@@ -1,0 +1,210 @@
+import { Platform } from 'react-native';
+import {
+  GANGNAM,
+  customer,
+  goOnline,
+  heading,
+  launch,
+  launchAtSettings,
+  launchAtShop,
+  launchAtTab,
+  launchSignedIn,
+  leaveApp,
+  leavePending,
+  phone,
+  press,
+  receiveAlert,
+  records,
+  restart,
+  returnToApp,
+  screen,
+  signInAs,
+  tap,
+  tapAlert,
+  traffic,
+} from './support';
+
+let shop;
+
+function registeredPushToken() {
+  return records.signIns.get(phone.token).pushToken;
+}
+
+beforeEach(() => {
+  shop = records.addOfferingShop({ name: 'Oven Door', ...GANGNAM });
+  customer.bookmarks.add(shop);
+});
+
+describe("the phone's push token", () => {
+  test('is registered with its platform after the first sign-in', async () => {
+    await launch();
+
+    await signInAs(customer);
+    await press('Continue');
+
+    expect(registeredPushToken()).toEqual({ token: 'this-phone', platform: Platform.OS });
+  });
+
+  test('is registered again at each launch', async () => {
+    await launchSignedIn();
+    phone.pushToken = 'a-new-token';
+
+    await restart();
+
+    expect(registeredPushToken()).toMatchObject({ token: 'a-new-token' });
+  });
+
+  test('is registered for the next account too', async () => {
+    await launchAtSettings();
+    await press('Sign out');
+
+    await signInAs(records.addUser());
+
+    expect(registeredPushToken()).toMatchObject({ token: 'this-phone' });
+  });
+
+  test('is registered once connected, after a launch offline', async () => {
+    phone.isOnline = false;
+    await launchSignedIn();
+
+    await goOnline();
+
+    expect(registeredPushToken()).toMatchObject({ token: 'this-phone' });
+  });
+});
+
+describe('an alert', () => {
+  test('check 10: arrives for a bookmarked shop, and tapping it opens Shop Detail', async () => {
+    records.endOffer(shop);
+    await launchSignedIn();
+    records.startOffer(shop, { serviceItemName: 'Salt bread' });
+
+    await receiveAlert(shop);
+    expect(screen.getByText('Oven Door is offering Salt bread now')).toBeOnTheScreen();
+
+    await press('View');
+    expect(heading('Oven Door')).toBeOnTheScreen();
+  });
+
+  test('brings the screen under it up to date', async () => {
+    records.endOffer(shop);
+    await launchAtTab('Bookmarks');
+    records.startOffer(shop);
+
+    await receiveAlert(shop);
+
+    expect(screen.getByText('offering now')).toBeOnTheScreen();
+  });
+
+  test('check 10: tapped while the app is in the background opens Shop Detail', async () => {
+    await launchSignedIn();
+    await leaveApp();
+
+    await tapAlert(shop);
+    await returnToApp();
+
+    expect(heading('Oven Door')).toBeOnTheScreen();
+  });
+
+  test("tapped over another shop's screen opens its own", async () => {
+    await launchAtShop(records.addOfferingShop());
+
+    await tapAlert(shop);
+
+    expect(heading('Oven Door')).toBeOnTheScreen();
+  });
+});
+
+describe('a tap that started the app', () => {
+  beforeEach(() => {
+    phone.launchingAlert = { shopId: shop.id };
+  });
+
+  test('opens the shop once, though the sign-in is restored late', async () => {
+    const readToken = leavePending(phone.device.tokenStore.read);
+    await launchSignedIn();
+
+    await readToken(phone.token);
+    expect(heading('Oven Door')).toBeOnTheScreen();
+
+    await press('Back');
+    expect(screen.getByRole('tab', { name: 'Map' })).toBeSelected();
+  });
+
+  test('opens the shop after a signed-out user has signed in', async () => {
+    await launch();
+
+    await signInAs(customer);
+    await press('Continue');
+
+    expect(heading('Oven Door')).toBeOnTheScreen();
+  });
+});
+
+describe('the toggle in Settings', () => {
+  function toggle() {
+    return screen.getByRole('switch', { name: 'Bookmark alerts' });
+  }
+
+  test.each([true, false])('turns alerts from %s to the opposite', async (wasOn) => {
+    customer.notifyEnabled = wasOn;
+    await launchAtSettings();
+
+    await tap(screen.getByRole('switch', { checked: wasOn }));
+
+    expect(customer.notifyEnabled).toBe(!wasOn);
+    expect(screen.getByRole('switch', { checked: !wasOn })).toBeOnTheScreen();
+  });
+
+  test('rolls back when the change cannot be saved', async () => {
+    traffic.fail('PATCH /me');
+    await launchAtSettings();
+
+    await tap(toggle());
+
+    expect(toggle()).toBeChecked();
+    expect(screen.getByText(/^Hanip is unavailable/)).toBeOnTheScreen();
+  });
+
+  test('shows off when registration is refused', async () => {
+    phone.pushToken = null;
+
+    await launchAtSettings();
+
+    expect(toggle()).not.toBeChecked();
+  });
+
+  test("then leads to the phone's settings", async () => {
+    phone.pushToken = null;
+    await launchAtSettings();
+
+    await tap(toggle());
+    await press('Open settings');
+
+    expect(phone.device.links.openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test('shows on after notifications are allowed there', async () => {
+    phone.pushToken = null;
+    await launchAtSettings();
+    await tap(toggle());
+    await press('Open settings');
+    await leaveApp();
+    phone.pushToken = 'this-phone';
+
+    await returnToApp();
+
+    expect(toggle()).toBeChecked();
+    expect(registeredPushToken()).toMatchObject({ token: 'this-phone' });
+  });
+
+  test('stays off in a build without push, and says why', async () => {
+    phone.device.push.register.mockRejectedValue(new Error('No push in this build'));
+    await launchAtSettings();
+
+    await tap(toggle());
+
+    expect(toggle()).not.toBeChecked();
+    expect(screen.getByText("Alerts can't be set up on this phone right now.")).toBeOnTheScreen();
+  });
+});

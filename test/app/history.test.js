@@ -1,0 +1,130 @@
+import { DAY_MS, HOUR_MS } from '@hanip/rules';
+import {
+  ago,
+  customer,
+  heading,
+  launchAtReward,
+  launchAtTab,
+  launchSignedIn,
+  press,
+  pullToRefresh,
+  records,
+  rows,
+  screen,
+  scrollToEnd,
+  traffic,
+} from './support';
+
+function addOldVisits(count) {
+  for (let days = 1; days <= count; days += 1) {
+    const shop = records.addShop({ name: `Shop ${days}` });
+    records.addRedeemedVisit(customer, shop, { verifiedAt: ago(days * DAY_MS) });
+  }
+}
+
+test('check 1: a fresh account sees the empty message', async () => {
+  await launchAtTab('History');
+
+  expect(screen.getByText('Your verified visits will appear here.')).toBeOnTheScreen();
+});
+
+test('the empty screen leads to the map', async () => {
+  await launchAtTab('History');
+
+  await press('Find shops nearby');
+
+  expect(screen.getByRole('tab', { name: 'Map' })).toBeSelected();
+});
+
+test('lists visits newest first, each with its status and the actions it allows', async () => {
+  const shop = records.addShop();
+  records.addVisit(customer, shop, { serviceItemName: 'Latte' });
+  records.addVisit(customer, shop, { serviceItemName: 'Scone', verifiedAt: ago(5 * DAY_MS) });
+  records.addRedeemedVisit(customer, shop, { serviceItemName: 'Mocha', verifiedAt: ago(DAY_MS) });
+
+  await launchAtTab('History');
+
+  expect(rows('visit-card')).toEqual([
+    ['Corner Cafe', 'Latte · Today', 'Verified', 'Show reward', 'Review'],
+    ['Corner Cafe', 'Mocha · Yesterday', 'Redeemed', 'Review'],
+    ['Corner Cafe', 'Scone · Mar 5', 'Expired'],
+  ]);
+});
+
+test('gives the year of a visit from another one', async () => {
+  records.addRedeemedVisit(customer, records.addShop(), { verifiedAt: ago(365 * DAY_MS) });
+
+  await launchAtTab('History');
+
+  expect(screen.getByText('Americano · Mar 10, 2025')).toBeOnTheScreen();
+});
+
+test('adds up what was received', async () => {
+  const shop = records.addShop();
+  records.addRedeemedVisit(customer, shop, { verifiedAt: ago(DAY_MS) });
+  records.addRedeemedVisit(customer, shop, { verifiedAt: ago(HOUR_MS) });
+
+  await launchAtTab('History');
+
+  expect(screen.getByText('₩9,000')).toBeOnTheScreen();
+  expect(screen.getByText('2 items from 1 shop')).toBeOnTheScreen();
+});
+
+test('counts the rewards still to collect on its tab', async () => {
+  records.addVisit(customer, records.addShop());
+  records.addVisit(customer, records.addShop());
+
+  await launchSignedIn();
+
+  expect(screen.getByRole('tab', { name: 'History, 2 rewards to collect' })).toBeOnTheScreen();
+});
+
+test('shows a visit as redeemed on the way back from its reward', async () => {
+  records.addVisit(customer, records.addShop());
+  await launchAtReward();
+  await press('Mark received');
+
+  await press('Close');
+
+  expect(rows('visit-card')).toEqual([['Corner Cafe', 'Americano · Today', 'Redeemed', 'Review']]);
+});
+
+test('opens a shop that is no longer offering', async () => {
+  records.addRedeemedVisit(customer, records.addShop());
+  await launchAtTab('History');
+
+  await press('Corner Cafe');
+
+  expect(heading('Corner Cafe')).toBeOnTheScreen();
+});
+
+test('refreshes on a pull', async () => {
+  await launchAtTab('History');
+  records.addVisit(customer, records.addShop());
+
+  await pullToRefresh();
+
+  expect(rows('visit-card')).toHaveLength(1);
+});
+
+test('loads older visits on scroll', async () => {
+  addOldVisits(21);
+  await launchAtTab('History');
+
+  await scrollToEnd();
+
+  expect(screen.getByText('Shop 21')).toBeOnTheScreen();
+});
+
+test('offers to try again when older visits fail to load', async () => {
+  addOldVisits(21);
+  await launchAtTab('History');
+  traffic.fail('GET /visits');
+  await scrollToEnd();
+  traffic.mend('GET /visits');
+
+  await press('Try again');
+  await scrollToEnd();
+
+  expect(screen.getByText('Shop 21')).toBeOnTheScreen();
+});

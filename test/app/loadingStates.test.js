@@ -1,0 +1,145 @@
+import { REQUEST_TIMEOUT_MS } from '@hanip/rules';
+import {
+  button,
+  customer,
+  goOffline,
+  goOnline,
+  launchAtShop,
+  launchAtTab,
+  launchSignedIn,
+  openTab,
+  passTime,
+  pins,
+  press,
+  records,
+  screen,
+  tapPin,
+  traffic,
+} from './support';
+
+let shop;
+
+// `approach` stops one step short of the screen, and `open` takes that step.
+const SCREENS = [
+  {
+    name: 'Shop Detail',
+    call: 'GET /shops/:id',
+    approach: launchSignedIn,
+    open: () => tapPin(shop),
+    content: 'Get directions',
+  },
+  {
+    name: 'Reward',
+    call: 'GET /visits/:id',
+    approach: () => launchAtShop(shop),
+    open: () => press('Show my reward'),
+    content: 'Show this code to the staff',
+  },
+  {
+    name: 'Write Review',
+    call: 'GET /visits/:id',
+    approach: () => launchAtShop(shop),
+    open: () => press('Edit review'),
+    content: 'How was it?',
+  },
+  {
+    name: 'Bookmarks',
+    call: 'GET /bookmarks',
+    approach: launchSignedIn,
+    open: () => openTab('Bookmarks'),
+    content: 'offering now',
+  },
+  {
+    name: 'History',
+    call: 'GET /visits',
+    approach: launchSignedIn,
+    open: () => openTab('History'),
+    content: 'Americano · Today',
+  },
+  {
+    name: 'Settings',
+    call: 'GET /me',
+    approach: launchSignedIn,
+    open: () => press('Settings'),
+    content: 'Bagel Fan',
+  },
+];
+
+beforeEach(() => {
+  shop = records.addOfferingShop();
+  customer.bookmarks.add(shop);
+  records.addReview(records.addVisit(customer, shop));
+});
+
+describe.each(SCREENS)('$name', ({ call, approach, open, content }) => {
+  beforeEach(approach);
+
+  test('shows that it is loading', async () => {
+    traffic.hold(call);
+
+    await open();
+
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  });
+
+  test('gives up after 10 s with a retry message', async () => {
+    traffic.hold(call);
+    await open();
+
+    await passTime(REQUEST_TIMEOUT_MS);
+
+    expect(screen.getByText("We couldn't reach Hanip. Please try again.")).toBeOnTheScreen();
+  });
+
+  test('loads on a second try after a failure', async () => {
+    traffic.fail(call);
+    await open();
+    traffic.mend(call);
+
+    await press('Try again');
+
+    expect(screen.getByText(content)).toBeOnTheScreen();
+  });
+
+  test('says offline until the connection is back, then loads by itself', async () => {
+    await goOffline();
+
+    await open();
+    expect(screen.getByText("You're offline.")).toBeOnTheScreen();
+
+    await goOnline();
+    expect(screen.getByText(content)).toBeOnTheScreen();
+  });
+});
+
+test('the map loads on a second try after a failure', async () => {
+  traffic.fail('GET /shops');
+  await launchSignedIn();
+  traffic.mend('GET /shops');
+
+  await press('Try again');
+
+  expect(pins()).toEqual(['Corner Cafe, Americano']);
+});
+
+test('a shop stays usable when only its reviews fail to load', async () => {
+  traffic.fail('GET /shops/:id/reviews');
+
+  await launchAtShop(shop);
+
+  expect(button('Verify Visit')).toBeEnabled();
+  expect(button('Try again')).toBeEnabled();
+});
+
+test.each([
+  ['Shop Detail', () => launchAtShop(shop)],
+  ['Bookmarks', () => launchAtTab('Bookmarks')],
+  ['History', () => launchAtTab('History')],
+])('%s keeps what it has under a stale banner when the phone goes offline', async (_name, open) => {
+  await open();
+
+  await goOffline();
+
+  expect(screen.getByText('Corner Cafe')).toBeOnTheScreen();
+  expect(screen.getByText("You're offline. This may be out of date.")).toBeOnTheScreen();
+});

@@ -1,0 +1,186 @@
+import { MAX_MAP_SHOPS } from '@hanip/rules';
+import {
+  GANGNAM,
+  HONGDAE,
+  goOffline,
+  goOnline,
+  heading,
+  launchSignedIn,
+  metresNorth,
+  panTo,
+  phone,
+  pins,
+  press,
+  records,
+  restart,
+  rows,
+  screen,
+  traffic,
+  walkTo,
+} from './support';
+
+const EMPTY = 'No shops are offering service here right now.';
+const STALE = "You're offline. This may be out of date.";
+
+describe('the list', () => {
+  test('mirrors the pins, nearest the user first', async () => {
+    records.addOfferingShop({ name: 'Central', ...HONGDAE });
+    records.addOfferingShop({ name: 'Northern', ...metresNorth(300) });
+    await launchSignedIn();
+
+    await walkTo(metresNorth(400));
+
+    expect(rows('shop-row')).toEqual([
+      ['Northern', 'New', 'Americano · free', '100 m · 1 min · until 3:30 PM'],
+      ['Central', 'New', 'Americano · free', '400 m · 6 min · until 3:30 PM'],
+    ]);
+  });
+
+  test('has no distances without a position, and starts from the centre of the map', async () => {
+    records.addOfferingShop({ name: 'Central', ...HONGDAE });
+    records.addOfferingShop({ name: 'Northern', ...metresNorth(300) });
+    phone.position = null;
+    await launchSignedIn();
+
+    await panTo(metresNorth(250));
+
+    expect(rows('shop-row')).toEqual([
+      ['Northern', 'New', 'Americano · free', 'until 3:30 PM'],
+      ['Central', 'New', 'Americano · free', 'until 3:30 PM'],
+    ]);
+  });
+
+  test("shows a shop's rating", async () => {
+    records.addReview(records.addVisit(records.addUser(), records.addOfferingShop()), { stars: 4 });
+
+    await launchSignedIn();
+
+    expect(screen.getByLabelText('Rated 4 out of 5')).toBeOnTheScreen();
+  });
+
+  test('opens Shop Detail from a row', async () => {
+    records.addOfferingShop();
+    await launchSignedIn();
+
+    await press('Americano · free');
+
+    expect(heading('Corner Cafe')).toBeOnTheScreen();
+  });
+
+  test('says to zoom in when there are more shops than it can show', async () => {
+    for (let count = 0; count <= MAX_MAP_SHOPS; count += 1) records.addOfferingShop();
+
+    await launchSignedIn();
+
+    expect(screen.getByText('Showing the nearest 200. Zoom in to see the rest.')).toBeOnTheScreen();
+  });
+
+  test('says so when no shop in view is offering', async () => {
+    records.addShop();
+
+    await launchSignedIn();
+
+    expect(screen.getByText(EMPTY)).toBeOnTheScreen();
+  });
+
+  test('does not call an area empty while it is loading', async () => {
+    traffic.hold('GET /shops');
+
+    await launchSignedIn();
+
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+    expect(screen.queryByText(EMPTY)).toBeNull();
+  });
+});
+
+describe('category chips', () => {
+  beforeEach(async () => {
+    records.addOfferingShop();
+    records.addOfferingShop({ name: 'Oven Door', category: 'bakery' });
+    await launchSignedIn();
+  });
+
+  test('keep the map to one kind of shop', async () => {
+    await press('Bakery', 'radio');
+
+    expect(pins()).toEqual(['Oven Door, Americano']);
+  });
+
+  test('show every kind again with All', async () => {
+    await press('Bakery', 'radio');
+
+    await press('All', 'radio');
+
+    expect(pins()).toHaveLength(2);
+  });
+
+  test('suggest All when a kind has no shops', async () => {
+    await press('Bar', 'radio');
+
+    expect(screen.getByText('Choose All, or move the map to look further.')).toBeOnTheScreen();
+  });
+});
+
+describe('without the server', () => {
+  test('the last map stays, under a stale banner', async () => {
+    records.addOfferingShop();
+    await launchSignedIn();
+
+    await goOffline();
+
+    expect(pins()).toEqual(['Corner Cafe, Americano']);
+    expect(screen.getByText(STALE)).toBeOnTheScreen();
+  });
+
+  test('the last map stays wherever the map is moved', async () => {
+    records.addOfferingShop();
+    await launchSignedIn();
+    await goOffline();
+
+    await panTo(GANGNAM);
+
+    expect(pins()).toEqual(['Corner Cafe, Americano']);
+  });
+
+  test('the last map outlives a restart', async () => {
+    records.addOfferingShop();
+    await launchSignedIn();
+    await goOffline();
+
+    await restart();
+
+    expect(pins()).toEqual(['Corner Cafe, Americano']);
+    expect(screen.getByText(STALE)).toBeOnTheScreen();
+  });
+
+  test('a map that never loaded says offline, not empty', async () => {
+    phone.isOnline = false;
+
+    await launchSignedIn();
+
+    expect(screen.getByText("You're offline.")).toBeOnTheScreen();
+    expect(screen.queryByText(EMPTY)).toBeNull();
+  });
+
+  test('the map catches up once the connection is back', async () => {
+    await launchSignedIn();
+    await goOffline();
+    records.addOfferingShop();
+
+    await goOnline();
+
+    expect(pins()).toEqual(['Corner Cafe, Americano']);
+    expect(screen.queryByText(STALE)).toBeNull();
+  });
+
+  test('a failed refresh keeps the pins, and says so', async () => {
+    records.addOfferingShop();
+    await launchSignedIn();
+    traffic.fail('GET /shops');
+
+    await panTo(metresNorth(20));
+
+    expect(pins()).toEqual(['Corner Cafe, Americano']);
+    expect(screen.getByText("We couldn't refresh. This may be out of date.")).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,211 @@
+import {
+  choosePhotos,
+  customer,
+  fill,
+  fillReview,
+  goOffline,
+  goOnline,
+  launchAtReviewForm,
+  leavePending,
+  openTab,
+  ordinaryStorage,
+  phone,
+  press,
+  records,
+  restart,
+  savedReviews,
+  screen,
+  signInAs,
+  signedInUser,
+  traffic,
+} from './support';
+
+const TEXT = 'The salt bread was still warm.';
+const REVIEW = { stars: 4, text: TEXT, pictures: ['bread', 'cup'] };
+
+let visit;
+
+function expectTheDraft() {
+  expect(screen.getByRole('radio', { name: '4 stars' })).toBeChecked();
+  expect(screen.getByLabelText('Your review')).toHaveDisplayValue(TEXT);
+  expect(screen.getByText('2 of 3')).toBeOnTheScreen();
+}
+
+async function reopenForm() {
+  await openTab('History');
+  await press('Review');
+}
+
+async function loseSignIn() {
+  records.endSignInsOf(customer);
+  await press('Submit review');
+}
+
+async function openSettings() {
+  await press('Back');
+  await press('Settings');
+}
+
+beforeEach(async () => {
+  visit = records.addVisit(customer, records.addShop());
+  await launchAtReviewForm();
+  await fillReview(REVIEW);
+  await choosePhotos(...REVIEW.pictures);
+});
+
+describe('a draft', () => {
+  test('is there when the form is opened again', async () => {
+    await press('Back');
+
+    await press('Review');
+
+    expectTheDraft();
+  });
+
+  test('outlives a restart', async () => {
+    await restart();
+
+    await reopenForm();
+
+    expectTheDraft();
+  });
+
+  test('has photos that outlive the cache', async () => {
+    phone.cache.clear();
+    await restart();
+    await reopenForm();
+
+    await press('Submit review');
+
+    expect(savedReviews()).toEqual([REVIEW]);
+  });
+
+  test('is in storage while the picker is open, when Android may kill the app', async () => {
+    leavePending(phone.device.photos.pickFromGallery);
+    await fill('Your review', 'The last words typed.');
+
+    await press('Choose photos');
+
+    expect(await ordinaryStorage()).toContain('The last words typed.');
+  });
+
+  test('lets go of the file of a photo that is removed', async () => {
+    await press('Remove photo 1');
+
+    expect([...phone.documents.values()]).toEqual(['cup']);
+  });
+
+  test('outlives a 401', async () => {
+    await loseSignIn();
+    await signInAs(customer);
+
+    await reopenForm();
+
+    expectTheDraft();
+  });
+
+  test('is never shown to another account', async () => {
+    const nextCustomer = records.addUser();
+    records.addVisit(nextCustomer, visit.shop);
+    await loseSignIn();
+    await signInAs(nextCustomer);
+
+    await reopenForm();
+
+    expect(screen.getByLabelText('Your review')).toHaveDisplayValue('');
+    expect(screen.getByText('0 of 3')).toBeOnTheScreen();
+  });
+
+  test('makes signing out ask first', async () => {
+    await openSettings();
+
+    await press('Sign out');
+
+    expect(screen.getByText(/^Review drafts you haven't submitted/)).toBeOnTheScreen();
+    expect(signedInUser()).toBe(customer);
+  });
+
+  test.each([
+    ['it is submitted', ['Submit review']],
+    ['its author signs out', ['Back', 'Settings', 'Sign out', 'Sign out anyway']],
+    ['the account is deleted', ['Back', 'Settings', 'Delete account', 'Delete']],
+  ])('leaves the phone, photos and all, when %s', async (_case, buttonNames) => {
+    for (const name of buttonNames) await press(name);
+
+    expect(await ordinaryStorage()).not.toContain(TEXT);
+    expect(phone.documents.size).toBe(0);
+  });
+});
+
+describe('a submit', () => {
+  test.each(['POST /media', 'POST /reviews'])('that fails at %s keeps the draft', async (call) => {
+    traffic.fail(call);
+
+    await press('Submit review');
+
+    expect(screen.getByText('Your draft is kept on this phone.')).toBeOnTheScreen();
+    await restart();
+    await reopenForm();
+    expectTheDraft();
+  });
+
+  test('that failed can be made again', async () => {
+    traffic.fail('POST /reviews');
+    await press('Submit review');
+    records.photos.clear();
+    traffic.mend('POST /reviews');
+
+    await press('Submit review');
+
+    expect(savedReviews()).toEqual([REVIEW]);
+  });
+
+  test('made again after a lost reply leaves one review with its photos', async () => {
+    traffic.drop('POST /reviews');
+    await press('Submit review');
+    traffic.mend('POST /reviews');
+
+    await press('Submit review');
+
+    expect(screen.getByText('Thanks! Your review is saved.')).toBeOnTheScreen();
+    expect(savedReviews()).toEqual([REVIEW]);
+  });
+
+  test('is blocked offline', async () => {
+    await goOffline();
+
+    await press('Submit review');
+
+    expect(screen.getByRole('alert')).toHaveTextContent("You're offline.");
+    expectTheDraft();
+  });
+
+  test('made offline is not sent on reconnect', async () => {
+    await goOffline();
+    await press('Submit review');
+
+    await goOnline();
+
+    expect(traffic.to('POST /media')).toEqual([]);
+    expect(records.reviews).toEqual([]);
+  });
+
+  test('says so when the visit has expired meanwhile', async () => {
+    visit.status = 'expired';
+
+    await press('Submit review');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^This visit has expired/);
+  });
+
+  test.each([
+    [413, 'TOO_LARGE', 'A photo is too large. Remove it and try again.'],
+    [415, 'UNSUPPORTED_PHOTO', "A photo couldn't be read. Remove it and try again."],
+  ])('words a photo refused with %i %s', async (status, code, message) => {
+    traffic.fail('POST /media', { status, code });
+
+    await press('Submit review');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(message);
+  });
+});

@@ -1,0 +1,160 @@
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@hanip/rules';
+import {
+  ago,
+  button,
+  customer,
+  goOffline,
+  goOnline,
+  heading,
+  launchAtReward,
+  passTime,
+  press,
+  queryButton,
+  records,
+  screen,
+  traffic,
+} from './support';
+
+const NOT_LIVE = 'Reconnecting. Staff need to see the clock running.';
+
+let visit;
+
+beforeEach(() => {
+  const verifiedAt = ago(10 * MINUTE_MS);
+  visit = records.addVisit(customer, records.addOfferingShop(), { code: '0482', verifiedAt });
+});
+
+test('shows the item, the shop, the time and the staff code', async () => {
+  await launchAtReward();
+
+  expect(heading('Americano')).toBeOnTheScreen();
+  expect(screen.getByText('Corner Cafe · Today, 2:20 PM')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Staff code 0 4 8 2')).toHaveTextContent('0482');
+  expect(screen.getByText('Valid until 4:20 PM')).toBeOnTheScreen();
+});
+
+test('stays good after the offer has ended', async () => {
+  records.endOffer(visit.shop);
+
+  await launchAtReward();
+
+  expect(button('Mark received')).toBeEnabled();
+});
+
+test('turns to expired by itself after 2 hours', async () => {
+  visit.verifiedAt = ago(2 * HOUR_MS - 3 * SECOND_MS);
+  await launchAtReward();
+
+  await passTime(3 * SECOND_MS);
+
+  expect(screen.getByText("This reward wasn't collected by 2:30 PM.")).toBeOnTheScreen();
+  expect(screen.queryByTestId('staff-code')).toBeNull();
+  expect(queryButton(/Mark received|review/)).toBeNull();
+});
+
+describe('Mark received', () => {
+  beforeEach(launchAtReward);
+
+  test('redeems the visit', async () => {
+    await press('Mark received');
+
+    expect(visit.status).toBe('redeemed');
+  });
+
+  test('replaces the code with a notice', async () => {
+    await press('Mark received');
+
+    expect(screen.getByText('You received this at 2:30 PM. Enjoy!')).toBeOnTheScreen();
+    expect(screen.queryByTestId('staff-code')).toBeNull();
+    expect(queryButton('Mark received')).toBeNull();
+  });
+
+  test('keeps the code when it fails, and says why', async () => {
+    traffic.fail('PATCH /visits/:id/redeem');
+
+    await press('Mark received');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^Hanip is unavailable/);
+    expect(screen.getByTestId('staff-code')).toBeOnTheScreen();
+  });
+
+  test('shows as received though its reply is lost', async () => {
+    traffic.drop('PATCH /visits/:id/redeem');
+
+    await press('Mark received');
+
+    expect(screen.getByText('Received')).toBeOnTheScreen();
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  test('pressed offline is not sent on reconnect', async () => {
+    await goOffline();
+    await press('Mark received');
+
+    await goOnline();
+
+    expect(visit.status).toBe('verified');
+  });
+
+  test('shows as expired when the server says it is too late', async () => {
+    visit.status = 'expired';
+
+    await press('Mark received');
+
+    expect(screen.getByText('Reward expired')).toBeOnTheScreen();
+  });
+});
+
+describe('the live clock', () => {
+  beforeEach(launchAtReward);
+
+  test('ticks each second', async () => {
+    expect(screen.getByText('Live 2:30:00 PM')).toBeOnTheScreen();
+
+    await passTime(SECOND_MS);
+
+    expect(screen.getByText('Live 2:30:01 PM')).toBeOnTheScreen();
+  });
+
+  test('keeps running on a refetch every 10 s', async () => {
+    traffic.forget();
+
+    await passTime(35 * SECOND_MS);
+
+    expect(traffic.to('GET /visits/:id')).toHaveLength(3);
+    expect(screen.getByText('Live 2:30:35 PM')).toBeOnTheScreen();
+  });
+
+  test('stops in airplane mode', async () => {
+    await goOffline();
+
+    expect(screen.getByText(NOT_LIVE)).toBeOnTheScreen();
+    expect(screen.queryByText(/^Live/)).toBeNull();
+  });
+
+  test('stops when a refetch fails', async () => {
+    traffic.fail('GET /visits/:id');
+
+    await passTime(10 * SECOND_MS);
+
+    expect(screen.getByText(NOT_LIVE)).toBeOnTheScreen();
+  });
+
+  test('stops when a refetch goes unanswered', async () => {
+    traffic.hold('GET /visits/:id');
+
+    await passTime(21 * SECOND_MS);
+
+    expect(screen.getByText(NOT_LIVE)).toBeOnTheScreen();
+  });
+
+  test('starts again when the server is back', async () => {
+    traffic.fail('GET /visits/:id');
+    await passTime(11 * SECOND_MS);
+    traffic.mend('GET /visits/:id');
+
+    await passTime(11 * SECOND_MS);
+
+    expect(screen.getByText('Live 2:30:22 PM')).toBeOnTheScreen();
+  });
+});

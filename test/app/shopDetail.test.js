@@ -1,0 +1,163 @@
+import { HOUR_MS, SECOND_MS } from '@hanip/rules';
+import {
+  ago,
+  button,
+  customer,
+  fromNow,
+  heading,
+  launchAtShop,
+  launchSignedIn,
+  metresNorth,
+  passTime,
+  phone,
+  photosIn,
+  press,
+  pullToRefresh,
+  queryButton,
+  records,
+  screen,
+  server,
+  tapPin,
+  traffic,
+  walkTo,
+} from './support';
+
+function menuOf(length) {
+  return Array.from({ length }, (_, index) => ({
+    id: `item-${index}`,
+    name: `Dish ${index + 1}`,
+    priceKrw: 12_000 + index * 500,
+  }));
+}
+
+test('names the shop, its category, address and distance', async () => {
+  await launchAtShop(records.addOfferingShop(metresNorth(250)));
+
+  expect(heading('Corner Cafe')).toBeOnTheScreen();
+  expect(screen.getByText('Café · 12 Wausan-ro, Mapo-gu · 250 m')).toBeOnTheScreen();
+});
+
+test('gives a long distance in kilometres', async () => {
+  await launchAtShop(records.addOfferingShop());
+
+  await walkTo(metresNorth(2340));
+
+  expect(screen.getByText('Café · 12 Wausan-ro, Mapo-gu · 2.3 km')).toBeOnTheScreen();
+});
+
+test('leaves the distance out without a position', async () => {
+  phone.position = null;
+
+  await launchAtShop(records.addOfferingShop());
+
+  expect(screen.getByText('Café · 12 Wausan-ro, Mapo-gu')).toBeOnTheScreen();
+});
+
+test("shows the shop's photos in a carousel", async () => {
+  await launchAtShop(records.addOfferingShop({ photoKeys: ['front', 'counter'] }));
+
+  expect(photosIn(screen.getByTestId('shop-page'))).toEqual([
+    `${server.url}/media/front`,
+    `${server.url}/media/counter`,
+  ]);
+  expect(screen.getByText('1 / 2')).toBeOnTheScreen();
+});
+
+test('lists the menu with prices in won', async () => {
+  await launchAtShop(records.addOfferingShop({ menu: menuOf(2) }));
+
+  expect(screen.getByText('Dish 2')).toBeOnTheScreen();
+  expect(screen.getByText('₩12,500')).toBeOnTheScreen();
+});
+
+test('keeps the end of a long menu one press away', async () => {
+  await launchAtShop(records.addOfferingShop({ menu: menuOf(9) }));
+  expect(screen.queryByText('Dish 9')).toBeNull();
+
+  await press('See all 9 items');
+
+  expect(screen.getByText('Dish 9')).toBeOnTheScreen();
+});
+
+test('shows the free item with its end time, and lets a visit be verified', async () => {
+  await launchAtShop(records.addOfferingShop({ offer: { serviceItemName: 'Salt bread' } }));
+
+  expect(screen.getByText('Salt bread')).toBeOnTheScreen();
+  expect(screen.getByText('Until 3:30 PM')).toBeOnTheScreen();
+  expect(button('Verify Visit')).toBeEnabled();
+});
+
+test('has a disabled button in place of Verify Visit when there is no offer', async () => {
+  const shop = records.addOfferingShop();
+  await launchSignedIn();
+  records.endOffer(shop);
+
+  await tapPin(shop);
+
+  expect(button('Not offering service now')).toBeDisabled();
+  expect(queryButton('Verify Visit')).toBeNull();
+});
+
+test('stops offering by itself when the time is up', async () => {
+  await launchAtShop(records.addOfferingShop({ offer: { endsAt: fromNow(5 * SECOND_MS) } }));
+
+  await passTime(5 * SECOND_MS);
+
+  expect(button('Not offering service now')).toBeDisabled();
+  expect(screen.queryByText('Free now')).toBeNull();
+});
+
+test('tells a recent visitor when they may verify again', async () => {
+  const shop = records.addOfferingShop();
+  records.addRedeemedVisit(customer, shop, { verifiedAt: ago(2 * HOUR_MS) });
+
+  await launchAtShop(shop);
+
+  expect(screen.getByText('You can verify here again at 6:30 PM.')).toBeOnTheScreen();
+});
+
+test('reopens a reward that has not been collected', async () => {
+  const shop = records.addOfferingShop();
+  records.addVisit(customer, shop, { code: '4821' });
+  await launchAtShop(shop);
+
+  await press('Show my reward');
+
+  expect(screen.getByLabelText('Staff code 4 8 2 1')).toBeOnTheScreen();
+});
+
+test("hands directions to the phone's maps app", async () => {
+  await launchAtShop(records.addOfferingShop(metresNorth(250)));
+
+  await press('Get directions');
+
+  const destination = { name: 'Corner Cafe', ...metresNorth(250) };
+  expect(phone.device.links.openDirections).toHaveBeenCalledWith(destination);
+});
+
+test('says so when no maps app opens', async () => {
+  phone.device.links.openDirections.mockRejectedValue(new Error('No activity found'));
+  await launchAtShop(records.addOfferingShop());
+
+  await press('Get directions');
+
+  expect(screen.getByText("We couldn't open a maps app.")).toBeOnTheScreen();
+});
+
+test('says so when the shop is gone', async () => {
+  traffic.fail('GET /shops/:id', { status: 404, code: 'NOT_FOUND' });
+
+  await launchAtShop(records.addOfferingShop());
+
+  expect(screen.getByText('This is no longer available.')).toBeOnTheScreen();
+});
+
+test('refreshes on a pull', async () => {
+  const shop = records.addOfferingShop();
+  await launchAtShop(shop);
+  records.startOffer(shop, { serviceItemName: 'Salt bread' });
+
+  await pullToRefresh();
+
+  expect(screen.getByText('Salt bread')).toBeOnTheScreen();
+});

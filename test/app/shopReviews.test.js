@@ -1,0 +1,230 @@
+import { DAY_MS, HOUR_MS } from '@hanip/rules';
+import {
+  ago,
+  button,
+  choosePhotos,
+  customer,
+  fillReview,
+  heading,
+  launchAtShop,
+  photosIn,
+  press,
+  queryButton,
+  records,
+  rows,
+  savedReviews,
+  screen,
+  scrollToEnd,
+  server,
+  tap,
+  traffic,
+} from './support';
+
+const FREE_ITEM_LABEL = 'Verified visit · got Americano free';
+
+let shop;
+
+function addReviewBy(author, changes) {
+  return records.addReview(records.addRedeemedVisit(author, shop), changes);
+}
+
+function someone(displayName = 'Waffle Fan') {
+  return records.addUser({ displayName });
+}
+
+beforeEach(() => {
+  shop = records.addOfferingShop();
+});
+
+describe("a shop's reviews", () => {
+  test('say so when there are none', async () => {
+    await launchAtShop(shop);
+
+    expect(screen.getByText('No reviews yet')).toBeOnTheScreen();
+    expect(rows('rating-summary')).toEqual([]);
+  });
+
+  test('come newest first, each saying what its author got free', async () => {
+    addReviewBy(someone('Early Bird'), { text: 'The older one.', createdAt: ago(3 * DAY_MS) });
+    addReviewBy(someone('Night Owl'), { text: 'The newer one.', createdAt: ago(2 * HOUR_MS) });
+
+    await launchAtShop(shop);
+
+    expect(rows('review-card')).toEqual([
+      ['Night Owl', '2 hours ago', 'The newer one.', FREE_ITEM_LABEL],
+      ['Early Bird', 'Mar 7', 'The older one.', FREE_ITEM_LABEL],
+    ]);
+  });
+
+  test('have an average and a count', async () => {
+    [5, 4, 4].forEach((stars) => addReviewBy(someone(), { stars }));
+
+    await launchAtShop(shop);
+
+    expect(rows('rating-summary')).toEqual([['4.3', '3 reviews, all from verified visits']]);
+  });
+
+  test("show the owner's reply", async () => {
+    addReviewBy(someone(), { reply: 'Thank you, come again!' });
+
+    await launchAtShop(shop);
+
+    expect(screen.getByText('Reply from the owner')).toBeOnTheScreen();
+    expect(screen.getByText('Thank you, come again!')).toBeOnTheScreen();
+  });
+
+  test('show markup and placeholders as the plain text they are', async () => {
+    const name = '<b>A & B</b> {{author}} $t(map.title)';
+    addReviewBy(someone(name));
+
+    await launchAtShop(shop);
+
+    expect(button(`Report the review by ${name}`)).toBeOnTheScreen();
+  });
+
+  test('load more on scroll', async () => {
+    addReviewBy(someone(), { text: 'The very first review.' });
+    for (let count = 0; count < 20; count += 1) addReviewBy(someone());
+    await launchAtShop(shop);
+
+    await scrollToEnd();
+
+    expect(screen.getByText('The very first review.')).toBeOnTheScreen();
+  });
+
+  test('show photos as thumbnails', async () => {
+    addReviewBy(someone(), { photoKeys: ['cup'] });
+
+    await launchAtShop(shop);
+
+    expect(photosIn(screen.getByTestId('review-card'))).toEqual([`${server.url}/media/cup/thumb`]);
+  });
+
+  test('open a photo at full size on a screen of its own', async () => {
+    addReviewBy(someone(), { photoKeys: ['bread', 'cup'] });
+    await launchAtShop(shop);
+
+    await press('Open photo 2 of 2');
+
+    expect(heading('Photo 2 of 2')).toBeOnTheScreen();
+    expect(photosIn(screen.root)).toContain(`${server.url}/media/cup`);
+  });
+
+  test("by others can't be edited or deleted", async () => {
+    addReviewBy(someone());
+
+    await launchAtShop(shop);
+
+    expect(rows('review-card')).toHaveLength(1);
+    expect(queryButton(/(Edit|Delete) review/)).toBeNull();
+  });
+});
+
+describe("one's own review", () => {
+  beforeEach(async () => {
+    records.addRedeemedVisit(customer, shop);
+    await launchAtShop(shop);
+    await press('Write review');
+    await fillReview({ stars: 4, text: 'My first thoughts.' });
+    await choosePhotos('bread', 'cup');
+    await press('Submit review');
+  });
+
+  test('is the only one for its visit', () => {
+    expect(rows('review-card')).toHaveLength(1);
+    expect(queryButton('Write review')).toBeNull();
+  });
+
+  test('opens for editing as it was saved', async () => {
+    await press('Edit review');
+
+    expect(screen.getByRole('radio', { name: '4 stars' })).toBeChecked();
+    expect(screen.getByLabelText('Your review')).toHaveDisplayValue('My first thoughts.');
+    expect(screen.getByText('2 of 3')).toBeOnTheScreen();
+  });
+
+  test('shows an edit, and the average follows', async () => {
+    await press('Edit review');
+    await fillReview({ stars: 2, text: 'My second thoughts.' });
+
+    await press('Save changes');
+
+    expect(screen.getByText('My second thoughts.')).toBeOnTheScreen();
+    expect(rows('rating-summary')).toEqual([['2.0', '1 review, from a verified visit']]);
+  });
+
+  test('keeps the photos that an edit leaves, beside those it adds', async () => {
+    await press('Edit review');
+    await press('Remove photo 1');
+    await choosePhotos('room');
+
+    await press('Save changes');
+
+    expect(savedReviews()).toMatchObject([{ pictures: ['cup', 'room'] }]);
+  });
+
+  test('is deleted after a confirmation', async () => {
+    await press('Delete review');
+    expect(records.reviews).toHaveLength(1);
+
+    await press('Delete');
+
+    expect(records.reviews).toEqual([]);
+    expect(screen.getByText('No reviews yet')).toBeOnTheScreen();
+  });
+
+  test('stays when the deletion fails, with the reason', async () => {
+    traffic.fail('DELETE /reviews/:id');
+    await press('Delete review');
+
+    await press('Delete');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^Hanip is unavailable/);
+    expect(screen.getByText('My first thoughts.')).toBeOnTheScreen();
+  });
+
+  test('goes on a second try when the reply to its deletion was lost', async () => {
+    traffic.drop('DELETE /reviews/:id');
+    await press('Delete review');
+    await press('Delete');
+    traffic.mend('DELETE /reviews/:id');
+
+    await press('Delete');
+
+    expect(screen.getByText('No reviews yet')).toBeOnTheScreen();
+  });
+});
+
+describe('a report', () => {
+  beforeEach(async () => {
+    const author = someone('Waffle Fan');
+    addReviewBy(author, { text: 'An earlier review.' });
+    addReviewBy(author, { text: 'Buy cheap followers here.' });
+    await launchAtShop(shop);
+    await tap(screen.getAllByRole('button', { name: 'Report the review by Waffle Fan' })[0]);
+  });
+
+  test('needs a reason', async () => {
+    await press('Report');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Choose a reason.');
+  });
+
+  test('is sent with its reason, and hides that review', async () => {
+    await press('Spam or advertising', 'radio');
+
+    await press('Report');
+
+    expect(customer.reports).toMatchObject([{ reason: 'spam' }]);
+    expect(screen.getByTestId('review-card')).toHaveTextContent(/An earlier review/);
+  });
+
+  test("can hide all of the author's reviews", async () => {
+    await press('Offensive or abusive', 'radio');
+    await press('Hide all reviews by Waffle Fan', 'checkbox');
+
+    await press('Report');
+
+    expect(rows('review-card')).toEqual([]);
+  });
+});

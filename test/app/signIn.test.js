@@ -1,0 +1,240 @@
+import { REQUEST_TIMEOUT_MS, SECOND_MS } from '@hanip/rules';
+import {
+  button,
+  customer,
+  fill,
+  fire,
+  goOffline,
+  heading,
+  launch,
+  leaveApp,
+  leavePending,
+  openTab,
+  passTime,
+  phone,
+  pins,
+  press,
+  records,
+  returnToApp,
+  screen,
+  signInAs,
+  signedInUser,
+  traffic,
+} from './support';
+
+const RETRY = "We couldn't reach Hanip. Please try again.";
+
+describe('by email', () => {
+  beforeEach(launch);
+
+  test('leads through the permissions step to the map', async () => {
+    records.addOfferingShop();
+
+    await signInAs(customer);
+    await press('Continue');
+
+    expect(pins()).toEqual(['Corner Cafe, Americano']);
+  });
+
+  test('takes the address as a keyboard types it', async () => {
+    await signInAs({ ...customer, email: ` ${customer.email.toUpperCase()} ` });
+
+    expect(signedInUser()).toBe(customer);
+  });
+
+  test('shows a wrong password inline', async () => {
+    await signInAs({ ...customer, password: 'not the password' });
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Wrong email or password.');
+    expect(screen.getByLabelText('Email address')).toHaveDisplayValue(customer.email);
+  });
+
+  test.each([
+    [{ email: '' }, 'This is required.'],
+    [{ email: 'nobody' }, 'Enter an email address like name@example.com.'],
+    [{ password: '' }, 'This is required.'],
+  ])('faults %o before anything is sent', async (changes, message) => {
+    await signInAs({ ...customer, ...changes });
+
+    expect(screen.getByRole('alert')).toHaveTextContent(message);
+    expect(traffic.requests).toEqual([]);
+  });
+
+  test('hides the password until asked to show it', async () => {
+    expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', true);
+
+    await press('Show password');
+
+    expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
+  });
+
+  test('times out after 10 s with a retry message, not an offline one', async () => {
+    traffic.hold('POST /auth/login');
+    await signInAs(customer);
+
+    await passTime(REQUEST_TIMEOUT_MS - SECOND_MS);
+    expect(button('Sign in')).toBeBusy();
+
+    await passTime(SECOND_MS);
+    expect(screen.getByRole('alert')).toHaveTextContent(RETRY);
+  });
+
+  test('works on a second try after a failure', async () => {
+    traffic.fail('POST /auth/login');
+    await signInAs(customer);
+    traffic.mend('POST /auth/login');
+
+    await press('Sign in');
+
+    expect(signedInUser()).toBe(customer);
+  });
+
+  test('says so when offline', async () => {
+    await goOffline();
+
+    await signInAs(customer);
+
+    expect(screen.getByRole('alert')).toHaveTextContent("You're offline.");
+  });
+
+  test.each([
+    [429, 'RATE_LIMITED', 'Too many tries. Please wait a while and try again.'],
+    [503, 'UNAVAILABLE', 'Hanip is unavailable for a moment. Please try again.'],
+    [500, 'NOT_YET_INVENTED', 'Something went wrong. Please try again.'],
+  ])('words a %i %s', async (status, code, message) => {
+    traffic.fail('POST /auth/login', { status, code });
+
+    await signInAs(customer);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(message);
+  });
+
+  test('sends once though the return key is pressed while it waits', async () => {
+    traffic.hold('POST /auth/login');
+    await signInAs(customer);
+
+    await fire(screen.getByLabelText('Password'), 'submitEditing');
+
+    expect(traffic.to('POST /auth/login')).toHaveLength(1);
+  });
+
+  test('keeps what was typed while the other method is looked at', async () => {
+    await fill('Email address', customer.email);
+
+    await openTab('Phone');
+    await openTab('Email');
+
+    expect(screen.getByLabelText('Email address')).toHaveDisplayValue(customer.email);
+  });
+});
+
+describe('by phone', () => {
+  const NUMBER = '+821023456789';
+
+  async function askForCode(typedNumber = '010-2345-6789') {
+    await launch();
+    await openTab('Phone');
+    await fill('Phone number', typedNumber);
+    await press('Send code');
+  }
+
+  async function enterCode(code) {
+    await fill('6-digit code', code);
+    await press('Sign in');
+  }
+
+  test.each(['010-2345-6789', '01023456789', '+82 10 2345 6789'])(
+    'signs %s in with the code sent to it',
+    async (typedNumber) => {
+      await askForCode(typedNumber);
+
+      await enterCode(records.codes.get(NUMBER).code);
+
+      expect(signedInUser().phone).toBe(NUMBER);
+    },
+  );
+
+  test('faults a number that cannot be one', async () => {
+    await askForCode('12345');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Enter a phone number like 010-1234-5678.');
+  });
+
+  test('keeps the 401 of a wrong code inline', async () => {
+    await askForCode();
+    records.codes.get(NUMBER).code = '111111';
+
+    await enterCode('222222');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('That code is wrong or has expired.');
+    expect(screen.queryByText(/signed out/)).toBeNull();
+  });
+
+  test('faults a short code', async () => {
+    await askForCode();
+
+    await enterCode('123');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Enter all 6 digits.');
+  });
+
+  test('sends a new code when asked', async () => {
+    await askForCode();
+
+    await press('Send a new code');
+
+    expect(traffic.to('POST /auth/phone/start')).toHaveLength(2);
+    expect(screen.getByText('A new code is on its way.')).toBeOnTheScreen();
+  });
+
+  test('goes back to correct the number', async () => {
+    await askForCode();
+
+    await press('Change number');
+
+    expect(screen.getByLabelText('Phone number')).toHaveDisplayValue('010-2345-6789');
+  });
+});
+
+describe('the permissions step', () => {
+  beforeEach(async () => {
+    phone.locationAccess = { status: 'undetermined', canAskAgain: true };
+    await launch();
+    await signInAs(customer);
+  });
+
+  test('explains before the phone asks anything', () => {
+    expect(heading('Before you start')).toBeOnTheScreen();
+    expect(phone.device.location.requestAccess).not.toHaveBeenCalled();
+    expect(phone.device.push.register).not.toHaveBeenCalled();
+  });
+
+  test('asks for notifications only once location has been answered', async () => {
+    const answerLocation = leavePending(phone.device.location.requestAccess);
+
+    await press('Continue');
+    expect(phone.device.push.register).not.toHaveBeenCalled();
+
+    await answerLocation({ status: 'precise', canAskAgain: true });
+    expect(phone.device.push.register).toHaveBeenCalledTimes(1);
+  });
+
+  test('leads to the map though both are refused', async () => {
+    phone.locationAccess = { status: 'denied', canAskAgain: false };
+    phone.pushToken = null;
+
+    await press('Continue');
+
+    expect(screen.getByRole('tab', { name: 'Map' })).toBeSelected();
+  });
+
+  test('does not ask for notifications again straight after a refusal', async () => {
+    phone.pushToken = null;
+
+    await press('Continue');
+    await leaveApp();
+    await returnToApp();
+
+    expect(phone.device.push.register).toHaveBeenCalledTimes(1);
+  });
+});

@@ -1,0 +1,77 @@
+// What befalls the app from outside. Each event waits for all that follows from it.
+import { MAP_DEBOUNCE_MS } from '@hanip/rules';
+import { screen } from '@testing-library/react-native';
+import { qrPayloadOf } from '../../fake-server/queries';
+import { happen, passTime } from './clock';
+import { fire } from './touch';
+import { live, phone, traffic } from './world';
+
+function fromPhone(event, value) {
+  return happen(() => phone.emit(event, value));
+}
+
+export function goOffline() {
+  phone.isOnline = false;
+  return fromPhone('network', false);
+}
+
+export function goOnline() {
+  phone.isOnline = true;
+  return fromPhone('network', true);
+}
+
+export function leaveApp() {
+  return fromPhone('appState:change', 'background');
+}
+
+export function returnToApp() {
+  return fromPhone('appState:change', 'active');
+}
+
+export function walkTo({ lat, lng }) {
+  phone.position = { ...phone.position, lat, lng };
+  return fromPhone('position', phone.position);
+}
+
+export function receiveAlert(shop) {
+  const body = `${shop.name} is offering ${shop.offer.serviceItemName} now`;
+  return fromPhone('alertReceived', { shopId: shop.id, title: 'Hanip', body });
+}
+
+export function tapAlert(shop) {
+  return fromPhone('alertTapped', { shopId: shop.id });
+}
+
+export function scanCodeOf(shop) {
+  return fire(screen.getByTestId('scanner'), 'scan', qrPayloadOf(shop));
+}
+
+export function readyMap() {
+  return fire(screen.getByTestId('map'), 'mapReady');
+}
+
+export function stopMapAt({ lat, lng }, span = { latitudeDelta: 0.01, longitudeDelta: 0.01 }) {
+  const region = { latitude: lat, longitude: lng, ...span };
+  return fire(screen.getByTestId('map'), 'regionChangeComplete', region);
+}
+
+// Stops the map there, and leaves it still for long enough to be queried.
+export async function panTo(centre, span) {
+  await stopMapAt(centre, span);
+  await passTime(MAP_DEBOUNCE_MS);
+}
+
+export function announce(event) {
+  return happen(() => live.announce(event));
+}
+
+export function releaseReplies() {
+  return happen(() => traffic.release());
+}
+
+// Makes a mocked part of the phone wait. Gives the function that lets it answer.
+export function leavePending(part) {
+  let answer;
+  part.mockReturnValueOnce(new Promise((resolve) => (answer = resolve)));
+  return (value) => happen(() => answer(value));
+}

@@ -1,0 +1,61 @@
+// Steps that many tests take on the way to their own subject.
+import { screen } from '@testing-library/react-native';
+import { launchSignedIn } from './launch';
+import { fill, press, tap } from './touch';
+import { phone } from './world';
+
+export async function signInAs({ email, password }) {
+  await fill('Email address', email);
+  await fill('Password', password);
+  await press('Sign in');
+}
+
+export function openTab(name) {
+  return press(name, 'tab');
+}
+
+export function tapPin(shop) {
+  return tap(screen.getByLabelText(`${shop.name}, ${shop.offer.serviceItemName}`));
+}
+
+export async function fillReview({ stars = 4, text = 'Good coffee, and a quiet room.' } = {}) {
+  await press(`${stars} stars`, 'radio');
+  await fill('Your review', text);
+}
+
+export function choosePhotos(...pictures) {
+  phone.picks = pictures;
+  return press('Choose photos');
+}
+
+// These open the app first, signed in.
+
+export async function launchAtTab(name) {
+  await launchSignedIn();
+  await openTab(name);
+}
+
+export async function launchAtShop(shop) {
+  await launchSignedIn();
+  await tapPin(shop);
+}
+
+export async function launchAtScanner(shop) {
+  await launchAtShop(shop);
+  await press('Verify Visit');
+}
+
+export async function launchAtReward() {
+  await launchAtTab('History');
+  await press('Show reward');
+}
+
+export async function launchAtReviewForm() {
+  await launchAtTab('History');
+  await press('Review');
+}
+
+export async function launchAtSettings() {
+  await launchSignedIn();
+  await press('Settings');
+}
