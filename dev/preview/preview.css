@@ -45,6 +45,7 @@
   padding: 1px 4px;
   border-radius: 4px;
   background: #ffffff;
+  white-space: nowrap;
   user-select: all;
 }
 
@@ -88,4 +89,17 @@
 /* Closes the hairline gaps between the map's tiles. */
 .pigeon-tiles img {
   scale: 1.005;
+}
+
+/* A phone keeps Korean words whole, drags no pictures away and draws no ring around a field. */
+body {
+  word-break: keep-all;
+}
+
+img {
+  -webkit-user-drag: none;
+}
+
+#root input:focus-visible {
+  outline: none;
 }

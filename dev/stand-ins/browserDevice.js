@@ -31,7 +31,7 @@ export async function openBrowserDevice(devServices) {
   // On a phone, permissions change in Settings, and then the app returns to the foreground.
   watchControls(
     (controls) => [controls.location, controls.camera, controls.notifications],
-    () => document.dispatchEvent(new Event('visibilitychange')),
+    () => document.dispatchEvent(new Event('visibilitychange', { bubbles: true })),
   );
 
   return {
