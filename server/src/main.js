@@ -7,6 +7,7 @@ import { exitWith, UsageError } from './common/usage-error.js';
 import { migrate } from './database/migrate.js';
 import { cutStuckConnections } from './database/pool.js';
 import { configureHttp } from './http/configure-http.js';
+import { shutDownOnSignals } from './http/shut-down.js';
 import { JobRunner } from './jobs/job-runner.js';
 import { PostgresIoAdapter } from './live/postgres-io.adapter.js';
 import { PhotoFiles } from './media/photo-files.js';
@@ -26,7 +27,7 @@ async function serve() {
   cutStuckConnections(database);
   configureHttp(app, settings);
   app.useWebSocketAdapter(new PostgresIoAdapter(app, database));
-  app.enableShutdownHooks(['SIGINT', 'SIGTERM'], { useProcessExit: true });
+  shutDownOnSignals(app);
 
   await app.init();
   await app.get(PhotoFiles).prepareFolder();
