@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const path = require('node:path');
 
 // Packages whose names start with these ship code that only a bundler can load.
@@ -19,6 +20,9 @@ const gestureHandler = path.dirname(require.resolve('react-native-gesture-handle
 
 module.exports = {
   testTimeout: 120_000,
+  // Jest would run a single worker on two cores, and each file leaves a whole app in memory.
+  maxWorkers: Math.min(availableParallelism(), 4),
+  workerIdleMemoryLimit: '1GB',
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,

@@ -165,3 +165,12 @@ test('the banner asks for location again once "allow once" has lapsed', async ()
 
   expect(map()).toHaveProp('showsUserLocation', true);
 });
+
+test("with location services off, the banner leads to their switch, not the app's page", async () => {
+  phone.locationAccess = { status: 'servicesOff', canAskAgain: true };
+  await launchSignedIn();
+
+  await press('Open settings');
+
+  expect(phone.device.links.openLocationSettings).toHaveBeenCalledTimes(1);
+});

@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS, REQUEST_TIMEOUT_MS, SECOND_MS } from '@hanip/rules';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@hanip/rules';
 import { qrPayloadOf } from '../fake-server/queries';
 import {
   HONGDAE,

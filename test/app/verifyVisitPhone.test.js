@@ -218,6 +218,18 @@ describe('the position', () => {
     await launchAtScanner(shop);
 
     expect(heading(message)).toBeOnTheScreen();
-    expect(button('Open settings')).toBeEnabled();
+  });
+
+  test.each([
+    ['denied', 'openSettings'],
+    ['approximate', 'openSettings'],
+    ['servicesOff', 'openLocationSettings'],
+  ])('when access is %s, is put right through %s', async (status, link) => {
+    phone.locationAccess = { status, canAskAgain: false };
+    await launchAtScanner(shop);
+
+    await press('Open settings');
+
+    expect(phone.device.links[link]).toHaveBeenCalledTimes(1);
   });
 });

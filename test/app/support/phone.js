@@ -52,7 +52,11 @@ export class Phone extends EventEmitter {
       write: async (token) => (this.token = token),
       clear: async () => (this.token = null),
     },
-    links: { openSettings: jest.fn(async () => {}), openDirections: jest.fn(async () => {}) },
+    links: {
+      openSettings: jest.fn(async () => {}),
+      openLocationSettings: jest.fn(async () => {}),
+      openDirections: jest.fn(async () => {}),
+    },
     haptics: { success: jest.fn() },
     photos: {
       pickFromGallery: jest.fn(async () => this.cachePicks()),
