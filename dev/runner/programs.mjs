@@ -3,10 +3,12 @@ import { PassThrough } from 'node:stream';
 import { MINUTE_MS } from '@hanip/rules';
 import concurrently from 'concurrently';
 import waitOn from 'wait-on';
+import { EXPO_OFFLINE_SETTINGS } from './expo-offline.mjs';
 import { PROJECT_FOLDER } from './settings.mjs';
 import { SetupError } from './setup-error.mjs';
 
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
+// The server logs every request, which would bury the addresses. Its warnings and errors show.
 const ROUTINE_SERVER_LOG = '"level":"log"';
 const SERVER_CRASH = '[nodemon] app crashed';
 
@@ -36,6 +38,7 @@ export async function runWithPrograms(settings, whenAnswering) {
     await Promise.race([waitForAnswers(settings).then(whenAnswering), serverCrash(lines), stopped]);
     await stopped;
   } catch (error) {
+    lines.removeAllListeners('line');
     for (const command of commands) command.kill();
     await allEnded;
     if (!isInterrupted) throw error;
@@ -43,6 +46,7 @@ export async function runWithPrograms(settings, whenAnswering) {
 }
 
 function listPrograms({ ports, urls, server }) {
+  const expo = urls.phone ? { host: 'lan' } : { host: 'localhost', env: EXPO_OFFLINE_SETTINGS };
   return [
     {
       name: 'server',
@@ -51,8 +55,8 @@ function listPrograms({ ports, urls, server }) {
     },
     {
       name: 'app',
-      command: `npm start --silent --workspace dev -- --port ${ports.expo} --host ${urls.phone ? 'lan' : 'localhost'}`,
-      env: { EXPO_PUBLIC_DEV_SERVICES_PORT: ports.services },
+      command: `npm start --silent --workspace dev -- --port ${ports.expo} --host ${expo.host}`,
+      env: { ...expo.env, EXPO_PUBLIC_DEV_SERVICES_PORT: ports.services },
     },
     {
       name: 'owner center',

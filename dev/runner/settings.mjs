@@ -11,7 +11,8 @@ const { lanNetwork } = createRequire(import.meta.url)('lan-network');
 export const PROJECT_FOLDER = path.join(import.meta.dirname, '../..');
 export const DATABASE_URL_EXAMPLE = 'postgres://user:password@localhost:5432/hanip_dev';
 
-const DEFAULT_DATABASE_URL = 'postgres://postgres@localhost:5432/hanip_dev';
+const DEFAULT_POSTGRES_URL = 'postgres://postgres@localhost:5432';
+const DEFAULT_DATABASE = 'hanip_dev';
 const LOOPBACK = '127.0.0.1';
 
 export async function readSettings({ phone = false } = {}) {
@@ -44,9 +45,12 @@ export async function readSettings({ phone = false } = {}) {
 }
 
 function readDatabaseUrl() {
-  const url = URL.parse(process.env.DATABASE_URL?.trim() || DEFAULT_DATABASE_URL);
-  if (url && /^postgres(ql)?:$/.test(url.protocol) && url.pathname.length > 1) return url;
-  throw new SetupError(`DATABASE_URL must name a database, like ${DATABASE_URL_EXAMPLE}.`);
+  const url = URL.parse(process.env.DATABASE_URL?.trim() || DEFAULT_POSTGRES_URL);
+  if (!['postgres:', 'postgresql:'].includes(url?.protocol)) {
+    throw new SetupError(`DATABASE_URL must be an address like ${DATABASE_URL_EXAMPLE}.`);
+  }
+  if (url.pathname.length <= 1) url.pathname = DEFAULT_DATABASE;
+  return url;
 }
 
 // Photos belong with their database, which outlives a checkout and may be shared by several.
