@@ -24,5 +24,6 @@ export default defineConfig({
       use: { viewport: { width: 390, height: 844 } },
     },
     { name: 'owner', testDir: 'e2e/owner' },
+    { name: 'demo', testDir: 'e2e/demo', timeout: 600_000 },
   ],
 });

@@ -60,7 +60,7 @@ const OTHER_SHOPS = [
 ];
 
 export const SHOPS = [
-  ...TEST_OWNERS_SHOPS.map((plan) => ({ ...plan, isTestOwners: true })),
+  ...TEST_OWNERS_SHOPS.map((plan) => ({ ...plan, belongsToTestOwner: true })),
   ...OTHER_SHOPS,
 ];
 
@@ -71,5 +71,5 @@ export const NEARBY_SHOP = {
   menu: menus.ROASTERY,
   addressText: 'Right where you are',
   offer: offer(11),
-  isTestOwners: true,
+  belongsToTestOwner: true,
 };

@@ -1,0 +1,73 @@
+import { DAY_MS, DEFAULT_CENTRE } from '@hanip/rules';
+import { expect, test } from '@playwright/test';
+import { TEST_CUSTOMER, TEST_OWNER } from '../../../dev/demo/data/people.mjs';
+import { prepareDemo } from '../../../dev/demo/prepare-demo.mjs';
+import { bodyOf } from '../../../server/test/support/client.js';
+import { createStack } from '../../../server/test/support/stack.js';
+
+// Seeding takes a while, so these tests share one demo. Each changes only a shop of its own.
+test.describe.configure({ mode: 'default' });
+const stack = createStack();
+
+function startDemo(options = {}) {
+  const settings = { urls: { api: stack.server.url }, server: stack.settingsWith() };
+  return prepareDemo({ settings, database: stack.database }, options);
+}
+
+async function signIn(login) {
+  const { token } = await bodyOf(stack.logIn(login));
+  return stack.withToken(token);
+}
+
+async function testOwnersShop(name) {
+  const owner = await signIn(TEST_OWNER);
+  const shops = await bodyOf(owner.get('/owner/shops'));
+  const shop = shops.find((candidate) => candidate.name === name);
+  const { payload } = await bodyOf(owner.get(`/owner/shops/${shop.id}/qr`));
+  return { ...shop, qrPayload: payload };
+}
+
+test.beforeAll(async () => {
+  await stack.start();
+  await startDemo();
+});
+
+test.afterAll(() => stack.stop());
+
+test('the test customer can collect a free item at Morning Moon', async () => {
+  const customer = await signIn(TEST_CUSTOMER);
+
+  const visit = await customer.redeemedVisit(await testOwnersShop('Morning Moon'));
+
+  expect(visit).toMatchObject({ serviceItemName: 'Americano', status: 'redeemed' });
+});
+
+test('a second start keeps a visit made since the first', async () => {
+  const customer = await signIn(TEST_CUSTOMER);
+  const visit = await customer.visit(await testOwnersShop('Butter Lane'));
+
+  await startDemo();
+
+  expect(await bodyOf(customer.get(`/visits/${visit.id}`))).toEqual(visit);
+});
+
+test('a second start renews an offer that has run out', async () => {
+  const customer = await signIn(TEST_CUSTOMER);
+  const pins = await customer.pinsAround(DEFAULT_CENTRE);
+  const shop = pins.find(({ name }) => name === 'Mandu House');
+  await stack.age.offersOf(shop, DAY_MS);
+
+  await startDemo();
+
+  expect((await customer.detailOf(shop)).session).toMatchObject({ status: 'active' });
+});
+
+test('a shop placed on the other side of the world can be visited', async () => {
+  const buenosAires = { lat: -34.6037, lng: -58.3816 };
+  await startDemo({ shopAt: buenosAires });
+  const customer = await signIn(TEST_CUSTOMER);
+
+  const reply = await customer.verifyAt(await testOwnersShop('Next Door'), buenosAires);
+
+  expect(reply.status).toBe(201);
+});
