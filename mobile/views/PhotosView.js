@@ -1,13 +1,11 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Carousel } from 'react-native-reanimated-carousel';
 import IconButton from '../components/IconButton';
 import DarkScreen from '../components/layout/DarkScreen';
 import Header from '../components/layout/Header';
 import Row from '../components/layout/Row';
-import Photo from '../components/Photo';
-import { colors } from '../components/themes';
+import PhotoPager from '../components/PhotoPager';
 import useBottomInset from '../hooks/useBottomInset';
 
 export default function PhotosView({ route }) {
@@ -15,7 +13,7 @@ export default function PhotosView({ route }) {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const paddingBottom = useBottomInset();
-  const carouselRef = useRef(null);
+  const pagerRef = useRef(null);
   const [index, setIndex] = useState(firstIndex);
 
   return (
@@ -25,17 +23,13 @@ export default function PhotosView({ route }) {
         look="overDark"
         title={t('photos.position', { number: index + 1, total: paths.length })}
       />
-      <Carousel
-        ref={carouselRef}
-        data={paths}
-        defaultIndex={firstIndex}
-        loop={false}
-        snapMode="nearest"
-        onSnapToItem={setIndex}
+      <PhotoPager
+        ref={pagerRef}
+        paths={paths}
+        firstIndex={firstIndex}
+        contentFit="contain"
+        onIndexChange={setIndex}
         style={{ flex: 1, width }}
-        renderItem={({ item: path }) => (
-          <Photo path={path} contentFit="contain" draggable={false} style={styles.photo} />
-        )}
       />
       <Row gap={24} style={[styles.steps, { paddingBottom }]}>
         <IconButton
@@ -44,7 +38,7 @@ export default function PhotosView({ route }) {
           color="white"
           fill="ink"
           disabled={index === 0}
-          onPress={() => carouselRef.current.prev()}
+          onPress={() => pagerRef.current.prev()}
         />
         <IconButton
           icon="chevron-right"
@@ -52,7 +46,7 @@ export default function PhotosView({ route }) {
           color="white"
           fill="ink"
           disabled={index === paths.length - 1}
-          onPress={() => carouselRef.current.next()}
+          onPress={() => pagerRef.current.next()}
         />
       </Row>
     </DarkScreen>
@@ -60,6 +54,5 @@ export default function PhotosView({ route }) {
 }
 
 const styles = StyleSheet.create({
-  photo: { flex: 1, backgroundColor: colors.black },
   steps: { justifyContent: 'center', paddingTop: 12 },
 });

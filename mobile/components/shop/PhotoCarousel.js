@@ -1,9 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { Carousel } from 'react-native-reanimated-carousel';
 import useIsShortScreen from '../../hooks/useIsShortScreen';
 import Photo from '../Photo';
+import PhotoPager from '../PhotoPager';
 import Tag from '../Tag';
 import { GUTTER, categoryIcons, radii } from '../themes';
 
@@ -11,13 +10,7 @@ export function useCarouselHeight() {
   return useIsShortScreen() ? 200 : 270;
 }
 
-// Leaves vertical drags to the page.
-function claimSidewaysDrags(gesture) {
-  gesture.activeOffsetX([-10, 10]).failOffsetY([-10, 10]);
-}
-
 export default function PhotoCarousel({ shop }) {
-  const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const [shownIndex, setShownIndex] = useState(0);
   const total = shop.photoUrls.length;
@@ -36,23 +29,7 @@ export default function PhotoCarousel({ shop }) {
 
   return (
     <View>
-      <Carousel
-        data={shop.photoUrls}
-        loop={false}
-        snapMode="nearest"
-        onConfigurePanGesture={claimSidewaysDrags}
-        onSnapToItem={setShownIndex}
-        style={size}
-        renderItem={({ item: path, index }) => (
-          <Photo
-            accessible
-            accessibilityLabel={t('photos.position', { number: index + 1, total })}
-            path={path}
-            draggable={false}
-            style={size}
-          />
-        )}
-      />
+      <PhotoPager paths={shop.photoUrls} onIndexChange={setShownIndex} style={size} />
       <Tag tone="overPhoto" style={styles.counter}>{`${shownIndex + 1} / ${total}`}</Tag>
     </View>
   );
