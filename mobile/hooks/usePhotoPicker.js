@@ -19,6 +19,7 @@ export default function usePhotoPicker({ photos, onChange }) {
   const device = useDevice();
   const { openSettings } = useLinks();
   const room = MAX_REVIEW_PHOTOS - photos.length;
+  const showFailure = () => showToast(t('errors.PHOTO_FAILED'));
 
   async function takePhoto() {
     const { granted } = await device.camera.requestPermission();
@@ -30,20 +31,27 @@ export default function usePhotoPicker({ photos, onChange }) {
     return [];
   }
 
+  // One at a time, since each is decoded at full size. One that fails does not stop the rest.
+  async function keepAll(uris) {
+    const kept = [];
+    for (const uri of uris) {
+      try {
+        kept.push({ name: await device.photos.keep(uri) });
+        onChange([...photos, ...kept]);
+      } catch {
+        showFailure();
+      }
+    }
+  }
+
   const picking = useMutation({
     mutationKey,
     async mutationFn(pick) {
       // Android may kill the app while the picker is open, so the draft is written out first.
       await storePersistor.flush();
-      const uris = await pick();
-      const added = [];
-      // Some Android galleries ignore the limit they are given.
-      for (const uri of uris.slice(0, room)) {
-        added.push({ name: await device.photos.keep(uri) });
-        onChange([...photos, ...added]);
-      }
+      await keepAll(await pick());
     },
-    onError: () => showToast(t('errors.PHOTO_FAILED')),
+    onError: showFailure,
   });
 
   return {
