@@ -14,6 +14,7 @@ function toAppError(cause) {
 export default function createApiClient({ apiUrl, session, i18n }) {
   const client = axios.create({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS });
   const bearer = () => `Bearer ${session.getToken()}`;
+  const hasPresentToken = (request) => request?.headers.get('Authorization') === bearer();
 
   client.interceptors.request.use((request) => {
     assertOnline();
@@ -23,13 +24,16 @@ export default function createApiClient({ apiUrl, session, i18n }) {
   });
 
   client.interceptors.response.use(
-    (response) => response.data,
+    (response) => {
+      // A late reply to the last account must not reach the one that has signed in since.
+      if (session.getToken() && !hasPresentToken(response.config)) throw new AppError('NO_REPLY');
+      return response.data;
+    },
     async (error) => {
       if (!axios.isAxiosError(error)) throw error;
 
       // A wrong password or code is a 401 too, as is a late reply to an earlier sign-in.
-      const sentPresentToken = error.config?.headers.get('Authorization') === bearer();
-      if (error.response?.status === 401 && sentPresentToken) await session.expire();
+      if (error.response?.status === 401 && hasPresentToken(error.config)) await session.expire();
       throw toAppError(error);
     },
   );

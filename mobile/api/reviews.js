@@ -9,6 +9,11 @@ export function useShopReviews(shopId) {
   return usePages(keys.shopReviews(shopId), `/shops/${shopId}/reviews`);
 }
 
+// A review that is no longer there needs no deleting or reporting.
+function allowGone(error) {
+  if (error.code !== 'NOT_FOUND') throw error;
+}
+
 // The change resolves with what is now the visit's review: the saved one, or null.
 function useOwnReviewChange(visitId, change) {
   const queryClient = useQueryClient();
@@ -27,20 +32,25 @@ export function useSubmitReview(visit) {
   const { api } = useServices();
   const { uploadAll, progress } = usePhotoUpload();
 
-  async function save({ stars, text, photos }, reviewId) {
-    const review = { stars, text, photoKeys: await uploadAll(photos) };
-    if (reviewId) return api.patch(`/reviews/${reviewId}`, review);
-    return api.post('/reviews', { visitId: visit.id, ...review });
+  async function create({ stars, text, photos }) {
+    // If the draft was an edit of a review that has gone, that review's photos went with it.
+    const photoKeys = await uploadAll(photos.filter((photo) => photo.name));
+    return api.post('/reviews', { visitId: visit.id, stars, text, photoKeys });
+  }
+
+  async function update(reviewId, { stars, text, photos }) {
+    return api.patch(`/reviews/${reviewId}`, { stars, text, photoKeys: await uploadAll(photos) });
   }
 
   const submission = useOwnReviewChange(visit.id, async (draft) => {
     try {
-      return await save(draft, visit.review?.id);
+      return await (visit.review ? update(visit.review.id, draft) : create(draft));
     } catch (error) {
-      if (error.code !== 'ALREADY_REVIEWED') throw error;
-      // An earlier try was saved, but its reply was lost. This refusal deleted the photos just
-      // sent, so they are uploaded again.
-      return save(draft, error.details.reviewId);
+      // An earlier try was saved, and only its reply was lost.
+      if (error.code === 'ALREADY_REVIEWED') return update(error.details.reviewId, draft);
+      // The review was deleted while it was being edited.
+      if (error.code === 'NOT_FOUND') return create(draft);
+      throw error;
     }
   });
 
@@ -50,10 +60,7 @@ export function useSubmitReview(visit) {
 export function useDeleteReview({ reviewId, visitId }) {
   const { api } = useServices();
   return useOwnReviewChange(visitId, async () => {
-    await api.delete(`/reviews/${reviewId}`).catch((error) => {
-      // It is already gone if an earlier try worked and only its reply was lost.
-      if (error.code !== 'NOT_FOUND') throw error;
-    });
+    await api.delete(`/reviews/${reviewId}`).catch(allowGone);
     return null;
   });
 }
@@ -62,7 +69,7 @@ export function useReportReview(reviewId) {
   const { api } = useServices();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (report) => api.post(`/reviews/${reviewId}/report`, report),
+    mutationFn: (report) => api.post(`/reviews/${reviewId}/report`, report).catch(allowGone),
     onSuccess: () => refresh(queryClient, [keys.reviews]),
   });
 }

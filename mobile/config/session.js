@@ -4,7 +4,7 @@ import { selectUserId, signedIn, signedOut } from '../redux/slices/session.slice
 
 // Keeps the token, the signed-in user and the cached server data in step.
 export default function createSession({ tokenStore, store, queryClient, i18n }) {
-  // Read once: the secure store is slow, and can't be read while the phone is locked.
+  // Read once, because the secure store is too slow to ask before every call.
   let token = null;
 
   async function start(reply) {
@@ -31,7 +31,6 @@ export default function createSession({ tokenStore, store, queryClient, i18n }) 
 
   async function restore() {
     token = await tokenStore.read();
-    // iOS keeps the token when the app is deleted, so a token without a user is a leftover.
     if (!token || !selectUserId(store.getState())) await end();
   }
 

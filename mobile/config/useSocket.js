@@ -4,11 +4,21 @@ import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { io } from 'socket.io-client';
 import { useThrottledCallback } from 'use-debounce';
-import { affectedBy, keys, refresh } from '../api/keys';
+import { affectedBy } from '../api/keys';
 import useIsForeground from '../hooks/useIsForeground';
 import useIsOnline from '../hooks/useIsOnline';
 import useServices from '../hooks/useServices';
 import { selectBbox } from '../redux/slices/map.slice';
+
+// A fetch in flight is left to land, or a run of events could keep a slow phone from ever getting
+// a reply. As it may be older than the event, another follows it.
+function catchUp(queryClient, queryKeys) {
+  queryKeys.forEach(async (queryKey) => {
+    const refetch = () => queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
+    if (queryClient.isFetching({ queryKey })) await refetch();
+    await refetch();
+  });
+}
 
 // Events only say what to fetch again, so the app works without them, just less promptly.
 export default function useSocket() {
@@ -28,12 +38,12 @@ export default function useSocket() {
   );
 
   const refreshOffers = useThrottledCallback(
-    () => refresh(queryClient, affectedBy.offers),
+    () => catchUp(queryClient, affectedBy.offers),
     SECOND_MS,
   );
 
   useEffect(() => {
-    const refreshVisits = () => refresh(queryClient, affectedBy.visits);
+    const refreshVisits = () => catchUp(queryClient, affectedBy.visits);
     const listeners = Object.entries({
       'offers:changed': refreshOffers,
       'visits:changed': refreshVisits,
@@ -43,7 +53,7 @@ export default function useSocket() {
       },
       // The server drops a socket whose token has ended. Any call then signs the user out.
       disconnect(reason) {
-        if (reason === 'io server disconnect') refresh(queryClient, [keys.visitSummary]);
+        if (reason === 'io server disconnect') refreshVisits();
       },
     });
     listeners.forEach(([event, listener]) => socket.on(event, listener));

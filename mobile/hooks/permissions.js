@@ -2,6 +2,7 @@ import { SECOND_MS } from '@hanip/rules';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import useDevice from './useDevice';
 import useErrorToast from './useErrorToast';
+import useLinks from './useLinks';
 
 // A query, so that it is read again whenever the app returns from the phone's settings.
 function usePermission(name, { read, request, refetchInterval }) {
@@ -37,6 +38,7 @@ export function useCameraPermission() {
 
 export function useLocationPermission() {
   const { location } = useDevice();
+  const links = useLinks();
   const permission = usePermission('location', {
     read: location.getAccess,
     request: location.requestAccess,
@@ -49,5 +51,6 @@ export function useLocationPermission() {
     ...permission,
     granted: status === 'precise' || status === 'approximate',
     canAsk: status === 'undetermined' || (status === 'denied' && canAskAgain),
+    openSettings: status === 'servicesOff' ? links.openLocationSettings : links.openSettings,
   };
 }

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import { useUpdateMe } from '../api/accounts';
 import { usePushRegistration } from '../api/push';
 import useErrorToast from './useErrorToast';
@@ -9,19 +10,26 @@ export default function useAlertsSetting(user, { onRefused }) {
   const { openSettings } = useLinks();
   const showError = useErrorToast();
   const updateMe = useUpdateMe();
-  const [wasSentToSettings, setWasSentToSettings] = useState(false);
-  const registration = usePushRegistration({
-    refetchOnWindowFocus: wasSentToSettings ? 'always' : true,
-  });
+  const { data: registration, isLoadingError, refetch: register } = usePushRegistration();
+  const [isInPhoneSettings, setIsInPhoneSettings] = useState(false);
+
+  useEffect(() => {
+    if (!isInPhoneSettings) return;
+    return focusManager.subscribe((isBack) => {
+      if (!isBack) return;
+      setIsInPhoneSettings(false);
+      register();
+    });
+  }, [isInPhoneSettings, register]);
 
   const { notifyEnabled } = updateMe.isPending ? updateMe.variables : user;
-  const canReceive = registration.data !== 'refused' && !registration.isLoadingError;
+  const canReceive = registration !== 'refused' && !isLoadingError;
 
   async function setIsOn(isOn) {
     try {
       await updateMe.mutateAsync({ notifyEnabled: isOn });
       if (!isOn) return;
-      const { data } = await registration.refetch({ throwOnError: true });
+      const { data } = await register({ throwOnError: true });
       if (data === 'refused') onRefused();
     } catch (error) {
       showError(error);
@@ -29,7 +37,7 @@ export default function useAlertsSetting(user, { onRefused }) {
   }
 
   function openPhoneSettings() {
-    setWasSentToSettings(true);
+    setIsInPhoneSettings(true);
     openSettings();
   }
 

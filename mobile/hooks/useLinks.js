@@ -6,9 +6,11 @@ import useDevice from './useDevice';
 export default function useLinks() {
   const { t } = useTranslation();
   const { links } = useDevice();
+  const showSettingsFailure = () => showToast(t('errors.SETTINGS_FAILED'));
 
   return {
-    openSettings: () => links.openSettings().catch(() => showToast(t('errors.SETTINGS_FAILED'))),
+    openSettings: () => links.openSettings().catch(showSettingsFailure),
+    openLocationSettings: () => links.openLocationSettings().catch(showSettingsFailure),
     openDirections: ({ name, lat, lng }) =>
       links
         .openDirections({ name, lat, lng })

@@ -4,14 +4,20 @@ import useErrorMessage from './useErrorMessage';
 
 // A form that is checked against a schema and then sent. A refusal shows beside the fields it
 // names, or else above the button. `unauthorized` says which field a 401 is about, and how.
-export default function useServerForm({ schema, defaultValues, send, unauthorized }) {
+export default function useServerForm({
+  schema,
+  defaultValues,
+  send,
+  unauthorized,
+  shownFields = Object.keys(defaultValues),
+}) {
   const messageFor = useErrorMessage();
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const { isSubmitting } = form.formState;
 
   function showRefusal(error) {
     const faults = error.code === 'UNAUTHORIZED' ? unauthorized : error.details?.fields;
-    const names = Object.keys(defaultValues).filter((name) => faults?.[name]);
+    const names = shownFields.filter((name) => faults?.[name]);
     names.forEach((name) => form.setError(name, { message: faults[name] }));
     if (names.length === 0) form.setError('root', { message: messageFor(error) });
   }

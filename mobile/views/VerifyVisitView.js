@@ -17,7 +17,7 @@ export default function VerifyVisitView({ navigation, route }) {
   const { shopId, shopName } = route.params;
   const { t } = useTranslation();
   const { Scanner } = useDevice();
-  const { openSettings } = useLinks();
+  const { openSettings, openLocationSettings } = useLinks();
   const isFocused = useIsFocused();
   const [isTorchOn, setIsTorchOn] = useState(false);
 
@@ -53,7 +53,7 @@ export default function VerifyVisitView({ navigation, route }) {
         <ProblemPanel
           problem={problem}
           shopName={shopName}
-          remedies={{ scanAgain, tryAgain, otherShops, openSettings }}
+          remedies={{ scanAgain, tryAgain, otherShops, openSettings, openLocationSettings }}
           onShowReward={showReward}
         />
       ) : (

@@ -32,10 +32,12 @@ export default function CodeForm({ purpose, addressName, defaultValues, start, v
   const sendCode = useSendCode(purpose);
   const verifyCode = useVerifyCode(purpose);
   const [sentTo, setSentTo] = useState(null);
+  const names = Object.keys(defaultValues);
 
   const { form, submit } = useServerForm({
     schema: sentTo ? verify.schema : start.schema,
     defaultValues,
+    shownFields: sentTo ? names.filter((name) => !start.schema.shape[name]) : names,
     send: sentTo ? verifyCode.mutateAsync : sendFirstCode,
     unauthorized: { code: 'wrongCode' },
   });

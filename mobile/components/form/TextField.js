@@ -67,8 +67,6 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: 52,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
     fontSize: textSizes.body.fontSize,
     color: colors.text,
   },

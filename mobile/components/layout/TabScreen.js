@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import DisplayText from '../DisplayText';
-import { colors } from '../themes';
+import { colors, shadows } from '../themes';
 import Screen from './Screen';
 import SettingsButton from './SettingsButton';
 import TopBar from './TopBar';
@@ -20,6 +20,6 @@ export default function TabScreen({ title, children }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { backgroundColor: colors.white },
+  bar: { zIndex: 1, backgroundColor: colors.white, boxShadow: shadows.card },
   title: { flex: 1 },
 });

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useLocationPermission } from '../../hooks/permissions';
-import useLinks from '../../hooks/useLinks';
 import usePosition from '../../hooks/usePosition';
 import IconButton from '../IconButton';
 import { GUTTER, shadows } from '../themes';
@@ -11,13 +10,12 @@ export default function LocateButton({ above, onLocate }) {
   const { t } = useTranslation();
   const position = usePosition();
   const location = useLocationPermission();
-  const { openSettings } = useLinks();
 
   function locate() {
     if (position) onLocate(position);
     else if (location.granted) showToast(t('map.locating'));
     else if (location.canAsk) location.ask();
-    else openSettings();
+    else location.openSettings();
   }
 
   return (

@@ -1,19 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { useLocationPermission } from '../../hooks/permissions';
-import useLinks from '../../hooks/useLinks';
 import Banner from '../states/Banner';
 
 export default function LocationBanner({ openedOnLastRegion }) {
   const { t } = useTranslation();
   const location = useLocationPermission();
-  const { openSettings } = useLinks();
   if (!location.isKnown || location.granted) return null;
 
   const allow = { title: t('map.allowLocation'), onPress: () => location.ask() };
   const settings = {
     title: t('map.settings'),
     'aria-label': t('common.openSettings'),
-    onPress: openSettings,
+    onPress: location.openSettings,
   };
 
   return (

@@ -6,7 +6,7 @@ import Text from '../Text';
 // An action is { title, onPress }. Where room is tight, `compact` leaves the picture out.
 export default function EmptyState({ icon, message, hint, action, compact }) {
   return (
-    <View style={styles.state}>
+    <View style={[styles.state, compact && styles.compact]}>
       {!compact && <Halo icon={icon} />}
       <View style={styles.words}>
         <Text bold centred size="large">
@@ -24,6 +24,7 @@ export default function EmptyState({ icon, message, hint, action, compact }) {
 }
 
 const styles = StyleSheet.create({
-  state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 14, padding: 8 },
+  state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 14, padding: 10 },
+  compact: { gap: 8, padding: 0 },
   words: { gap: 6, maxWidth: 300 },
 });

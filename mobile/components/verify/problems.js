@@ -11,7 +11,7 @@ const PROBLEMS = {
   CAMERA_DENIED: { icon: 'camera-off-outline', remedy: 'openSettings' },
   CAMERA_FAILED: { icon: 'camera-off-outline', remedy: 'scanAgain' },
   LOCATION_DENIED: { icon: 'map-marker-off-outline', remedy: 'openSettings' },
-  LOCATION_SERVICES_OFF: { icon: 'map-marker-off-outline', remedy: 'openSettings' },
+  LOCATION_SERVICES_OFF: { icon: 'map-marker-off-outline', remedy: 'openLocationSettings' },
   LOCATION_APPROXIMATE: { icon: 'map-marker-radius-outline', remedy: 'openSettings' },
   UNCONFIRMED: { icon: 'cloud-alert-outline', remedy: 'tryAgain' },
 };
