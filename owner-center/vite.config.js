@@ -3,13 +3,22 @@ import { defineConfig } from 'vite';
 
 const apiUrl = process.env.API_URL ?? 'http://127.0.0.1:3000';
 
+// These change less often than our code, so in files of their own they stay cached across releases.
+const LIBRARY_CHUNKS = [
+  { name: 'react', test: /node_modules[\\/]react(-dom|-router)?[\\/]/ },
+  { name: 'mantine', test: /node_modules[\\/]@mantine[\\/]/ },
+];
+
 export default defineConfig({
   base: '/owner-center/',
   plugins: [react()],
   // The server puts a new nonce in this word's place each time it sends the page.
   html: { cspNonce: 'CSP_NONCE' },
-  // The content security policy allows no font in a data: address.
-  build: { assetsInlineLimit: 0 },
+  build: {
+    // The content security policy allows no font in a data: address.
+    assetsInlineLimit: 0,
+    rolldownOptions: { output: { codeSplitting: { groups: LIBRARY_CHUNKS } } },
+  },
   server: {
     proxy: {
       '^/(auth|media|owner)(/|$)': apiUrl,

@@ -1,14 +1,6 @@
-import { SimpleGrid } from '@mantine/core';
+import classes from './Columns.module.css';
 
 // One column of cards on a phone, and two on a desktop.
 export default function Columns({ children }) {
-  return (
-    <SimpleGrid
-      cols={{ base: 1, md: 2 }}
-      spacing={{ base: 'sm', md: 'md' }}
-      style={{ alignItems: 'start' }}
-    >
-      {children}
-    </SimpleGrid>
-  );
+  return <div className={classes.columns}>{children}</div>;
 }

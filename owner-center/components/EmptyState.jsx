@@ -7,7 +7,7 @@ export default function EmptyState({ icon, title, message, action, role }) {
       <ThemeIcon variant="light" size={80} radius="50%">
         <Icon path={icon} size={38} />
       </ThemeIcon>
-      <Stack gap={4} maw={360} role={role}>
+      <Stack gap={4} maw={360} role={role} style={{ textWrap: 'balance' }}>
         <Text size="lg" fw={700}>
           {title}
         </Text>

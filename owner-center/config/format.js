@@ -2,12 +2,14 @@
 import { HOUR_MS, MINUTE_MS, SHOP_TIME_ZONE } from '@hanip/rules';
 import i18n from './i18n';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 function inSeoul(options) {
   const formatter = new Intl.DateTimeFormat(i18n.language, {
     timeZone: SHOP_TIME_ZONE,
     ...options,
   });
-  return (time) => formatter.format(new Date(time));
+  return (time) => formatter.format(new Date(time)).replace(/\s/g, NO_BREAK_SPACE);
 }
 
 export const formatTime = inSeoul({ timeStyle: 'short' });
@@ -24,8 +26,7 @@ export function formatPastTime(time, now) {
   const age = now - new Date(time);
   if (age < MINUTE_MS) return i18n.t('formats.justNow');
   if (age < HOUR_MS) return i18n.t('formats.minutesAgo', { minutes: Math.floor(age / MINUTE_MS) });
-  if (isSameDay(time, now)) return formatTime(time);
-  return i18n.t('formats.dayAndTime', { day: formatDay(time), time: formatTime(time) });
+  return isSameDay(time, now) ? formatTime(time) : formatDay(time);
 }
 
 export function formatTimeRange({ startsAt, endsAt }) {

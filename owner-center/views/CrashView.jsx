@@ -1,4 +1,4 @@
-import { Button, Center } from '@mantine/core';
+import { Button, Center, VisuallyHidden } from '@mantine/core';
 import { mdiAlertCircleOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../components/EmptyState';
@@ -9,6 +9,7 @@ export default function CrashView() {
 
   return (
     <Center component="main" mih="100dvh">
+      <VisuallyHidden component="h1">{t('frame.fullName')}</VisuallyHidden>
       <EmptyState
         role="alert"
         icon={mdiAlertCircleOutline}

@@ -1,6 +1,6 @@
 import { Navigate } from 'react-router';
 import { useShops } from '../api/shops';
-import QueryState from '../components/QueryState';
+import PageQueryState from '../components/frame/PageQueryState';
 import useChosenShop from '../hooks/useChosenShop';
 
 export default function HomeView() {
@@ -8,8 +8,8 @@ export default function HomeView() {
   const shop = useChosenShop();
 
   return (
-    <QueryState query={shopsQuery}>
+    <PageQueryState query={shopsQuery}>
       {() => <Navigate to={shop ? `/shops/${shop.id}` : '/register'} replace />}
-    </QueryState>
+    </PageQueryState>
   );
 }

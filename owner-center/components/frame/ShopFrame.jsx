@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { Navigate, Outlet, useParams } from 'react-router';
 import { useShop } from '../../api/shops';
 import { rememberShop } from '../../config/session';
-import QueryState from '../QueryState';
+import PageQueryState from './PageQueryState';
 
 export default function ShopFrame() {
   const { shopId } = useParams();
@@ -14,6 +14,8 @@ export default function ShopFrame() {
 
   // The key keeps one shop's half-filled forms from showing under another.
   return (
-    <QueryState query={shopQuery}>{(shop) => <Outlet key={shop.id} context={shop} />}</QueryState>
+    <PageQueryState query={shopQuery}>
+      {(shop) => <Outlet key={shop.id} context={shop} />}
+    </PageQueryState>
   );
 }

@@ -24,7 +24,7 @@ export default function RoutineCard({ shop, routine, onEdit }) {
 
   return (
     <Paper component="article" aria-label={name} p="md" pb={6}>
-      <Title order={2} fz={22}>
+      <Title order={2} fz={22} textWrap="balance">
         {times}
       </Title>
       <div className={classes.week} aria-hidden>

@@ -2,6 +2,7 @@
   display: grid;
   grid-template-columns: repeat(7, 1fr);
   gap: 0.25rem;
+  max-width: 26rem;
   margin-block: 0.625rem 0.375rem;
 }
 

@@ -1,4 +1,3 @@
-import { SimpleGrid } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { useChangeSlots } from '../../api/schedule';
 import useServerForm from '../../hooks/useServerForm';
@@ -7,6 +6,7 @@ import Field from '../forms/Field';
 import Form from '../forms/Form';
 import FreeItemField from '../forms/FreeItemField';
 import QuantityField from '../forms/QuantityField';
+import classes from './RoutineForm.module.css';
 import { routineSchema, slotsWithout, toSlots, WEEKDAYS } from './routines';
 
 const AFTERNOON_LULL = { weekdays: [], start: '15:00', end: '17:00', quantity: null };
@@ -32,11 +32,16 @@ export default function RoutineForm({ shop, routine, onSaved }) {
 
   return (
     <Form form={form} submitLabel={t('common.save')}>
-      <ChipsField name="weekdays" label={t('quietHours.days')} options={days} />
-      <SimpleGrid type="container" cols={{ base: 1, '290px': 2 }} spacing="xs" verticalSpacing="md">
+      <ChipsField
+        name="weekdays"
+        label={t('quietHours.days')}
+        options={days}
+        className={classes.days}
+      />
+      <div className={classes.times}>
         <Field name="start" type="time" label={t('quietHours.start')} />
         <Field name="end" type="time" label={t('quietHours.end')} />
-      </SimpleGrid>
+      </div>
       <FreeItemField menu={shop.menu} />
       <QuantityField />
     </Form>

@@ -1,11 +1,24 @@
 import { MAX_REVIEW_PHOTOS } from '@hanip/rules';
-import { AspectRatio, Avatar, Group, Image, Paper, SimpleGrid, Stack, Text } from '@mantine/core';
+import {
+  AspectRatio,
+  Avatar,
+  Group,
+  Image,
+  Paper,
+  SimpleGrid,
+  Spoiler,
+  Stack,
+  Text,
+} from '@mantine/core';
 import { mdiCheckDecagram } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { formatDate } from '../../config/format';
 import Tag from '../Tag';
 import Reply from './Reply';
 import Stars from './Stars';
+
+// Eight lines.
+const FOLDED_HEIGHT = 160;
 
 export default function ReviewCard({ shop, review }) {
   const { t } = useTranslation();
@@ -28,9 +41,15 @@ export default function ReviewCard({ shop, review }) {
             </Group>
           </div>
         </Group>
-        <Text size="sm" style={{ whiteSpace: 'pre-line' }}>
-          {review.text}
-        </Text>
+        <Spoiler
+          maxHeight={FOLDED_HEIGHT}
+          showLabel={t('reviews.readAll')}
+          hideLabel={t('reviews.fold')}
+        >
+          <Text size="sm" lh="1.25rem" style={{ whiteSpace: 'pre-line' }}>
+            {review.text}
+          </Text>
+        </Spoiler>
         {review.photoUrls.length > 0 && <Photos review={review} />}
         <Tag icon={mdiCheckDecagram}>{t('reviews.gotFree', { item: review.serviceItemName })}</Tag>
         <Reply shop={shop} review={review} />

@@ -25,6 +25,18 @@ export default function PositionField({ shop }) {
     showToast(t('news.located'));
   });
 
+  const locateButton = (
+    <Button
+      variant="light"
+      size="sm"
+      leftSection={<Icon path={mdiCrosshairsGps} size={20} />}
+      loading={locate.isPending}
+      onClick={() => locate.mutate()}
+    >
+      {t('shop.locate')}
+    </Button>
+  );
+
   return (
     <Stack gap="xs">
       <Field
@@ -34,16 +46,14 @@ export default function PositionField({ shop }) {
         icon={mdiMapMarkerOutline}
         autoComplete="off"
         onInput={locate.reset}
+        placeholder={t('shop.positionPlaceholder')}
+        inputContainer={(input) => (
+          <Stack gap={8} mt={6}>
+            {locateButton}
+            {input}
+          </Stack>
+        )}
       />
-      <Button
-        variant="light"
-        size="sm"
-        leftSection={<Icon path={mdiCrosshairsGps} size={20} />}
-        loading={locate.isPending}
-        onClick={() => locate.mutate()}
-      >
-        {t('shop.locate')}
-      </Button>
       {locate.isError && (
         <Notice tone="problem" icon={mdiMapMarkerOffOutline}>
           {errorMessage(locate.error)}

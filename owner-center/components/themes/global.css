@@ -6,10 +6,7 @@ html {
 body {
   background: var(--hanip-ground);
   overflow-wrap: anywhere;
-}
-
-/* Korean would otherwise break in the middle of a word. */
-:lang(ko) {
+  /* Korean would otherwise break in the middle of a word. */
   word-break: keep-all;
 }
 

@@ -47,3 +47,23 @@
   margin-top: 0.375rem;
   line-height: 1.4;
 }
+
+.skeleton::after {
+  background: var(--hanip-line);
+
+  /* Mantine's own setting for reduced motion leaves this pulse running. */
+  @media (prefers-reduced-motion: reduce) {
+    animation: none;
+  }
+}
+
+.spoiler[data-has-spoiler] {
+  margin-bottom: 2.25rem;
+}
+
+.spoilerControl {
+  min-width: 2.75rem;
+  height: 2.75rem;
+  font-size: var(--mantine-font-size-sm);
+  font-weight: 700;
+}

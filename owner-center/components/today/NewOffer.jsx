@@ -1,5 +1,4 @@
 import { Paper, Text, Title } from '@mantine/core';
-import { mdiClockOutline } from '@mdi/js';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useStartOffer } from '../../api/offers';
@@ -45,7 +44,6 @@ export default function NewOffer({ shop }) {
             type="time"
             label={t('offer.endTime')}
             description={t('offer.seoulTime')}
-            icon={mdiClockOutline}
           />
         )}
         <QuantityField />
