@@ -1,0 +1,91 @@
+import AxeBuilder from '@axe-core/playwright';
+import en from '../../../owner-center/locales/en.json' with { type: 'json' };
+import ko from '../../../owner-center/locales/ko.json' with { type: 'json' };
+import { SCREENS } from './support/screens.js';
+import { expect, test } from './support/test.js';
+
+const SMALL_PHONE = { width: 320, height: 640 };
+const DESKTOP = { width: 1280, height: 800 };
+
+const BROWSERS = [
+  { name: 'a small phone in English', viewport: SMALL_PHONE, locale: 'en-US', text: en },
+  { name: 'a desktop in Korean', viewport: DESKTOP, locale: 'ko-KR', text: ko },
+];
+
+// Runs in the page. A chip's input is invisible, and its label is what gets pressed.
+function findLayoutBarriers() {
+  const controls = document.querySelectorAll('a, button, input, select, textarea, input + label');
+  const tooSmall = [...controls]
+    .filter((control) =>
+      control.checkVisibility({ visibilityProperty: true, opacityProperty: true }),
+    )
+    .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 44)
+    .map((control) => `under 44 px: ${control.outerHTML}`);
+
+  const { scrollWidth, clientWidth } = document.documentElement;
+  return scrollWidth > clientWidth ? [...tooSmall, 'the page scrolls sideways'] : tooSmall;
+}
+
+// What axe finds, any target too small for a thumb, and sideways scrolling.
+async function findBarriers(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const fromAxe = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+  return [...fromAxe, ...(await page.evaluate(findLayoutBarriers))];
+}
+
+// Also keeps axe from measuring a colour in the middle of a fade.
+test.use({ reducedMotion: 'reduce' });
+
+for (const { name, viewport, locale, text } of BROWSERS) {
+  test.describe(`on ${name}`, () => {
+    test.use({ viewport, locale });
+
+    for (const [screen, open] of Object.entries(SCREENS)) {
+      test(`the ${screen} screen has no barriers`, async ({
+        center,
+        page,
+        stack,
+        allowInConsole,
+      }) => {
+        allowInConsole('ERR_INTERNET_DISCONNECTED');
+
+        await expect(await open({ center, stack, text })).toBeVisible();
+
+        expect(await findBarriers(page)).toEqual([]);
+      });
+    }
+  });
+}
+
+test("the phone's navigation drawer has no barriers", async ({ center, page, stack }) => {
+  await center.openShop(await stack.approvedShop());
+
+  await center.button('Open navigation').click();
+  await expect(center.link('Results')).toBeVisible();
+
+  expect(await findBarriers(page)).toEqual([]);
+});
+
+test('a new page takes the focus to its title', async ({ center, page, stack }) => {
+  await center.openShop(await stack.approvedShop());
+
+  await center.goTo('Reviews');
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(center.heading('Reviews')).toBeFocused();
+});
+
+test('nothing moves for an owner who asks for reduced motion', async ({ center, page, stack }) => {
+  const shop = await stack.offeringShop();
+  // Keeps a skeleton on the screen, beside the offer's pulsing dot.
+  await page.route(`**${shop.path}/visits`, () => {});
+  await center.openShop(shop);
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await expect(center.card('On the map now')).toBeVisible();
+
+  const animations = await page.evaluate(() =>
+    document.getAnimations().map((animation) => animation.animationName),
+  );
+
+  expect(animations).toEqual([]);
+});

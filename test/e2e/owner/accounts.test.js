@@ -1,0 +1,144 @@
+import { DAY_MS } from '@hanip/rules';
+import { unusedEmail } from '../../../server/test/support/account-fixtures.js';
+import { OwnerCenter } from './support/owner-center.js';
+import { expect, test } from './support/test.js';
+
+async function askForCode(center, link, email) {
+  await center.open();
+  await center.link(link).click();
+  await expect(center.button('Send code')).toBeVisible();
+  await center.fill({ 'Email address': email });
+  await center.button('Send code').click();
+}
+
+test('a new owner signs up with a mailed code and is asked for their shop', async ({
+  center,
+  stack,
+}) => {
+  const email = unusedEmail();
+  await askForCode(center, 'Create an account', email);
+
+  const code = await stack.inbox.nextCodeFor(email);
+  await center.fill({ '6-digit code': code, 'Your name': 'Barista', Password: 'slow afternoons' });
+  await center.button('Create account').click();
+
+  await expect(center.heading('Register your shop')).toBeVisible();
+});
+
+test('a wrong code is refused beside its field, and the rest stays typed', async ({
+  center,
+  allowInConsole,
+}) => {
+  allowInConsole('status of 401');
+  await askForCode(center, 'Forgot password?', unusedEmail());
+
+  await center.fill({ '6-digit code': '123456', 'New password': 'slow afternoons' });
+  await center.button('Save and sign in').click();
+
+  await expect(center.field('6-digit code')).toHaveAccessibleDescription(
+    'That code is wrong or has expired.',
+  );
+  await expect(center.field('New password')).toHaveValue('slow afternoons');
+});
+
+test('the code can still be entered after the tab reloads', async ({ center, page }) => {
+  const email = unusedEmail();
+  await askForCode(center, 'Create an account', email);
+  await expect(center.field('6-digit code')).toBeVisible();
+
+  await page.reload();
+
+  await expect(center.announced(`Enter the code we sent to ${email}.`)).toBeVisible();
+});
+
+test('an owner who forgot their password chooses a new one', async ({ center, stack }) => {
+  const { email } = (await stack.approvedShop()).owner;
+  await askForCode(center, 'Forgot password?', email);
+
+  const password = 'slow afternoons';
+  await center.fill({
+    '6-digit code': await stack.inbox.nextCodeFor(email),
+    'New password': password,
+  });
+  await center.button('Save and sign in').click();
+
+  await expect(center.heading('Quiet right now?')).toBeVisible();
+  const login = await stack.guest.post('/auth/login', { email, password, role: 'owner' });
+  expect(login.status).toBe(200);
+});
+
+test("signing in opens the shop's day", async ({ center, stack }) => {
+  const shop = await stack.offeringShop();
+  await center.open();
+
+  await center.signIn(shop.owner);
+
+  await expect(center.card('On the map now')).toContainText('Americano');
+});
+
+test('a wrong password is announced, and is not taken for a sign-out', async ({
+  center,
+  stack,
+  allowInConsole,
+}) => {
+  allowInConsole('status of 401');
+  const { email } = await stack.signedInOwner();
+  await center.open();
+
+  await center.signIn({ email, password: 'not this one' });
+
+  await expect(center.announced('Wrong email or password.')).toBeVisible();
+  await expect(center.announced("You've been signed out.")).toBeHidden();
+});
+
+test('an expired sign-in leads to the form, and then back to the same page', async ({
+  center,
+  stack,
+  allowInConsole,
+}) => {
+  allowInConsole('status of 401');
+  allowInConsole('WebSocket is closed before the connection is established');
+  const shop = await stack.approvedShop();
+  await stack.age.signInsOf(shop.owner, 91 * DAY_MS);
+
+  await center.openShop(shop, '/menu');
+  await expect(center.announced("You've been signed out.")).toBeVisible();
+  await center.signIn(shop.owner);
+
+  await expect(center.heading('Menu')).toBeVisible();
+});
+
+test('signing out ends the token on the server', async ({ center, stack }) => {
+  const shop = await stack.approvedShop();
+  await center.openShop(shop);
+
+  await center.signOut();
+
+  await expect.poll(async () => (await shop.owner.get('/me')).status).toBe(401);
+});
+
+test('signing out in one tab signs the others out', async ({ center, context, stack }) => {
+  await center.openShop(await stack.approvedShop());
+  const otherTab = new OwnerCenter(await context.newPage(), center.origin);
+  await otherTab.cutSocket();
+  await otherTab.stopPolling();
+  await otherTab.open();
+  await expect(otherTab.heading('Quiet right now?')).toBeVisible();
+
+  await center.signOut();
+
+  await expect(otherTab.heading('Sign in')).toBeVisible();
+});
+
+test('the next owner to sign in sees nothing of the last', async ({ center, page, stack }) => {
+  await center.openShop(await stack.approvedShop({ name: 'Morning Moon' }));
+  await expect(page.getByText('Morning Moon')).toBeVisible();
+  await center.signOut();
+  // With the list unanswered, only the cache could put a shop on the screen.
+  await page.route('**/owner/shops', () => {});
+
+  await center.signIn(await stack.signedInOwner());
+
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await expect(page.getByText('Morning Moon')).toBeHidden();
+});

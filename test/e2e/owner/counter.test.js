@@ -1,0 +1,121 @@
+import { HOUR_MS } from '@hanip/rules';
+import { expect, test } from './support/test.js';
+
+function arrivals(center) {
+  return center.card('At the counter').getByRole('listitem');
+}
+
+async function openEmptyCounter({ center, stack }, changes) {
+  const shop = await stack.offeringShop(changes);
+  await center.openShop(shop);
+  await expect(center.card('At the counter')).toContainText('No visitors yet');
+  return { shop, customer: await stack.signedInCustomer({ displayName: 'Latte fan' }) };
+}
+
+test('the socket brings a first visitor to the screen, with their code', async ({
+  center,
+  stack,
+}) => {
+  await center.stopPolling();
+  const { shop, customer } = await openEmptyCounter({ center, stack });
+
+  const visit = await customer.visit(shop);
+
+  await expect(arrivals(center)).toContainText([`${visit.code}Latte fanJust now · first visit`]);
+});
+
+test('a visitor still appears when the socket never connects', async ({ center, stack }) => {
+  await center.cutSocket();
+  const { shop, customer } = await openEmptyCounter({ center, stack });
+
+  const visit = await customer.visit(shop);
+
+  await expect(arrivals(center)).toContainText([visit.code]);
+});
+
+test('an arrival is announced to screen readers', async ({ center, stack }) => {
+  const { shop, customer } = await openEmptyCounter({ center, stack });
+
+  const { code } = await customer.visit(shop);
+
+  await expect(center.announced(`A customer is waiting with code ${code}.`)).toBeAttached();
+});
+
+test('an arrival counts against the quantity', async ({ center, stack }) => {
+  const { shop, customer } = await openEmptyCounter({ center, stack }, { offer: { quantity: 10 } });
+
+  await customer.visit(shop);
+
+  await expect(center.card('On the map now')).toContainText('9 of 10 left');
+});
+
+test('whoever takes the last item stays in view, with the item they are owed', async ({
+  center,
+  stack,
+}) => {
+  const { shop, customer } = await openEmptyCounter({ center, stack }, { offer: { quantity: 1 } });
+
+  await customer.visit(shop);
+
+  await expect(center.card('On the map now')).toBeHidden();
+  await expect(arrivals(center).filter({ hasText: 'Americano' })).toBeInViewport({ ratio: 1 });
+});
+
+test('"Handed over" redeems the visit for the customer too', async ({ center, stack }) => {
+  const { shop, customer } = await openEmptyCounter({ center, stack });
+  const visit = await customer.visit(shop);
+
+  await center.button('Handed over').click();
+
+  await expect(arrivals(center)).toContainText(['Redeemed']);
+  expect((await customer.get(`/visits/${visit.id}`)).body.status).toBe('redeemed');
+});
+
+test('a reward left for two hours shows as expired', async ({ center, stack }) => {
+  const shop = await stack.offeringShop();
+  const customer = await stack.signedInCustomer();
+  await stack.age.visit(await customer.visit(shop), 2 * HOUR_MS);
+
+  await center.openShop(shop);
+
+  await expect(arrivals(center)).toContainText(['Expired']);
+  await expect(center.button('Handed over')).toBeHidden();
+});
+
+test('a returning customer shows which visit this is', async ({ center, stack }) => {
+  const { shop, customer } = await openEmptyCounter({ center, stack });
+  await stack.age.visit(await customer.redeemedVisit(shop), 7 * HOUR_MS);
+
+  await customer.visit(shop);
+
+  await expect(arrivals(center)).toContainText(['2nd visit', 'first visit']);
+});
+
+test('a customer still owed an item stays listed behind a page of served ones', async ({
+  center,
+  stack,
+}) => {
+  const shop = await stack.offeringShop();
+  const [patient, ...others] = await stack.signedInCustomers(22);
+  const { code } = await patient.visit(shop);
+  for (const customer of others) await customer.redeemedVisit(shop);
+
+  await center.openShop(shop);
+
+  await expect(center.button('Handed over')).toHaveAccessibleDescription(code);
+  await expect(arrivals(center)).toHaveCount(5);
+});
+
+test('"Show more" reaches back through earlier visits', async ({ center, stack }) => {
+  const shop = await stack.offeringShop();
+  for (const customer of await stack.signedInCustomers(21)) {
+    await stack.age.visit(await customer.visit(shop), 3 * HOUR_MS);
+  }
+  await center.openShop(shop);
+
+  await center.button('Show more').click();
+  await expect(arrivals(center)).toHaveCount(20);
+  await center.button('Show more').click();
+
+  await expect(arrivals(center)).toHaveCount(21);
+});

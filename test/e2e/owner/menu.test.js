@@ -1,0 +1,74 @@
+import { setQuietHours } from './support/shops.js';
+import { expect, test } from './support/test.js';
+
+async function addCookie({ center, stack }, price) {
+  await center.openShop(await stack.approvedShop(), '/menu');
+  await center.button('Add item').click();
+  await center.fill({ 'Item name': 'Cookie', Price: price });
+  await center.button('Save').click();
+}
+
+for (const price of ['4500', '4,500', '₩4,500', '4500원', ' 4,500 원 ', '￦４５００', '\\4500']) {
+  test(`an item priced "${price}" costs ₩4,500`, async ({ center, stack }) => {
+    await addCookie({ center, stack }, price);
+
+    await expect(center.card('Cookie').getByText('₩4,500', { exact: true })).toBeVisible();
+  });
+}
+
+for (const price of ['4.500', '45,00', '-4500', '']) {
+  test(`the price "${price}" is refused with an example`, async ({ center, stack }) => {
+    await addCookie({ center, stack }, price);
+
+    await expect(center.announced('Enter a price in whole won, like 4,500.')).toBeVisible();
+  });
+}
+
+test('an edited item shows its new price', async ({ center, stack }) => {
+  await center.openShop(await stack.approvedShop(), '/menu');
+
+  await center.button('Edit Americano').click();
+  await center.fill({ Price: '5000' });
+  await center.button('Save').click();
+
+  await expect(center.card('Americano')).toContainText('₩5,000');
+});
+
+test('removing the last item leaves an empty menu', async ({ center, page, stack }) => {
+  await center.openShop(await stack.approvedShop(), '/menu');
+
+  await center.button('Remove Americano').click();
+  await center.confirm('Remove');
+
+  await expect(page.getByText('Your menu is empty')).toBeVisible();
+});
+
+test('an item that quiet hours give away stays, with the reason', async ({
+  center,
+  stack,
+  allowInConsole,
+}) => {
+  allowInConsole('status of 409');
+  const shop = await stack.pendingShop();
+  await setQuietHours(shop, { weekday: 1 });
+  await center.openShop(shop, '/menu');
+
+  await center.button('Remove Americano').click();
+  await center.confirm('Remove');
+
+  await expect(center.announced('Your quiet hours give this item away.')).toBeVisible();
+  await expect(center.card('Americano')).toBeVisible();
+});
+
+test('a name that looks like markup or a placeholder stays text', async ({
+  center,
+  page,
+  stack,
+}) => {
+  const name = '<b>Tea</b> & {{maxPrice}} $t(common.save)';
+  await center.openShop(await stack.approvedShop({ menuItem: { name } }), '/menu');
+
+  await center.button(`Remove ${name}`).click();
+
+  await expect(page.getByRole('dialog')).toContainText(`${name} will leave your menu.`);
+});

@@ -1,0 +1,75 @@
+import { expect, test } from './support/test.js';
+
+async function openOneReview({ center, stack }) {
+  const shop = await stack.offeringShop();
+  const customer = await stack.signedInCustomer({ displayName: 'Latte fan' });
+  const photoKeys = [await customer.uploadedPhoto()];
+  await customer.visitAndReview(shop, { stars: 4, text: 'Quiet at three, good beans.', photoKeys });
+  await center.openShop(shop, '/reviews');
+  return { shop, customer };
+}
+
+async function postReply(center, opener, text) {
+  await center.button(opener).click();
+  await center.fill({ 'Your reply': text });
+  await center.button('Post reply').click();
+}
+
+test('a review shows its stars, text, photo and free item', async ({ center, stack }) => {
+  await openOneReview({ center, stack });
+
+  const review = center.card('Latte fan');
+  await expect(review.getByRole('img', { name: 'Rated 4 out of 5' })).toBeVisible();
+  await expect(review).toContainText('Quiet at three, good beans.');
+  await expect(review.getByRole('link', { name: 'Open photo 1' })).toBeVisible();
+  await expect(review).toContainText('got Americano free');
+});
+
+test('a reply reaches customers', async ({ center, stack }) => {
+  const { shop, customer } = await openOneReview({ center, stack });
+
+  await postReply(center, 'Reply', 'Thank you!\nCome again.');
+
+  await expect(center.announced('Reply posted.')).toBeVisible();
+  expect(await customer.reviewsOf(shop)).toMatchObject([{ reply: 'Thank you!\nCome again.' }]);
+});
+
+test('an edited reply replaces the first', async ({ center, stack }) => {
+  const { shop, customer } = await openOneReview({ center, stack });
+  await postReply(center, 'Reply', 'Thnak you');
+
+  await postReply(center, 'Edit reply', 'Thank you');
+
+  await expect(center.button('Edit reply')).toBeVisible();
+  expect(await customer.reviewsOf(shop)).toMatchObject([{ reply: 'Thank you' }]);
+});
+
+for (const [kind, text, message] of [
+  ['a blank reply', '   ', 'This is required.'],
+  ['a reply of 1,001 characters', 'a'.repeat(1001), 'Use 1,000 characters or fewer.'],
+]) {
+  test(`${kind} is refused`, async ({ center, stack }) => {
+    await openOneReview({ center, stack });
+
+    await postReply(center, 'Reply', text);
+
+    await expect(center.announced(message)).toBeVisible();
+  });
+}
+
+test('"Show more" loads the older reviews', async ({ center, page, stack }) => {
+  const shop = await stack.offeringShop();
+  for (const customer of await stack.signedInCustomers(21)) await customer.visitAndReview(shop);
+  await center.openShop(shop, '/reviews');
+  await expect(page.getByRole('article')).toHaveCount(20);
+
+  await center.button('Show more').click();
+
+  await expect(page.getByRole('article')).toHaveCount(21);
+});
+
+test('a shop with no reviews is told how to get one', async ({ center, page, stack }) => {
+  await center.openShop(await stack.approvedShop(), '/reviews');
+
+  await expect(page.getByText('Start an offer to bring the first in.')).toBeVisible();
+});

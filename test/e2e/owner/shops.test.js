@@ -1,0 +1,124 @@
+import { shopInClosedRegion } from './support/shops.js';
+import { expect, test } from './support/test.js';
+
+async function switchShop({ center, page }, name) {
+  await center.button(/switch shop$/).click();
+  await page.getByRole('menuitem', { name }).click();
+}
+
+test('an owner with two shops switches between them', async ({ center, page, stack }) => {
+  const cafe = await stack.approvedShop();
+  await stack.offeringShop({
+    owner: cafe.owner,
+    name: 'Butter Lane',
+    menuItem: { name: 'Salt bread' },
+  });
+  await center.openShop(cafe);
+
+  await switchShop({ center, page }, 'Butter Lane');
+
+  await expect(center.card('On the map now')).toContainText('Salt bread');
+});
+
+test('the owner center opens on the shop that was used last', async ({ center, page, stack }) => {
+  const cafe = await stack.approvedShop();
+  await stack.offeringShop({ owner: cafe.owner, name: 'Butter Lane' });
+  await center.openShop(cafe);
+  await switchShop({ center, page }, 'Butter Lane');
+  await expect(center.card('On the map now')).toBeVisible();
+
+  await center.open();
+
+  await expect(center.button('Butter Lane, switch shop')).toBeVisible();
+});
+
+test("a link to someone else's shop opens the owner's own", async ({
+  center,
+  stack,
+  allowInConsole,
+}) => {
+  allowInConsole('status of 404');
+  const own = await stack.offeringShop({ menuItem: { name: 'Salt bread' } });
+  const other = await stack.offeringShop();
+
+  await center.openAs(own.owner, `/shops/${other.id}`);
+
+  await expect(center.card('On the map now')).toContainText('Salt bread');
+});
+
+test('renaming a shop keeps its approval', async ({ center, stack }) => {
+  const shop = await stack.approvedShop({ lat: 37.556312345678, lng: 126.923612345678 });
+  await center.openShop(shop, '/details');
+
+  await center.fill({ 'Shop name': 'Evening Sun' });
+  await center.button('Save').click();
+
+  await expect(center.button('Evening Sun, switch shop')).toBeVisible();
+  expect(await shop.read()).toMatchObject({ name: 'Evening Sun', status: 'approved' });
+});
+
+test.describe('moving an approved shop', () => {
+  async function typeNewPosition({ center, stack }) {
+    const shop = await stack.approvedShop();
+    await center.openShop(shop, '/details');
+    await center.fill({ Position: '37.5563, 126.9236' });
+    return shop;
+  }
+
+  test('warns that it needs approval again', async ({ center, stack }) => {
+    await typeNewPosition({ center, stack });
+
+    await expect(center.announced('A new position needs approval again.')).toBeVisible();
+  });
+
+  test('makes it pending once confirmed', async ({ center, stack }) => {
+    const shop = await typeNewPosition({ center, stack });
+
+    await center.button('Save').click();
+    await center.confirm('Move shop');
+
+    await expect(center.announced('Waiting for approval')).toBeVisible();
+    expect(await shop.read()).toMatchObject({ status: 'pending', lat: 37.5563, lng: 126.9236 });
+  });
+
+  test('changes nothing when cancelled', async ({ center, stack }) => {
+    const shop = await typeNewPosition({ center, stack });
+
+    await center.button('Save').click();
+    await center.confirm('Cancel');
+
+    await expect(center.button('Save')).toBeEnabled();
+    expect(await shop.read()).toMatchObject({ status: 'approved', lat: shop.lat, lng: shop.lng });
+  });
+});
+
+test('a pending shop is told what to do meanwhile, and has no offer form', async ({
+  center,
+  stack,
+}) => {
+  await center.openShop(await stack.pendingShop());
+
+  await expect(center.announced('Get your menu and poster ready')).toBeVisible();
+  await expect(center.button('Start free service')).toBeHidden();
+});
+
+test('a suspension takes the place of the offer that was on', async ({ center, stack }) => {
+  const shop = await stack.offeringShop();
+  await center.openShop(shop);
+  await expect(center.card('On the map now')).toBeVisible();
+
+  await stack.operator('shops', 'suspend', shop.id);
+
+  await expect(center.announced('Your shop is suspended')).toContainText('to have it reviewed');
+  await expect(center.card('On the map now')).toBeHidden();
+});
+
+test('a shop whose region has closed is told so, and has no offer form', async ({
+  center,
+  stack,
+}) => {
+  await center.openShop(await shopInClosedRegion(stack));
+
+  await expect(center.announced('Hanip is closed in your area')).toContainText('when it reopens');
+  await expect(center.button('Start free service')).toBeHidden();
+});

@@ -1,0 +1,97 @@
+// The built owner center as the real server serves it, in one tab.
+export class OwnerCenter {
+  constructor(page, origin) {
+    this.page = page;
+    this.origin = origin;
+  }
+
+  open(path = '') {
+    return this.page.goto(`${this.origin}/owner-center${path}`);
+  }
+
+  // Leaves the browser as the sign-in form would.
+  async openAs({ id, email, token }, path) {
+    const value = JSON.stringify({ version: 1, state: { token, owner: { id, email } } });
+    const site = { origin: this.origin, localStorage: [{ name: 'hanip.owner', value }] };
+    await this.page.context().setStorageState({ cookies: [], origins: [site] });
+    await this.open(path);
+  }
+
+  openShop(shop, page = '') {
+    return this.openAs(shop.owner, `/shops/${shop.id}${page}`);
+  }
+
+  // News reaches a page in two ways. Each of these takes one away, before the page is opened.
+
+  cutSocket() {
+    return this.page.routeWebSocket(/socket\.io/, (socket) => socket.close());
+  }
+
+  stopPolling() {
+    return this.page.addInitScript(() => {
+      window.setInterval = () => 0;
+    });
+  }
+
+  button(name) {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  link(name) {
+    return this.page.getByRole('link', { name });
+  }
+
+  heading(name) {
+    return this.page.getByRole('heading', { name, exact: true });
+  }
+
+  field(label) {
+    return this.page.getByLabel(label, { exact: true });
+  }
+
+  card(name) {
+    return this.page.getByRole('article', { name }).or(this.page.getByRole('region', { name }));
+  }
+
+  // Text that a screen reader speaks when it appears.
+  announced(text) {
+    const liveRegions = this.page.getByRole('alert').or(this.page.getByRole('status'));
+    return liveRegions.filter({ hasText: text });
+  }
+
+  async fill(valuesByLabel) {
+    for (const [label, value] of Object.entries(valuesByLabel)) await this.field(label).fill(value);
+  }
+
+  // A chip's input is hidden, so it is pressed by its label.
+  async choose(...chips) {
+    for (const chip of chips)
+      await this.page.locator('label').getByText(chip, { exact: true }).click();
+  }
+
+  async addPhotos(...files) {
+    const chooser = this.page.waitForEvent('filechooser');
+    await this.button('Add photo').click();
+    await (await chooser).setFiles(files);
+  }
+
+  confirm(action) {
+    const question = this.page.getByRole('dialog', { name: /\?$/ });
+    return question.getByRole('button', { name: action, exact: true }).click();
+  }
+
+  async goTo(pageName) {
+    await this.button('Open navigation').click();
+    await this.page.getByRole('navigation').getByRole('link', { name: pageName }).click();
+  }
+
+  async signIn({ email, password }) {
+    await this.fill({ 'Email address': email, Password: password });
+    await this.button('Sign in').click();
+  }
+
+  async signOut() {
+    await this.button('Open navigation').click();
+    await this.button('Sign out').click();
+  }
+}
