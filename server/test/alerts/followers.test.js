@@ -6,6 +6,7 @@ import { stackForThisFile } from '../support/vitest.js';
 const {
   age,
   approvedShop,
+  database,
   followerWithPhone,
   jobs,
   onAnotherPhone,
@@ -111,6 +112,14 @@ describe('after an alert', () => {
     const { shop, follower } = await alertedAgo(6 * HOUR_MS);
 
     expect(await alertedByOfferAt(shop)).toEqual([follower.pushToken]);
+  });
+
+  test('its record is swept within a day', async () => {
+    const { follower } = await alertedAgo(DAY_MS);
+
+    await jobs.run('sweep-alerts');
+
+    expect(await database.tablesHolding(follower.id)).not.toContain('public.sent_alerts');
   });
 
   test("a new phone doesn't lift the 6 hours", async () => {

@@ -26,8 +26,10 @@ function inSeoul(day, time) {
 }
 
 async function setClock(day, time) {
+  const clock = clockAt(inSeoul(day, time));
+  if (server.settings.FIXED_TIME === clock.FIXED_TIME) return;
   await server.stop();
-  await server.start(settingsWith(clockAt(inSeoul(day, time))));
+  await server.start(settingsWith(clock));
 }
 
 async function shopWithSlot(slot) {
@@ -75,18 +77,6 @@ describe('a slot', () => {
     expect(await offerAfterJob(shop)).toBeNull();
   });
 
-  test("waits for the owner's own offer to end", async () => {
-    await setClock(MONDAY, '08:30');
-    const shop = await approvedShop();
-    const ownOffer = await shop.startOffer({ endsAt: inSeoul(MONDAY, '09:00') });
-    await shop.requestSchedule([MONDAY_MORNING]);
-    expect(await offerAfterJob(shop)).toEqual(ownOffer);
-
-    await shop.endOffer();
-
-    expect(await offerAfterJob(shop)).toMatchObject({ endsAt: inSeoul(MONDAY, '10:00') });
-  });
-
   test.each([
     ['before', SATURDAY, '23:00'],
     ['after', SUNDAY, '00:30'],
@@ -96,6 +86,18 @@ describe('a slot', () => {
     const shop = await shopWithSlot(SATURDAY_NIGHT);
 
     expect(await offerAfterJob(shop)).toMatchObject({ endsAt: inSeoul(SUNDAY, '01:00') });
+  });
+
+  test("waits for the owner's own offer to end", async () => {
+    await setClock(MONDAY, '08:00');
+    const shop = await approvedShop();
+    const ownOffer = await shop.startOffer({ endsAt: inSeoul(MONDAY, '09:00') });
+    await shop.requestSchedule([MONDAY_MORNING]);
+    expect(await offerAfterJob(shop)).toEqual(ownOffer);
+
+    await shop.endOffer();
+
+    expect(await offerAfterJob(shop)).toMatchObject({ endsAt: inSeoul(MONDAY, '10:00') });
   });
 
   test("doesn't start in a pending shop", async () => {

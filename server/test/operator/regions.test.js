@@ -55,8 +55,8 @@ describe('closing', () => {
 
     await operator('regions', 'close', 'Biyangdo');
 
-    expect(await inside.read()).toMatchObject({ session: null });
-    expect(await outside.read()).toMatchObject({ session: outside.offer });
+    expect(await inside.read()).toMatchObject({ regionOpen: false, session: null });
+    expect(await outside.read()).toMatchObject({ regionOpen: true, session: outside.offer });
   });
 
   test('blocks new offers', async () => {

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import pg from 'pg';
+import { waitFor } from './wait-for.js';
 
 const POSTGRES_URL = process.env.DATABASE_URL || 'postgres://postgres@localhost:5432/postgres';
 
@@ -10,7 +11,7 @@ function urlOf(databaseName) {
   return url.href;
 }
 
-async function administer(sql) {
+export async function administer(sql) {
   const client = new pg.Client(urlOf('postgres'));
   await client.connect().catch((error) => {
     throw new Error(
@@ -26,8 +27,9 @@ export class Database {
   url = urlOf(this.name);
   pool = new pg.Pool({ connectionString: this.url, max: 2 });
 
-  create() {
-    return administer(`CREATE DATABASE ${this.name} TEMPLATE template0 ENCODING 'UTF8'`);
+  async create() {
+    await administer(`CREATE DATABASE ${this.name} TEMPLATE template0 ENCODING 'UTF8'`);
+    this.exists = true;
   }
 
   async query(sql, values) {
@@ -50,9 +52,23 @@ export class Database {
     return holders;
   }
 
+  // Holds back writes to the table until several of act()'s calls are stuck, so that they surely
+  // overlap. Left alone, the first call can be over before the second has read anything.
+  async forceRaceOn(table, act) {
+    const holder = await this.pool.connect();
+    await holder.query(`BEGIN; LOCK TABLE ${table} IN SHARE MODE`);
+    const pileUp = waitFor('calls to pile up', async () => {
+      const sql = `SELECT FROM pg_stat_activity WHERE datname = $1 AND wait_event_type = 'Lock'`;
+      return (await this.query(sql, [this.name])).length >= 3;
+    }).finally(() => holder.query('COMMIT').finally(holder.release));
+
+    const [results] = await Promise.all([act(), pileUp]);
+    return results;
+  }
+
   // PostgreSQL gives the connections that are still closing a few seconds to go.
   async drop() {
     await this.pool.end();
-    await administer(`DROP DATABASE IF EXISTS ${this.name}`);
+    if (this.exists) await administer(`DROP DATABASE ${this.name}`);
   }
 }
