@@ -19,7 +19,8 @@ export class Mailer {
         url: settings.SMTP_URL,
         // Codes that come close together share a connection, and skip the server's slow greeting.
         pool: true,
-        maxConnections: 50,
+        // No code waits in the pool's queue, where no time limit applies.
+        maxConnections: Infinity,
         maxRequeues: 0,
         dnsTimeout: SMTP_TIMEOUT_MS,
         connectionTimeout: SMTP_TIMEOUT_MS,

@@ -9,6 +9,6 @@ export function shutDownOnSignals(app) {
 
   const cutConnections = () => app.getHttpServer().closeAllConnections();
   for (const signal of SIGNALS) {
-    process.once(signal, () => setTimeout(cutConnections, REQUEST_TIMEOUT_MS));
+    process.once(signal, () => setInterval(cutConnections, REQUEST_TIMEOUT_MS));
   }
 }

@@ -46,11 +46,18 @@ export class PhotosService {
       await this.rateLimits.refund({ uploadsPerAccount: uploaderId });
       throw error;
     }
+
+    const wasAccountDeletedMeanwhile = !(await this.exists(key));
+    if (wasAccountDeletedMeanwhile) await this.files.remove([key]);
     return { key };
   }
 
+  exists(key) {
+    return this.database.manager.existsBy(Photo, { key });
+  }
+
   async read(key, size) {
-    if (!(await this.database.manager.existsBy(Photo, { key }))) throw notFound();
+    if (!(await this.exists(key))) throw notFound();
     return this.files.read(key, size);
   }
 
