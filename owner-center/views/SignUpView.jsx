@@ -4,17 +4,21 @@ import { useTranslation } from 'react-i18next';
 import CodeFlow from '../components/auth/CodeFlow';
 import PasswordField from '../components/auth/PasswordField';
 import Field from '../components/forms/Field';
+import useCodeFlow from '../hooks/useCodeFlow';
 
 export default function SignUpView() {
   const { t } = useTranslation();
+  const flow = useCodeFlow({
+    purpose: 'signup',
+    schema: signUpSchema,
+    defaultValues: { displayName: '', password: '' },
+  });
 
   return (
     <CodeFlow
-      purpose="signup"
+      flow={flow}
       title={t('auth.createAnAccount')}
       intro={t('auth.signUpIntro')}
-      schema={signUpSchema}
-      defaultValues={{ displayName: '', password: '' }}
       submitLabel={t('auth.createAccount')}
     >
       <Field

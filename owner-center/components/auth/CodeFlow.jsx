@@ -1,28 +1,17 @@
-import { emailStartSchema } from '@hanip/rules';
-import { Button, Stack, Text } from '@mantine/core';
+import { Button, Group, Stack, Text } from '@mantine/core';
+import { mdiShieldKeyOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
-import { Link, useLocation, useNavigate } from 'react-router';
-import { useSendCode } from '../../api/accounts';
-import useServerForm from '../../hooks/useServerForm';
+import { Link } from 'react-router';
+import Field from '../forms/Field';
 import Form from '../forms/Form';
 import PageTitle from '../PageTitle';
-import CodeStep from './CodeStep';
+import { showErrorToast, showToast } from '../Toast';
 import EmailField from './EmailField';
 
-// Sign-up and reset both mail a code, then take it with their own fields. The step is kept in the
-// browser's history, since a phone may reload the tab while the owner reads the mail.
-export default function CodeFlow({ purpose, title, intro, ...codeStep }) {
+// Draws a flow made by useCodeFlow. The children are the fields that go with the code.
+export default function CodeFlow({ flow, title, intro, submitLabel, children }) {
   const { t } = useTranslation();
-  const navigate = useNavigate();
-  const { email = '', isCodeSent = false } = useLocation().state ?? {};
-  const showStep = (state) => navigate('.', { state, replace: true });
-
-  const emailForm = useServerForm({
-    schema: emailStartSchema,
-    defaultValues: { email },
-    send: useSendCode(purpose).mutateAsync,
-    onSent: (reply, values) => showStep({ email: values.email, isCodeSent: true }),
-  });
+  const { email, isCodeSent } = flow;
 
   return (
     <Stack>
@@ -31,14 +20,11 @@ export default function CodeFlow({ purpose, title, intro, ...codeStep }) {
         {isCodeSent ? t('auth.codeSent', { email }) : intro}
       </Text>
       {isCodeSent ? (
-        <CodeStep
-          {...codeStep}
-          purpose={purpose}
-          email={email}
-          onChangeEmail={() => showStep({ email })}
-        />
+        <CodeStep flow={flow} submitLabel={submitLabel}>
+          {children}
+        </CodeStep>
       ) : (
-        <Form form={emailForm} submitLabel={t('auth.sendCode')}>
+        <Form form={flow.emailForm} submitLabel={t('auth.sendCode')}>
           <EmailField />
         </Form>
       )}
@@ -46,5 +32,39 @@ export default function CodeFlow({ purpose, title, intro, ...codeStep }) {
         {t('auth.backToSignIn')}
       </Button>
     </Stack>
+  );
+}
+
+function CodeStep({ flow, submitLabel, children }) {
+  const { t } = useTranslation();
+  const { email, codeForm, sendCode, changeEmail } = flow;
+
+  function resend() {
+    const onSuccess = () => showToast(t('news.codeResent'));
+    sendCode.mutate({ email }, { onSuccess, onError: showErrorToast });
+  }
+
+  return (
+    <>
+      <Form form={codeForm} submitLabel={submitLabel}>
+        <Field
+          name="code"
+          label={t('auth.code')}
+          icon={mdiShieldKeyOutline}
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          autoFocus
+        />
+        {children}
+      </Form>
+      <Group gap="xs" grow preventGrowOverflow={false}>
+        <Button variant="default" size="sm" px="xs" loading={sendCode.isPending} onClick={resend}>
+          {t('auth.resend')}
+        </Button>
+        <Button variant="default" size="sm" px="xs" onClick={changeEmail}>
+          {t('auth.changeEmail')}
+        </Button>
+      </Group>
+    </>
   );
 }

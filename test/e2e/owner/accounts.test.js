@@ -51,6 +51,27 @@ test('the code can still be entered after the tab reloads', async ({ center, pag
   await expect(center.announced(`Enter the code we sent to ${email}.`)).toBeVisible();
 });
 
+test('"Send a new code" mails another', async ({ center, stack }) => {
+  const email = unusedEmail();
+  await askForCode(center, 'Create an account', email);
+
+  await center.button('Send a new code').click();
+
+  await expect(center.announced('A new code is on its way.')).toBeVisible();
+  expect(stack.inbox.mails.filter((mail) => mail.to === email)).toHaveLength(2);
+});
+
+test('correcting a mistyped email keeps the rest of the form', async ({ center }) => {
+  await askForCode(center, 'Create an account', unusedEmail());
+  await center.fill({ 'Your name': 'Barista' });
+
+  await center.button('Change email').click();
+  await center.fill({ 'Email address': unusedEmail() });
+  await center.button('Send code').click();
+
+  await expect(center.field('Your name')).toHaveValue('Barista');
+});
+
 test('an owner who forgot their password chooses a new one', async ({ center, stack }) => {
   const { email } = (await stack.approvedShop()).owner;
   await askForCode(center, 'Forgot password?', email);
@@ -97,7 +118,6 @@ test('an expired sign-in leads to the form, and then back to the same page', asy
   allowInConsole,
 }) => {
   allowInConsole('status of 401');
-  allowInConsole('WebSocket is closed before the connection is established');
   const shop = await stack.approvedShop();
   await stack.age.signInsOf(shop.owner, 91 * DAY_MS);
 

@@ -95,7 +95,6 @@ test("another owner never sees an expired sign-in's draft", async ({
   allowInConsole,
 }) => {
   allowInConsole('status of 401');
-  allowInConsole('WebSocket is closed before the connection is established');
   const owner = await stack.signedInOwner();
   await center.openAs(owner);
   await center.fill({ 'Shop name': 'Secret plan' });

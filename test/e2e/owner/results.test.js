@@ -2,6 +2,8 @@ import { DAY_MS } from '@hanip/rules';
 import { inSeoul } from './support/seoul.js';
 import { expect, test } from './support/test.js';
 
+const CHARTS_FILE = /\/assets\/Charts-.+\.js$/;
+
 // A regular came ten days ago and again today; a newcomer came today and has yet to collect.
 async function shopWithVisits(stack) {
   const shop = await stack.offeringShop({ menuItem: { priceKrw: 4500 } });
@@ -78,9 +80,27 @@ test('a period with no visits says so in place of empty charts', async ({
 test('the chart library is not fetched until Results needs it', async ({ center, page, stack }) => {
   await center.openShop(await shopWithVisits(stack));
   await expect(center.card('On the map now')).toBeVisible();
-  const chartsReply = page.waitForResponse(/\/assets\/Charts-.+\.js$/);
+  const chartsReply = page.waitForResponse(CHARTS_FILE);
 
   await center.goTo('Results');
 
   expect((await chartsReply).status()).toBe(200);
+});
+
+test('charts that could not be fetched come with a reload', async ({
+  center,
+  page,
+  stack,
+  allowInConsole,
+}) => {
+  allowInConsole('ERR_FAILED');
+  allowInConsole('Failed to fetch dynamically imported module');
+  await page.route(CHARTS_FILE, (route) => route.abort());
+  await openWithOneVisit({ center, stack });
+  await expect(center.announced('Check your connection and reload the page.')).toBeVisible();
+  await page.unroute(CHARTS_FILE);
+
+  await center.button('Reload').click();
+
+  await expect(center.card('Visits by day')).toBeVisible();
 });
