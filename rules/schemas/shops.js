@@ -21,6 +21,9 @@ function readPrice(price) {
 
 const photoKeys = photoKeysField(MAX_SHOP_PHOTOS);
 
+// A form that is sent again with the same requestId, after a lost reply, adds nothing twice.
+const requestId = idField.optional();
+
 const shop = z.object({
   name: nameField,
   category: z.enum(CATEGORIES, 'required'),
@@ -29,7 +32,7 @@ const shop = z.object({
   lng: longitudeField,
 });
 
-export const newShopSchema = shop.extend({ photoKeys: photoKeys.default([]) });
+export const newShopSchema = shop.extend({ photoKeys: photoKeys.default([]), requestId });
 export const shopChangesSchema = shop.extend({ photoKeys }).partial();
 
 export const menuItemSchema = z.object({
@@ -41,6 +44,7 @@ export const menuItemSchema = z.object({
   photoKey: idField.nullish(),
 });
 
+export const newMenuItemSchema = menuItemSchema.extend({ requestId });
 export const menuItemChangesSchema = menuItemSchema.partial();
 
 export const RESULT_PERIODS = [7, 30];

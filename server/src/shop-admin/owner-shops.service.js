@@ -42,7 +42,9 @@ export class OwnerShopsService {
   }
 
   async register(ownerId, form) {
-    return this.present(await this.shops.register(ownerId, form));
+    const { shop, isRepeat } = await this.shops.register(ownerId, form);
+    // The owner may have changed the form between the two tries.
+    return isRepeat ? this.edit({ id: shop.id }, form) : this.present(shop);
   }
 
   async edit(ownShop, changes) {

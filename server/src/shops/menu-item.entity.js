@@ -9,6 +9,7 @@ export const MenuItem = new EntitySchema({
     name: { type: 'text' },
     priceKrw: { type: 'integer' },
     photoKey: { type: 'uuid', nullable: true },
+    requestId: { type: 'uuid', nullable: true },
     createdAt: { type: 'timestamptz', createDate: true },
   },
 });

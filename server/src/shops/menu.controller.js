@@ -1,4 +1,4 @@
-import { menuItemChangesSchema, menuItemSchema } from '@hanip/rules';
+import { menuItemChangesSchema, newMenuItemSchema } from '@hanip/rules';
 import {
   Bind,
   Body,
@@ -22,7 +22,7 @@ export class MenuController {
   }
 
   @Post()
-  @Bind(OwnShop(), Body({ schema: menuItemSchema }))
+  @Bind(OwnShop(), Body({ schema: newMenuItemSchema }))
   add(ownShop, form) {
     return this.menu.add(ownShop, form);
   }

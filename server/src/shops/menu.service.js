@@ -34,6 +34,11 @@ export class MenuService {
   add(ownShop, form) {
     return this.database.transaction(async (manager) => {
       const shop = await this.shops.lock(manager, ownShop);
+      const { requestId } = form;
+      const earlier =
+        requestId && (await manager.findOneBy(MenuItem, { shopId: shop.id, requestId }));
+      if (earlier) return this.save(manager, shop, { ...earlier, ...form });
+
       const itemCount = await manager.countBy(MenuItem, { shopId: shop.id });
       if (itemCount >= MAX_MENU_ITEMS) throw limitReached(MAX_MENU_ITEMS, 'menu items');
       return this.save(manager, shop, { ...form, shopId: shop.id });

@@ -17,6 +17,7 @@ export const Shop = new EntitySchema({
     wasApproved: { type: 'boolean', default: false },
     ratingAvg: { type: 'double precision', default: 0 },
     ratingCount: { type: 'integer', default: 0 },
+    requestId: { type: 'uuid', nullable: true },
     createdAt: { type: 'timestamptz', createDate: true },
   },
 });

@@ -45,13 +45,15 @@ export class ShopsService {
   register(ownerId, form) {
     return this.database.transaction(async (manager) => {
       await this.users.lock(manager, ownerId);
-      const shopCount = await manager.countBy(Shop, { ownerId });
-      if (shopCount >= MAX_SHOPS_PER_OWNER) throw limitReached(MAX_SHOPS_PER_OWNER, 'shops');
+      const shops = await manager.findBy(Shop, { ownerId });
+      const earlier = shops.find((shop) => shop.requestId === form.requestId);
+      if (earlier) return { shop: earlier, isRepeat: true };
+      if (shops.length >= MAX_SHOPS_PER_OWNER) throw limitReached(MAX_SHOPS_PER_OWNER, 'shops');
 
       const region = await this.regions.requireOpenAt(manager, form);
       const shop = await this.save(manager, { ...form, ownerId, regionId: region.id });
       await manager.insert(ShopQr, newQr(shop));
-      return shop;
+      return { shop, isRepeat: false };
     });
   }
 

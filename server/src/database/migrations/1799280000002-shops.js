@@ -38,6 +38,7 @@ export class Shops1799280000002 {
         was_approved boolean NOT NULL DEFAULT false,
         rating_avg double precision NOT NULL DEFAULT 0,
         rating_count integer NOT NULL DEFAULT 0,
+        request_id uuid,
         created_at timestamptz NOT NULL DEFAULT now()
       );
       CREATE INDEX shops_by_owner ON shops (owner_id);
@@ -54,6 +55,7 @@ export class Shops1799280000002 {
         name text NOT NULL,
         price_krw integer NOT NULL,
         photo_key uuid,
+        request_id uuid,
         created_at timestamptz NOT NULL DEFAULT now()
       );
       CREATE INDEX menu_items_by_shop ON menu_items (shop_id);
