@@ -86,6 +86,15 @@ describe('an alert', () => {
     expect(heading('Oven Door')).toBeOnTheScreen();
   });
 
+  test('opens its shop from a tap on its words too', async () => {
+    await launchSignedIn();
+    await receiveAlert(shop);
+
+    await tap(screen.getByText('Oven Door is offering Americano now'));
+
+    expect(heading('Oven Door')).toBeOnTheScreen();
+  });
+
   test('brings the screen under it up to date', async () => {
     records.endOffer(shop);
     await launchAtTab('Bookmarks');

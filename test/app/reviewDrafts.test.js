@@ -12,6 +12,7 @@ import {
   phone,
   press,
   records,
+  releaseReplies,
   restart,
   savedReviews,
   screen,
@@ -147,6 +148,18 @@ describe('a submit', () => {
     await restart();
     await reopenForm();
     expectTheDraft();
+  });
+
+  test('that fails after the form was left says so', async () => {
+    traffic.hold('POST /media');
+    traffic.fail('POST /reviews');
+    await press('Submit review');
+    await press('Back');
+    traffic.mend('POST /media');
+
+    await releaseReplies();
+
+    expect(screen.getByText(/^Your review wasn't saved/)).toBeOnTheScreen();
   });
 
   test('that failed can be made again', async () => {

@@ -69,6 +69,15 @@ describe('Mark received', () => {
     expect(queryButton('Mark received')).toBeNull();
   });
 
+  test('ends the refetching', async () => {
+    await press('Mark received');
+    traffic.forget();
+
+    await passTime(30 * SECOND_MS);
+
+    expect(traffic.to('GET /visits/:id')).toEqual([]);
+  });
+
   test('keeps the code when it fails, and says why', async () => {
     traffic.fail('PATCH /visits/:id/redeem');
 

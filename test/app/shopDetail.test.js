@@ -3,7 +3,9 @@ import {
   ago,
   button,
   customer,
+  fire,
   fromNow,
+  goOffline,
   heading,
   launchAtShop,
   launchSignedIn,
@@ -61,6 +63,14 @@ test("shows the shop's photos in a carousel", async () => {
     `${server.url}/media/counter`,
   ]);
   expect(screen.getByText('1 / 2')).toBeOnTheScreen();
+});
+
+test('counts the photos as they are swiped through', async () => {
+  await launchAtShop(records.addOfferingShop({ photoKeys: ['front', 'counter'] }));
+
+  await fire(screen.getByLabelText('Photo 1 of 2'), 'progressChange', 0.8);
+
+  expect(screen.getByText('2 / 2')).toBeOnTheScreen();
 });
 
 test('lists the menu with prices in won', async () => {
@@ -142,6 +152,17 @@ test('says so when no maps app opens', async () => {
   await press('Get directions');
 
   expect(screen.getByText("We couldn't open a maps app.")).toBeOnTheScreen();
+});
+
+test('opens from the last map while offline, with the offer and directions', async () => {
+  const shop = records.addOfferingShop();
+  await launchSignedIn();
+  await goOffline();
+
+  await tapPin(shop);
+
+  expect(screen.getByText('Until 3:30 PM')).toBeOnTheScreen();
+  expect(button('Get directions')).toBeEnabled();
 });
 
 test('says so when the shop is gone', async () => {

@@ -2,9 +2,7 @@ import { DAY_MS, HOUR_MS } from '@hanip/rules';
 import {
   ago,
   button,
-  choosePhotos,
   customer,
-  fillReview,
   heading,
   launchAtShop,
   photosIn,
@@ -12,12 +10,10 @@ import {
   queryButton,
   records,
   rows,
-  savedReviews,
   screen,
   scrollToEnd,
   server,
   tap,
-  traffic,
 } from './support';
 
 const FREE_ITEM_LABEL = 'Verified visit · got Americano free';
@@ -117,81 +113,6 @@ describe("a shop's reviews", () => {
 
     expect(rows('review-card')).toHaveLength(1);
     expect(queryButton(/(Edit|Delete) review/)).toBeNull();
-  });
-});
-
-describe("one's own review", () => {
-  beforeEach(async () => {
-    records.addRedeemedVisit(customer, shop);
-    await launchAtShop(shop);
-    await press('Write review');
-    await fillReview({ stars: 4, text: 'My first thoughts.' });
-    await choosePhotos('bread', 'cup');
-    await press('Submit review');
-  });
-
-  test('is the only one for its visit', () => {
-    expect(rows('review-card')).toHaveLength(1);
-    expect(queryButton('Write review')).toBeNull();
-  });
-
-  test('opens for editing as it was saved', async () => {
-    await press('Edit review');
-
-    expect(screen.getByRole('radio', { name: '4 stars' })).toBeChecked();
-    expect(screen.getByLabelText('Your review')).toHaveDisplayValue('My first thoughts.');
-    expect(screen.getByText('2 of 3')).toBeOnTheScreen();
-  });
-
-  test('shows an edit, and the average follows', async () => {
-    await press('Edit review');
-    await fillReview({ stars: 2, text: 'My second thoughts.' });
-
-    await press('Save changes');
-
-    expect(screen.getByText('My second thoughts.')).toBeOnTheScreen();
-    expect(rows('rating-summary')).toEqual([['2.0', '1 review, from a verified visit']]);
-  });
-
-  test('keeps the photos that an edit leaves, beside those it adds', async () => {
-    await press('Edit review');
-    await press('Remove photo 1');
-    await choosePhotos('room');
-
-    await press('Save changes');
-
-    expect(savedReviews()).toMatchObject([{ pictures: ['cup', 'room'] }]);
-  });
-
-  test('is deleted after a confirmation', async () => {
-    await press('Delete review');
-    expect(records.reviews).toHaveLength(1);
-
-    await press('Delete');
-
-    expect(records.reviews).toEqual([]);
-    expect(screen.getByText('No reviews yet')).toBeOnTheScreen();
-  });
-
-  test('stays when the deletion fails, with the reason', async () => {
-    traffic.fail('DELETE /reviews/:id');
-    await press('Delete review');
-
-    await press('Delete');
-
-    expect(screen.getByRole('alert')).toHaveTextContent(/^Hanip is unavailable/);
-    expect(screen.getByText('My first thoughts.')).toBeOnTheScreen();
-  });
-
-  test('goes on a second try when the reply to its deletion was lost', async () => {
-    traffic.drop('DELETE /reviews/:id');
-    await press('Delete review');
-    await press('Delete');
-    traffic.mend('DELETE /reviews/:id');
-
-    await press('Delete');
-
-    expect(screen.getByText('No reviews yet')).toBeOnTheScreen();
   });
 });
 

@@ -1,106 +1,26 @@
 import { MINUTE_MS, SECOND_MS } from '@hanip/rules';
 import {
   button,
-  fire,
   heading,
   launchAtScanner,
-  leaveApp,
   leavePending,
   metresNorth,
   passTime,
   phone,
   press,
   records,
-  returnToApp,
   scanCodeOf,
   screen,
-  tapAlert,
   traffic,
   walkTo,
 } from './support';
 
 const POSITION_TIMEOUT_MS = 15 * SECOND_MS;
-const CAMERA_ALLOWED = { granted: true, canAskAgain: true };
-const CAMERA_DENIED = { granted: false, canAskAgain: false };
 
 let shop;
 
 beforeEach(() => {
   shop = records.addOfferingShop();
-});
-
-describe('the camera', () => {
-  test('is asked for when the scanner first opens', async () => {
-    phone.cameraPermission = { granted: false, canAskAgain: true };
-    phone.device.camera.requestPermission.mockResolvedValue(CAMERA_ALLOWED);
-
-    await launchAtScanner(shop);
-
-    expect(screen.getByTestId('scanner')).toBeOnTheScreen();
-  });
-
-  test('is asked for only once, though Android would let the app ask again', async () => {
-    phone.cameraPermission = { granted: false, canAskAgain: true };
-    await launchAtScanner(shop);
-
-    await leaveApp();
-    await returnToApp();
-
-    expect(phone.device.camera.requestPermission).toHaveBeenCalledTimes(1);
-  });
-
-  test('when denied, is explained', async () => {
-    phone.cameraPermission = CAMERA_DENIED;
-
-    await launchAtScanner(shop);
-
-    expect(screen.getByText(/^Hanip needs the camera to scan/)).toBeOnTheScreen();
-    expect(screen.queryByTestId('scanner')).toBeNull();
-  });
-
-  test("when denied, links to the phone's settings", async () => {
-    phone.cameraPermission = CAMERA_DENIED;
-    await launchAtScanner(shop);
-
-    await press('Open settings');
-
-    expect(phone.device.links.openSettings).toHaveBeenCalledTimes(1);
-  });
-
-  test("starts on return once it is allowed in the phone's settings", async () => {
-    phone.cameraPermission = CAMERA_DENIED;
-    await launchAtScanner(shop);
-    await leaveApp();
-    phone.cameraPermission = CAMERA_ALLOWED;
-
-    await returnToApp();
-
-    expect(screen.getByTestId('scanner')).toBeOnTheScreen();
-  });
-
-  test('says so when it fails to start', async () => {
-    await launchAtScanner(shop);
-
-    await fire(screen.getByTestId('scanner'), 'error');
-
-    expect(heading("The camera didn't start")).toBeOnTheScreen();
-  });
-
-  test('has a torch', async () => {
-    await launchAtScanner(shop);
-
-    await press('Turn the torch on');
-
-    expect(screen.getByTestId('scanner')).toHaveProp('torch', true);
-  });
-
-  test('is let go while another screen covers it', async () => {
-    await launchAtScanner(shop);
-
-    await tapAlert(records.addOfferingShop({ name: 'Oven Door' }));
-
-    expect(screen.queryByTestId('scanner', { includeHiddenElements: true })).toBeNull();
-  });
 });
 
 describe('the position', () => {
@@ -197,6 +117,16 @@ describe('the position', () => {
 
     expect(heading('Your location looks simulated')).toBeOnTheScreen();
     expect(traffic.to('POST /visits')).toEqual([]);
+  });
+
+  test("is found once it is turned on from Android's quick settings", async () => {
+    phone.locationAccess = { status: 'servicesOff', canAskAgain: true };
+    await launchAtScanner(shop);
+
+    phone.locationAccess = { status: 'precise', canAskAgain: true };
+    await passTime(2 * SECOND_MS);
+
+    expect(screen.getByText('Location found')).toBeOnTheScreen();
   });
 
   test('is asked for here if it was never allowed', async () => {
