@@ -10,6 +10,8 @@ export class Phone {
   }
 
   async open() {
+    // Chromium draws a page that is behind another only once a second.
+    await this.page.bringToFront();
     await this.page.clock.install();
     await this.page.goto(this.previewUrl);
   }
