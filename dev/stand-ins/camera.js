@@ -18,7 +18,11 @@ export const camera = {
 export function Scanner({ onScan, torch, style }) {
   const text = codeInView(useControls());
   const canvas = useRef(null);
-  const report = useEffectEvent(() => onScan(text));
+  const report = useEffectEvent(() => {
+    // The bench starts its clock at this mark.
+    performance.mark('scan');
+    onScan(text);
+  });
 
   useEffect(() => {
     if (!text) return undefined;

@@ -38,6 +38,8 @@ function MeasuredMap({
   function settle({ center, zoom, initial }) {
     if (initial) onMapReady?.();
     else setView({ center, zoom });
+    // The bench starts its clock at this mark.
+    performance.mark('map-stopped');
     onRegionChangeComplete(regionOf({ center, zoom }, frame));
   }
 
