@@ -3,6 +3,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
+import { useCheckDeletion, useSendSignOuts } from './api/accounts';
 import TabBar from './components/layout/TabBar';
 import { navigationTheme } from './components/themes';
 import useSocket from './config/useSocket';
@@ -47,6 +48,8 @@ function LiveUpdates() {
 export default function Navigation({ onReady }) {
   const stage = useSelector(selectStage);
   const [canNavigate, setCanNavigate] = useState(false);
+  useSendSignOuts();
+  useCheckDeletion();
 
   function handleReady() {
     setCanNavigate(true);

@@ -40,3 +40,13 @@ export default function createApiClient({ apiUrl, session, i18n }) {
 
   return client;
 }
+
+// Not through the client, whose token is the present one. A 401 means that it has ended already.
+export function logOut(apiUrl, token) {
+  return axios.post('/auth/logout', undefined, {
+    baseURL: apiUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    headers: { Authorization: `Bearer ${token}` },
+    validateStatus: (status) => status === 204 || status === 401,
+  });
+}

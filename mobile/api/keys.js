@@ -1,6 +1,8 @@
-// Query keys. Invalidating one also reaches every key that starts with it.
+// Query and mutation keys. Invalidating one also reaches every key that starts with it.
 export const keys = {
   me: ['me'],
+  signOuts: (userId) => ['signOuts', userId],
+  deletion: ['deletion'],
   pushRegistration: ['pushRegistration'],
   lastMap: ['lastMap'],
   areas: ['areas'],
@@ -10,6 +12,7 @@ export const keys = {
   shop: (shopId) => ['shops', shopId],
   reviews: ['reviews'],
   shopReviews: (shopId) => ['reviews', shopId],
+  ownReview: (visitId) => ['ownReview', visitId],
   bookmarks: ['bookmarks'],
   visits: ['visits'],
   history: ['visits', 'history'],

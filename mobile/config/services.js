@@ -1,6 +1,7 @@
 import { persistStore } from 'redux-persist';
 import createApiClient from '../api/client';
 import createStore from '../redux/store';
+import createEndedTokens from './endedTokens';
 import { createI18n } from './i18n';
 import { createPersistOptions, createQueryClient } from './queryClient';
 import createSession from './session';
@@ -10,7 +11,8 @@ export default function createServices({ apiUrl, device }) {
   const i18n = createI18n();
   const store = createStore();
   const queryClient = createQueryClient();
-  const session = createSession({ tokenStore: device.tokenStore, store, queryClient, i18n });
+  const endedTokens = createEndedTokens(device.tokenStore);
+  const session = createSession({ device, endedTokens, store, queryClient, i18n });
 
   return {
     apiUrl,
@@ -20,6 +22,7 @@ export default function createServices({ apiUrl, device }) {
     storePersistor: persistStore(store),
     queryClient,
     persistOptions: createPersistOptions(),
+    endedTokens,
     session,
     api: createApiClient({ apiUrl, session, i18n }),
   };

@@ -1,9 +1,18 @@
 import { keys } from '../api/keys';
 import { hideToast, showToast } from '../components/Toasts';
-import { selectUserId, signedIn, signedOut } from '../redux/slices/session.slice';
+import {
+  selectMayBeDeleted,
+  selectUserId,
+  signedIn,
+  signedOut,
+} from '../redux/slices/session.slice';
+import draftsOf from './drafts';
 
-// Keeps the token, the signed-in user and the cached server data in step.
-export default function createSession({ tokenStore, store, queryClient, i18n }) {
+// Keeps the token, the signed-in user and all that the phone holds of theirs in step.
+export default function createSession({ device, endedTokens, store, queryClient, i18n }) {
+  const { tokenStore } = device;
+  const userId = () => selectUserId(store.getState());
+  const discardDrafts = () => draftsOf(userId(), { store, device }).discardAll();
   // Read once, because the secure store is too slow to ask before every call.
   let token = null;
 
@@ -24,15 +33,30 @@ export default function createSession({ tokenStore, store, queryClient, i18n }) 
     await tokenStore.clear();
   }
 
+  // All at once, so that a write that fails cannot keep the user signed in.
+  function signOut() {
+    return Promise.all([endedTokens.add(token), discardDrafts(), end()]);
+  }
+
+  async function finishDeletion() {
+    await Promise.all([discardDrafts(), end()]);
+    showToast(i18n.t('settings.deleted'));
+  }
+
+  // The server no longer knows the token. Drafts wait for their author, if there still is one.
   async function expire() {
+    if (selectMayBeDeleted(store.getState())) return finishDeletion();
     await end();
     showToast(i18n.t('errors.UNAUTHORIZED'));
   }
 
   async function restore() {
     token = await tokenStore.read();
-    if (!token || !selectUserId(store.getState())) await end();
+    await endedTokens.restore();
+    if (!token) return end();
+    // iOS keeps the secure store across a reinstall.
+    if (!userId()) return signOut();
   }
 
-  return { getToken: () => token, start, end, expire, restore };
+  return { getToken: () => token, start, signOut, finishDeletion, expire, restore };
 }

@@ -148,6 +148,15 @@ describe('a sign-in', () => {
     expect(phone.token).toBeNull();
   });
 
+  test('is ended on the server after a reinstall, so that its alerts stop', async () => {
+    await rememberSignIn();
+    await AsyncStorage.clear();
+
+    await launch();
+
+    expect(records.signIns.size).toBe(0);
+  });
+
   test('is asked for again when the token cannot be read', async () => {
     phone.device.tokenStore.read.mockResolvedValue(null);
 

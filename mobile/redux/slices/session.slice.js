@@ -2,13 +2,20 @@ import { createSlice } from '@reduxjs/toolkit';
 
 export const sessionSlice = createSlice({
   name: 'session',
-  initialState: { userId: null, hasSeenPermissions: false },
+  initialState: { userId: null, hasSeenPermissions: false, mayBeDeleted: false },
   reducers: {
     signedIn(session, { payload: userId }) {
       session.userId = userId;
     },
     signedOut(session) {
       session.userId = null;
+      session.mayBeDeleted = false;
+    },
+    deletionAsked(session) {
+      session.mayBeDeleted = true;
+    },
+    deletionRuledOut(session) {
+      session.mayBeDeleted = false;
     },
     permissionsSeen(session) {
       session.hasSeenPermissions = true;
@@ -16,6 +23,7 @@ export const sessionSlice = createSlice({
   },
   selectors: {
     selectUserId: (session) => session.userId,
+    selectMayBeDeleted: (session) => session.mayBeDeleted,
     selectStage(session) {
       if (!session.userId) return 'signedOut';
       return session.hasSeenPermissions ? 'ready' : 'permissions';
@@ -23,5 +31,6 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { signedIn, signedOut, permissionsSeen } = sessionSlice.actions;
-export const { selectUserId, selectStage } = sessionSlice.selectors;
+export const { signedIn, signedOut, deletionAsked, deletionRuledOut, permissionsSeen } =
+  sessionSlice.actions;
+export const { selectUserId, selectMayBeDeleted, selectStage } = sessionSlice.selectors;

@@ -21,6 +21,7 @@ export class Phone extends EventEmitter {
   locationAccess = { status: 'precise', canAskAgain: true };
   cameraPermission = { granted: true, canAskAgain: true };
   token = null;
+  endedTokens = [];
   pushToken = 'this-phone';
   // The alert that was tapped to start the app.
   launchingAlert = null;
@@ -51,6 +52,8 @@ export class Phone extends EventEmitter {
       read: jest.fn(async () => this.token),
       write: async (token) => (this.token = token),
       clear: async () => (this.token = null),
+      readEnded: async () => this.endedTokens,
+      writeEnded: async (tokens) => (this.endedTokens = tokens),
     },
     links: {
       openSettings: jest.fn(async () => {}),
