@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useIsMutating, useMutation, useQueryClient } from '@tanstack/react-query';
 import useDrafts from '../hooks/useDrafts';
 import useServices from '../hooks/useServices';
 import { affectedBy, keys, refresh } from './keys';
@@ -19,11 +19,12 @@ function useOwnReviewChange(visitId, change) {
   const queryClient = useQueryClient();
   const drafts = useDrafts();
   return useMutation({
+    mutationKey: keys.ownReview(visitId),
     mutationFn: change,
     async onSuccess(review) {
-      await drafts.discard(visitId);
       queryClient.setQueryData(keys.visit(visitId), (visit) => visit && { ...visit, review });
       refresh(queryClient, affectedBy.reviews);
+      await drafts.discard(visitId);
     },
   });
 }
@@ -54,7 +55,10 @@ export function useSubmitReview(visit) {
     }
   });
 
-  return { ...submission, progress };
+  // A submit goes on when its form is closed, and must lock the form that is opened next too.
+  const isPending = useIsMutating({ mutationKey: keys.ownReview(visit.id) }) > 0;
+
+  return { ...submission, isPending, progress };
 }
 
 export function useDeleteReview({ reviewId, visitId }) {

@@ -18,6 +18,7 @@ export default function usePhotoPicker({ photos, onChange }) {
   const { storePersistor } = useServices();
   const device = useDevice();
   const { openSettings } = useLinks();
+  const isBusy = useIsAddingPhotos();
   const room = MAX_REVIEW_PHOTOS - photos.length;
   const showFailure = () => showToast(t('errors.PHOTO_FAILED'));
 
@@ -55,7 +56,7 @@ export default function usePhotoPicker({ photos, onChange }) {
   });
 
   return {
-    isBusy: picking.isPending,
+    isBusy,
     addFromGallery: () => picking.mutate(() => device.photos.pickFromGallery(room)),
     addFromCamera: () => picking.mutate(takePhoto),
   };

@@ -1,7 +1,9 @@
 import { reviewFormSchema } from '@hanip/rules';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
+import { useSelector } from 'react-redux';
+import { selectDraftPhotos } from '../redux/slices/drafts.slice';
 import useDrafts from './useDrafts';
 
 const BLANK = { stars: null, text: '', photos: [] };
@@ -12,22 +14,27 @@ function draftOf(review) {
   return { stars: review.stars, text: review.text, photos };
 }
 
-// The form starts from the saved draft. Until there is one, it follows the visit's review.
+// The form starts from the saved draft. While there is none, it follows the visit's review.
 export default function useReviewForm(visit) {
   const drafts = useDrafts();
-  const [draftAtOpening] = useState(() => drafts.read(visit.id));
-  const [hasDraft, setHasDraft] = useState(draftAtOpening !== undefined);
+  const draftPhotos = useSelector((state) => selectDraftPhotos(state, visit.id));
+  const hasDraft = draftPhotos !== undefined;
 
   const form = useForm({
     // Loose, so that the photos pass through.
     resolver: zodResolver(reviewFormSchema.loose()),
-    defaultValues: draftAtOpening,
+    defaultValues: drafts.read(visit.id),
     values: hasDraft ? undefined : draftOf(visit.review),
   });
 
-  function saveDraft() {
-    drafts.save(visit.id, form.getValues());
-    setHasDraft(true);
+  // Adding a photo takes a moment, in which the form may be closed and opened again.
+  useEffect(() => {
+    if (draftPhotos) form.setValue('photos', draftPhotos);
+  }, [form, draftPhotos]);
+
+  function saveDraft({ target: field }) {
+    const draft = drafts.read(visit.id) ?? form.getValues();
+    drafts.save(visit.id, { ...draft, [field.name]: field.value });
   }
 
   return { form, hasDraft, saveDraft };

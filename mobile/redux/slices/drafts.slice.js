@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { selectUserId } from './session.slice';
 
 // Review drafts, by author and then by visit. A draft is { stars, text, photos }, where a photo is
 // { name } while it is a file on this phone, or { key, thumbUrl } if the review already has it.
@@ -19,3 +20,5 @@ export const draftsSlice = createSlice({
 export const { draftSaved, draftRemoved } = draftsSlice.actions;
 
 export const selectDraftsOf = (state, userId) => state.drafts[userId] ?? {};
+export const selectDraftPhotos = (state, visitId) =>
+  selectDraftsOf(state, selectUserId(state))[visitId]?.photos;
