@@ -18,7 +18,10 @@ export class AccountDeletionService {
   }
 
   delete(userId) {
-    return this.signIns.endAllAnd(userId, async (manager, user) => {
+    return this.signIns.changeAccountAndSignOut(userId, async (manager, user) => {
+      // Deletions take turns, or two customers who reported each other would deadlock.
+      await manager.query(`SELECT pg_advisory_xact_lock(hashtext('hanip:delete-account'))`);
+
       const cooldownEndsAt = await this.visits.lastCooldownEnd(manager, userId);
       if (cooldownEndsAt) await this.signUpBlocks.block(manager, user, cooldownEndsAt);
 

@@ -82,7 +82,7 @@ export class EmailAuthService {
 
     const passwordHash = await argon2.hash(form.password);
     await this.rateLimits.forgive('wrongPasswordsPerAccount', identity);
-    return this.signIns.endAllAnd(user.id, async (manager) => {
+    return this.signIns.changeAccountAndSignOut(user.id, async (manager) => {
       await manager.update(User, user.id, { passwordHash });
       return this.signIns.begin(manager, user);
     });

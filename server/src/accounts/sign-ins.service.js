@@ -54,14 +54,13 @@ export class SignInsService {
     this.announceEnded(await deleteReturning(this.database.manager, SignIn, where, 'id'));
   }
 
-  // Ends all of an account's sign-ins in one transaction with `work`, and gives its result.
-  async endAllAnd(userId, work) {
-    const [ids, result] = await this.database.transaction(async (manager) => {
+  async changeAccountAndSignOut(userId, change) {
+    const { endedIds, result } = await this.database.transaction(async (manager) => {
       const user = await this.users.lock(manager, userId);
       const endedIds = await deleteReturning(manager, SignIn, { userId }, 'id');
-      return [endedIds, await work(manager, user)];
+      return { endedIds, result: await change(manager, user) };
     });
-    this.announceEnded(ids);
+    this.announceEnded(endedIds);
     return result;
   }
 

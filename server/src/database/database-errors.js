@@ -15,3 +15,7 @@ export function isForeignKeyViolation(error) {
 export function isUniqueViolation(error) {
   return error.code === '23505';
 }
+
+export function isDeadlock(error) {
+  return error.code === '40P01';
+}

@@ -1,6 +1,6 @@
 import { Catch, HttpException, Logger } from '@nestjs/common';
 import { ApiError, invalid, notFound, tooLarge, unavailable } from '../common/api-error.js';
-import { isForeignKeyViolation, isOutage } from '../database/database-errors.js';
+import { isDeadlock, isForeignKeyViolation, isOutage } from '../database/database-errors.js';
 
 @Catch()
 export class ErrorFilter {
@@ -24,6 +24,7 @@ export class ErrorFilter {
     // The stack alone, because a failed query's error also carries its parameters.
     this.logger.error(error.stack);
     if (isOutage(error)) return unavailable("The database isn't answering.");
+    if (isDeadlock(error)) return unavailable('Another change got in the way.');
     return new ApiError(500, { code: 'INTERNAL', message: 'Something went wrong on our side.' });
   }
 }

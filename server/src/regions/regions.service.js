@@ -5,6 +5,7 @@ import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { DataSource, In } from 'typeorm';
 import { ApiError } from '../common/api-error.js';
 import { UsageError } from '../common/usage-error.js';
+import { ROW_LOCK } from '../database/row-lock.js';
 import { Region } from './region.entity.js';
 
 @Injectable()
@@ -33,14 +34,20 @@ export class RegionsService {
     throw new ApiError(422, { code: 'REGION_CLOSED', message });
   }
 
+  // In order of name, as requireOpenAt takes its locks, so that the two can't deadlock.
+  lockAll(manager) {
+    const select = { id: true, name: true };
+    return manager.find(Region, { select, order: { name: 'ASC' }, lock: ROW_LOCK });
+  }
+
   async filterUnserved(manager, points) {
     const openRegions = await manager.findBy(Region, { enabled: true });
     return points.filter((point) => !firstContaining(openRegions, point));
   }
 
-  list(manager = this.database.manager) {
+  list() {
     const select = { id: true, name: true, enabled: true };
-    return manager.find(Region, { select, order: { name: 'ASC' } });
+    return this.database.manager.find(Region, { select, order: { name: 'ASC' } });
   }
 
   // A new region starts closed. A known one keeps its state and takes the new shape.
@@ -50,7 +57,7 @@ export class RegionsService {
   }
 
   async setEnabled(manager, names, enabled) {
-    const known = await this.list(manager);
+    const known = await this.lockAll(manager);
     const regions = names.flatMap((name) => regionsNamed(name, known));
     await manager.update(Region, { id: In(regions.map(({ id }) => id)) }, { enabled });
     return regions;

@@ -18,17 +18,18 @@ export class CoverageService {
 
   importRegions(regions) {
     return this.database.transaction(async (manager) => {
-      const knownNames = new Set((await this.regions.list(manager)).map(({ name }) => name));
+      const known = await this.regions.lockAll(manager);
       for (const region of regions) await this.regions.save(manager, region);
       await this.endUnservedOffers(manager);
 
+      const knownNames = new Set(known.map(({ name }) => name));
       const reshaped = regions.filter(({ name }) => knownNames.has(name)).length;
       return { added: regions.length - reshaped, reshaped };
     });
   }
 
   open(names) {
-    return this.regions.setEnabled(this.database.manager, names, true);
+    return this.database.transaction((manager) => this.regions.setEnabled(manager, names, true));
   }
 
   close(names) {

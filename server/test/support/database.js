@@ -54,16 +54,24 @@ export class Database {
 
   // Holds back writes to the table until several of act()'s calls are stuck, so that they surely
   // overlap. Left alone, the first call can be over before the second has read anything.
-  async forceRaceOn(table, act) {
-    const holder = await this.pool.connect();
-    await holder.query(`BEGIN; LOCK TABLE ${table} IN SHARE MODE`);
-    const pileUp = waitFor('calls to pile up', async () => {
-      const sql = `SELECT FROM pg_stat_activity WHERE datname = $1 AND wait_event_type = 'Lock'`;
-      return (await this.query(sql, [this.name])).length >= 3;
-    }).finally(() => holder.query('COMMIT').finally(holder.release));
+  forceRaceOn(table, act, callCount = 3) {
+    return this.forceRaceAt(`LOCK TABLE ${table} IN SHARE MODE`, act, callCount);
+  }
 
-    const [results] = await Promise.all([act(), pileUp]);
+  async forceRaceAt(lockSql, act, callCount) {
+    const holder = await this.pool.connect();
+    await holder.query(`BEGIN; ${lockSql}`);
+    const release = () => holder.query('COMMIT').finally(holder.release);
+
+    const [results] = await Promise.all([act(), this.stuckCalls(callCount).finally(release)]);
     return results;
+  }
+
+  stuckCalls(count) {
+    return waitFor(`${count} calls to wait for a lock`, async () => {
+      const sql = `SELECT FROM pg_stat_activity WHERE datname = $1 AND wait_event_type = 'Lock'`;
+      return (await this.query(sql, [this.name])).length >= count;
+    });
   }
 
   // PostgreSQL gives the connections that are still closing a few seconds to go.
