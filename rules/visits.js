@@ -12,7 +12,7 @@ export function visitStatus(visit, now = new Date()) {
 }
 
 export function isReviewable(visit, now = new Date()) {
-  return visitStatus(visit, now) !== 'expired';
+  return visitStatus(visit, now) !== 'expired' && !visit.reviewRemoved;
 }
 
 // What a customer's latest visit to a shop, if there is one, means for them now.

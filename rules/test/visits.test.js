@@ -30,6 +30,10 @@ test.each([
   expect(isReviewable(noonVisit(stored), at(time))).toBe(mayReview);
 });
 
+test("a visit whose review the operator removed can't be reviewed again", () => {
+  expect(isReviewable({ ...noonVisit('redeemed'), reviewRemoved: true }, at('13:00'))).toBe(false);
+});
+
 test('a customer who never visited has no cooldown and no open visit', () => {
   expect(standingAfter(null)).toEqual({ cooldownEndsAt: null, openVisitId: null });
 });

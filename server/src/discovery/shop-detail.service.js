@@ -4,7 +4,7 @@ import { DataSource } from 'typeorm';
 import { BookmarksService } from '../bookmarks/bookmarks.service.js';
 import { OffersService } from '../offers/offers.service.js';
 import { MenuService } from '../shops/menu.service.js';
-import { presentShop } from '../shops/present-shop.js';
+import { presentMenuItem, presentShop } from '../shops/present-shop.js';
 import { ShopsService } from '../shops/shops.service.js';
 import { whereRewardIsOpen } from '../visits/open-rewards.js';
 import { Visit } from '../visits/visit.entity.js';
@@ -24,9 +24,10 @@ export class ShopDetailService {
 
   async get(userId, shopId) {
     const shop = await this.shops.getForCustomer(shopId);
+    const menu = await this.menu.list(shopId);
     return {
       ...presentShop(shop),
-      menu: await this.menu.list(shopId),
+      menu: menu.map(presentMenuItem),
       session: await this.offers.current(shopId),
       bookmarked: await this.bookmarks.has(userId, shopId),
       ...standingAfter(await this.visits.findLatest(userId, shopId)),
@@ -37,7 +38,7 @@ export class ShopDetailService {
   async findReviewableVisitId(userId, shopId) {
     const visit = await this.database
       .createQueryBuilder(Visit, 'visit')
-      .where({ userId, shopId })
+      .where({ userId, shopId, reviewRemoved: false })
       .andWhere([{ status: 'redeemed' }, whereRewardIsOpen()])
       .andWhere('NOT EXISTS (SELECT FROM reviews WHERE reviews.visit_id = visit.id)')
       .orderBy('visit.verifiedAt', 'DESC')

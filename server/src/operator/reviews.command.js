@@ -1,7 +1,7 @@
 import { Command } from 'commander';
 import wrap from 'wrap-ansi';
 import { photoUrl } from '../media/photo-urls.js';
-import { ReportsService } from '../reviews/reports.service.js';
+import { ModerationService } from '../reviews/moderation.service.js';
 import { printLine, printTable, readIds } from './terminal.js';
 import { withService } from './with-service.js';
 
@@ -13,7 +13,9 @@ reviewsCommand
   .command('reported')
   .description('show the reviews that wait for a decision')
   .action(async () => {
-    const reviews = await withService(ReportsService, (reports) => reports.listUnsettled());
+    const reviews = await withService(ModerationService, (moderation) =>
+      moderation.listUnsettled(),
+    );
     const rows = reviews.map((review) => [
       [review.shopName, '★'.repeat(review.stars), review.id],
       [
@@ -31,7 +33,7 @@ reviewsCommand
   .argument('<ids...>')
   .action(async (words) => {
     const ids = readIds(words);
-    await withService(ReportsService, (reports) => reports.removeReviews(ids));
+    await withService(ModerationService, (moderation) => moderation.removeReviews(ids));
     for (const id of ids) printLine(`Removed ${id}`);
   });
 
@@ -41,6 +43,6 @@ reviewsCommand
   .argument('<ids...>')
   .action(async (words) => {
     const ids = readIds(words);
-    await withService(ReportsService, (reports) => reports.keepReviews(ids));
+    await withService(ModerationService, (moderation) => moderation.keepReviews(ids));
     for (const id of ids) printLine(`Kept ${id}`);
   });

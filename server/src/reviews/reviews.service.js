@@ -55,7 +55,8 @@ export class ReviewsService {
   }
 
   async deleteWhere(manager, where) {
-    const reviews = await manager.find(Review, { select: { id: true, shopId: true }, where });
+    const select = { id: true, shopId: true, visitId: true };
+    const reviews = await manager.find(Review, { select, where });
     const ids = reviews.map((review) => review.id);
     const shopIds = reviews.map((review) => review.shopId);
 
@@ -88,6 +89,7 @@ async function getReviewableVisit(manager, userId, visitId) {
 
   const visit = await manager.findOneBy(Visit, { id: visitId, userId });
   if (visit && isReviewable(visit)) return visit;
+  if (visit?.reviewRemoved) throw conflict('REVIEW_REMOVED', "This visit's review was removed.");
   const message = 'Only a verified visit can be reviewed.';
   throw new ApiError(403, { code: 'NO_VERIFIED_VISIT', message });
 }

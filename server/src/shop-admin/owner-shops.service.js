@@ -1,4 +1,3 @@
-import { isOfferActive } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { BookmarksService } from '../bookmarks/bookmarks.service.js';
@@ -6,7 +5,7 @@ import { LiveGateway } from '../live/live.gateway.js';
 import { OffersService } from '../offers/offers.service.js';
 import { RegionsService } from '../regions/regions.service.js';
 import { MenuService } from '../shops/menu.service.js';
-import { presentShop } from '../shops/present-shop.js';
+import { presentOwnMenuItem, presentShop } from '../shops/present-shop.js';
 import { Shop } from '../shops/shop.entity.js';
 import { ShopsService } from '../shops/shops.service.js';
 
@@ -70,16 +69,17 @@ export class OwnerShopsService {
   }
 
   async present(shop) {
-    const lastSession = await this.offers.latest(shop.id);
     const region = await this.regions.check(shop);
+    const menu = await this.menu.list(shop.id);
     return {
       ...presentShop(shop),
       status: shop.status,
       regionOpen: region.enabled,
       photoKeys: shop.photoKeys,
-      menu: await this.menu.list(shop.id),
-      session: isOfferActive(lastSession) ? lastSession : null,
-      lastSession,
+      requestId: shop.requestId,
+      menu: menu.map(presentOwnMenuItem),
+      session: await this.offers.current(shop.id),
+      lastSession: await this.offers.latest(shop.id),
       bookmarkCount: await this.bookmarks.countFor(shop.id),
     };
   }

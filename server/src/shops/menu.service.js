@@ -5,7 +5,7 @@ import { conflict, limitReached, notFound } from '../common/api-error.js';
 import { isForeignKeyViolation } from '../database/database-errors.js';
 import { PhotosService } from '../media/photos.service.js';
 import { MenuItem } from './menu-item.entity.js';
-import { presentMenuItem } from './present-shop.js';
+import { presentOwnMenuItem } from './present-shop.js';
 import { ShopsService } from './shops.service.js';
 
 @Injectable()
@@ -17,12 +17,11 @@ export class MenuService {
     this.photos = photos;
   }
 
-  async list(shopId) {
-    const items = await this.database.manager.find(MenuItem, {
+  list(shopId) {
+    return this.database.manager.find(MenuItem, {
       where: { shopId },
       order: { createdAt: 'ASC', id: 'ASC' },
     });
-    return items.map(presentMenuItem);
   }
 
   async getItem(manager, shop, id) {
@@ -69,6 +68,6 @@ export class MenuService {
     const item = await manager.save(MenuItem, fields);
     const keys = item.photoKey ? [item.photoKey] : [];
     await this.photos.attach(manager, { holderId: item.id, uploaderId: shop.ownerId, keys });
-    return presentMenuItem(item);
+    return presentOwnMenuItem(item);
   }
 }

@@ -9,3 +9,7 @@ export function presentShop(shop) {
 export function presentMenuItem({ id, shopId, name, priceKrw, photoKey }) {
   return { id, shopId, name, priceKrw, photoKey, photoUrl: thumbUrl(photoKey) };
 }
+
+export function presentOwnMenuItem(item) {
+  return { ...presentMenuItem(item), requestId: item.requestId };
+}

@@ -17,8 +17,14 @@ function presentReward(visit) {
 
 // A visit as its customer sees it.
 export function presentVisit(visit, shop, review = null) {
-  const photoUrl = thumbUrl(shop.photoKeys[0]);
-  return { ...presentReward(visit), shopId: shop.id, shopName: shop.name, photoUrl, review };
+  return {
+    ...presentReward(visit),
+    shopId: shop.id,
+    shopName: shop.name,
+    photoUrl: thumbUrl(shop.photoKeys[0]),
+    review,
+    reviewRemoved: visit.reviewRemoved,
+  };
 }
 
 // A visit as the shop sees it. A customer who deleted their account has no name.

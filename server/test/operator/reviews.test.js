@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { HOUR_MS } from '@hanip/rules';
+import { describe, expect, test } from 'vitest';
 import { stackForThisFile } from '../support/vitest.js';
 
-const { offeringShop, operator, photosOnDisk, signedInCustomer, signedInCustomers } =
+const { age, offeringShop, operator, photosOnDisk, signedInCustomer, signedInCustomers } =
   stackForThisFile();
 
 async function reportedReview() {
@@ -36,6 +37,36 @@ test('a removed review goes for everyone, with its photos', async () => {
 
   expect(await author.reviewsOf(shop)).toEqual([]);
   expect(await photosOnDisk(review.photoKeys)).toEqual([]);
+});
+
+describe('the visit of a removed review', () => {
+  async function removedReview() {
+    const { shop, author, review } = await reportedReview();
+    await operator('reviews', 'remove', review.id);
+    return { shop, author, visit: { id: review.visitId } };
+  }
+
+  test("can't be reviewed again", async () => {
+    const { author, visit } = await removedReview();
+
+    expect(await author.submitReview(visit)).toBeRefused(409, 'REVIEW_REMOVED');
+  });
+
+  test('is no longer offered for review, by the shop or the history', async () => {
+    const { shop, author } = await removedReview();
+
+    expect(await author.detailOf(shop)).toMatchObject({ reviewableVisitId: null });
+    expect(await author.pagesOf('/visits')).toMatchObject([[{ reviewRemoved: true }]]);
+  });
+
+  test("doesn't keep its author from reviewing the next visit", async () => {
+    const { shop, author, visit } = await removedReview();
+    await age.visit(visit, 6 * HOUR_MS);
+
+    const reply = await author.submitReview(await author.visit(shop));
+
+    expect(reply.status).toBe(201);
+  });
 });
 
 test('removing with one unknown id removes none, and names it', async () => {

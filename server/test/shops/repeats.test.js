@@ -42,3 +42,21 @@ test('a menu item sent again leaves one item, as it was last sent', async () => 
   const { menu } = await shop.read();
   expect(menu.map((item) => item.name)).toEqual(['Scone', 'Latte']);
 });
+
+test('an owner can see which request made a shop', async () => {
+  const owner = await signedInOwner();
+  const requestId = randomUUID();
+
+  await register(owner, { requestId, name: 'Morning Moon' });
+
+  const { body: shops } = await owner.get('/owner/shops');
+  expect(shops).toMatchObject([{ requestId }]);
+});
+
+test('an owner can see which request made a menu item', async () => {
+  const requestId = randomUUID();
+
+  const shop = await pendingShop({ menuItem: { requestId } });
+
+  expect(await shop.read()).toMatchObject({ menu: [{ requestId }] });
+});

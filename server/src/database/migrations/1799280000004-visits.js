@@ -13,6 +13,7 @@ export class Visits1799280000004 {
         status text NOT NULL CHECK (status IN ('verified', 'redeemed', 'expired')),
         verified_at timestamptz(3) NOT NULL, -- whole milliseconds, as page cursors hold it
         redeemed_at timestamptz,
+        review_removed boolean NOT NULL DEFAULT false, -- by the operator
         lat double precision,
         lng double precision
       );
