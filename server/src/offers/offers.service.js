@@ -1,6 +1,6 @@
 import { findEndProblem } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { DataSource, MoreThan } from 'typeorm';
+import { Any, DataSource, MoreThan } from 'typeorm';
 import { conflict, invalid } from '../common/api-error.js';
 import { ROW_LOCK } from '../database/row-lock.js';
 import { JobSender } from '../jobs/job-sender.js';
@@ -8,6 +8,7 @@ import { QUEUES } from '../jobs/queues.js';
 import { LiveGateway } from '../live/live.gateway.js';
 import { RegionsService } from '../regions/regions.service.js';
 import { MenuService } from '../shops/menu.service.js';
+import { Shop } from '../shops/shop.entity.js';
 import { ShopsService } from '../shops/shops.service.js';
 import { presentOffer } from './present-offer.js';
 import { ServiceSession } from './service-session.entity.js';
@@ -76,7 +77,12 @@ export class OffersService {
     return presentOffer(offer);
   }
 
-  async create(manager, shop, { menuItemId, endsAt, quantity, scheduledFor }) {
+  async announce(shopIds) {
+    const shops = await this.database.manager.findBy(Shop, { id: Any(shopIds) });
+    for (const shop of shops) this.live.offerChanged(shop);
+  }
+
+  async create(manager, shop, { menuItemId, endsAt, quantity, scheduledUntil }) {
     const startedAt = new Date();
     checkEnd({ startedAt, endsAt });
     const item = await this.menu.getItem(manager, shop, menuItemId);
@@ -99,7 +105,7 @@ export class OffersService {
       status: 'active',
       startedAt,
       endsAt,
-      scheduledFor,
+      scheduledUntil,
       lat: shop.lat,
       lng: shop.lng,
     });

@@ -1,11 +1,11 @@
 import { comingRun } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { DataSource, LessThanOrEqual } from 'typeorm';
+import { DataSource, LessThanOrEqual, MoreThan } from 'typeorm';
 import { ApiError } from '../common/api-error.js';
-import { isUniqueViolation } from '../database/database-errors.js';
 import { JobRunner } from '../jobs/job-runner.js';
 import { QUEUES } from '../jobs/queues.js';
 import { OffersService } from './offers.service.js';
+import { ServiceSession } from './service-session.entity.js';
 import { Slot } from './slot.entity.js';
 
 // Starts the offers of the weekly quiet hours.
@@ -23,25 +23,35 @@ export class QuietHoursStarter {
     const dueSlots = await this.slots.findBy({ dueAt: LessThanOrEqual(new Date()) });
     for (const slot of dueSlots) {
       const run = comingRun(slot);
-      const hasStarted = run.startsAt <= new Date() && (await this.tryToStart(slot, run));
-      const nextRun = hasStarted ? comingRun(slot, run.endsAt) : run;
+      const isRunSettled = run.startsAt <= new Date() && (await this.tryToStart(slot, run));
+      const nextRun = isRunSettled ? comingRun(slot, run.endsAt) : run;
       await this.slots.update(slot.id, { dueAt: nextRun.startsAt });
     }
   }
 
-  async tryToStart({ shopId, menuItemId, quantity }, { startsAt, endsAt }) {
+  async tryToStart(slot, run) {
     try {
-      await this.offers.start(
-        { id: shopId },
-        { menuItemId, quantity, endsAt, scheduledFor: startsAt },
-      );
+      await this.offers.changeOffer({ id: slot.shopId }, async (manager, shop) => {
+        if (!(await needsOffer(manager, slot, run))) return;
+        const { menuItemId, quantity } = slot;
+        const offer = { menuItemId, quantity, endsAt: run.endsAt, scheduledUntil: run.endsAt };
+        await this.offers.create(manager, shop, offer);
+      });
       return true;
     } catch (error) {
-      // The database allows one offer a run. This run has had its offer, and it was ended early.
-      if (isUniqueViolation(error)) return true;
       // The shop can't start one now, perhaps because another is on. The slot stays due.
       if (error instanceof ApiError) return false;
       throw error;
     }
   }
+}
+
+async function needsOffer(manager, slot, run) {
+  const isStillInSchedule = await manager.existsBy(Slot, { id: slot.id });
+  // Any run that overlaps counts as this one, so editing a slot's times doesn't start it again.
+  const hasHadOffer = await manager.existsBy(ServiceSession, {
+    shopId: slot.shopId,
+    scheduledUntil: MoreThan(run.startsAt),
+  });
+  return isStillInSchedule && !hasHadOffer;
 }

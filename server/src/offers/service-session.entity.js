@@ -15,7 +15,7 @@ export const ServiceSession = new EntitySchema({
     status: { type: 'text' },
     startedAt: { type: 'timestamptz' },
     endsAt: { type: 'timestamptz' },
-    scheduledFor: { type: 'timestamptz', nullable: true },
+    scheduledUntil: { type: 'timestamptz', nullable: true },
     lat: { type: 'double precision' },
     lng: { type: 'double precision' },
   },

@@ -13,6 +13,7 @@ const NEXT_MONDAY = dateAfterNextSunday(15);
 
 // This starts while it is still Sunday in UTC.
 const MONDAY_MORNING = { weekday: 1, start: '08:00', end: '10:00' };
+const MONDAY_BRUNCH = { weekday: 1, start: '10:00', end: '12:00' };
 const SATURDAY_NIGHT = { weekday: 6, start: '23:00', end: '01:00' };
 
 function dateAfterNextSunday(days) {
@@ -100,6 +101,34 @@ describe('a slot', () => {
     expect(await offerAfterJob(shop)).toMatchObject({ endsAt: inSeoul(MONDAY, '10:00') });
   });
 
+  test('starts late after the slot before was extended into it', async () => {
+    await setClock(MONDAY, '08:00');
+    const shop = await approvedShop();
+    await shop.requestSchedule([MONDAY_MORNING, MONDAY_BRUNCH]).expect(200);
+    await jobs.run('start-quiet-hours');
+    const endsAt = inSeoul(MONDAY, '10:30');
+    await shop.owner.patch(`${shop.path}/session`, { endsAt }).expect(200);
+
+    await setClock(MONDAY, '10:30');
+
+    expect(await offerAfterJob(shop)).toMatchObject({ endsAt: inSeoul(MONDAY, '12:00') });
+  });
+
+  test("doesn't start if the owner removes it just as the job has found it", async () => {
+    await setClock(MONDAY, '08:00');
+    const shop = await pendingShop();
+    await shop.requestSchedule([MONDAY_MORNING]).expect(200);
+    await jobs.finished('start-quiet-hours');
+    // The job waits for the shop's row, and then finds the shop approved and its slot gone.
+    const changesSql = `
+      UPDATE shops SET status = 'approved' WHERE id = '${shop.id}';
+      DELETE FROM slots WHERE shop_id = '${shop.id}'`;
+
+    const offer = await database.forceRaceAt(changesSql, () => offerAfterJob(shop), 1);
+
+    expect(offer).toBeNull();
+  });
+
   test("doesn't start in a pending shop", async () => {
     await setClock(MONDAY, '08:00');
     const shop = await pendingShop();
@@ -146,6 +175,28 @@ describe('a slot that the owner ended early', () => {
     await shop.requestSchedule([MONDAY_MORNING, SATURDAY_NIGHT]).expect(200);
 
     expect(await offerAfterJob(shop)).toBeNull();
+  });
+
+  test.each([
+    { start: '07:30' },
+    { start: '07:59', end: '11:00' },
+    { end: '09:00' },
+    { quantity: 5 },
+  ])('stays off when it is edited with %j', async (changes) => {
+    const shop = await endedEarly();
+
+    await shop.requestSchedule([{ ...MONDAY_MORNING, ...changes }]).expect(200);
+
+    expect(await offerAfterJob(shop)).toBeNull();
+  });
+
+  test("doesn't hold back the day's next slot", async () => {
+    const shop = await endedEarly();
+    await shop.requestSchedule([MONDAY_MORNING, MONDAY_BRUNCH]).expect(200);
+
+    await setClock(MONDAY, '10:00');
+
+    expect(await offerAfterJob(shop)).toMatchObject({ endsAt: inSeoul(MONDAY, '12:00') });
   });
 
   test('starts again the next week', async () => {

@@ -12,14 +12,14 @@ export class Offers1799280000003 {
         status text NOT NULL CHECK (status IN ('active', 'ended')),
         started_at timestamptz NOT NULL,
         ends_at timestamptz NOT NULL,
-        scheduled_for timestamptz, -- when its quiet-hours slot was due, if a slot started it
+        scheduled_until timestamptz, -- the end of its quiet-hours slot, if a slot started it
         lat double precision NOT NULL, -- the shop's, so that one small index serves the map
         lng double precision NOT NULL
       );
       CREATE UNIQUE INDEX service_sessions_one_active ON service_sessions (shop_id)
         WHERE status = 'active';
-      CREATE UNIQUE INDEX service_sessions_one_per_run ON service_sessions (shop_id, scheduled_for)
-        WHERE scheduled_for IS NOT NULL;
+      CREATE INDEX service_sessions_scheduled ON service_sessions (shop_id, scheduled_until)
+        WHERE scheduled_until IS NOT NULL;
       CREATE INDEX service_sessions_on_map ON service_sessions
         USING gist (point(lng * 0.79, lat)) WHERE status = 'active';
       CREATE INDEX service_sessions_by_shop ON service_sessions (shop_id, started_at);
