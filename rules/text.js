@@ -3,8 +3,11 @@ export function tidyText(text) {
   return text.normalize('NFC').replace(/\r\n?/g, '\n').trim();
 }
 
+// They come along unseen with pasted text, and would reverse the sentence that a name is put in.
+const DIRECTION_OVERRIDES = /[\u202a-\u202e\u2066-\u2069]/g;
+
 export function tidyLine(text) {
-  return tidyText(text).replace(/\s+/g, ' ');
+  return tidyText(text.replace(DIRECTION_OVERRIDES, '')).replace(/\s+/g, ' ');
 }
 
 // Code points, so that an emoji counts as one character and not as two.

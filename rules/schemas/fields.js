@@ -6,12 +6,14 @@ import { countCharacters, tidyLine, tidyText } from '../text.js';
 
 // Control characters other than line breaks and tabs, and halves of a surrogate pair.
 const UNPRINTABLE = /(?![\n\t])[\p{Cc}\p{Cs}]/u;
+// Anything but spaces and what draws nothing, such as the Hangul filler of blank nicknames.
+const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}]/u;
 
 function typedText(tidy, { min = 1, max }) {
   return z
     .string('required')
     .overwrite(tidy)
-    .refine((text) => text !== '', 'required')
+    .refine((text) => VISIBLE.test(text), 'required')
     .refine((text) => !UNPRINTABLE.test(text), 'unprintable')
     .refine((text) => countCharacters(text) >= min, 'tooShort')
     .refine((text) => countCharacters(text) <= max, 'tooLong');

@@ -79,12 +79,16 @@ describe('a name', () => {
   test.each([
     ['  Coffee \n lover ', 'Coffee lover'],
     ['한입'.normalize('NFD'), '한입'],
+    ['\u202dCoffee lover\u202c', 'Coffee lover'],
+    ['Coffee lover \u202e', 'Coffee lover'],
   ])('typed as %j is tidied', (displayName, tidy) => {
     expect(profileSchema.parse({ displayName }).displayName).toBe(tidy);
   });
 
   test.each([
     ['only spaces', '   ', 'required'],
+    ['only a zero-width space', '\u200b', 'required'],
+    ['only Hangul fillers', '\u3164 \u3164', 'required'],
     ['a NUL byte', 'a\0b', 'unprintable'],
     ['a terminal escape', '\u001b[2J', 'unprintable'],
     ['half an emoji', 'a\ud83d', 'unprintable'],
