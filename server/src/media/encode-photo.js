@@ -13,6 +13,7 @@ sharp.cache(false);
 
 // Gives a photo and its thumbnail as upright JPEGs with no metadata.
 export async function encodePhoto(bytes) {
+  if (bytes.length === 0) refuseUnreadable();
   const header = sharp(bytes, { limitInputPixels: false });
   const { width, height } = await header.metadata().catch(refuseUnreadable);
   if (width * height > MAX_MEGAPIXELS * 1_000_000) {
@@ -32,7 +33,7 @@ function toJpeg(bytes, longSide) {
     .toBuffer();
 }
 
-export function refuseUnreadable() {
+function refuseUnreadable() {
   const message = 'A photo must be a whole JPEG or PNG file.';
   throw new ApiError(415, { code: 'UNSUPPORTED_PHOTO', message });
 }

@@ -8,7 +8,7 @@ import { deleteReturning } from '../database/delete-returning.js';
 import { JobRunner } from '../jobs/job-runner.js';
 import { JobSender } from '../jobs/job-sender.js';
 import { QUEUES } from '../jobs/queues.js';
-import { encodePhoto, refuseUnreadable } from './encode-photo.js';
+import { encodePhoto } from './encode-photo.js';
 import { PhotoFiles } from './photo-files.js';
 import { Photo } from './photo.entity.js';
 
@@ -30,7 +30,6 @@ export class PhotosService {
 
   async upload(uploaderId, file) {
     if (!file) throw invalid({ file: 'required' });
-    if (file.size === 0) refuseUnreadable();
     await this.rateLimits.spend({ uploadsPerAccount: uploaderId });
     const images = await encodePhoto(file.buffer);
 

@@ -28,6 +28,15 @@ test('a fourth photo is refused', async () => {
   expect(reply).toBeRefused(400, 'INVALID', { fields: { photoKeys: 'tooManyPhotos' } });
 });
 
+test("an edit can't add a fourth photo", async () => {
+  const { customer, visit, photoKeys } = await visitWithPhotos(4);
+  const review = await customer.submitReview(visit, { photoKeys: photoKeys.slice(0, 3) });
+
+  const reply = await customer.patch(`/reviews/${review.body.id}`, { photoKeys });
+
+  expect(reply).toBeRefused(400, 'INVALID', { fields: { photoKeys: 'tooManyPhotos' } });
+});
+
 describe("someone else's photo", () => {
   test("can't be attached", async () => {
     const { photoKeys } = await visitWithPhotos(1);
@@ -73,6 +82,15 @@ describe('files leave the disk', () => {
     const review = await customer.submitReview(visit, { photoKeys }).expect(201);
 
     await customer.delete(`/reviews/${review.body.id}`);
+
+    expect(await photosOnDisk(photoKeys)).toEqual([]);
+  });
+
+  test('when the edit that adds them is refused', async () => {
+    const { customer, visit, photoKeys } = await visitWithPhotos(1);
+    const review = await customer.submitReview(visit);
+
+    await customer.patch(`/reviews/${review.body.id}`, { photoKeys, text: 'Nice' }).expect(400);
 
     expect(await photosOnDisk(photoKeys)).toEqual([]);
   });
