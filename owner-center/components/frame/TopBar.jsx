@@ -3,6 +3,7 @@ import { useDisclosure } from '@mantine/hooks';
 import { mdiMenu } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import IconButton from '../IconButton';
+import CloseOnBack from '../modals/CloseOnBack';
 import Wordmark from '../Wordmark';
 import Navigation from './Navigation';
 import ShopSwitcher from './ShopSwitcher';
@@ -20,7 +21,7 @@ export default function TopBar() {
         hiddenFrom="sm"
         onClick={drawer.open}
       />
-      <Group gap={6} align="baseline" wrap="nowrap" flex="none" mr="auto">
+      <Group gap={6} align="baseline" wrap="nowrap" flex="none" mr="auto" pr={8}>
         <Wordmark size={24} />
         <Text size="sm" className={classes.product}>
           {t('frame.name')}
@@ -29,6 +30,7 @@ export default function TopBar() {
       <ShopSwitcher />
 
       <Drawer.Root opened={isDrawerOpen} onClose={drawer.close} size={280}>
+        {isDrawerOpen && <CloseOnBack onClose={drawer.close} />}
         <Drawer.Overlay />
         <Drawer.Content radius={0}>
           <div className={classes.drawerTop}>

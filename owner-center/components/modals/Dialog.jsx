@@ -1,5 +1,6 @@
 import { Group, Modal } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
+import CloseOnBack from './CloseOnBack';
 
 // Built from Modal's parts, because its own header is a second <header> landmark on the page.
 export default function Dialog({ opened, title, onClose, children }) {
@@ -14,6 +15,7 @@ export default function Dialog({ opened, title, onClose, children }) {
       xOffset={12}
       transitionProps={{ exitDuration: 0 }}
     >
+      {opened && <CloseOnBack onClose={onClose} />}
       <Modal.Overlay />
       <Modal.Content>
         <Group justify="space-between" wrap="nowrap" gap="xs" pl="md" pr={6} pt="xs">
