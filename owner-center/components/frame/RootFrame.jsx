@@ -1,10 +1,12 @@
 import { Outlet, ScrollRestoration } from 'react-router';
-import useSocket from '../../config/useSocket';
+import useIgnoreDoublePress from '../../hooks/useIgnoreDoublePress';
+import useLiveUpdates from '../../hooks/useLiveUpdates';
 import Confirmation from '../modals/Confirmation';
 import Toast from '../Toast';
 
 export default function RootFrame() {
-  useSocket();
+  useLiveUpdates();
+  useIgnoreDoublePress();
 
   return (
     <>

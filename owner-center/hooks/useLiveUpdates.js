@@ -3,11 +3,11 @@ import { useThrottledCallback } from '@mantine/hooks';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { io } from 'socket.io-client';
-import useIsOnline from '../hooks/useIsOnline';
-import { useSession } from './session';
+import { useSession } from '../config/session';
+import useIsOnline from './useIsOnline';
 
 // Events only say to fetch again, so everything works without them, just less promptly.
-export default function useSocket() {
+export default function useLiveUpdates() {
   const queryClient = useQueryClient();
   const token = useSession((session) => session.token);
   const isOnline = useIsOnline();
