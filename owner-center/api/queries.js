@@ -1,7 +1,7 @@
 // A query's key is its address, so that no list of keys has to be kept in step with the calls.
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../components/Toast';
+import { showErrorToast, showToast } from '../components/Toast';
 import { api } from './client';
 
 export function useRead(path, { params, ...options } = {}) {
@@ -24,21 +24,25 @@ export function usePages(path, options) {
   });
 }
 
-// A write stays pending until the screen shows its result, and is then announced as `news`.
+// A write stays pending until the screen shows its result, and is then announced.
 // A screen reads only a few things, so all of them are fetched again.
-export function useWrite(news, send) {
+export function useWrite(announcementKey, request) {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
 
-  return useMutation({
-    mutationFn: send,
+  const { isPending, mutateAsync: send } = useMutation({
+    mutationFn: request,
     async onSuccess() {
       await queryClient.invalidateQueries();
-      showToast(t(news));
+      showToast(t(announcementKey));
     },
     // A refusal often means that the screen is behind, and a lost reply may hide a success.
     onError() {
       queryClient.invalidateQueries();
     },
   });
+
+  // A form shows its own refusal. A lone button has no place for one.
+  const sendOrToast = (values) => send(values).catch(showErrorToast);
+  return { isPending, send, sendOrToast };
 }

@@ -5,8 +5,8 @@ import { errorMessage } from '../config/errorMessages';
 import EmptyState from './EmptyState';
 import Skeletons from './Skeletons';
 
-// Draws a query's data, or says why there is none yet. `skeleton` is the heights of what will come.
-export default function QueryState({ query, skeleton, children: draw }) {
+// Draws a query's data, or says why there is none yet.
+export default function QueryState({ query, skeletonHeights, children: draw }) {
   const { t } = useTranslation();
 
   if (query.data !== undefined) return draw(query.data);
@@ -31,5 +31,5 @@ export default function QueryState({ query, skeleton, children: draw }) {
       />
     );
   }
-  return <Skeletons heights={skeleton} />;
+  return <Skeletons heights={skeletonHeights} />;
 }

@@ -35,13 +35,3 @@ export function rememberPrintedPoster(shopId) {
     printedPosters: { ...printedPosters, [shopId]: true },
   }));
 }
-
-export function saveDraft(key, values) {
-  useSession.setState(({ drafts }) => ({ drafts: { ...drafts, [key]: values } }));
-}
-
-export function dropDraft(key) {
-  const drafts = { ...useSession.getState().drafts };
-  delete drafts[key];
-  useSession.setState({ drafts });
-}

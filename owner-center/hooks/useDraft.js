@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
-import { dropDraft, saveDraft, useSession } from '../config/session';
+import { v4 as randomUuid } from 'uuid';
+import { dropDraft, readDraft, saveDraft } from '../config/drafts';
 
 function changedFields(values, defaultValues) {
   return Object.entries(values).filter(
@@ -11,10 +12,12 @@ function changedFields(values, defaultValues) {
 // reload the tab while the owner is in the camera or a map. With no key, nothing is kept.
 export default function useDraft({ reset, subscribe }, { key, defaultValues }) {
   const [defaults] = useState(defaultValues);
-  const [restored, setRestored] = useState(() => useSession.getState().drafts[key]);
+  const [restored, setRestored] = useState(() => readDraft(key));
+  // Lasts as long as the draft, so that the server knows a second try from a second thing.
+  const [requestId, setRequestId] = useState(() => restored?.requestId ?? randomUuid());
 
   useEffect(() => {
-    if (restored) reset({ ...defaults, ...restored }, { keepDefaultValues: true });
+    if (restored) reset({ ...defaults, ...restored.changes }, { keepDefaultValues: true });
   }, [reset, defaults, restored]);
 
   useEffect(() => {
@@ -22,17 +25,18 @@ export default function useDraft({ reset, subscribe }, { key, defaultValues }) {
     return subscribe({
       formState: { values: true },
       callback({ values }) {
-        const changes = changedFields(values, defaults);
-        if (changes.length > 0) saveDraft(key, Object.fromEntries(changes));
+        const fields = changedFields(values, defaults);
+        if (fields.length > 0) saveDraft(key, { requestId, changes: Object.fromEntries(fields) });
         else dropDraft(key);
       },
     });
-  }, [subscribe, key, defaults]);
+  }, [subscribe, key, defaults, requestId]);
 
   function discard() {
     setRestored(undefined);
+    setRequestId(randomUuid());
     reset();
   }
 
-  return { isRestored: Boolean(restored), discard };
+  return { requestId, isRestored: Boolean(restored), discard };
 }

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
+import { dropDraft } from '../config/drafts';
 import { errorMessage } from '../config/errorMessages';
-import { dropDraft } from '../config/session';
 import useDraft from './useDraft';
 
 // A form that is checked against a schema and then sent. A refusal shows beside the fields it
@@ -10,6 +10,7 @@ export default function useServerForm({
   schema,
   defaultValues,
   draftKey,
+  isAdding = false,
   faultsByCode = {},
   confirm = () => true,
   send,
@@ -30,7 +31,7 @@ export default function useServerForm({
   async function sendValues(values) {
     if (!(await confirm(values))) return;
     try {
-      const reply = await send(values);
+      const reply = await send(isAdding ? { ...values, requestId: draft.requestId } : values);
       dropDraft(draftKey);
       onSent?.(reply, values);
     } catch (error) {

@@ -41,7 +41,7 @@ export default function PosterView() {
   return (
     <Page title={t('poster.title')} intro={t('poster.intro')} action={qrQuery.data && printButton}>
       <ChecklistLink shop={shop} />
-      <QueryState query={qrQuery} skeleton={[480]}>
+      <QueryState query={qrQuery} skeletonHeights={[480]}>
         {(qr) => (
           <Columns>
             <Poster shopName={shop.name} payload={qr.payload} language={language} />

@@ -24,7 +24,7 @@ export default function QuietHoursView() {
       action={hasMenu && <AddButton onClick={editor.add}>{t('quietHours.add')}</AddButton>}
     >
       <ObstacleNotice shop={shop} />
-      <QueryState query={slotsQuery} skeleton={[140, 140]}>
+      <QueryState query={slotsQuery} skeletonHeights={[140, 140]}>
         {(slots) => <RoutineList shop={shop} slots={slots} onEdit={editor.edit} />}
       </QueryState>
       <Dialog

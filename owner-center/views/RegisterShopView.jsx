@@ -13,7 +13,7 @@ export default function RegisterShopView() {
     <Page title={t('shop.registerTitle')} intro={t('shop.registerIntro')}>
       <ShopForm
         submitLabel={t('shop.register')}
-        send={registerShop.mutateAsync}
+        send={registerShop.send}
         onSent={(shop) => navigate(`/shops/${shop.id}`, { replace: true })}
       />
     </Page>

@@ -42,7 +42,7 @@ export default function ResultsView() {
 
   return (
     <Page title={t('results.title')} action={periodChips}>
-      <QueryState query={resultsQuery} skeleton={[80, 240, 240]}>
+      <QueryState query={resultsQuery} skeletonHeights={[80, 240, 240]}>
         {(results) => (
           <>
             <Totals shop={shop} results={results} />

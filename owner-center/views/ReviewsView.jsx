@@ -28,7 +28,7 @@ export default function ReviewsView() {
 
   return (
     <Page title={t('reviews.title')}>
-      <QueryState query={reviewsQuery} skeleton={[82, 200, 200]}>
+      <QueryState query={reviewsQuery} skeletonHeights={[82, 200, 200]}>
         {(reviews) => (
           <Stack gap="sm" maw={640}>
             {reviews.length === 0 ? emptyState : <RatingSummary shop={shop} />}

@@ -16,7 +16,7 @@ export default function ShopDetailsView() {
       <ShopForm
         shop={shop}
         submitLabel={t('common.save')}
-        send={editShop.mutateAsync}
+        send={editShop.send}
         onSent={() => navigate(`/shops/${shop.id}`)}
       />
     </Page>

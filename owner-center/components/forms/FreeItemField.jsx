@@ -1,5 +1,7 @@
 import { NativeSelect } from '@mantine/core';
 import { mdiChevronDown, mdiGiftOutline } from '@mdi/js';
+import { useEffect } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { formatWon, joinFacts } from '../../config/format';
 import Icon from '../Icon';
@@ -7,6 +9,14 @@ import Field from './Field';
 
 export default function FreeItemField({ menu }) {
   const { t } = useTranslation();
+  const { setValue } = useFormContext();
+  const chosenId = useWatch({ name: 'menuItemId' });
+
+  // Once the chosen item has left the menu the list shows its first, so the form must hold that.
+  useEffect(() => {
+    if (!menu.some(({ id }) => id === chosenId)) setValue('menuItemId', menu[0].id);
+  }, [menu, chosenId, setValue]);
+
   const options = menu.map((item) => ({
     value: item.id,
     label: joinFacts(item.name, formatWon(item.priceKrw)),

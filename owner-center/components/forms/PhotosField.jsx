@@ -22,8 +22,10 @@ export default function PhotosField({ label, description, max }) {
   function add(files) {
     // Otherwise choosing the same file again, after a failure, would do nothing.
     resetPicker.current();
-    if (keys.length + files.length > max)
-      return setError('photoKeys', { message: 'tooManyPhotos' });
+    if (keys.length + files.length > max) {
+      setError('photoKeys', { message: 'tooManyPhotos' });
+      return;
+    }
     clearErrors('photoKeys');
     upload.mutate(files);
   }

@@ -12,9 +12,9 @@
   }
 }
 
-/* On the narrowest phones the shop's name needs the room. */
+/* On narrow phones the shop's name needs the room. */
 .product {
-  @media (width < 22.5em) {
+  @media (width < 24em) {
     display: none;
   }
 }

@@ -6,7 +6,6 @@ import { formatWon } from '../../config/format';
 import EditAndRemove from '../EditAndRemove';
 import Icon from '../Icon';
 import colours from '../themes/colours';
-import { showErrorToast } from '../Toast';
 
 export default function MenuItemCard({ item, onEdit }) {
   const { t } = useTranslation();
@@ -38,7 +37,7 @@ export default function MenuItemCard({ item, onEdit }) {
           }}
           isRemoving={removeItem.isPending}
           onEdit={onEdit}
-          onRemove={() => removeItem.mutate(undefined, { onError: showErrorToast })}
+          onRemove={() => removeItem.sendOrToast()}
         />
       </Group>
     </Card>

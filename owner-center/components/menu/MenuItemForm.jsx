@@ -27,7 +27,8 @@ export default function MenuItemForm({ shop, item, onSaved }) {
     schema,
     defaultValues: valuesOf(item),
     draftKey: `menu/${shop.id}/${item?.id ?? 'new'}`,
-    send: useSaveMenuItem(shop.id, item?.id).mutateAsync,
+    isAdding: !item,
+    send: useSaveMenuItem(shop.id, item?.id).send,
     onSent: onSaved,
   });
 

@@ -4,7 +4,6 @@ import { useRotateQr } from '../../api/qr';
 import { formatDate } from '../../config/format';
 import { askToConfirm } from '../modals/Confirmation';
 import Section from '../Section';
-import { showErrorToast } from '../Toast';
 
 export default function ReplaceCode({ shop, qr }) {
   const { t } = useTranslation();
@@ -16,7 +15,7 @@ export default function ReplaceCode({ shop, qr }) {
       message: t('poster.replaceWarning'),
       action: t('poster.replace'),
     });
-    if (isConfirmed) rotateQr.mutate(undefined, { onError: showErrorToast });
+    if (isConfirmed) rotateQr.sendOrToast();
   }
 
   return (

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useChangeSlots } from '../../api/schedule';
 import { formatTimeRange, joinFacts } from '../../config/format';
 import EditAndRemove from '../EditAndRemove';
-import { showErrorToast } from '../Toast';
 import classes from './RoutineCard.module.css';
 import { slotsWithout, toSlots, WEEKDAYS } from './routines';
 
@@ -19,7 +18,7 @@ export default function RoutineCard({ shop, routine, onEdit }) {
   const name = `${days.join(', ')} ${times}`;
 
   function remove() {
-    changeSlots.mutate((slots) => slotsWithout(routine, slots), { onError: showErrorToast });
+    changeSlots.sendOrToast((slots) => slotsWithout(routine, slots));
   }
 
   return (

@@ -7,7 +7,7 @@ import Form from '../forms/Form';
 import FreeItemField from '../forms/FreeItemField';
 import QuantityField from '../forms/QuantityField';
 import classes from './RoutineForm.module.css';
-import { routineSchema, slotsWithout, toSlots, WEEKDAYS } from './routines';
+import { routineSchema, slotsWith, slotsWithout, WEEKDAYS } from './routines';
 
 const AFTERNOON_LULL = { weekdays: [], start: '15:00', end: '17:00', quantity: null };
 
@@ -25,8 +25,7 @@ export default function RoutineForm({ shop, routine, onSaved }) {
     schema: routineSchema,
     defaultValues: valuesOf(routine ?? { ...AFTERNOON_LULL, menuItemId: shop.menu[0].id }),
     draftKey: `quietHours/${shop.id}/${routine?.id ?? 'new'}`,
-    send: (edited) =>
-      changeSlots.mutateAsync((slots) => [...slotsWithout(routine, slots), ...toSlots(edited)]),
+    send: (edited) => changeSlots.send((slots) => slotsWith(edited, slotsWithout(routine, slots))),
     onSent: onSaved,
   });
 

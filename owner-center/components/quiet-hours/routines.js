@@ -6,11 +6,15 @@ import typedQuantity from '../forms/typedQuantity';
 // Monday first.
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
 
+function routineIdOf({ start, end, menuItemId, quantity }) {
+  return [start, end, menuItemId, quantity].join('/');
+}
+
 export function toRoutines(slots) {
   const routines = new Map();
-  for (const { weekday, start, end, menuItemId, quantity } of slots) {
-    const id = [start, end, menuItemId, quantity].join('/');
-    if (!routines.has(id)) routines.set(id, { id, start, end, menuItemId, quantity, weekdays: [] });
+  for (const { weekday, ...offer } of slots) {
+    const id = routineIdOf(offer);
+    if (!routines.has(id)) routines.set(id, { id, ...offer, weekdays: [] });
     routines.get(id).weekdays.push(weekday);
   }
   return [...routines.values()].sort((one, other) => one.start.localeCompare(other.start));
@@ -21,9 +25,15 @@ export function toSlots({ weekdays, start, end, menuItemId, quantity }) {
 }
 
 export function slotsWithout(routine, slots) {
-  return toRoutines(slots)
-    .filter(({ id }) => id !== routine?.id)
-    .flatMap(toSlots);
+  return slots.filter((slot) => routineIdOf(slot) !== routine?.id);
+}
+
+// After a save whose reply was lost, the routine is there already, and would overlap itself.
+export function slotsWith(routine, slots) {
+  const savedDays = slots
+    .filter((slot) => routineIdOf(slot) === routineIdOf(routine))
+    .map((slot) => slot.weekday);
+  return [...slots, ...toSlots(routine).filter((slot) => !savedDays.includes(slot.weekday))];
 }
 
 // A slot's rules, with several days in place of one. The server checks the week for overlaps.

@@ -13,7 +13,7 @@ export default function ReplyForm({ shop, review, draftKey, onPosted }) {
     schema: replySchema,
     defaultValues: { text: review.reply ?? '' },
     draftKey,
-    send: useReply(shop.id, review.id).mutateAsync,
+    send: useReply(shop.id, review.id).send,
     onSent: onPosted,
   });
   const typed = countCharacters(useWatch({ control: form.methods.control, name: 'text' }));

@@ -42,6 +42,7 @@ export default function ShopForm({ shop, submitLabel, send, onSent }) {
     schema,
     defaultValues: valuesOf(shop),
     draftKey: `shop/${shop?.id ?? 'new'}`,
+    isAdding: !shop,
     faultsByCode: { REGION_CLOSED: { position: 'regionClosed' } },
     confirm: confirmMove,
     send,

@@ -12,14 +12,21 @@ function isOnEarth(lat, lng) {
   return point.safeParse({ lat, lng }).success;
 }
 
+function refuse(context, message) {
+  context.addIssue({ code: 'custom', message });
+  return z.NEVER;
+}
+
 function readPosition(text, context) {
-  const [lat, lng] = text.replace(BRACKETS, '').match(DECIMAL_PAIR)?.slice(1).map(Number) ?? [];
+  const pair = text.replace(BRACKETS, '').match(DECIMAL_PAIR);
+  if (!pair) return refuse(context, 'invalidPosition');
+
+  const lat = Number(pair[1]);
+  const lng = Number(pair[2]);
   if (isOnEarth(lat, lng)) return { lat, lng };
 
   // Every longitude in Korea is over 90, so a swapped pair can't pass for a real one.
-  const message = isOnEarth(lng, lat) ? 'swappedPosition' : 'invalidPosition';
-  context.addIssue({ code: 'custom', message });
-  return z.NEVER;
+  return refuse(context, isOnEarth(lng, lat) ? 'swappedPosition' : 'invalidPosition');
 }
 
 // Reads "37.5563, 126.9236", with a comma, spaces or brackets, as { lat, lng }.

@@ -28,6 +28,7 @@
   --input-height-md: 3.25rem;
   --input-bg: var(--hanip-field);
   --input-bd-focus: var(--hanip-link);
+  --input-placeholder-color: var(--hanip-quiet);
 
   & :is(input, select) {
     text-overflow: ellipsis;

@@ -6,7 +6,6 @@ import { useHandOver } from '../../api/visits';
 import { formatPastTime, joinFacts } from '../../config/format';
 import Tag from '../Tag';
 import colours from '../themes/colours';
-import { showErrorToast } from '../Toast';
 import classes from './Counter.module.css';
 
 export default function Arrival({ shop, visit, now }) {
@@ -28,10 +27,10 @@ export default function Arrival({ shop, visit, now }) {
       <span id={codeId} className={classes.code}>
         {visit.code}
       </span>
-      <div className={classes.customer}>
-        <Text size="sm" fw={700}>
-          {visit.displayName ?? t('counter.formerCustomer')}
-        </Text>
+      <Text size="sm" fw={700} className={classes.name}>
+        {visit.displayName ?? t('counter.formerCustomer')}
+      </Text>
+      <div className={classes.facts}>
         <Text size="xs" c="dimmed">
           {joinFacts(formatPastTime(visit.verifiedAt, now), whichVisit)}
         </Text>
@@ -47,12 +46,14 @@ export default function Arrival({ shop, visit, now }) {
           className={classes.handOver}
           aria-describedby={codeId}
           loading={handOver.isPending}
-          onClick={() => handOver.mutate(undefined, { onError: showErrorToast })}
+          onClick={() => handOver.sendOrToast()}
         >
           {t('counter.handOver')}
         </Button>
       ) : (
-        <Tag tone={status === 'redeemed' ? 'good' : 'quiet'}>{t(`counter.${status}`)}</Tag>
+        <div className={classes.status}>
+          <Tag tone={status === 'redeemed' ? 'good' : 'quiet'}>{t(`counter.${status}`)}</Tag>
+        </div>
       )}
     </li>
   );

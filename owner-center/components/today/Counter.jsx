@@ -17,7 +17,7 @@ export default function Counter({ shop, query, now }) {
 
   return (
     <Section title={t('counter.title')}>
-      <QueryState query={query} skeleton={[52, 52, 52]}>
+      <QueryState query={query} skeletonHeights={[52, 52, 52]}>
         {() => <Arrivals shop={shop} query={query} now={now} />}
       </QueryState>
     </Section>

@@ -3,7 +3,6 @@ import { Button, Group, Text, Title } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { useEndOffer, useExtendOffer } from '../../api/offers';
 import { formatLength, formatTime, joinFacts } from '../../config/format';
-import { showErrorToast } from '../Toast';
 import classes from './LiveOffer.module.css';
 
 const EXTRA_MINUTES = 30;
@@ -15,11 +14,7 @@ export default function LiveOffer({ offer }) {
   const { endsAt, quantity, remaining } = offer;
 
   function extend() {
-    extendOffer.mutate(timeAfter(endsAt, EXTRA_MINUTES * MINUTE_MS), { onError: showErrorToast });
-  }
-
-  function end() {
-    endOffer.mutate(undefined, { onError: showErrorToast });
+    extendOffer.sendOrToast(timeAfter(endsAt, EXTRA_MINUTES * MINUTE_MS));
   }
 
   return (
@@ -44,7 +39,12 @@ export default function LiveOffer({ offer }) {
         >
           +{formatLength(EXTRA_MINUTES)}
         </Button>
-        <Button color="ink" px="xs" loading={endOffer.isPending} onClick={end}>
+        <Button
+          color="ink"
+          px="xs"
+          loading={endOffer.isPending}
+          onClick={() => endOffer.sendOrToast()}
+        >
           {t('offer.end')}
         </Button>
       </Group>

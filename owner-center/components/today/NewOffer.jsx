@@ -18,7 +18,7 @@ export default function NewOffer({ shop }) {
   const form = useServerForm({
     schema: offerFormSchema,
     defaultValues: { menuItemId: shop.menu[0].id, duration: '60', until: '', quantity: '' },
-    send: useStartOffer(shop.id).mutateAsync,
+    send: useStartOffer(shop.id).send,
   });
   const duration = useWatch({ control: form.methods.control, name: 'duration' });
 

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { useStartOffer } from '../../api/offers';
 import { formatLength, joinFacts } from '../../config/format';
 import Icon from '../Icon';
-import { showErrorToast } from '../Toast';
 import { endAfterMinutes, plannedMinutes } from './offerForm';
 
 // Shows only while the last offer's item is still on the menu.
@@ -22,7 +21,7 @@ export default function RepeatOffer({ shop }) {
 
   function repeat() {
     const offer = { menuItemId: item.id, quantity, endsAt: endAfterMinutes(minutes) };
-    startOffer.mutate(offer, { onError: showErrorToast });
+    startOffer.sendOrToast(offer);
   }
 
   return (

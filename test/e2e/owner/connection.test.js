@@ -87,17 +87,18 @@ test.describe('when the server fails', () => {
     await expect(center.field('Item name')).toHaveValue('Cookie');
   });
 
-  test('an offer whose reply is lost still shows as on', async ({ center, page, stack }) => {
-    const shop = await stack.approvedShop();
+  test('a press says so, though the owner has left its page', async ({ center, page, stack }) => {
+    const shop = await stack.offeringShop();
     await page.route(`**${shop.path}/session`, async (route) => {
-      await route.fetch();
+      await center.heading('Menu').waitFor();
       await unavailable(route);
     });
     await center.openShop(shop);
 
-    await center.button('Start free service').click();
+    await center.button('End now').click();
+    await center.goTo('Menu');
 
-    await expect(center.card('On the map now')).toBeVisible();
+    await expect(center.announced('Hanip is unavailable for a moment.')).toBeVisible();
   });
 });
 

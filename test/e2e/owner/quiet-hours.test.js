@@ -96,6 +96,24 @@ test('a save keeps the hours that another device added meanwhile', async ({
   expect(await savedSlots(center, shop)).toMatchObject([{ weekday: 1 }, { weekday: 6 }]);
 });
 
+test('a draft whose item has left the menu saves the item it shows', async ({
+  center,
+  page,
+  stack,
+}) => {
+  const shop = await stack.approvedShop();
+  const cookie = await shop.addMenuItem({ name: 'Cookie' });
+  await center.openShop(shop, '/quiet-hours');
+  await center.button('Add hours').click();
+  await center.field('Free item').selectOption(cookie.id);
+  await shop.owner.delete(`${shop.path}/menu/${cookie.id}`);
+  await page.reload();
+
+  await addHours(center, ['Mon'], {});
+
+  expect(await savedSlots(center, shop)).toMatchObject([{ menuItemId: shop.menuItem.id }]);
+});
+
 test('hours that take in this moment start an offer by themselves', async ({ center, stack }) => {
   const start = inSeoul(hoursFromNow(-1));
   const end = inSeoul(hoursFromNow(2));

@@ -1,0 +1,121 @@
+import { expect, test } from './support/test.js';
+
+// The server acts on the next write to this path, but the browser never hears its reply.
+function loseNextReply(page, path) {
+  let isLost = false;
+  return page.route(`**${path}`, async (route) => {
+    if (isLost || route.request().method() === 'GET') return route.continue();
+    isLost = true;
+    await route.fetch();
+    return route.abort('connectionreset');
+  });
+}
+
+async function pressUnanswered(center, button) {
+  await center.button(button).click();
+  await expect(center.announced("We couldn't reach Hanip.")).toBeVisible();
+}
+
+async function describeShop(center, name) {
+  await center.fill({ 'Shop name': name, Address: '27 Wausan-ro', Position: '37.5563, 126.9236' });
+  await center.choose('Bakery');
+}
+
+async function registerUnanswered({ center, page, stack }) {
+  const owner = await stack.signedInOwner();
+  await loseNextReply(page, '/owner/shops');
+  await center.openAs(owner);
+  await describeShop(center, 'Morning Moon');
+  await pressUnanswered(center, 'Register shop');
+  return owner;
+}
+
+async function shopsAfterRegistering(center, owner) {
+  await center.button('Register shop').click();
+  await expect(center.announced('Waiting for approval')).toBeVisible();
+  const { body: shops } = await owner.get('/owner/shops');
+  return shops.map(({ name }) => name);
+}
+
+async function addCookieUnanswered({ center, page, stack }) {
+  const shop = await stack.approvedShop();
+  await loseNextReply(page, `${shop.path}/menu`);
+  await center.openShop(shop, '/menu');
+  await center.button('Add item').click();
+  await center.fill({ 'Item name': 'Cookie', Price: '3000' });
+  await pressUnanswered(center, 'Save');
+  return shop;
+}
+
+async function menuAfterSaving(center, shop) {
+  await center.button('Save').click();
+  await expect(center.button('Save')).toBeHidden();
+  const { menu } = await shop.read();
+  return menu.map(({ name }) => name);
+}
+
+test.beforeEach(({ allowInConsole }) => allowInConsole('ERR_CONNECTION_RESET'));
+
+test.describe('after a lost reply', () => {
+  test('registering again makes one shop', async ({ center, page, stack }) => {
+    const owner = await registerUnanswered({ center, page, stack });
+
+    expect(await shopsAfterRegistering(center, owner)).toEqual(['Morning Moon']);
+  });
+
+  test('registering again after a reload makes one shop', async ({ center, page, stack }) => {
+    const owner = await registerUnanswered({ center, page, stack });
+
+    await page.reload();
+
+    expect(await shopsAfterRegistering(center, owner)).toEqual(['Morning Moon']);
+  });
+
+  test('a shop typed in after "Discard" is a second shop', async ({ center, page, stack }) => {
+    const owner = await registerUnanswered({ center, page, stack });
+    await page.reload();
+
+    await center.button('Discard').click();
+    await describeShop(center, 'Noodle Alley');
+
+    expect(await shopsAfterRegistering(center, owner)).toEqual(['Morning Moon', 'Noodle Alley']);
+  });
+
+  test('saving an item again adds it once', async ({ center, page, stack }) => {
+    const shop = await addCookieUnanswered({ center, page, stack });
+
+    expect(await menuAfterSaving(center, shop)).toEqual(['Americano', 'Cookie']);
+  });
+
+  test('an item corrected before the second try is added once', async ({ center, page, stack }) => {
+    const shop = await addCookieUnanswered({ center, page, stack });
+
+    await center.fill({ 'Item name': 'Oat cookie' });
+
+    expect(await menuAfterSaving(center, shop)).toEqual(['Americano', 'Oat cookie']);
+  });
+
+  test('saving quiet hours again adds them once', async ({ center, page, stack }) => {
+    const shop = await stack.approvedShop();
+    await loseNextReply(page, `${shop.path}/schedule`);
+    await center.openShop(shop, '/quiet-hours');
+    await center.button('Add hours').click();
+    await center.choose('Mon');
+    await pressUnanswered(center, 'Save');
+
+    await center.button('Save').click();
+
+    await expect(center.announced('Quiet hours saved.')).toBeVisible();
+    expect((await shop.read('/schedule')).slots).toMatchObject([{ weekday: 1 }]);
+  });
+
+  test('a started offer shows as on', async ({ center, page, stack }) => {
+    const shop = await stack.approvedShop();
+    await loseNextReply(page, `${shop.path}/session`);
+    await center.openShop(shop);
+
+    await center.button('Start free service').click();
+
+    await expect(center.card('On the map now')).toBeVisible();
+  });
+});
