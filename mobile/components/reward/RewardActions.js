@@ -1,21 +1,27 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useRedeemVisit } from '../../api/visits';
+import useBottomInset from '../../hooks/useBottomInset';
 import useDevice from '../../hooks/useDevice';
 import useErrorMessage from '../../hooks/useErrorMessage';
 import useOpenReview from '../../hooks/useOpenReview';
 import useVisitStatus from '../../hooks/useVisitStatus';
 import Button from '../Button';
 import ErrorText from '../form/ErrorText';
+import ActionBar from '../layout/ActionBar';
 
-export default function RewardActions({ visit }) {
+export default function RewardActions({ visit, docked }) {
   const { t } = useTranslation();
   const { haptics } = useDevice();
   const messageFor = useErrorMessage();
   const openReview = useOpenReview();
   const redeem = useRedeemVisit();
   const { isOpen, canReview } = useVisitStatus(visit);
+  const paddingBottom = useBottomInset();
 
-  return (
+  if (!isOpen && !canReview) return null;
+
+  const buttons = (
     <>
       {isOpen && redeem.error && <ErrorText centred message={messageFor(redeem.error)} />}
       {isOpen && (
@@ -34,4 +40,11 @@ export default function RewardActions({ visit }) {
       )}
     </>
   );
+
+  if (docked) return <ActionBar>{buttons}</ActionBar>;
+  return <View style={[styles.actions, { paddingBottom }]}>{buttons}</View>;
 }
+
+const styles = StyleSheet.create({
+  actions: { gap: 12, paddingTop: 8, paddingHorizontal: 20 },
+});

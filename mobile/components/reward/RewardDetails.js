@@ -8,7 +8,7 @@ import DisplayText from '../DisplayText';
 import Icon from '../Icon';
 import Row from '../layout/Row';
 import Text from '../Text';
-import { GUTTER, colors, radii } from '../themes';
+import { colors, radii } from '../themes';
 import LiveClock from './LiveClock';
 import StaffCode from './StaffCode';
 
@@ -19,6 +19,11 @@ const MARKS = {
   redeemed: { icon: 'gift-open', color: 'link' },
   expired: { icon: 'clock-alert-outline', color: 'quiet' },
 };
+
+function sizeOfName(name, isShortScreen) {
+  if (name.length <= LONG_NAME_LENGTH) return isShortScreen ? 'medium' : 'large';
+  return isShortScreen ? 'tiny' : 'small';
+}
 
 function OpenReward({ query }) {
   const { t } = useTranslation();
@@ -62,7 +67,6 @@ export default function RewardDetails({ query }) {
   const format = useFormat();
   const { status, isOpen } = useVisitStatus(visit);
   const { icon, color } = MARKS[status];
-  const hasLongName = visit.serviceItemName.length > LONG_NAME_LENGTH;
   const isShortScreen = useIsShortScreen();
   const heading = t(`reward.headings.${status}`);
   useAnnouncement(heading);
@@ -74,10 +78,10 @@ export default function RewardDetails({ query }) {
         <Text bold centred color={color}>
           {heading}
         </Text>
-        <DisplayText role="heading" centred size={hasLongName ? 'small' : 'large'}>
+        <DisplayText role="heading" centred size={sizeOfName(visit.serviceItemName, isShortScreen)}>
           {visit.serviceItemName}
         </DisplayText>
-        <Text centred color="quiet">
+        <Text centred size={isShortScreen ? 'small' : 'body'} color="quiet">
           {format.facts(visit.shopName, format.dayAndTime(visit.verifiedAt))}
         </Text>
       </View>
@@ -88,7 +92,7 @@ export default function RewardDetails({ query }) {
 
 const styles = StyleSheet.create({
   summary: { alignItems: 'center', gap: 2 },
-  well: { alignItems: 'center', gap: 12, padding: GUTTER, borderRadius: radii.card },
+  well: { alignItems: 'center', gap: 10, padding: 14, borderRadius: radii.card },
   open: { backgroundColor: colors.cream },
   closed: { backgroundColor: colors.ground },
   validity: { justifyContent: 'center' },

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import useIsShortScreen from '../../hooks/useIsShortScreen';
 import DisplayText from '../DisplayText';
 import Row from '../layout/Row';
 import { colors, radii } from '../themes';
 
 export default function StaffCode({ code }) {
   const { t } = useTranslation();
+  const paddingVertical = useIsShortScreen() ? 0 : 9;
   const digits = [...code];
 
   return (
@@ -18,7 +20,7 @@ export default function StaffCode({ code }) {
       style={styles.code}
     >
       {digits.map((digit, index) => (
-        <View key={index} style={styles.box}>
+        <View key={index} style={[styles.box, { paddingVertical }]}>
           <DisplayText centred size="huge" color="ink">
             {digit}
           </DisplayText>
@@ -33,7 +35,6 @@ const styles = StyleSheet.create({
   box: {
     flex: 1,
     maxWidth: 62,
-    paddingVertical: 9,
     borderWidth: 1,
     borderColor: colors.gold,
     borderRadius: radii.photo,

@@ -15,6 +15,7 @@ export const textSizes = {
 };
 
 export const displaySizes = {
+  tiny: { fontSize: 20, lineHeight: 26 },
   small: { fontSize: 24, lineHeight: 32 },
   medium: { fontSize: 28, lineHeight: 38 },
   large: { fontSize: 34, lineHeight: 44 },
