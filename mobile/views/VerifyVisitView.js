@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { StackActions, useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -21,7 +21,15 @@ export default function VerifyVisitView({ navigation, route }) {
   const isFocused = useIsFocused();
   const [isTorchOn, setIsTorchOn] = useState(false);
 
-  const showReward = (visitId) => navigation.replace('Reward', { visitId });
+  // A plain replace takes the top screen, which may be a shop that an alert has opened meanwhile.
+  function showReward(visitId) {
+    navigation.dispatch({
+      ...StackActions.replace('Reward', { visitId }),
+      source: route.key,
+      target: navigation.getState().key,
+    });
+  }
+
   const otherShops = () => navigation.popTo('Tabs', { screen: 'Map' });
   const verification = useVerification({ shopId, onVerified: (visit) => showReward(visit.id) });
   const { canScan, problem, progress, scanAgain, tryAgain } = verification;

@@ -27,7 +27,7 @@ export default function VisitCard({ visit }) {
           <Tag tone={TONES[status]}>{t(`history.statuses.${status}`)}</Tag>
         </VisitHeading>
       </Touchable>
-      {canReview && (
+      {(isOpen || canReview) && (
         <CardActions>
           {isOpen && (
             <LinkButton
@@ -36,11 +36,13 @@ export default function VisitCard({ visit }) {
               onPress={() => navigation.navigate('Reward', { visitId: visit.id })}
             />
           )}
-          <LinkButton
-            icon={visit.review ? 'pencil-outline' : 'star-outline'}
-            title={visit.review ? t('reviews.edit') : t('history.review')}
-            onPress={() => openReview(visit.id)}
-          />
+          {canReview && (
+            <LinkButton
+              icon={visit.review ? 'pencil-outline' : 'star-outline'}
+              title={visit.review ? t('reviews.edit') : t('history.review')}
+              onPress={() => openReview(visit.id)}
+            />
+          )}
         </CardActions>
       )}
     </Card>
