@@ -13,7 +13,7 @@ export default function ShopOverview({ query, onSeeReviews, onLayout }) {
 
   return (
     <View onLayout={onLayout}>
-      <PhotoCarousel shop={shop} />
+      <PhotoCarousel key={shop.photoUrls.join()} shop={shop} />
       <View style={styles.panel}>
         <ShopFacts shop={shop} onSeeReviews={onSeeReviews} />
         <StaleBanner query={query} />
