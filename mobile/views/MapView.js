@@ -26,12 +26,12 @@ export default function MapView() {
     <Screen>
       <ShopMap ref={mapRef} camera={camera} shops={shops} padding={padding} />
       <CategoryBar selected={category} onSelect={setCategory} />
+      <LocateButton above={padding.bottom} onLocate={camera.centreOn} />
       <View style={styles.banners}>
         {hasSomethingToShow && <StaleBanner query={query} />}
         <RegionBanner onGoTo={camera.centreOn} />
         <LocationBanner openedOnLastRegion={camera.openedOnLastRegion} />
       </View>
-      <LocateButton above={padding.bottom} onLocate={camera.centreOn} />
       <ShopSheet
         shops={shops}
         isCapped={isCapped}

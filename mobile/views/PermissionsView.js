@@ -1,18 +1,22 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { usePushRegistration } from '../api/push';
 import AuthScreen from '../components/auth/AuthScreen';
+import NearbyPicture from '../components/auth/NearbyPicture';
 import Button from '../components/Button';
 import Explanation from '../components/Explanation';
 import Text from '../components/Text';
 import { useLocationPermission } from '../hooks/permissions';
 import { permissionsSeen } from '../redux/slices/session.slice';
 
+const HEIGHT_WITH_PICTURE = 800;
+
 // Whatever the answers, the map comes next: it and Settings say what a refusal has turned off.
 export default function PermissionsView() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const { height } = useWindowDimensions();
   const location = useLocationPermission();
   const pushRegistration = usePushRegistration({ enabled: false, networkMode: 'always' });
 
@@ -23,6 +27,7 @@ export default function PermissionsView() {
 
   return (
     <AuthScreen title={t('permissions.title')}>
+      {height >= HEIGHT_WITH_PICTURE && <NearbyPicture />}
       <Explanation
         icon="map-marker-radius-outline"
         title={t('permissions.locationTitle')}

@@ -39,7 +39,7 @@ export default function TextField({ name, label, icon, hint, limits, next, acces
           style={styles.input}
           {...input}
         />
-        {accessory}
+        {accessory && <View style={styles.accessory}>{accessory}</View>}
       </Row>
       <FieldError error={error} limits={limits} style={styles.note} />
       {hint && !error && (
@@ -54,8 +54,7 @@ export default function TextField({ name, label, icon, hint, limits, next, acces
 const styles = StyleSheet.create({
   field: { gap: 6 },
   pill: {
-    paddingLeft: 18,
-    paddingRight: 6,
+    paddingHorizontal: 18,
     borderWidth: 1,
     borderColor: colors.line,
     borderRadius: radii.control,
@@ -70,5 +69,6 @@ const styles = StyleSheet.create({
     fontSize: textSizes.body.fontSize,
     color: colors.text,
   },
+  accessory: { marginRight: -12 },
   note: { paddingHorizontal: GUTTER },
 });

@@ -3,22 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import IconButton from '../IconButton';
 import Text from '../Text';
-import { TOUCH_TARGET, colors } from '../themes';
+import { TOUCH_TARGET } from '../themes';
 import TopBar from './TopBar';
 
 const LOOKS = {
-  plain: { bar: 'white', button: 'chip', content: 'text' },
-  overColour: { bar: 'clearWhite', button: 'white', content: 'text' },
-  overDark: { bar: 'clearWhite', button: 'scrim', content: 'white' },
+  plain: { button: 'chip', content: 'text' },
+  overColour: { button: 'white', content: 'text' },
+  overDark: { button: 'scrim', content: 'white' },
 };
 
 export default function Header({ title, look = 'plain', closes, action, style }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { bar, button, content } = LOOKS[look];
+  const { button, content } = LOOKS[look];
 
   return (
-    <TopBar style={[{ backgroundColor: colors[bar] }, style]}>
+    <TopBar raised={look === 'plain'} style={style}>
       <IconButton
         icon={closes ? 'close' : 'arrow-left'}
         label={closes ? t('common.close') : t('common.back')}

@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
 import DisplayText from '../DisplayText';
-import { colors, shadows } from '../themes';
 import Screen from './Screen';
 import SettingsButton from './SettingsButton';
 import TopBar from './TopBar';
@@ -8,7 +7,7 @@ import TopBar from './TopBar';
 export default function TabScreen({ title, children }) {
   return (
     <Screen fill="ground">
-      <TopBar style={styles.bar}>
+      <TopBar raised>
         <DisplayText role="heading" numberOfLines={1} style={styles.title}>
           {title}
         </DisplayText>
@@ -20,6 +19,5 @@ export default function TabScreen({ title, children }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { zIndex: 1, backgroundColor: colors.white, boxShadow: shadows.card },
   title: { flex: 1 },
 });

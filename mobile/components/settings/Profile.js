@@ -19,7 +19,7 @@ export default function Profile({ user }) {
           <Text bold size="large" numberOfLines={2}>
             {user.displayName}
           </Text>
-          <Text size="small" color="quiet">
+          <Text size="small" color="quiet" numberOfLines={1} ellipsizeMode="middle">
             {user.email ?? user.phone}
           </Text>
         </View>

@@ -26,5 +26,10 @@ export default function MenuCard({ item }) {
 const styles = StyleSheet.create({
   card: { overflow: 'hidden', borderRadius: radii.photo, backgroundColor: colors.ground },
   photo: { width: '100%', aspectRatio: 16 / 10 },
-  words: { paddingHorizontal: 10, paddingVertical: 8 },
+  words: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    paddingHorizontal: 10,
+    paddingVertical: 8,
+  },
 });

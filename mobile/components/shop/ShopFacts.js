@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useDistanceTo from '../../hooks/useDistanceTo';
 import useFormat from '../../hooks/useFormat';
+import useIsShortScreen from '../../hooks/useIsShortScreen';
 import useLinks from '../../hooks/useLinks';
 import Chip from '../Chip';
 import DisplayText from '../DisplayText';
@@ -28,10 +29,11 @@ export default function ShopFacts({ shop, onSeeReviews }) {
   const format = useFormat();
   const distance = useDistanceTo(shop);
   const { openDirections } = useLinks();
+  const isShortScreen = useIsShortScreen();
 
   return (
     <View>
-      <DisplayText role="heading" centred size="small">
+      <DisplayText role="heading" centred size={isShortScreen ? 'tiny' : 'small'}>
         {shop.name}
       </DisplayText>
       <Text centred size="small" color="quiet">

@@ -11,7 +11,7 @@ import RatingSummary from '../review/RatingSummary';
 import ReviewCard from '../review/ReviewCard';
 import ReviewInvitation from '../review/ReviewInvitation';
 import NextPage from '../states/NextPage';
-import { GUTTER, HEADER_HEIGHT, radii, shadows } from '../themes';
+import { GUTTER, HEADER_HEIGHT, radii } from '../themes';
 import { useCarouselHeight } from './PhotoCarousel';
 import ShopOverview from './ShopOverview';
 
@@ -58,7 +58,7 @@ export default function ShopPage({ query }) {
             <BookmarkButton shop={shop} fill={isPastPhoto ? 'chip' : 'white'} />
           )
         }
-        style={[styles.header, isPastPhoto && styles.raised]}
+        style={styles.header}
       />
       <FlatList
         ref={listRef}
@@ -84,7 +84,6 @@ export default function ShopPage({ query }) {
 
 const styles = StyleSheet.create({
   header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
-  raised: { boxShadow: shadows.card },
   content: { paddingBottom: GUTTER },
   spaced: { marginTop: 12, marginHorizontal: GUTTER },
 });

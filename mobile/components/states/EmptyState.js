@@ -9,7 +9,7 @@ export default function EmptyState({ icon, message, hint, action, compact }) {
     <View style={[styles.state, compact && styles.compact]}>
       {!compact && <Halo icon={icon} />}
       <View style={styles.words}>
-        <Text bold centred size="large">
+        <Text bold centred size="large" style={styles.message}>
           {message}
         </Text>
         {hint && (
@@ -26,5 +26,6 @@ export default function EmptyState({ icon, message, hint, action, compact }) {
 const styles = StyleSheet.create({
   state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 14, padding: 10 },
   compact: { gap: 8, padding: 0 },
-  words: { gap: 6, maxWidth: 300 },
+  words: { alignItems: 'center', gap: 6, maxWidth: 288 },
+  message: { maxWidth: 250 },
 });

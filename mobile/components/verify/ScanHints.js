@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import useAnnouncement from '../../hooks/useAnnouncement';
 import Icon from '../Icon';
 import Row from '../layout/Row';
+import ScrollingBody from '../layout/ScrollingBody';
 import Text from '../Text';
 import { GUTTER, colors, radii } from '../themes';
 
@@ -18,9 +19,9 @@ export default function ScanHints({ shopName, progress }) {
   useAnnouncement(progressText);
 
   return (
-    <View style={styles.hints}>
+    <ScrollingBody style={styles.hints}>
       <View style={styles.plate}>
-        <Text bold centred size="large" color="white" numberOfLines={3}>
+        <Text bold centred size="large" color="white">
           {t('verify.scan', { shop: shopName })}
         </Text>
         <Text centred size="small" color="white">
@@ -33,12 +34,12 @@ export default function ScanHints({ shopName, progress }) {
           {progressText}
         </Text>
       </Row>
-    </View>
+    </ScrollingBody>
   );
 }
 
 const styles = StyleSheet.create({
-  hints: { alignItems: 'center', gap: 10, padding: GUTTER },
+  hints: { alignItems: 'center', gap: 10 },
   // The camera may be looking at a white wall, so the words bring their own ground.
   plate: {
     paddingHorizontal: GUTTER,

@@ -1,7 +1,9 @@
 import { MAX_REVIEW_LENGTH, MIN_REVIEW_LENGTH, countCharacters } from '@hanip/rules';
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
+import useIsShortScreen from '../../hooks/useIsShortScreen';
 import FieldError from '../form/FieldError';
 import Row from '../layout/Row';
 import Text from '../Text';
@@ -12,6 +14,8 @@ const LIMITS = { min: MIN_REVIEW_LENGTH, max: MAX_REVIEW_LENGTH };
 export default function ReviewTextField({ control, isLocked, hasDraft, onChange }) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'text', rules: { onChange } });
+  const [isFocused, setIsFocused] = useState(false);
+  const minHeight = useIsShortScreen() ? 96 : 150;
   const length = countCharacters(field.value);
 
   // No maxLength: it counts an emoji twice, and would cut a pasted text short without a word.
@@ -24,12 +28,19 @@ export default function ReviewTextField({ control, isLocked, hasDraft, onChange 
         placeholderTextColor={colors.quiet}
         value={field.value}
         onChangeText={field.onChange}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         readOnly={isLocked}
-        style={[styles.input, fieldState.error && styles.faulty]}
+        style={[
+          styles.input,
+          { minHeight },
+          isFocused && styles.focused,
+          fieldState.error && styles.faulty,
+        ]}
       />
-      <FieldError error={fieldState.error} limits={LIMITS} style={styles.note} />
       <Row style={styles.note}>
-        {hasDraft && (
+        <FieldError error={fieldState.error} limits={LIMITS} style={styles.error} />
+        {hasDraft && !fieldState.error && (
           <Text size="caption" color="quiet">
             {t('writeReview.draftSaved')}
           </Text>
@@ -46,7 +57,6 @@ const styles = StyleSheet.create({
   field: { gap: 6 },
   input: {
     ...textSizes.body,
-    minHeight: 150,
     maxHeight: 220,
     padding: 14,
     borderWidth: 1,
@@ -55,7 +65,9 @@ const styles = StyleSheet.create({
     color: colors.text,
     verticalAlign: 'top',
   },
+  focused: { borderColor: colors.link },
   faulty: { borderColor: colors.bad },
   note: { paddingHorizontal: 4 },
+  error: { flex: 1 },
   counter: { marginLeft: 'auto' },
 });
