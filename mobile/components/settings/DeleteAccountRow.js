@@ -2,12 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { useDeleteAccount } from '../../api/accounts';
 import useDialog from '../../hooks/useDialog';
 import ConfirmDialog from '../modals/ConfirmDialog';
-import { showToast } from '../Toasts';
 import SettingsRow from './SettingsRow';
 
 function DeleteAccountDialog({ onClose }) {
   const { t } = useTranslation();
-  const deletion = useDeleteAccount({ onDeleted: () => showToast(t('settings.deleted')) });
+  const deletion = useDeleteAccount();
 
   return (
     <ConfirmDialog

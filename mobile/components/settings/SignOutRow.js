@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { useSignOut } from '../../api/accounts';
 import useDialog from '../../hooks/useDialog';
 import useDrafts from '../../hooks/useDrafts';
 import ConfirmDialog from '../modals/ConfirmDialog';
-import { colors } from '../themes';
 import SettingsRow from './SettingsRow';
 
 // It asks first only when there are drafts to lose.
@@ -19,19 +17,13 @@ export default function SignOutRow() {
       <SettingsRow
         icon="logout"
         title={t('settings.signOut')}
-        accessory={signOut.isPending && <ActivityIndicator color={colors.link} />}
-        disabled={signOut.isPending}
         onPress={() => (drafts.hasAny() ? warning.open() : signOut.mutate())}
       />
       {warning.isOpen && (
         <ConfirmDialog
           title={t('settings.signOutTitle')}
           message={t('settings.signOutWarning')}
-          confirm={{
-            title: t('settings.signOutAnyway'),
-            busy: signOut.isPending,
-            onPress: () => signOut.mutate(),
-          }}
+          confirm={{ title: t('settings.signOutAnyway'), onPress: () => signOut.mutate() }}
           onClose={warning.close}
         />
       )}
