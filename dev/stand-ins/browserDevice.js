@@ -9,11 +9,14 @@ import { connectPush } from './push';
 import { SafeAreaProvider } from './SafeAreaProvider';
 
 const TOKEN_KEY = 'dev.sessionToken';
+const ENDED_KEY = 'dev.endedTokens';
 
 const tokenStore = {
   read: async () => localStorage.getItem(TOKEN_KEY),
   write: async (token) => localStorage.setItem(TOKEN_KEY, token),
   clear: async () => localStorage.removeItem(TOKEN_KEY),
+  readEnded: async () => JSON.parse(localStorage.getItem(ENDED_KEY)) ?? [],
+  writeEnded: async (tokens) => localStorage.setItem(ENDED_KEY, JSON.stringify(tokens)),
 };
 
 async function openSettings() {
