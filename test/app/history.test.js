@@ -51,6 +51,26 @@ test('lists visits newest first, each with its status and the actions it allows'
   ]);
 });
 
+test('keeps a review written in time open to editing after its visit expires', async () => {
+  records.addReview(records.addVisit(customer, records.addShop(), { verifiedAt: ago(DAY_MS) }));
+
+  await launchAtTab('History');
+
+  expect(rows('visit-card')).toEqual([
+    ['Corner Cafe', 'Americano · Yesterday', 'Expired', 'Edit review'],
+  ]);
+});
+
+test('offers the reward, but no new review, once the operator has removed the review', async () => {
+  records.addVisit(customer, records.addShop(), { reviewRemoved: true });
+
+  await launchAtTab('History');
+
+  expect(rows('visit-card')).toEqual([
+    ['Corner Cafe', 'Americano · Today', 'Verified', 'Show reward'],
+  ]);
+});
+
 test('gives the year of a visit from another one', async () => {
   records.addRedeemedVisit(customer, records.addShop(), { verifiedAt: ago(365 * DAY_MS) });
 

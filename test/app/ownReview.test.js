@@ -56,7 +56,7 @@ describe("one's own review", () => {
     expect(savedReviews()).toMatchObject([{ pictures: ['cup', 'room'] }]);
   });
 
-  test('is saved as a new one if it was removed while being edited', async () => {
+  test('is saved as a new one if it was deleted on another phone while being edited', async () => {
     await press('Edit review');
     await fillReview({ stars: 2, text: 'My second thoughts.' });
     records.reviews = [];
@@ -64,6 +64,16 @@ describe("one's own review", () => {
     await press('Save changes');
 
     expect(savedReviews()).toEqual([{ stars: 2, text: 'My second thoughts.', pictures: [] }]);
+  });
+
+  test('is not posted again if the operator removed it while being edited', async () => {
+    await press('Edit review');
+    records.reviews = [];
+    records.visits[0].reviewRemoved = true;
+
+    await press('Save changes');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/removed after a report/);
   });
 
   test('is deleted after a confirmation', async () => {

@@ -23,6 +23,7 @@ describe.each(bothServers())('the $name server', (server) => {
       expiresAt: aTime,
       redeemedAt: null,
       review: null,
+      reviewRemoved: false,
     });
   });
 

@@ -106,6 +106,7 @@ export class Records {
       status: 'verified',
       verifiedAt: new Date(),
       redeemedAt: null,
+      reviewRemoved: false,
       ...changes,
     });
   }

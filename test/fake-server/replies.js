@@ -61,7 +61,7 @@ export function reviewReply(review, reader) {
 }
 
 export function visitReply(records, visit) {
-  const { id, shop, serviceItemName, code, verifiedAt, redeemedAt } = visit;
+  const { id, shop, serviceItemName, code, verifiedAt, redeemedAt, reviewRemoved } = visit;
   const review = reviewOf(records, visit);
   return {
     id,
@@ -75,5 +75,6 @@ export function visitReply(records, visit) {
     expiresAt: rewardExpiresAt(visit),
     redeemedAt,
     review: review && reviewBasics(review),
+    reviewRemoved,
   };
 }

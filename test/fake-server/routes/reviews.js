@@ -39,6 +39,7 @@ export function reviewRoutes(records) {
     const visit = visitsOf(records, user).find(({ id }) => id === visitId);
     const earlier = reviewOf(records, visit);
     if (earlier) refuse(409, 'ALREADY_REVIEWED', { reviewId: earlier.id });
+    if (visit?.reviewRemoved) refuse(409, 'REVIEW_REMOVED');
     if (!visit || !isReviewable(visit)) refuse(403, 'NO_VERIFIED_VISIT');
     checkPhotos(fields.photoKeys, user);
     return records.addReview(visit, fields);
