@@ -1,4 +1,4 @@
-import { REQUEST_TIMEOUT_MS } from '@hanip/rules';
+import { SECOND_MS } from '@hanip/rules';
 import {
   button,
   customer,
@@ -86,7 +86,7 @@ describe.each(SCREENS)('$name', ({ call, approach, open, content }) => {
     traffic.hold(call);
     await open();
 
-    await passTime(REQUEST_TIMEOUT_MS);
+    await passTime(10 * SECOND_MS);
 
     expect(screen.getByText("We couldn't reach Hanip. Please try again.")).toBeOnTheScreen();
   });

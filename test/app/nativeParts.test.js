@@ -45,12 +45,13 @@ test('gestures have their root view', async () => {
   expect(around(screen.getByTestId('map'), GestureHandlerRootView)).not.toBeNull();
 });
 
-test('the sheet keeps its own height, and leaves its rows to a screen reader', async () => {
+test.each([
+  ['keeps its own height', 'enableDynamicSizing'],
+  ['leaves its rows to a screen reader', 'accessible'],
+])('the sheet %s, with %s off', async (_behaviour, prop) => {
   await launchSignedIn();
 
-  const { enableDynamicSizing, accessible } = screen.UNSAFE_getByType(BottomSheet).props;
-  expect(enableDynamicSizing).toBe(false);
-  expect(accessible).toBe(false);
+  expect(screen.UNSAFE_getByType(BottomSheet).props[prop]).toBe(false);
 });
 
 test.each([

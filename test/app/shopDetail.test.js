@@ -89,11 +89,16 @@ test('keeps the end of a long menu one press away', async () => {
   expect(screen.getByText('Dish 9')).toBeOnTheScreen();
 });
 
-test('shows the free item with its end time, and lets a visit be verified', async () => {
+test('shows the free item with its end time', async () => {
   await launchAtShop(records.addOfferingShop({ offer: { serviceItemName: 'Salt bread' } }));
 
   expect(screen.getByText('Salt bread')).toBeOnTheScreen();
   expect(screen.getByText('Until 3:30 PM')).toBeOnTheScreen();
+});
+
+test('lets a visit be verified while there is an offer', async () => {
+  await launchAtShop(records.addOfferingShop());
+
   expect(button('Verify Visit')).toBeEnabled();
 });
 

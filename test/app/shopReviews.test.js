@@ -131,12 +131,19 @@ describe('a report', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Choose a reason.');
   });
 
-  test('is sent with its reason, and hides that review', async () => {
+  test('is sent with its reason', async () => {
     await press('Spam or advertising', 'radio');
 
     await press('Report');
 
     expect(customer.reports).toMatchObject([{ reason: 'spam' }]);
+  });
+
+  test('hides that review', async () => {
+    await press('Spam or advertising', 'radio');
+
+    await press('Report');
+
     expect(screen.getByTestId('review-card')).toHaveTextContent(/An earlier review/);
   });
 

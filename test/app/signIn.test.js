@@ -1,4 +1,4 @@
-import { REQUEST_TIMEOUT_MS, SECOND_MS } from '@hanip/rules';
+import { SECOND_MS } from '@hanip/rules';
 import {
   button,
   customer,
@@ -72,7 +72,7 @@ describe('by email', () => {
     traffic.hold('POST /auth/login');
     await signInAs(customer);
 
-    await passTime(REQUEST_TIMEOUT_MS - SECOND_MS);
+    await passTime(9 * SECOND_MS);
     expect(button('Sign in')).toBeBusy();
 
     await passTime(SECOND_MS);

@@ -1,4 +1,4 @@
-import { MINUTE_MS, REQUEST_TIMEOUT_MS } from '@hanip/rules';
+import { MINUTE_MS, SECOND_MS } from '@hanip/rules';
 import {
   button,
   goOffline,
@@ -7,12 +7,15 @@ import {
   heading,
   launchAtScanner,
   launchAtShop,
+  leavePending,
   passTime,
+  phone,
   press,
   records,
   releaseReplies,
   scanCodeOf,
   screen,
+  tapAlert,
   traffic,
 } from './support';
 import { failConnections } from './support/wire';
@@ -44,6 +47,18 @@ test('a scan made offline is not sent on reconnect', async () => {
   expect(traffic.to('POST /visits')).toEqual([]);
 });
 
+test('a scan made offline is not sent though its position comes after the reconnect', async () => {
+  const findPosition = leavePending(phone.device.location.getPosition);
+  await launchAtScanner(shop);
+  await goOffline();
+  await scanCodeOf(shop);
+  await goOnline();
+
+  await findPosition(phone.position);
+
+  expect(traffic.to('POST /visits')).toEqual([]);
+});
+
 test('once connected again, a new scan works', async () => {
   await launchAtScanner(shop);
   await goOffline();
@@ -57,7 +72,7 @@ test('once connected again, a new scan works', async () => {
 });
 
 test.each([
-  ['as iOS reports it', () => passTime(REQUEST_TIMEOUT_MS)],
+  ['as iOS reports it', () => passTime(10 * SECOND_MS)],
   ['as Android reports it', () => happen(() => failConnections('ERR_NETWORK'))],
 ])('a timeout while connected, %s, says retry and not offline', async (_case, timeOut) => {
   traffic.hold('POST /visits');
@@ -92,4 +107,16 @@ test('a reply that comes after the scanner was closed still leads to the reward'
   await releaseReplies();
 
   expect(button('Show my reward')).toBeOnTheScreen();
+});
+
+test('a reply that comes after an alert has opened another shop leaves the reward beneath it', async () => {
+  traffic.hold('POST /visits');
+  await launchAtScanner(shop);
+  await scanCodeOf(shop);
+  await tapAlert(records.addOfferingShop({ name: 'Butter Lane' }));
+
+  await releaseReplies();
+  await press('Back');
+
+  expect(screen.getByTestId('staff-code')).toHaveTextContent(records.visits[0].code);
 });

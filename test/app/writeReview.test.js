@@ -172,12 +172,19 @@ describe('the form', () => {
     expect(screen.getByText('Hanip needs camera access to take a photo.')).toBeOnTheScreen();
   });
 
-  test('says so when a photo cannot be read, and keeps the others picked with it', async () => {
+  test('says so when a photo cannot be read', async () => {
+    phone.device.photos.keep.mockRejectedValueOnce(new Error('Could not decode the image'));
+
+    await choosePhotos('broken');
+
+    expect(screen.getByText(/^We couldn't add .* photo/)).toBeOnTheScreen();
+  });
+
+  test('keeps the photos picked with one that cannot be read', async () => {
     phone.device.photos.keep.mockRejectedValueOnce(new Error('Could not decode the image'));
 
     await choosePhotos('broken', 'cup', 'room');
 
-    expect(screen.getByText(/^We couldn't add .* photo/)).toBeOnTheScreen();
     expect(screen.getByText('2 of 3')).toBeOnTheScreen();
   });
 
