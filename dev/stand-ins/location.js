@@ -2,7 +2,8 @@ import { DEFAULT_CENTRE } from '@hanip/rules';
 import { getControls, setControl, shopWhereIStand, watchControls } from './controls';
 
 const METRES_PER_DEGREE_OF_LATITUDE = 111_195;
-const METRES_FROM_SHOP = { inside: 15, far: 500 };
+// Near enough to verify, and far enough for the dot to show beside the pin.
+const METRES_FROM_SHOP = { inside: 85, far: 500 };
 const ACCURACY_METRES = { good: 10, weak: 250 };
 
 export const location = {
