@@ -10,6 +10,11 @@ export function tidyLine(text) {
   return tidyText(text.replace(DIRECTION_OVERRIDES, '')).replace(/\s+/g, ' ');
 }
 
+// Such as zero-width spaces, and the Hangul filler of blank nicknames.
+export function withoutInvisibles(text) {
+  return text.replace(/\p{Default_Ignorable_Code_Point}/gu, '');
+}
+
 // Code points, so that an emoji counts as one character and not as two.
 export function countCharacters(text) {
   return [...tidyText(text)].length;

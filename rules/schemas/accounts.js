@@ -1,11 +1,13 @@
 import * as z from 'zod';
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../limits.js';
+import { withoutInvisibles } from '../text.js';
 import { codeField, nameField } from './fields.js';
 
 const role = z.enum(['customer', 'owner']).default('customer');
 
 const email = z
   .string('required')
+  .overwrite((typed) => withoutInvisibles(typed).normalize('NFKC'))
   .trim()
   .toLowerCase()
   .min(1, 'required')

@@ -2,18 +2,17 @@
 // language. A rule that only a faulty client can break keeps zod's English message.
 import * as z from 'zod';
 import { CODE_DIGITS, MAX_NAME_LENGTH } from '../limits.js';
-import { countCharacters, tidyLine, tidyText } from '../text.js';
+import { countCharacters, tidyLine, tidyText, withoutInvisibles } from '../text.js';
 
-// Control characters other than line breaks and tabs, and halves of a surrogate pair.
-const UNPRINTABLE = /(?![\n\t])[\p{Cc}\p{Cs}]/u;
-// Anything but spaces and what draws nothing, such as the Hangul filler of blank nicknames.
-const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}]/u;
+// Control characters other than line breaks and tabs, halves of a surrogate pair, and the mark
+// that is left of text sent in another encoding.
+const UNPRINTABLE = /(?![\n\t])[\p{Cc}\p{Cs}\ufffd]/u;
 
 function typedText(tidy, { min = 1, max }) {
   return z
     .string('required')
     .overwrite(tidy)
-    .refine((text) => VISIBLE.test(text), 'required')
+    .refine((text) => withoutInvisibles(text).trim() !== '', 'required')
     .refine((text) => !UNPRINTABLE.test(text), 'unprintable')
     .refine((text) => countCharacters(text) >= min, 'tooShort')
     .refine((text) => countCharacters(text) <= max, 'tooLong');
@@ -34,7 +33,7 @@ export const longitudeField = z.number('invalidPosition').min(-180).max(180);
 
 export const codeField = z
   .string('required')
-  .overwrite((typed) => typed.normalize('NFKC').replace(/[\s-]/g, ''))
+  .overwrite((typed) => withoutInvisibles(typed).normalize('NFKC').replace(/[\s-]/g, ''))
   .regex(new RegExp(`^\\d{${CODE_DIGITS}}$`), 'invalidCode');
 
 export function photoKeysField(max) {

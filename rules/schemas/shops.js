@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { CATEGORIES } from '../categories.js';
 import { MAX_ADDRESS_LENGTH, MAX_PRICE_KRW, MAX_SHOP_PHOTOS } from '../limits.js';
+import { withoutInvisibles } from '../text.js';
 import {
   idField,
   latitudeField,
@@ -15,7 +16,7 @@ const TYPED_PRICE = /^[₩\\]? ?(\d+|\d{1,3}(?:[, ]\d{3})+) ?(?:원|won|krw)?$/i
 
 function readPrice(price) {
   if (typeof price !== 'string') return price;
-  const amount = price.normalize('NFKC').trim().match(TYPED_PRICE)?.[1];
+  const amount = withoutInvisibles(price).normalize('NFKC').trim().match(TYPED_PRICE)?.[1];
   return amount ? Number(amount.replace(/\D/g, '')) : price;
 }
 

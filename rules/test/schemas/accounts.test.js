@@ -5,10 +5,12 @@ import { problemsWith } from './problems.js';
 const RESET = { email: 'reader@example.com', code: '123456', password: 'x'.repeat(8) };
 
 describe('an email', () => {
-  test('loses its spaces and capitals', () => {
-    const { email } = emailStartSchema.parse({ email: ' Reader@Example.COM ' });
-
-    expect(email).toBe('reader@example.com');
+  test.each([
+    ['spaces and capitals', ' Reader@Example.COM '],
+    ['full-width letters', 'ｒｅａｄｅｒ＠ｅｘａｍｐｌｅ．ｃｏｍ'],
+    ['unseen marks from pasting', '\u202areader@example.com\u200b'],
+  ])('with %s is tidied', (_, email) => {
+    expect(emailStartSchema.parse({ email }).email).toBe('reader@example.com');
   });
 
   test.each([
@@ -49,9 +51,12 @@ describe('a phone number', () => {
 });
 
 describe('a code', () => {
-  test.each(['012345', ' 012 345 ', '012-345', '０１２３４５'])('may be typed as %j', (code) => {
-    expect(resetSchema.parse({ ...RESET, code }).code).toBe('012345');
-  });
+  test.each(['012345', ' 012 345 ', '012-345', '０１２３４５', '\u202d012345\u202c'])(
+    'may be typed as %j',
+    (code) => {
+      expect(resetSchema.parse({ ...RESET, code }).code).toBe('012345');
+    },
+  );
 
   test.each(['12345', '1234567', '12345a'])("can't be %j", (code) => {
     expect(problemsWith(resetSchema, { ...RESET, code })).toEqual({ code: 'invalidCode' });
@@ -91,6 +96,7 @@ describe('a name', () => {
     ['only Hangul fillers', '\u3164 \u3164', 'required'],
     ['a NUL byte', 'a\0b', 'unprintable'],
     ['a terminal escape', '\u001b[2J', 'unprintable'],
+    ['Hangul sent as EUC-KR', '\ufffd\ufffd', 'unprintable'],
     ['half an emoji', 'a\ud83d', 'unprintable'],
   ])('with %s is refused', (_, displayName, problem) => {
     expect(problemsWith(profileSchema, { displayName })).toEqual({ displayName: problem });

@@ -12,6 +12,7 @@ test.each([
   ' 4,500 원 ',
   '\\4500',
   '４５００',
+  '\u200e4,500원',
 ])('reads the price %j as 4,500 won', (priceKrw) => {
   expect(menuItemSchema.parse({ name: 'Latte', priceKrw }).priceKrw).toBe(4500);
 });

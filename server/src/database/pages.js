@@ -4,13 +4,14 @@ import * as z from 'zod';
 const PAGE_SIZE = 20;
 
 // A cursor is the last row's time and id, so the last page costs no more than the first.
-export const cursorSchema = z
+const lastRow = z
   .string()
   .regex(/^\d{1,13}_[^_]+$/, 'Expected the nextCursor of a page')
   .transform((cursor) => cursor.split('_'))
   .pipe(z.tuple([z.string(), idField]))
-  .transform(([time, id]) => ({ cursorTime: new Date(Number(time)), cursorId: id }))
-  .optional();
+  .transform(([time, id]) => ({ cursorTime: new Date(Number(time)), cursorId: id }));
+
+export const cursorSchema = z.preprocess((cursor) => cursor || undefined, lastRow.optional());
 
 export async function readPage(query, { newestBy, cursor, present }) {
   const time = `${query.alias}.${newestBy}`;
