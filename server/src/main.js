@@ -31,8 +31,10 @@ async function serve() {
 
   await app.init();
   await app.get(PhotoFiles).prepareFolder();
+  const address = await listen(app.getHttpServer(), settings);
+  // Only now, or a start that fails could take a batch of alerts with it.
   await app.get(JobRunner).start();
-  await listen(app.getHttpServer(), settings);
+  logger.log(`Listening on ${address}`);
 }
 
 // Not app.listen(), which logs a failure in its own words before we can name the setting.
@@ -40,7 +42,7 @@ async function listen(server, { HOST, PORT }) {
   await once(server.listen(PORT, HOST), 'listening').catch((error) => {
     throw new UsageError(`Can't listen on HOST and PORT: ${error.message}`);
   });
-  logger.log(`Listening on http://${HOST}:${server.address().port}`);
+  return `http://${HOST}:${server.address().port}`;
 }
 
 await serve().catch(exitWith);

@@ -25,7 +25,12 @@ export class JobRunner {
     this.workers.push({ queue, handle, options: { pollingIntervalSeconds: 1 }, cron: '* * * * *' });
   }
 
-  async start() {
+  start() {
+    this.starting = this.startWorkers();
+    return this.starting;
+  }
+
+  async startWorkers() {
     await this.boss.start();
     for (const worker of this.workers) {
       const { queue, options, cron } = worker;
@@ -44,7 +49,8 @@ export class JobRunner {
     }
   }
 
-  beforeApplicationShutdown() {
-    return this.boss.stop();
+  async beforeApplicationShutdown() {
+    await this.starting;
+    await this.boss.stop();
   }
 }

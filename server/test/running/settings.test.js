@@ -1,7 +1,8 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { Program } from '../support/program.js';
+import { createStack } from '../support/stack.js';
 import { stackForThisFile } from '../support/vitest.js';
 
 const { database, scratchFolder, server, settingsWith } = stackForThisFile();
@@ -49,6 +50,16 @@ test("a database that doesn't exist stops the start", async () => {
 
 test('a port that is taken stops the start', async () => {
   expect(await startWith({ PORT: new URL(server.url).port })).toEqual(oneLineNaming('PORT'));
+});
+
+test('a start that stops at its port has begun no jobs', async () => {
+  const unused = createStack({ PORT: new URL(server.url).port });
+  onTestFinished(unused.stop);
+  await unused.prepare();
+
+  await startWith(unused.settingsWith());
+
+  expect(await unused.database.query('SELECT name FROM pgboss.schedule')).toEqual([]);
 });
 
 test('a file in place of the photo folder stops the start', async () => {
