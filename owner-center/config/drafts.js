@@ -14,3 +14,12 @@ export function dropDraft(key) {
   delete drafts[key];
   useSession.setState({ drafts });
 }
+
+// A draft whose reply was lost may have been saved after all. Typed over to add something else,
+// it would replace the shop or item that it made.
+export function dropDraftsSavedAs(shopsOrItems) {
+  const savedRequestIds = shopsOrItems.map(({ requestId }) => requestId);
+  for (const [key, draft] of Object.entries(useSession.getState().drafts)) {
+    if (savedRequestIds.includes(draft.requestId)) dropDraft(key);
+  }
+}

@@ -13,7 +13,7 @@ function changedFields(values, defaultValues) {
 export default function useDraft({ reset, subscribe }, { key, defaultValues }) {
   const [defaults] = useState(defaultValues);
   const [restored, setRestored] = useState(() => readDraft(key));
-  // Lasts as long as the draft, so that the server knows a second try from a second thing.
+  // Lasts as long as the draft, so that the server can tell a retry from a new shop or item.
   const [requestId, setRequestId] = useState(() => restored?.requestId ?? randomUuid());
 
   useEffect(() => {

@@ -8,6 +8,7 @@ import MenuItemForm from '../components/menu/MenuItemForm';
 import Dialog from '../components/modals/Dialog';
 import Page from '../components/Page';
 import ChecklistLink from '../components/today/ChecklistLink';
+import { dropDraftsSavedAs } from '../config/drafts';
 import useCurrentShop from '../hooks/useCurrentShop';
 import useEditor from '../hooks/useEditor';
 
@@ -16,11 +17,16 @@ export default function MenuView() {
   const shop = useCurrentShop();
   const editor = useEditor();
 
+  function addItem() {
+    dropDraftsSavedAs(shop.menu);
+    editor.add();
+  }
+
   return (
     <Page
       title={t('menu.title')}
       intro={t('menu.intro')}
-      action={<AddButton onClick={editor.add}>{t('menu.add')}</AddButton>}
+      action={<AddButton onClick={addItem}>{t('menu.add')}</AddButton>}
     >
       <ChecklistLink shop={shop} />
       {shop.menu.length === 0 && (

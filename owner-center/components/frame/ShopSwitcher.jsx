@@ -4,6 +4,7 @@ import { mdiCheck, mdiChevronDown, mdiPlus, mdiStorefrontOutline } from '@mdi/js
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { useShops } from '../../api/shops';
+import { dropDraftsSavedAs } from '../../config/drafts';
 import useChosenShop from '../../hooks/useChosenShop';
 import Icon from '../Icon';
 
@@ -54,7 +55,13 @@ export default function ShopSwitcher() {
           </Menu.Item>
         ))}
         {shops.length < MAX_SHOPS_PER_OWNER && (
-          <Menu.Item component={Link} to="/register" mih={44} leftSection={<Icon path={mdiPlus} />}>
+          <Menu.Item
+            component={Link}
+            to="/register"
+            mih={44}
+            leftSection={<Icon path={mdiPlus} />}
+            onClick={() => dropDraftsSavedAs(shops)}
+          >
             {t('frame.registerAnother')}
           </Menu.Item>
         )}

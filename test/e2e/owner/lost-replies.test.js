@@ -81,6 +81,17 @@ test.describe('after a lost reply', () => {
     expect(await shopsAfterRegistering(center, owner)).toEqual(['Morning Moon', 'Noodle Alley']);
   });
 
+  test('"Register another shop" leaves the first alone', async ({ center, page, stack }) => {
+    const owner = await registerUnanswered({ center, page, stack });
+
+    await center.button('Morning Moon, switch shop').click();
+    await page.getByRole('menuitem', { name: 'Register another shop' }).click();
+    await expect(center.field('Shop name')).toHaveValue('');
+    await describeShop(center, 'Noodle Alley');
+
+    expect(await shopsAfterRegistering(center, owner)).toEqual(['Morning Moon', 'Noodle Alley']);
+  });
+
   test('saving an item again adds it once', async ({ center, page, stack }) => {
     const shop = await addCookieUnanswered({ center, page, stack });
 
@@ -93,6 +104,17 @@ test.describe('after a lost reply', () => {
     await center.fill({ 'Item name': 'Oat cookie' });
 
     expect(await menuAfterSaving(center, shop)).toEqual(['Americano', 'Oat cookie']);
+  });
+
+  test('adding another item leaves the first alone', async ({ center, page, stack }) => {
+    const shop = await addCookieUnanswered({ center, page, stack });
+    await center.button('Close').click();
+    await expect(center.card('Cookie')).toBeVisible();
+
+    await center.button('Add item').click();
+    await center.fill({ 'Item name': 'Scone', Price: '3500' });
+
+    expect(await menuAfterSaving(center, shop)).toEqual(['Americano', 'Cookie', 'Scone']);
   });
 
   test('saving quiet hours again adds them once', async ({ center, page, stack }) => {
