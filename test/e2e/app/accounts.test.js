@@ -58,3 +58,25 @@ test('a forgotten password is reset with the code from the mail', async ({ stack
   await expect(phone.heading('Before you start')).toBeVisible();
   expect((await stack.logIn({ email, password })).status).toBe(200);
 });
+
+test('a sign-out made offline takes the phone off the alerts once it is connected again', async ({
+  stack,
+  phone,
+  context,
+  allowInConsole,
+}) => {
+  allowInConsole('ERR_INTERNET_DISCONNECTED');
+  const customer = await stack.signedInCustomer();
+  const pushTokens = () =>
+    stack.database.query('SELECT token FROM push_tokens WHERE user_id = $1', [customer.id]);
+  await phone.openAs(customer, { at: await stack.offeringShop() });
+  await phone.press('Settings');
+  await expect.poll(pushTokens).toHaveLength(1);
+  await context.setOffline(true);
+  await phone.press('Sign out');
+  await expect(phone.button('Sign in')).toBeVisible();
+
+  await context.setOffline(false);
+
+  await expect.poll(pushTokens).toEqual([]);
+});
