@@ -6,7 +6,7 @@ import { useSelector } from 'react-redux';
 import { useCheckDeletion, useSendSignOuts } from './api/accounts';
 import TabBar from './components/layout/TabBar';
 import { navigationTheme } from './components/themes';
-import useSocket from './config/useSocket';
+import useLiveEvents from './config/useLiveEvents';
 import useAlerts from './hooks/useAlerts';
 import { PositionProvider } from './hooks/usePosition';
 import { selectStage } from './redux/slices/session.slice';
@@ -40,7 +40,7 @@ function Tabs() {
 }
 
 function LiveUpdates() {
-  useSocket();
+  useLiveEvents();
   useAlerts();
   return null;
 }

@@ -100,6 +100,6 @@ img {
   -webkit-user-drag: none;
 }
 
-#root input:focus-visible {
+input:focus-visible {
   outline: none;
 }

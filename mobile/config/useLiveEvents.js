@@ -21,7 +21,7 @@ function catchUp(queryClient, queryKeys) {
 }
 
 // Events only say what to fetch again, so the app works without them, just less promptly.
-export default function useSocket() {
+export default function useLiveEvents() {
   const { apiUrl, session } = useServices();
   const queryClient = useQueryClient();
   const bbox = useSelector(selectBbox);
