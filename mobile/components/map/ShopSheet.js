@@ -47,6 +47,8 @@ export default function ShopSheet({ shops, isCapped, empty, top, restingHeight }
       </View>
       <BottomSheetFlatList
         data={nearestFirst(shops, position ?? centre)}
+        // The default keeps 21 screens of rows, and would redraw them all with every move of the map.
+        windowSize={3}
         keyExtractor={({ shop }) => shop.id}
         renderItem={({ item: { shop, metres } }) => (
           <ShopRow shop={shop} metres={position ? metres : null} onOpen={openShop} />
