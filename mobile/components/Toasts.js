@@ -1,7 +1,7 @@
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import Toast from 'react-native-toast-message';
-import useTabBarLayout from '../hooks/useTabBarLayout';
+import useTabBarLayout from './layout/useTabBarLayout';
 import LinkButton from './LinkButton';
 import Text from './Text';
 import { GUTTER, colors, radii, shadows } from './themes';

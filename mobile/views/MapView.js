@@ -10,9 +10,9 @@ import ShopMap from '../components/map/ShopMap';
 import ShopSheet from '../components/map/ShopSheet';
 import StaleBanner from '../components/states/StaleBanner';
 import { GUTTER } from '../components/themes';
-import useMapCamera from '../hooks/useMapCamera';
-import useMapPadding from '../hooks/useMapPadding';
-import useOfferingShops from '../hooks/useOfferingShops';
+import useMapCamera from '../components/map/useMapCamera';
+import useMapPadding from '../components/map/useMapPadding';
+import useOfferingShops from '../components/map/useOfferingShops';
 
 export default function MapView() {
   const mapRef = useRef(null);

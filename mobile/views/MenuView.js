@@ -4,7 +4,7 @@ import Header from '../components/layout/Header';
 import Screen from '../components/layout/Screen';
 import MenuCard, { MENU_GAP } from '../components/shop/MenuCard';
 import { GUTTER } from '../components/themes';
-import useBottomInset from '../hooks/useBottomInset';
+import useBottomInset from '../components/layout/useBottomInset';
 
 export default function MenuView({ route }) {
   const { t } = useTranslation();

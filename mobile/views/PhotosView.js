@@ -6,7 +6,7 @@ import DarkScreen from '../components/layout/DarkScreen';
 import Header from '../components/layout/Header';
 import Row from '../components/layout/Row';
 import PhotoPager from '../components/PhotoPager';
-import useBottomInset from '../hooks/useBottomInset';
+import useBottomInset from '../components/layout/useBottomInset';
 
 export default function PhotosView({ route }) {
   const { paths, firstIndex } = route.params;

@@ -9,7 +9,7 @@ import RewardDetails from '../components/reward/RewardDetails';
 import RewardSkeleton from '../components/reward/RewardSkeleton';
 import QueryFallback from '../components/states/QueryFallback';
 import { gradients, radii, shadows } from '../components/themes';
-import useIsShortScreen from '../hooks/useIsShortScreen';
+import useIsShortScreen from '../components/layout/useIsShortScreen';
 
 // Only the card scrolls, so its buttons stay in view however long the names are.
 export default function RewardView({ route }) {

@@ -11,7 +11,7 @@ import ScanHints from '../components/verify/ScanHints';
 import Viewfinder from '../components/verify/Viewfinder';
 import useDevice from '../hooks/useDevice';
 import useLinks from '../hooks/useLinks';
-import useVerification from '../hooks/useVerification';
+import useVerification from '../components/verify/useVerification';
 
 export default function VerifyVisitView({ navigation, route }) {
   const { shopId, shopName } = route.params;

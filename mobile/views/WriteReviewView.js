@@ -4,9 +4,9 @@ import Header from '../components/layout/Header';
 import Screen from '../components/layout/Screen';
 import QueryFallback from '../components/states/QueryFallback';
 import { showToast } from '../components/Toasts';
-import DeleteReviewButton from '../components/writeReview/DeleteReviewButton';
-import ReviewForm from '../components/writeReview/ReviewForm';
-import ReviewFormSkeleton from '../components/writeReview/ReviewFormSkeleton';
+import DeleteReviewButton from '../components/review/DeleteReviewButton';
+import ReviewForm from '../components/review/ReviewForm';
+import ReviewFormSkeleton from '../components/review/ReviewFormSkeleton';
 
 export default function WriteReviewView({ navigation, route }) {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import useIsShortScreen from '../../hooks/useIsShortScreen';
+import useIsShortScreen from '../layout/useIsShortScreen';
 import DisplayText from '../DisplayText';
 import Icon from '../Icon';
 import Row from '../layout/Row';

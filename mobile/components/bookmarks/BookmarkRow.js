@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import useDistanceTo from '../../hooks/useDistanceTo';
+import useDistanceTo from '../location/useDistanceTo';
 import useFormat from '../../hooks/useFormat';
 import useIsBefore from '../../hooks/useIsBefore';
 import Card from '../Card';

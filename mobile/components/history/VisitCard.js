@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import useFormat from '../../hooks/useFormat';
-import useOpenReview from '../../hooks/useOpenReview';
-import useOpenShop from '../../hooks/useOpenShop';
-import useVisitStatus from '../../hooks/useVisitStatus';
+import useOpenReview from '../review/useOpenReview';
+import useOpenShop from '../shop/useOpenShop';
+import useVisitStatus from '../reward/useVisitStatus';
 import Card, { CardActions } from '../Card';
 import LinkButton from '../LinkButton';
 import Tag from '../Tag';

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import useBottomInset from '../../hooks/useBottomInset';
+import useBottomInset from './useBottomInset';
 import { GUTTER, colors } from '../themes';
 
 // Keeps a screen's main action under the thumb.

@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import useBottomInset from '../../hooks/useBottomInset';
+import useBottomInset from './useBottomInset';
 import { GUTTER } from '../themes';
 
 export default function ScrollingBody({ ref, style, children }) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 import { useVisitSummary } from '../../api/visits';
-import useTabBarLayout from '../../hooks/useTabBarLayout';
+import useTabBarLayout from './useTabBarLayout';
 import { colors, gradients, radii, shadows } from '../themes';
 import Frosted from './Frosted';
 import TabButton from './TabButton';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useLocationPermission } from '../../hooks/permissions';
-import usePosition from '../../hooks/usePosition';
+import usePosition from '../location/usePosition';
 import IconButton from '../IconButton';
 import { GUTTER, shadows } from '../themes';
 import { showToast } from '../Toasts';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import useTabBarLayout from '../../hooks/useTabBarLayout';
+import useTabBarLayout from '../layout/useTabBarLayout';
 import EmptyState from '../states/EmptyState';
 import QueryFallback from '../states/QueryFallback';
 import SkeletonRows from '../states/SkeletonRows';

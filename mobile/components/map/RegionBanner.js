@@ -1,7 +1,7 @@
 import { DEFAULT_CENTRE } from '@hanip/rules';
 import { useTranslation } from 'react-i18next';
 import { useIsRegionClosed } from '../../api/map';
-import useMapCentre from '../../hooks/useMapCentre';
+import useMapCentre from './useMapCentre';
 import Banner from '../states/Banner';
 
 export default function RegionBanner({ onGoTo }) {

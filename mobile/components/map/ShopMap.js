@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useLocationPermission } from '../../hooks/permissions';
 import useDevice from '../../hooks/useDevice';
-import useOpenShop from '../../hooks/useOpenShop';
+import useOpenShop from '../shop/useOpenShop';
 import ShopPin from './ShopPin';
 
 // A marker is drawn once, so it needs a new key when anything it shows changes.

@@ -1,10 +1,10 @@
 import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { metresBetween } from '@hanip/rules';
 import { StyleSheet, View } from 'react-native';
-import useMapCentre from '../../hooks/useMapCentre';
-import useOpenShop from '../../hooks/useOpenShop';
-import usePosition from '../../hooks/usePosition';
-import useTabBarLayout from '../../hooks/useTabBarLayout';
+import useMapCentre from './useMapCentre';
+import useOpenShop from '../shop/useOpenShop';
+import usePosition from '../location/usePosition';
+import useTabBarLayout from '../layout/useTabBarLayout';
 import { GUTTER, colors, radii, shadows } from '../themes';
 import SheetHandle from './SheetHandle';
 import SheetHeading from './SheetHeading';

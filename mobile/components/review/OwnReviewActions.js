@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import useDialog from '../../hooks/useDialog';
-import useOpenReview from '../../hooks/useOpenReview';
+import useDialog from '../modals/useDialog';
+import useOpenReview from './useOpenReview';
 import { CardActions } from '../Card';
 import LinkButton from '../LinkButton';
-import DeleteReviewDialog from '../modals/DeleteReviewDialog';
+import DeleteReviewDialog from './DeleteReviewDialog';
 
 export default function OwnReviewActions({ review }) {
   const { t } = useTranslation();

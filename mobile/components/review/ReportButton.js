@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import useDialog from '../../hooks/useDialog';
+import useDialog from '../modals/useDialog';
 import IconButton from '../IconButton';
-import ReportDialog from '../modals/ReportDialog';
+import ReportDialog from './ReportDialog';
 
 export default function ReportButton({ review }) {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useVisit } from '../../api/visits';
-import useOpenReview from '../../hooks/useOpenReview';
+import useOpenReview from './useOpenReview';
 import Button from '../Button';
 import Card from '../Card';
 import Text from '../Text';

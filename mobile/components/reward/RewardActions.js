@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRedeemVisit } from '../../api/visits';
-import useBottomInset from '../../hooks/useBottomInset';
+import useBottomInset from '../layout/useBottomInset';
 import useDevice from '../../hooks/useDevice';
 import useErrorMessage from '../../hooks/useErrorMessage';
-import useOpenReview from '../../hooks/useOpenReview';
-import useVisitStatus from '../../hooks/useVisitStatus';
+import useOpenReview from '../review/useOpenReview';
+import useVisitStatus from './useVisitStatus';
 import Button from '../Button';
 import ErrorText from '../form/ErrorText';
 import ActionBar from '../layout/ActionBar';

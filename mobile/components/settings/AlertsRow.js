@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import useAlertsSetting from '../../hooks/useAlertsSetting';
-import useDialog from '../../hooks/useDialog';
+import useAlertsSetting from './useAlertsSetting';
+import useDialog from '../modals/useDialog';
 import ConfirmDialog from '../modals/ConfirmDialog';
 import SettingsRow from './SettingsRow';
 import Toggle from './Toggle';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useDeleteAccount } from '../../api/accounts';
-import useDialog from '../../hooks/useDialog';
+import useDialog from '../modals/useDialog';
 import ConfirmDialog from '../modals/ConfirmDialog';
 import SettingsRow from './SettingsRow';
 

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import useDialog from '../../hooks/useDialog';
+import useDialog from '../modals/useDialog';
 import Avatar from '../Avatar';
 import IconButton from '../IconButton';
 import Row from '../layout/Row';
-import NameDialog from '../modals/NameDialog';
+import NameDialog from './NameDialog';
 import Text from '../Text';
 
 export default function Profile({ user }) {

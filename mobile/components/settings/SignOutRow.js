@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useSignOut } from '../../api/accounts';
-import useDialog from '../../hooks/useDialog';
+import useDialog from '../modals/useDialog';
 import useDrafts from '../../hooks/useDrafts';
 import ConfirmDialog from '../modals/ConfirmDialog';
 import SettingsRow from './SettingsRow';

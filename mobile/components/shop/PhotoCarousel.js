@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import useIsShortScreen from '../../hooks/useIsShortScreen';
+import useIsShortScreen from '../layout/useIsShortScreen';
 import Photo from '../Photo';
 import PhotoPager from '../PhotoPager';
 import Tag from '../Tag';

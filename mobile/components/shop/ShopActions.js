@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import useActiveOffer from '../../hooks/useActiveOffer';
+import useActiveOffer from './useActiveOffer';
 import useFormat from '../../hooks/useFormat';
 import useIsBefore from '../../hooks/useIsBefore';
 import Button from '../Button';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import useDistanceTo from '../../hooks/useDistanceTo';
+import useDistanceTo from '../location/useDistanceTo';
 import useFormat from '../../hooks/useFormat';
-import useIsShortScreen from '../../hooks/useIsShortScreen';
+import useIsShortScreen from '../layout/useIsShortScreen';
 import useLinks from '../../hooks/useLinks';
 import Chip from '../Chip';
 import DisplayText from '../DisplayText';

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import useActiveOffer from '../../hooks/useActiveOffer';
+import useActiveOffer from './useActiveOffer';
 import StaleBanner from '../states/StaleBanner';
 import { GUTTER, colors, radii } from '../themes';
 import MenuPreview from './MenuPreview';

@@ -1,8 +1,8 @@
 import { FlatList, StyleSheet, View } from 'react-native';
-import useLoadMore from '../../hooks/useLoadMore';
-import usePullToRefresh from '../../hooks/usePullToRefresh';
-import useRefetchOnReturn from '../../hooks/useRefetchOnReturn';
-import useTabBarLayout from '../../hooks/useTabBarLayout';
+import useLoadMore from './useLoadMore';
+import usePullToRefresh from './usePullToRefresh';
+import useRefetchOnReturn from './useRefetchOnReturn';
+import useTabBarLayout from '../layout/useTabBarLayout';
 import { GUTTER } from '../themes';
 import NextPage from './NextPage';
 import QueryFallback from './QueryFallback';

@@ -1,5 +1,5 @@
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import useIsShortScreen from '../../hooks/useIsShortScreen';
+import useIsShortScreen from '../layout/useIsShortScreen';
 import { colors, radii } from '../themes';
 
 // The frame that lies over the camera's picture.

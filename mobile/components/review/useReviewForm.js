@@ -3,8 +3,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useSelector } from 'react-redux';
-import { selectDraftPhotos } from '../redux/slices/drafts.slice';
-import useDrafts from './useDrafts';
+import { selectDraftPhotos } from '../../redux/slices/drafts.slice';
+import useDrafts from '../../hooks/useDrafts';
 
 const BLANK = { stars: null, text: '', photos: [] };
 

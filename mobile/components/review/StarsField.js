@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import FieldError from '../form/FieldError';
 import Icon from '../Icon';
 import Row from '../layout/Row';
-import { STAR_NUMBERS } from '../review/Stars';
+import { STAR_NUMBERS } from './Stars';
 import Text from '../Text';
 import Touchable from '../Touchable';
 

@@ -1,4 +1,4 @@
-import { GUTTER } from '../components/themes';
+import { GUTTER } from '../themes';
 import useBottomInset from './useBottomInset';
 
 const HEIGHT = 70;

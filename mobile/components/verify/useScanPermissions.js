@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useCameraPermission, useLocationPermission } from './permissions';
+import { useCameraPermission, useLocationPermission } from '../../hooks/permissions';
 
 const LOCATION_PROBLEMS = {
   undetermined: 'LOCATION_DENIED',

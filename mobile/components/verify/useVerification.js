@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
-import { assertOnline } from '../api/errors';
-import { useVerifyVisit } from '../api/visits';
-import useDevice from './useDevice';
-import useIsOnline from './useIsOnline';
+import { assertOnline } from '../../api/errors';
+import { useVerifyVisit } from '../../api/visits';
+import useDevice from '../../hooks/useDevice';
+import useIsOnline from '../../hooks/useIsOnline';
 import usePositionFix from './usePositionFix';
 import useScanPermissions from './useScanPermissions';
 

@@ -1,9 +1,9 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { useUpdateMe } from '../api/accounts';
-import { usePushRegistration } from '../api/push';
-import useErrorToast from './useErrorToast';
-import useLinks from './useLinks';
+import { useUpdateMe } from '../../api/accounts';
+import { usePushRegistration } from '../../api/push';
+import useErrorToast from '../../hooks/useErrorToast';
+import useLinks from '../../hooks/useLinks';
 
 // Alerts are on only if the account wants them and this phone can receive them.
 export default function useAlertsSetting(user, { onRefused }) {

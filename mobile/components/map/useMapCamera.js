@@ -2,9 +2,9 @@ import { MAP_DEBOUNCE_MS } from '@hanip/rules';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useDispatch, useStore } from 'react-redux';
 import { useDebouncedCallback } from 'use-debounce';
-import { regionAround } from '../config/mapRegions';
-import { regionViewed, selectHasLastRegion, selectRegion } from '../redux/slices/map.slice';
-import usePosition from './usePosition';
+import { regionAround } from '../../config/mapRegions';
+import { regionViewed, selectHasLastRegion, selectRegion } from '../../redux/slices/map.slice';
+import usePosition from '../location/usePosition';
 
 // Opens the map where it was left, moves it to the user once, and stores where it comes to rest.
 export default function useMapCamera(mapRef) {

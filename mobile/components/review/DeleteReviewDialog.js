@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDeleteReview } from '../../api/reviews';
 import { showToast } from '../Toasts';
-import ConfirmDialog from './ConfirmDialog';
+import ConfirmDialog from '../modals/ConfirmDialog';
 
 export default function DeleteReviewDialog({ reviewId, visitId, onDeleted, onClose }) {
   const { t } = useTranslation();

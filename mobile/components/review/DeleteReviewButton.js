@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import useDialog from '../../hooks/useDialog';
+import useDialog from '../modals/useDialog';
 import IconButton from '../IconButton';
-import DeleteReviewDialog from '../modals/DeleteReviewDialog';
+import DeleteReviewDialog from './DeleteReviewDialog';
 
 export default function DeleteReviewButton({ visit, onDeleted }) {
   const { t } = useTranslation();

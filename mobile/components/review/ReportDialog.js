@@ -10,7 +10,7 @@ import Form from '../form/Form';
 import SubmitButton from '../form/SubmitButton';
 import { colors } from '../themes';
 import { showToast } from '../Toasts';
-import Dialog from './Dialog';
+import Dialog from '../modals/Dialog';
 
 function ReasonField() {
   const { t } = useTranslation();

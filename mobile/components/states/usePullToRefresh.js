@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import useIsOnline from './useIsOnline';
+import useIsOnline from '../../hooks/useIsOnline';
 
 // Props for a list. The spinner shows for a pull only, not for refetches in the background.
 export default function usePullToRefresh(queries) {

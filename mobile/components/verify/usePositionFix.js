@@ -1,8 +1,8 @@
 import { SECOND_MS } from '@hanip/rules';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import pTimeout from 'p-timeout';
-import { AppError } from '../api/errors';
-import useDevice from './useDevice';
+import { AppError } from '../../api/errors';
+import useDevice from '../../hooks/useDevice';
 
 const TIMEOUT_MS = 15 * SECOND_MS;
 const FRESH_MS = 20 * SECOND_MS;

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
-import useIsShortScreen from '../../hooks/useIsShortScreen';
+import useIsShortScreen from '../layout/useIsShortScreen';
 import FieldError from '../form/FieldError';
 import Row from '../layout/Row';
 import Text from '../Text';

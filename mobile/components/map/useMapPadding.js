@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { HEADER_HEIGHT } from '../components/themes';
+import { HEADER_HEIGHT } from '../themes';
 
 const SHEET_SHARE = 0.42;
 

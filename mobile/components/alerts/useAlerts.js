@@ -1,11 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { affectedBy, refresh } from '../api/keys';
-import { usePushRegistration } from '../api/push';
-import { showToast } from '../components/Toasts';
-import useDevice from './useDevice';
-import useOpenShop from './useOpenShop';
+import { affectedBy, refresh } from '../../api/keys';
+import { usePushRegistration } from '../../api/push';
+import { showToast } from '../Toasts';
+import useDevice from '../../hooks/useDevice';
+import useOpenShop from '../shop/useOpenShop';
 
 // Call it only once a shop can be opened: the tap that started the app is delivered just once.
 export default function useAlerts() {

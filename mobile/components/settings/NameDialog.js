@@ -5,7 +5,7 @@ import useServerForm from '../../hooks/useServerForm';
 import { NameField } from '../form/fields';
 import Form from '../form/Form';
 import SubmitButton from '../form/SubmitButton';
-import Dialog from './Dialog';
+import Dialog from '../modals/Dialog';
 
 export default function NameDialog({ displayName, onClose }) {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import { metresBetween } from '@hanip/rules';
-import useFormat from './useFormat';
+import useFormat from '../../hooks/useFormat';
 import usePosition from './usePosition';
 
 // How far the user is from a place, in words, or null without a position.
