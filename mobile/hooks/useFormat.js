@@ -24,6 +24,16 @@ export default function useFormat() {
     return local(time).format(today.isSame(time, 'year') ? t('formats.monthAndDay') : 'll');
   }
 
+  // Fits after "at", "until" or "by". A time on another day than today names that day.
+  function timeInSentence(time) {
+    const today = dayjs();
+    const parts = { time: timeOfDay(time), day: day(time) };
+    if (today.isSame(time, 'day')) return parts.time;
+    if (today.add(1, 'day').isSame(time, 'day')) return t('formats.timeTomorrow', parts);
+    if (today.subtract(1, 'day').isSame(time, 'day')) return t('formats.timeYesterday', parts);
+    return t('formats.timeOnDay', parts);
+  }
+
   function age(time) {
     if (dayjs().diff(time, 'minute') < 1) return t('formats.justNow');
     return dayjs().diff(time, 'day') < 1 ? local(time).fromNow() : day(time);
@@ -39,7 +49,7 @@ export default function useFormat() {
     day,
     age,
     distance,
-    time: timeOfDay,
+    time: timeInSentence,
     timeWithSeconds: (time) => local(time).format('LTS'),
     dayAndTime: (time) => t('formats.dayAndTime', { day: day(time), time: timeOfDay(time) }),
     // Rounded up, so that it never reads 00:00 while there is still a wait.

@@ -33,6 +33,15 @@ test('shows the item, the shop, the time and the staff code', async () => {
   expect(screen.getByText('Valid until 4:20 PM')).toBeOnTheScreen();
 });
 
+test('names the day when it is valid past midnight', async () => {
+  jest.setSystemTime(new Date(2026, 2, 10, 23, 15));
+  visit.verifiedAt = new Date();
+
+  await launchAtReward();
+
+  expect(screen.getByText('Valid until 1:15 AM tomorrow')).toBeOnTheScreen();
+});
+
 test('stays good after the offer has ended', async () => {
   records.endOffer(visit.shop);
 
