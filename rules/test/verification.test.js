@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { findRefusal, formatQrPayload } from '../index.js';
+import { findRefusal, formatQrPayload, shopIdInQrPayload } from '../index.js';
 
 const NOON = new Date('2027-03-01T12:00:00Z');
 const METRES_PER_DEGREE = 111_195.08;
@@ -29,6 +29,21 @@ function visitAt(verifiedAt) {
 
 test('a QR payload is svc:<shopId>:<secret>', () => {
   expect(formatQrPayload({ shopId: 'shop-1', secret: 'secret' })).toBe('svc:shop-1:secret');
+});
+
+describe('the shop in a QR payload', () => {
+  const shopId = '0b0e7a52-3c1d-4f6e-9a8b-5d4c3b2a1f00';
+
+  test("is read from one of Hanip's", () => {
+    expect(shopIdInQrPayload(`svc:${shopId}:secret`)).toBe(shopId);
+  });
+
+  test.each(['', 'WIFI:T:nopass;S:Guests;;', `web:${shopId}:secret`, `svc:${shopId}`, 'svc:a:b'])(
+    'is null for "%s"',
+    (qrPayload) => {
+      expect(shopIdInQrPayload(qrPayload)).toBeNull();
+    },
+  );
 });
 
 describe('accepts', () => {
@@ -73,6 +88,14 @@ describe('refuses', () => {
 
   test.each([100.001, null])('an accuracy of %s as a weak signal', (accuracy) => {
     expect(refusalOf({ accuracy })).toMatchObject({ code: 'TOO_FAR', weakSignal: true });
+  });
+
+  test.each([
+    [349, true],
+    [351, false],
+    [500, false],
+  ])('%i m away with an accuracy of 250, where weakSignal is %s', (metresAway, weakSignal) => {
+    expect(refusalOf({ metresAway, accuracy: 250 })).toMatchObject({ code: 'TOO_FAR', weakSignal });
   });
 
   test.each([
