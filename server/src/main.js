@@ -3,7 +3,7 @@ import { ConsoleLogger } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import { DataSource } from 'typeorm';
 import { AppModule } from './app.module.js';
-import { exitWith, UsageError } from './common/usage-error.js';
+import { AppError, exitWith } from './common/errors.js';
 import { migrate } from './database/migrate.js';
 import { cutStuckConnections } from './database/pool.js';
 import { configureHttp } from './http/configure-http.js';
@@ -40,7 +40,7 @@ async function serve() {
 // Not app.listen(), which logs a failure in its own words before we can name the setting.
 async function listen(server, { HOST, PORT }) {
   await once(server.listen(PORT, HOST), 'listening').catch((error) => {
-    throw new UsageError(`Can't listen on HOST and PORT: ${error.message}`);
+    throw new AppError('BAD_SETTING', `Can't listen on HOST and PORT: ${error.message}`);
   });
   return `http://${HOST}:${server.address().port}`;
 }

@@ -1,10 +1,10 @@
 import { Bind, Controller, Delete, Dependencies, HttpCode } from '@nestjs/common';
-import { ForCustomers } from '../common/access.js';
+import { Allow } from '../common/access.js';
 import { CurrentUserId } from '../common/parameters.js';
 import { AccountDeletionService } from './account-deletion.service.js';
 
 @Controller('me')
-@ForCustomers()
+@Allow('customer')
 @Dependencies(AccountDeletionService)
 export class AccountDeletionController {
   constructor(accountDeletion) {

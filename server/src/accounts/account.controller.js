@@ -1,10 +1,12 @@
 import { profileSchema } from '@hanip/rules';
 import { Bind, Body, Controller, Dependencies, Get, HttpCode, Patch, Post } from '@nestjs/common';
+import { Allow } from '../common/access.js';
 import { CurrentSignIn, CurrentUserId } from '../common/parameters.js';
 import { SignInsService } from './sign-ins.service.js';
 import { UsersService } from './users.service.js';
 
 @Controller()
+@Allow('customer', 'owner')
 @Dependencies(UsersService, SignInsService)
 export class AccountController {
   constructor(users, signIns) {

@@ -7,13 +7,13 @@ import {
   signUpSchema,
 } from '@hanip/rules';
 import { Bind, Body, Controller, Dependencies, HttpCode, Ip, Post } from '@nestjs/common';
-import { Public } from '../common/access.js';
+import { Allow } from '../common/access.js';
 import { Language } from '../common/parameters.js';
 import { EmailAuthService } from './email-auth.service.js';
 import { PhoneAuthService } from './phone-auth.service.js';
 
 @Controller('auth')
-@Public()
+@Allow('anyone')
 @Dependencies(EmailAuthService, PhoneAuthService)
 export class AuthController {
   constructor(emailAuth, phoneAuth) {

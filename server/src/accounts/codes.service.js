@@ -1,7 +1,7 @@
 import { CODE_DIGITS, CODE_LIFETIME_MINUTES, MINUTE_MS, timeAfter } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { DataSource, LessThan, MoreThan } from 'typeorm';
-import { unauthorized } from '../common/api-error.js';
+import { unauthorized } from '../common/errors.js';
 import { randomDigits } from '../common/random.js';
 import { KeyedHasher } from './keyed-hasher.js';
 import { codeMail, noAccountMail } from './mail-texts.js';

@@ -1,7 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import argon2 from '@node-rs/argon2';
 import { DataSource } from 'typeorm';
-import { unauthorized } from '../common/api-error.js';
+import { unauthorized } from '../common/errors.js';
 import { randomSecret } from '../common/random.js';
 import { CodesService } from './codes.service.js';
 import { emailIdentity } from './identity.js';

@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@hanip/rules';
 import { Dependencies, Injectable, Logger } from '@nestjs/common';
 import nodemailer from 'nodemailer';
-import { unavailable } from '../common/api-error.js';
+import { unavailable } from '../common/errors.js';
 import { SETTINGS } from '../settings/settings.module.js';
 
 // Short enough for our refusal to arrive before the app gives up on the call.

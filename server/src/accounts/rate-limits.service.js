@@ -2,7 +2,7 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { DataSource } from 'typeorm';
-import { ApiError } from '../common/api-error.js';
+import { AppError } from '../common/errors.js';
 import { KeyedHasher } from './keyed-hasher.js';
 
 @Injectable()
@@ -46,9 +46,7 @@ export class RateLimitsService {
     } catch (error) {
       if (!(error instanceof RateLimiterRes)) throw error;
       await this.refund(spent);
-      throw new ApiError(429, {
-        code: 'RATE_LIMITED',
-        message: 'Too many tries. Wait a while and try again.',
+      throw new AppError('RATE_LIMITED', 'Too many tries. Wait a while and try again.', {
         retryAfterSeconds: Math.max(1, Math.ceil(error.msBeforeNext / SECOND_MS)),
       });
     }

@@ -1,7 +1,7 @@
 import { secondsUntil } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { DataSource, LessThan, MoreThan } from 'typeorm';
-import { conflict } from '../common/api-error.js';
+import { AppError } from '../common/errors.js';
 import { KeyedHasher } from './keyed-hasher.js';
 import { SignUpBlock } from './sign-up-block.entity.js';
 
@@ -26,7 +26,7 @@ export class SignUpBlocksService {
     });
     if (!block) return;
 
-    throw conflict('RECENTLY_DELETED', 'This account was deleted soon after a visit.', {
+    throw new AppError('RECENTLY_DELETED', 'This account was deleted soon after a visit.', {
       remainingSeconds: secondsUntil(block.expiresAt),
     });
   }

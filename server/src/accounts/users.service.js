@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
-import { conflict, unauthorized } from '../common/api-error.js';
+import { AppError, unauthorized } from '../common/errors.js';
 import { isUniqueViolation } from '../database/database-errors.js';
 import { ROW_LOCK } from '../database/row-lock.js';
 import { presentUser } from './present-user.js';
@@ -29,7 +29,7 @@ export class UsersService {
   async create(manager, fields) {
     const user = await manager.save(User, fields).catch((error) => {
       if (!isUniqueViolation(error)) throw error;
-      throw conflict('ACCOUNT_EXISTS', 'This address already has an account.');
+      throw new AppError('ACCOUNT_EXISTS', 'This address already has an account.');
     });
     // Checked after the insert, which waits for a deletion of this address that is under way.
     await this.signUpBlocks.refuseIfBlocked(manager, user);

@@ -5,7 +5,7 @@ import { Bookmark } from '../bookmarks/bookmark.entity.js';
 import { JobRunner } from '../jobs/job-runner.js';
 import { JobSender } from '../jobs/job-sender.js';
 import { QUEUES } from '../jobs/queues.js';
-import { ServiceSession } from '../offers/service-session.entity.js';
+import { Offer } from '../offers/offer.entity.js';
 import { PushRelay } from './push-relay.js';
 import { PushTokensService } from './push-tokens.service.js';
 import { SentAlertsService } from './sent-alerts.service.js';
@@ -77,7 +77,7 @@ export class AlertDispatcher {
 
   findOffer(id) {
     return this.manager
-      .createQueryBuilder(ServiceSession, 'offer')
+      .createQueryBuilder(Offer, 'offer')
       .innerJoinAndMapOne('offer.shop', 'Shop', 'shop', 'shop.id = offer.shopId')
       .where({ id })
       .getOne();

@@ -1,11 +1,11 @@
 import { pushTokenSchema } from '@hanip/rules';
 import { Bind, Body, Controller, Dependencies, HttpCode, Put } from '@nestjs/common';
-import { ForCustomers } from '../common/access.js';
+import { Allow } from '../common/access.js';
 import { CurrentSignIn, Language } from '../common/parameters.js';
 import { PushTokensService } from './push-tokens.service.js';
 
 @Controller('push-token')
-@ForCustomers()
+@Allow('customer')
 @Dependencies(PushTokensService)
 export class PushTokensController {
   constructor(pushTokens) {

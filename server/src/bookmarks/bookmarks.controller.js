@@ -5,20 +5,27 @@ import {
   Controller,
   Delete,
   Dependencies,
+  Get,
   HttpCode,
   Post,
   Query,
 } from '@nestjs/common';
-import { ForCustomers } from '../common/access.js';
+import { Allow } from '../common/access.js';
 import { CurrentUserId } from '../common/parameters.js';
 import { BookmarksService } from './bookmarks.service.js';
 
 @Controller('bookmarks')
-@ForCustomers()
+@Allow('customer')
 @Dependencies(BookmarksService)
 export class BookmarksController {
   constructor(bookmarks) {
     this.bookmarks = bookmarks;
+  }
+
+  @Get()
+  @Bind(CurrentUserId())
+  list(userId) {
+    return this.bookmarks.list(userId);
   }
 
   @Post()

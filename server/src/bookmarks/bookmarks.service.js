@@ -2,7 +2,9 @@ import { MAX_BOOKMARKS } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { UsersService } from '../accounts/users.service.js';
-import { limitReached } from '../common/api-error.js';
+import { limitReached } from '../common/errors.js';
+import { OFFERING_NOW } from '../offers/offer.entity.js';
+import { SHOP_CARD_COLUMNS } from '../shops/shop-card.sql.js';
 import { ShopsService } from '../shops/shops.service.js';
 import { Bookmark } from './bookmark.entity.js';
 
@@ -13,6 +15,19 @@ export class BookmarksService {
     this.database = database;
     this.users = users;
     this.shops = shops;
+  }
+
+  // In SQL, so that this list and the map share one definition of a shop's card.
+  list(userId) {
+    return this.database.query(
+      `SELECT ${SHOP_CARD_COLUMNS}
+       FROM bookmarks
+       JOIN shops shop ON shop.id = bookmarks.shop_id
+       LEFT JOIN service_sessions offer ON offer.shop_id = shop.id AND ${OFFERING_NOW}
+       WHERE bookmarks.user_id = $1
+       ORDER BY offer.id IS NULL, bookmarks.id DESC`,
+      [userId],
+    );
   }
 
   async add(userId, shopId) {

@@ -1,8 +1,7 @@
 import { SetMetadata } from '@nestjs/common';
 
-// A route with none of these marks is open to any signed-in account.
-export const ACCESS = Symbol('access');
+export const ALLOWED_ROLES = Symbol('allowed roles');
 
-export const Public = () => SetMetadata(ACCESS, 'public');
-export const ForCustomers = () => SetMetadata(ACCESS, 'customer');
-export const ForOwners = () => SetMetadata(ACCESS, 'owner');
+// Names who may call a route: 'anyone', or the roles that may, such as 'customer' and 'owner'.
+// A handler's mark replaces its controller's. AuthGuard refuses a route that has neither.
+export const Allow = (...roles) => SetMetadata(ALLOWED_ROLES, roles);

@@ -1,7 +1,7 @@
 import { DEFAULT_LANGUAGE, idField, LANGUAGES } from '@hanip/rules';
 import { createParamDecorator, Query } from '@nestjs/common';
 import { cursorSchema } from '../database/pages.js';
-import { notFound } from './api-error.js';
+import { notFound } from './errors.js';
 
 function fromRequest(read) {
   return createParamDecorator((name, context) => read(context.switchToHttp().getRequest(), name));

@@ -1,6 +1,6 @@
 import { Controller, Dependencies, Get } from '@nestjs/common';
 import { DataSource } from 'typeorm';
-import { Public } from '../common/access.js';
+import { Allow } from '../common/access.js';
 
 @Controller('health')
 @Dependencies(DataSource)
@@ -10,7 +10,7 @@ export class HealthController {
   }
 
   @Get()
-  @Public()
+  @Allow('anyone')
   async check() {
     await this.database.query('SELECT 1');
     return { status: 'ok' };

@@ -1,5 +1,5 @@
 import { DataSource } from 'typeorm';
-import { UsageError } from '../common/usage-error.js';
+import { AppError } from '../common/errors.js';
 import { installQueues } from '../jobs/install-queues.js';
 import { databaseOptions } from './database-options.js';
 
@@ -19,6 +19,9 @@ async function connect(url) {
   try {
     return await new DataSource(databaseOptions(url)).initialize();
   } catch (error) {
-    throw new UsageError(`Can't open the database at DATABASE_URL: ${error.message || error.code}`);
+    throw new AppError(
+      'BAD_SETTING',
+      `Can't open the database at DATABASE_URL: ${error.message || error.code}`,
+    );
   }
 }

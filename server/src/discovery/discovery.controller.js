@@ -1,13 +1,13 @@
 import { mapQuerySchema } from '@hanip/rules';
 import { Bind, Controller, Dependencies, Get, Header, Query } from '@nestjs/common';
-import { ForCustomers } from '../common/access.js';
+import { Allow } from '../common/access.js';
 import { CurrentUserId, IdParam } from '../common/parameters.js';
-import { ShopCardsService } from './shop-cards.service.js';
+import { MapService } from '../shops/map.service.js';
 import { ShopDetailService } from './shop-detail.service.js';
 
 @Controller()
-@ForCustomers()
-@Dependencies(ShopCardsService, ShopDetailService)
+@Allow('customer')
+@Dependencies(MapService, ShopDetailService)
 export class DiscoveryController {
   constructor(shopCards, shopDetail) {
     this.shopCards = shopCards;
@@ -18,18 +18,12 @@ export class DiscoveryController {
   @Header('Content-Type', 'application/json')
   @Bind(Query({ schema: mapQuerySchema }))
   map(view) {
-    return this.shopCards.onMapAsJson(view);
+    return this.shopCards.findCardsAsJson(view);
   }
 
   @Get('shops/:id')
   @Bind(CurrentUserId(), IdParam('id'))
   shop(userId, shopId) {
     return this.shopDetail.get(userId, shopId);
-  }
-
-  @Get('bookmarks')
-  @Bind(CurrentUserId())
-  bookmarks(userId) {
-    return this.shopCards.bookmarkedBy(userId);
   }
 }

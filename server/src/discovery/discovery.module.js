@@ -6,12 +6,12 @@ import { VisitsModule } from '../visits/visits.module.js';
 import { DiscoveryController } from './discovery.controller.js';
 import { HistoryController } from './history.controller.js';
 import { HistoryService } from './history.service.js';
-import { ShopCardsService } from './shop-cards.service.js';
+import { MapService } from '../shops/map.service.js';
 import { ShopDetailService } from './shop-detail.service.js';
 
 @Module({
   imports: [ShopsModule, BookmarksModule, OffersModule, VisitsModule],
   controllers: [DiscoveryController, HistoryController],
-  providers: [HistoryService, ShopCardsService, ShopDetailService],
+  providers: [HistoryService, MapService, ShopDetailService],
 })
 export class DiscoveryModule {}

@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
-import { notFound } from '../common/api-error.js';
+import { notFound } from '../common/errors.js';
 import { readPage } from '../database/pages.js';
 import { presentReviewContent } from '../reviews/present-review.js';
 import { whereRewardIsOpen } from '../visits/open-rewards.js';

@@ -1,6 +1,23 @@
-import { Catch, HttpException, Logger } from '@nestjs/common';
-import { ApiError, invalid, notFound, tooLarge, unavailable } from '../common/api-error.js';
+import { Catch, HttpException, HttpStatus, Logger } from '@nestjs/common';
+import { AppError, invalid, notFound, unavailable } from '../common/errors.js';
 import { isDeadlock, isForeignKeyViolation, isOutage } from '../database/database-errors.js';
+
+// Any other code, such as COOLDOWN or ALREADY_OFFERING, is a 409 Conflict.
+const STATUS_BY_CODE = {
+  INVALID: 400,
+  UNAUTHORIZED: 401,
+  FORBIDDEN: 403,
+  NO_VERIFIED_VISIT: 403,
+  NOT_FOUND: 404,
+  TOO_LARGE: 413,
+  UNSUPPORTED_PHOTO: 415,
+  REGION_CLOSED: 422,
+  TOO_FAR: 422,
+  WRONG_SHOP: 422,
+  RATE_LIMITED: 429,
+  INTERNAL: 500,
+  UNAVAILABLE: 503,
+};
 
 @Catch()
 export class ErrorFilter {
@@ -8,29 +25,31 @@ export class ErrorFilter {
 
   catch(error, host) {
     const response = host.switchToHttp().getResponse();
-    const refusal = this.toApiError(error);
-    const body = refusal.getResponse();
+    const { code, message, details } = this.toAppError(error);
 
-    if (body.retryAfterSeconds) response.set('Retry-After', body.retryAfterSeconds);
-    response.status(refusal.getStatus()).type('json').json(body);
+    if (details.retryAfterSeconds) response.set('Retry-After', details.retryAfterSeconds);
+    response.status(STATUS_BY_CODE[code] ?? HttpStatus.CONFLICT);
+    response.type('json').json({ code, message, ...details });
   }
 
-  toApiError(error) {
-    if (error instanceof ApiError) return error;
-    if (error instanceof HttpException) return fromFramework(error);
+  toAppError(error) {
+    if (error instanceof AppError) return error;
+    if (error instanceof HttpException) return fromFramework(error.getStatus());
     // What the call refers to was deleted while the call ran.
     if (isForeignKeyViolation(error)) return notFound();
 
-    // The stack alone, because a failed query's error also carries its parameters.
+    // Only the stack is logged, because a failed query's error also carries its parameters.
     this.logger.error(error.stack);
     if (isOutage(error)) return unavailable("The database isn't answering.");
     if (isDeadlock(error)) return unavailable('Another change got in the way.');
-    return new ApiError(500, { code: 'INTERNAL', message: 'Something went wrong on our side.' });
+    return new AppError('INTERNAL', 'Something went wrong on our side.');
   }
 }
 
-function fromFramework(error) {
-  if (error.getStatus() === 404) return notFound();
-  if (error.getStatus() === 413) return tooLarge('The limit is 100 kB of JSON, or a 5 MiB photo.');
+function fromFramework(status) {
+  if (status === HttpStatus.NOT_FOUND) return notFound();
+  if (status === HttpStatus.PAYLOAD_TOO_LARGE) {
+    return new AppError('TOO_LARGE', 'The limit is 100 kB of JSON, or a 5 MiB photo.');
+  }
   return invalid({ request: 'unreadable' });
 }

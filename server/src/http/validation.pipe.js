@@ -1,5 +1,5 @@
 import { StandardSchemaValidationPipe } from '@nestjs/common';
-import { invalid } from '../common/api-error.js';
+import { invalid } from '../common/errors.js';
 
 const MAX_ISSUES_NAMED = 20;
 

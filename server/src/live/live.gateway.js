@@ -2,7 +2,7 @@ import { boxCentre, mapWatchSchema } from '@hanip/rules';
 import { Dependencies, Logger } from '@nestjs/common';
 import { SubscribeMessage, WebSocketGateway } from '@nestjs/websockets';
 import { SignInsService } from '../accounts/sign-ins.service.js';
-import { Public } from '../common/access.js';
+import { Allow } from '../common/access.js';
 import { cellRoom, cellRoomsAround, signInRoom, userRoom } from './rooms.js';
 
 // Events carry no data: they only tell a screen what to fetch again. Send them after the commit.
@@ -40,7 +40,7 @@ export class LiveGateway {
   }
 
   // The guard has nothing to check here, since admit() saw the socket's token.
-  @Public()
+  @Allow('anyone')
   @SubscribeMessage('map:watch')
   watchMap(socket, message) {
     if (socket.data.signIn.role !== 'customer') return { ok: false, code: 'FORBIDDEN' };

@@ -1,6 +1,6 @@
 import { MAX_PHOTO_SIDE } from '@hanip/rules';
 import sharp from 'sharp';
-import { ApiError, tooLarge } from '../common/api-error.js';
+import { AppError } from '../common/errors.js';
 
 const MAX_MEGAPIXELS = 50;
 const THUMB_SIDE = 400;
@@ -17,7 +17,7 @@ export async function encodePhoto(bytes) {
   const header = sharp(bytes, { limitInputPixels: false });
   const { width, height } = await header.metadata().catch(refuseUnreadable);
   if (width * height > MAX_MEGAPIXELS * 1_000_000) {
-    throw tooLarge(`The limit for a photo is ${MAX_MEGAPIXELS} megapixels.`);
+    throw new AppError('TOO_LARGE', `The limit for a photo is ${MAX_MEGAPIXELS} megapixels.`);
   }
 
   const full = await toJpeg(bytes, MAX_PHOTO_SIDE).catch(refuseUnreadable);
@@ -34,6 +34,5 @@ function toJpeg(bytes, longSide) {
 }
 
 function refuseUnreadable() {
-  const message = 'A photo must be a whole JPEG or PNG file.';
-  throw new ApiError(415, { code: 'UNSUPPORTED_PHOTO', message });
+  throw new AppError('UNSUPPORTED_PHOTO', 'A photo must be a whole JPEG or PNG file.');
 }

@@ -10,7 +10,7 @@ import {
   UseInterceptors,
 } from '@nestjs/common';
 import { FileInterceptor } from '@nestjs/platform-express';
-import { Public } from '../common/access.js';
+import { Allow } from '../common/access.js';
 import { CurrentUserId, IdParam } from '../common/parameters.js';
 import { PhotosService } from './photos.service.js';
 
@@ -31,6 +31,7 @@ export class MediaController {
   }
 
   @Post()
+  @Allow('customer', 'owner')
   @UseInterceptors(FileInterceptor('file', { limits: UPLOAD_LIMITS }))
   @Bind(CurrentUserId(), UploadedFile())
   upload(userId, file) {
@@ -38,14 +39,14 @@ export class MediaController {
   }
 
   @Get(':key')
-  @Public()
+  @Allow('anyone')
   @Bind(IdParam('key'), Res())
   async full(key, response) {
     sendPhoto(response, await this.photos.read(key, 'full'));
   }
 
   @Get(':key/thumb')
-  @Public()
+  @Allow('anyone')
   @Bind(IdParam('key'), Res())
   async thumb(key, response) {
     sendPhoto(response, await this.photos.read(key, 'thumb'));

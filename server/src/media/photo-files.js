@@ -1,8 +1,7 @@
 import { access, constants, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { Dependencies, Injectable, Logger } from '@nestjs/common';
-import { notFound, unavailable } from '../common/api-error.js';
-import { UsageError } from '../common/usage-error.js';
+import { AppError, notFound, unavailable } from '../common/errors.js';
 import { SETTINGS } from '../settings/settings.module.js';
 
 const SIZES = ['full', 'thumb'];
@@ -21,7 +20,10 @@ export class PhotoFiles {
       await mkdir(this.folder, { recursive: true });
       await access(this.folder, constants.W_OK);
     } catch (error) {
-      throw new UsageError(`MEDIA_DIR must be a folder that can be written: ${error.message}`);
+      throw new AppError(
+        'BAD_SETTING',
+        `MEDIA_DIR must be a folder that can be written: ${error.message}`,
+      );
     }
   }
 

@@ -3,7 +3,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { DataSource, Equal, In, IsNull, LessThan, Not, Or } from 'typeorm';
 import { RateLimitsService } from '../accounts/rate-limits.service.js';
 import { UsersService } from '../accounts/users.service.js';
-import { invalid, notFound } from '../common/api-error.js';
+import { invalid, notFound } from '../common/errors.js';
 import { deleteReturning } from '../database/delete-returning.js';
 import { JobRunner } from '../jobs/job-runner.js';
 import { JobSender } from '../jobs/job-sender.js';

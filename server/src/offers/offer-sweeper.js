@@ -3,7 +3,7 @@ import { DataSource, LessThanOrEqual } from 'typeorm';
 import { JobRunner } from '../jobs/job-runner.js';
 import { QUEUES } from '../jobs/queues.js';
 import { OffersService } from './offers.service.js';
-import { ServiceSession } from './service-session.entity.js';
+import { Offer } from './offer.entity.js';
 
 // Flips the offers that have run out of time. No answer waits on it: they already read as ended.
 @Injectable()
@@ -18,7 +18,7 @@ export class OfferSweeper {
 
   async endOverdue() {
     const overdue = { status: 'active', endsAt: LessThanOrEqual(new Date()) };
-    const offers = await this.manager.findBy(ServiceSession, overdue);
+    const offers = await this.manager.findBy(Offer, overdue);
     await this.offers.endWhere(this.manager, overdue);
     await this.offers.announce(offers.map((offer) => offer.shopId));
   }

@@ -9,12 +9,12 @@ import {
   Patch,
   Post,
 } from '@nestjs/common';
-import { ForOwners } from '../common/access.js';
+import { Allow } from '../common/access.js';
 import { OwnShop } from '../common/parameters.js';
 import { OffersService } from './offers.service.js';
 
 @Controller('owner/shops/:id/session')
-@ForOwners()
+@Allow('owner')
 @Dependencies(OffersService)
 export class OffersController {
   constructor(offers) {

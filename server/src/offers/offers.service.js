@@ -1,7 +1,7 @@
 import { findEndProblem } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Any, DataSource, MoreThan } from 'typeorm';
-import { conflict, invalid } from '../common/api-error.js';
+import { AppError, invalid } from '../common/errors.js';
 import { ROW_LOCK } from '../database/row-lock.js';
 import { JobSender } from '../jobs/job-sender.js';
 import { QUEUES } from '../jobs/queues.js';
@@ -11,7 +11,7 @@ import { MenuService } from '../shops/menu.service.js';
 import { Shop } from '../shops/shop.entity.js';
 import { ShopsService } from '../shops/shops.service.js';
 import { presentOffer } from './present-offer.js';
-import { ServiceSession } from './service-session.entity.js';
+import { Offer } from './offer.entity.js';
 
 @Injectable()
 @Dependencies(DataSource, ShopsService, MenuService, RegionsService, LiveGateway, JobSender)
@@ -26,16 +26,16 @@ export class OffersService {
   }
 
   async current(shopId) {
-    return presentOffer(await this.database.manager.findOneBy(ServiceSession, activeAt(shopId)));
+    return presentOffer(await this.database.manager.findOneBy(Offer, activeAt(shopId)));
   }
 
   async latest(shopId) {
     const options = { where: { shopId }, order: { startedAt: 'DESC' } };
-    return presentOffer(await this.database.manager.findOne(ServiceSession, options));
+    return presentOffer(await this.database.manager.findOne(Offer, options));
   }
 
   lockActive(manager, shopId) {
-    return manager.findOne(ServiceSession, { where: activeAt(shopId), lock: ROW_LOCK });
+    return manager.findOne(Offer, { where: activeAt(shopId), lock: ROW_LOCK });
   }
 
   start(ownShop, form) {
@@ -45,9 +45,9 @@ export class OffersService {
   extend(ownShop, { endsAt }) {
     return this.changeOffer(ownShop, async (manager, shop) => {
       const offer = await this.lockActive(manager, shop.id);
-      if (!offer) throw conflict('SESSION_ENDED', 'Service ended.');
+      if (!offer) throw new AppError('SESSION_ENDED', 'Service ended.');
       checkEnd({ startedAt: offer.startedAt, endsAt });
-      return manager.save(ServiceSession, { ...offer, endsAt });
+      return manager.save(Offer, { ...offer, endsAt });
     });
   }
 
@@ -57,14 +57,14 @@ export class OffersService {
   }
 
   async endWhere(manager, where) {
-    await manager.update(ServiceSession, { ...where, status: 'active' }, { status: 'ended' });
+    await manager.update(Offer, { ...where, status: 'active' }, { status: 'ended' });
   }
 
   async takeOneItem(manager, offer) {
     if (offer.remaining === null) return;
     const remaining = offer.remaining - 1;
     const status = remaining === 0 ? 'ended' : 'active';
-    await manager.update(ServiceSession, offer.id, { remaining, status });
+    await manager.update(Offer, offer.id, { remaining, status });
   }
 
   // Runs a change with the shop locked, then tells the owner and the maps nearby.
@@ -86,16 +86,16 @@ export class OffersService {
     const startedAt = new Date();
     checkEnd({ startedAt, endsAt });
     const item = await this.menu.getItem(manager, shop, menuItemId);
-    if (shop.status !== 'approved') throw conflict('NOT_APPROVED', "The shop isn't approved.");
+    if (shop.status !== 'approved') throw new AppError('NOT_APPROVED', "The shop isn't approved.");
     await this.regions.requireOpenAt(manager, shop);
 
     if (await this.lockActive(manager, shop.id)) {
-      throw conflict('ALREADY_OFFERING', 'The shop is already offering service.');
+      throw new AppError('ALREADY_OFFERING', 'The shop is already offering service.');
     }
     // An offer past its end may not have been flipped yet.
     await this.endWhere(manager, { shopId: shop.id });
 
-    const offer = await manager.save(ServiceSession, {
+    const offer = await manager.save(Offer, {
       shopId: shop.id,
       menuItemId,
       serviceItemName: item.name,

@@ -1,11 +1,11 @@
 import { comingRun } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { DataSource, LessThanOrEqual, MoreThan } from 'typeorm';
-import { ApiError } from '../common/api-error.js';
+import { AppError } from '../common/errors.js';
 import { JobRunner } from '../jobs/job-runner.js';
 import { QUEUES } from '../jobs/queues.js';
 import { OffersService } from './offers.service.js';
-import { ServiceSession } from './service-session.entity.js';
+import { Offer } from './offer.entity.js';
 import { Slot } from './slot.entity.js';
 
 // Starts the offers of the weekly quiet hours.
@@ -40,7 +40,7 @@ export class QuietHoursStarter {
       return true;
     } catch (error) {
       // The shop can't start one now, perhaps because another is on. The slot stays due.
-      if (error instanceof ApiError) return false;
+      if (error instanceof AppError) return false;
       throw error;
     }
   }
@@ -49,7 +49,7 @@ export class QuietHoursStarter {
 async function needsOffer(manager, slot, run) {
   const isStillInSchedule = await manager.existsBy(Slot, { id: slot.id });
   // Any run that overlaps counts as this one, so editing a slot's times doesn't start it again.
-  const hasHadOffer = await manager.existsBy(ServiceSession, {
+  const hasHadOffer = await manager.existsBy(Offer, {
     shopId: slot.shopId,
     scheduledUntil: MoreThan(run.startsAt),
   });

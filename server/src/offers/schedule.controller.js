@@ -1,11 +1,11 @@
 import { scheduleSchema } from '@hanip/rules';
 import { Bind, Body, Controller, Dependencies, Get, Put } from '@nestjs/common';
-import { ForOwners } from '../common/access.js';
+import { Allow } from '../common/access.js';
 import { OwnShop } from '../common/parameters.js';
 import { ScheduleService } from './schedule.service.js';
 
 @Controller('owner/shops/:id/schedule')
-@ForOwners()
+@Allow('owner')
 @Dependencies(ScheduleService)
 export class ScheduleController {
   constructor(schedule) {

@@ -1,5 +1,5 @@
 import { Command } from 'commander';
-import { exitWith } from '../common/usage-error.js';
+import { exitWith } from '../common/errors.js';
 import { regionsCommand } from './regions.command.js';
 import { reviewsCommand } from './reviews.command.js';
 import { shopsCommand } from './shops.command.js';

@@ -1,6 +1,6 @@
 import { idField } from '@hanip/rules';
 import Table from 'cli-table3';
-import { printable, UsageError } from '../common/usage-error.js';
+import { AppError, printable } from '../common/errors.js';
 
 export function printLine(text) {
   console.log(printable(text));
@@ -27,7 +27,7 @@ export function readIds(words) {
   const typedIds = words.flatMap((word) => word.split(/[\s,]+/)).filter(Boolean);
   return typedIds.map((typed) => {
     const { data: id } = idField.safeParse(typed);
-    if (!id) throw new UsageError(`"${typed}" is not an id.`);
+    if (!id) throw new AppError('INVALID', `"${typed}" is not an id.`);
     return id;
   });
 }

@@ -1,6 +1,6 @@
 import { readFile, stat } from 'node:fs/promises';
 import { lineField } from '@hanip/rules';
-import { UsageError } from '../common/usage-error.js';
+import { AppError } from '../common/errors.js';
 import { readPolygons } from './region-shape.js';
 
 const MAX_FILE_MEGABYTES = 50;
@@ -34,27 +34,34 @@ async function readJson(file) {
     }
     return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(await readFile(file)));
   } catch (error) {
-    throw new UsageError(`Can't read ${file} as GeoJSON in UTF-8: ${error.message}`);
+    throw new AppError('INVALID', `Can't read ${file} as GeoJSON in UTF-8: ${error.message}`);
   }
 }
 
 function featuresOf(geoJson) {
   const features = geoJson?.type === 'Feature' ? [geoJson] : geoJson?.features;
   if (Array.isArray(features) && features.length > 0) return features;
-  throw new UsageError('The file has no features. Expected a Feature or a FeatureCollection.');
+  throw new AppError(
+    'INVALID',
+    'The file has no features. Expected a Feature or a FeatureCollection.',
+  );
 }
 
 function readName(properties, key, label) {
   const value = properties[key];
   if (value === undefined) {
     const existing = Object.keys(properties).join(', ') || 'none';
-    throw new UsageError(
+    throw new AppError(
+      'INVALID',
       `${label} has no property "${key}". Choose one with --name-property. It has: ${existing}.`,
     );
   }
 
   const { data: name } = regionName.safeParse(typeof value === 'number' ? String(value) : value);
   if (!name)
-    throw new UsageError(`${label} has no usable name: "${key}" is ${JSON.stringify(value)}.`);
+    throw new AppError(
+      'INVALID',
+      `${label} has no usable name: "${key}" is ${JSON.stringify(value)}.`,
+    );
   return name;
 }

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { UsageError } from '../common/usage-error.js';
+import { AppError } from '../common/errors.js';
 
 // A third coordinate, the height, is dropped.
 const position = z.tuple([z.number(), z.number()], z.unknown()).transform(([x, y]) => [x, y]);
@@ -16,12 +16,15 @@ export function readPolygons(geometry, label) {
   const schema = COORDINATES.get(geometry?.type);
   if (!schema) {
     const found = geometry?.type ?? 'no geometry';
-    throw new UsageError(`${label} must be a Polygon or a MultiPolygon. Found: ${found}.`);
+    throw new AppError('INVALID', `${label} must be a Polygon or a MultiPolygon. Found: ${found}.`);
   }
 
   const { data: polygons } = schema.safeParse(geometry.coordinates);
   if (!polygons) {
-    throw new UsageError(`${label} must have rings of three or more [longitude, latitude] points.`);
+    throw new AppError(
+      'INVALID',
+      `${label} must have rings of three or more [longitude, latitude] points.`,
+    );
   }
 
   for (const point of polygons.flat(2)) checkDegrees(point, label);
@@ -44,5 +47,5 @@ function checkDegrees([x, y], label) {
   const cause = isLongitudeLatitude(y, x)
     ? 'has latitude first. GeoJSON puts longitude first: swap the axes'
     : 'is in projected metres, not degrees. Export the file as WGS 84 (EPSG:4326)';
-  throw new UsageError(`${label}: the point [${x}, ${y}] ${cause}.`);
+  throw new AppError('INVALID', `${label}: the point [${x}, ${y}] ${cause}.`);
 }

@@ -1,10 +1,10 @@
 import { regionCheckSchema } from '@hanip/rules';
 import { Bind, Controller, Dependencies, Get, Query } from '@nestjs/common';
-import { ForCustomers } from '../common/access.js';
+import { Allow } from '../common/access.js';
 import { RegionsService } from './regions.service.js';
 
 @Controller('regions')
-@ForCustomers()
+@Allow('customer')
 @Dependencies(RegionsService)
 export class RegionsController {
   constructor(regions) {

@@ -3,8 +3,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { bbox } from '@turf/bbox';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { DataSource, In } from 'typeorm';
-import { ApiError } from '../common/api-error.js';
-import { UsageError } from '../common/usage-error.js';
+import { AppError, notFound } from '../common/errors.js';
 import { ROW_LOCK } from '../database/row-lock.js';
 import { Region } from './region.entity.js';
 
@@ -30,8 +29,7 @@ export class RegionsService {
     const region = firstContaining(candidates, point);
     if (region) return region;
 
-    const message = "Service isn't available in this area yet.";
-    throw new ApiError(422, { code: 'REGION_CLOSED', message });
+    throw new AppError('REGION_CLOSED', "Service isn't available in this area yet.");
   }
 
   // In order of name, as requireOpenAt takes its locks, so that the two can't deadlock.
@@ -83,7 +81,7 @@ function regionsNamed(typedName, regions) {
   const name = tidyLine(typedName).toLowerCase();
   const matches = regions.filter((region) => region.name.toLowerCase() === name);
   if (matches.length > 0) return matches;
-  throw new UsageError(
+  throw notFound(
     `No region is named "${typedName}". See "regions list", and quote a name that has spaces.`,
   );
 }

@@ -2,7 +2,7 @@ import { idField } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { catchError } from 'rxjs';
 import { Any } from 'typeorm';
-import { ApiError } from '../common/api-error.js';
+import { AppError } from '../common/errors.js';
 import { PhotosService } from '../media/photos.service.js';
 
 // An interceptor, because a review that fails validation never reaches the service.
@@ -17,7 +17,7 @@ export class DiscardRefusedPhotos {
     const request = context.switchToHttp().getRequest();
     return next.handle().pipe(
       catchError(async (error) => {
-        if (error instanceof ApiError) await this.discardNamedIn(request);
+        if (error instanceof AppError) await this.discardNamedIn(request);
         throw error;
       }),
     );

@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Any, DataSource } from 'typeorm';
-import { requireAllFound } from '../common/usage-error.js';
+import { requireAllFound } from '../common/errors.js';
 import { Visit } from '../visits/visit.entity.js';
 import { ReviewReport } from './review-report.entity.js';
 import { Review } from './review.entity.js';

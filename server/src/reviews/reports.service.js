@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
-import { invalid, notFound } from '../common/api-error.js';
+import { invalid, notFound } from '../common/errors.js';
 import { HiddenAuthor } from './hidden-author.entity.js';
 import { ReviewReport } from './review-report.entity.js';
 import { Review } from './review.entity.js';

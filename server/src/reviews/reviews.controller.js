@@ -10,14 +10,14 @@ import {
   Post,
   UseInterceptors,
 } from '@nestjs/common';
-import { ForCustomers } from '../common/access.js';
+import { Allow } from '../common/access.js';
 import { CurrentUserId, IdParam } from '../common/parameters.js';
 import { DiscardRefusedPhotos } from './discard-refused-photos.interceptor.js';
 import { ReportsService } from './reports.service.js';
 import { ReviewsService } from './reviews.service.js';
 
 @Controller('reviews')
-@ForCustomers()
+@Allow('customer')
 @Dependencies(ReviewsService, ReportsService)
 export class ReviewsController {
   constructor(reviews, reports) {

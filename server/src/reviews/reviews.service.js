@@ -2,7 +2,7 @@ import { isReviewable } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Any, DataSource } from 'typeorm';
 import { UsersService } from '../accounts/users.service.js';
-import { ApiError, conflict, notFound } from '../common/api-error.js';
+import { AppError, notFound } from '../common/errors.js';
 import { PhotosService } from '../media/photos.service.js';
 import { ShopsService } from '../shops/shops.service.js';
 import { Visit } from '../visits/visit.entity.js';
@@ -82,14 +82,14 @@ async function getReviewableVisit(manager, userId, visitId) {
   // Checked first: a resubmit after a lost reply must find its review, even if the visit expired.
   const earlier = await manager.findOneBy(Review, { visitId, userId });
   if (earlier) {
-    throw conflict('ALREADY_REVIEWED', 'This visit already has a review.', {
+    throw new AppError('ALREADY_REVIEWED', 'This visit already has a review.', {
       reviewId: earlier.id,
     });
   }
 
   const visit = await manager.findOneBy(Visit, { id: visitId, userId });
   if (visit && isReviewable(visit)) return visit;
-  if (visit?.reviewRemoved) throw conflict('REVIEW_REMOVED', "This visit's review was removed.");
-  const message = 'Only a verified visit can be reviewed.';
-  throw new ApiError(403, { code: 'NO_VERIFIED_VISIT', message });
+  if (visit?.reviewRemoved)
+    throw new AppError('REVIEW_REMOVED', "This visit's review was removed.");
+  throw new AppError('NO_VERIFIED_VISIT', 'Only a verified visit can be reviewed.');
 }

@@ -1,6 +1,6 @@
 import { replySchema } from '@hanip/rules';
 import { Bind, Body, Controller, Dependencies, Get, Put } from '@nestjs/common';
-import { ForCustomers, ForOwners } from '../common/access.js';
+import { Allow } from '../common/access.js';
 import { CurrentUserId, Cursor, IdParam, OwnShop } from '../common/parameters.js';
 import { ShopReviewsService } from './shop-reviews.service.js';
 
@@ -12,21 +12,21 @@ export class ShopReviewsController {
   }
 
   @Get('shops/:id/reviews')
-  @ForCustomers()
+  @Allow('customer')
   @Bind(CurrentUserId(), IdParam('id'), Cursor())
   listForCustomer(userId, shopId, cursor) {
     return this.shopReviews.listForCustomer(userId, shopId, cursor);
   }
 
   @Get('owner/shops/:id/reviews')
-  @ForOwners()
+  @Allow('owner')
   @Bind(OwnShop(), Cursor())
   listForOwner(ownShop, cursor) {
     return this.shopReviews.listForOwner(ownShop, cursor);
   }
 
   @Put('owner/shops/:id/reviews/:reviewId/reply')
-  @ForOwners()
+  @Allow('owner')
   @Bind(OwnShop(), IdParam('reviewId'), Body({ schema: replySchema }))
   reply(ownShop, reviewId, { text }) {
     return this.shopReviews.reply(ownShop, reviewId, text);

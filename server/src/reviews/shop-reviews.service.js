@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
-import { notFound } from '../common/api-error.js';
+import { notFound } from '../common/errors.js';
 import { readPage } from '../database/pages.js';
 import { ShopsService } from '../shops/shops.service.js';
 import { presentReview } from './present-review.js';

@@ -1,6 +1,6 @@
 import validator from 'validator';
 import * as z from 'zod';
-import { UsageError } from '../common/usage-error.js';
+import { AppError } from '../common/errors.js';
 
 const text = z.string('is not set');
 
@@ -50,7 +50,7 @@ export function readSettings() {
   const { data, error } = settingsSchema.safeParse(Object.fromEntries(given));
   if (error) {
     const problems = error.issues.map(({ path, message }) => `${path[0]} ${message}`);
-    throw new UsageError(problems.join('; '));
+    throw new AppError('BAD_SETTING', problems.join('; '));
   }
   return data;
 }

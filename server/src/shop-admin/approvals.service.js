@@ -1,7 +1,7 @@
 import { tidyLine } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Any, DataSource, Raw } from 'typeorm';
-import { requireAllFound } from '../common/usage-error.js';
+import { requireAllFound } from '../common/errors.js';
 import { OffersService } from '../offers/offers.service.js';
 import { Shop } from '../shops/shop.entity.js';
 import { ShopsService } from '../shops/shops.service.js';

@@ -1,7 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Any, DataSource } from 'typeorm';
 import { OffersService } from '../offers/offers.service.js';
-import { ServiceSession } from '../offers/service-session.entity.js';
+import { Offer } from '../offers/offer.entity.js';
 import { RegionsService } from '../regions/regions.service.js';
 import { ShopAnnouncer } from './shop-announcer.js';
 
@@ -41,7 +41,7 @@ export class CoverageService {
   }
 
   async endUnservedOffers(manager) {
-    const activeOffers = await manager.findBy(ServiceSession, { status: 'active' });
+    const activeOffers = await manager.findBy(Offer, { status: 'active' });
     const unserved = await this.regions.filterUnserved(manager, activeOffers);
     const shopIds = unserved.map((offer) => offer.shopId);
 

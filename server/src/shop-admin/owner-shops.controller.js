@@ -1,11 +1,11 @@
 import { newShopSchema, shopChangesSchema } from '@hanip/rules';
 import { Bind, Body, Controller, Dependencies, Get, Patch, Post } from '@nestjs/common';
-import { ForOwners } from '../common/access.js';
+import { Allow } from '../common/access.js';
 import { CurrentUserId, OwnShop } from '../common/parameters.js';
 import { OwnerShopsService } from './owner-shops.service.js';
 
 @Controller('owner/shops')
-@ForOwners()
+@Allow('owner')
 @Dependencies(OwnerShopsService)
 export class OwnerShopsController {
   constructor(ownerShops) {

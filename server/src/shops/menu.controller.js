@@ -9,12 +9,12 @@ import {
   Patch,
   Post,
 } from '@nestjs/common';
-import { ForOwners } from '../common/access.js';
+import { Allow } from '../common/access.js';
 import { IdParam, OwnShop } from '../common/parameters.js';
 import { MenuService } from './menu.service.js';
 
 @Controller('owner/shops/:id/menu')
-@ForOwners()
+@Allow('owner')
 @Dependencies(MenuService)
 export class MenuController {
   constructor(menu) {

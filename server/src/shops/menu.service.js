@@ -1,7 +1,7 @@
 import { MAX_MENU_ITEMS } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
-import { conflict, limitReached, notFound } from '../common/api-error.js';
+import { AppError, limitReached, notFound } from '../common/errors.js';
 import { isForeignKeyViolation } from '../database/database-errors.js';
 import { PhotosService } from '../media/photos.service.js';
 import { MenuItem } from './menu-item.entity.js';
@@ -58,7 +58,7 @@ export class MenuService {
       const item = await this.getItem(manager, shop, itemId);
       await manager.delete(MenuItem, item.id).catch((error) => {
         if (!isForeignKeyViolation(error)) throw error;
-        throw conflict('ITEM_IN_USE', 'The weekly quiet hours give this item away.');
+        throw new AppError('ITEM_IN_USE', 'The weekly quiet hours give this item away.');
       });
       await this.photos.discard(manager, { holderId: item.id });
     });

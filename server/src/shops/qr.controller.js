@@ -1,10 +1,10 @@
 import { Bind, Controller, Dependencies, Get, HttpCode, Post } from '@nestjs/common';
-import { ForOwners } from '../common/access.js';
+import { Allow } from '../common/access.js';
 import { OwnShop } from '../common/parameters.js';
 import { QrService } from './qr.service.js';
 
 @Controller('owner/shops/:id/qr')
-@ForOwners()
+@Allow('owner')
 @Dependencies(QrService)
 export class QrController {
   constructor(qr) {

@@ -2,7 +2,7 @@ import { MAX_SHOPS_PER_OWNER } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { UsersService } from '../accounts/users.service.js';
-import { limitReached, notFound } from '../common/api-error.js';
+import { limitReached, notFound } from '../common/errors.js';
 import { ROW_LOCK } from '../database/row-lock.js';
 import { PhotosService } from '../media/photos.service.js';
 import { RegionsService } from '../regions/regions.service.js';

@@ -1,12 +1,12 @@
 import { resultsQuerySchema } from '@hanip/rules';
 import { Bind, Controller, Dependencies, Get, Patch, Query } from '@nestjs/common';
-import { ForOwners } from '../common/access.js';
+import { Allow } from '../common/access.js';
 import { Cursor, IdParam, OwnShop } from '../common/parameters.js';
 import { CounterService } from './counter.service.js';
 import { ResultsService } from './results.service.js';
 
 @Controller('owner/shops/:id')
-@ForOwners()
+@Allow('owner')
 @Dependencies(CounterService, ResultsService)
 export class CounterController {
   constructor(counter, results) {

@@ -1,5 +1,5 @@
 import { STAFF_CODE_DIGITS } from '@hanip/rules';
-import { limitReached } from '../common/api-error.js';
+import { limitReached } from '../common/errors.js';
 import { randomDigits } from '../common/random.js';
 import { whereRewardIsOpen } from './open-rewards.js';
 import { Visit } from './visit.entity.js';

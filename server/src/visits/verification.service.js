@@ -3,7 +3,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { RateLimitsService } from '../accounts/rate-limits.service.js';
 import { UsersService } from '../accounts/users.service.js';
-import { ApiError } from '../common/api-error.js';
+import { AppError } from '../common/errors.js';
 import { LiveGateway } from '../live/live.gateway.js';
 import { OffersService } from '../offers/offers.service.js';
 import { ShopQr } from '../shops/shop-qr.entity.js';
@@ -54,7 +54,7 @@ export class VerificationService {
     const lastVisit = await this.visits.findLatest(userId, shop.id, manager);
 
     const refusal = findRefusal(attempt, { shop, qr, offer, lastVisit });
-    if (refusal) throw new ApiError(refusal.status, refusal.body);
+    if (refusal) throw new AppError(refusal.body.code, refusal.body.message, refusal.body);
 
     await this.offers.takeOneItem(manager, offer);
     const visit = await manager.save(Visit, {

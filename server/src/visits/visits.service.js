@@ -1,7 +1,7 @@
 import { standingAfter } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
-import { conflict, notFound } from '../common/api-error.js';
+import { AppError, notFound } from '../common/errors.js';
 import { JobRunner } from '../jobs/job-runner.js';
 import { QUEUES } from '../jobs/queues.js';
 import { LiveGateway } from '../live/live.gateway.js';
@@ -37,7 +37,7 @@ export class VisitsService {
 
     const visit = await manager.findOneBy(Visit, whichVisit);
     if (!visit) throw notFound();
-    if (visit.status !== 'redeemed') throw conflict('VISIT_EXPIRED', 'The reward has expired.');
+    if (visit.status !== 'redeemed') throw new AppError('VISIT_EXPIRED', 'The reward has expired.');
     if (affected > 0) this.live.visitChanged(visit, await this.shops.get({ id: visit.shopId }));
   }
 

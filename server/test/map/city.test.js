@@ -2,7 +2,7 @@ import { DEFAULT_CENTRE, metresBetween } from '@hanip/rules';
 import pg from 'pg';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
 import { POOL_OPTIONS } from '../../src/database/pool.js';
-import { MAP_SQL } from '../../src/discovery/map.sql.js';
+import { MAP_SQL } from '../../src/shops/map.sql.js';
 import { bboxAround, boxAround } from '../support/places.js';
 import { stackForThisFile } from '../support/vitest.js';
 

@@ -1,3 +1,4 @@
+import { OFFERING_NOW } from '../offers/offer.entity.js';
 import { SHOP_CARD_COLUMNS } from './shop-card.sql.js';
 
 // In Korea a degree of longitude is 0.79 of a degree of latitude, so scaling it makes <-> order by
@@ -16,8 +17,7 @@ export const MAP_SQL = `
     SELECT ${SHOP_CARD_COLUMNS}
     FROM service_sessions offer
     JOIN shops shop ON shop.id = offer.shop_id
-    WHERE offer.status = 'active'
-      AND offer.ends_at > (SELECT now())
+    WHERE ${OFFERING_NOW}
       AND ${POSITION} <@ ${BOX}
       AND ($5::text IS NULL OR shop.category = $5)
     ORDER BY ${POSITION} <-> center(${BOX})

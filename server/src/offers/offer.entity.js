@@ -1,8 +1,11 @@
 import { EntitySchema } from 'typeorm';
 
-// An offer: a stretch of time in which a shop gives one menu item away.
-export const ServiceSession = new EntitySchema({
-  name: 'ServiceSession',
+// isOfferActive() of rules/ in SQL, for a query that calls this table `offer`.
+export const OFFERING_NOW = `offer.status = 'active' AND offer.ends_at > (SELECT now())`;
+
+// A stretch of time in which a shop gives one menu item away. The API calls it a session.
+export const Offer = new EntitySchema({
+  name: 'Offer',
   tableName: 'service_sessions',
   columns: {
     id: { type: 'uuid', primary: true, generated: 'uuid' },
@@ -18,5 +21,8 @@ export const ServiceSession = new EntitySchema({
     scheduledUntil: { type: 'timestamptz', nullable: true },
     lat: { type: 'double precision' },
     lng: { type: 'double precision' },
+  },
+  relations: {
+    shop: { type: 'many-to-one', target: 'Shop', joinColumn: { name: 'shop_id' } },
   },
 });
