@@ -1,8 +1,8 @@
+import { AppError } from '@hanip/client';
 import { MINUTE_MS } from '@hanip/rules';
 import { useQuery } from '@tanstack/react-query';
 import useDevice from '../hooks/useDevice';
 import useServices from '../hooks/useServices';
-import { AppError } from './errors';
 import { keys } from './keys';
 
 // Registers this phone for alerts. Its data is 'registered', or 'refused' if the user said no.

@@ -1,12 +1,13 @@
+import { usePages } from '@hanip/client';
 import { useIsMutating, useMutation, useQueryClient } from '@tanstack/react-query';
 import useDrafts from '../hooks/useDrafts';
 import useServices from '../hooks/useServices';
 import { affectedBy, keys, refresh } from './keys';
-import { usePages } from './pages';
 import { usePhotoUpload } from './photos';
 
 export function useShopReviews(shopId) {
-  return usePages(keys.shopReviews(shopId), `/shops/${shopId}/reviews`);
+  const { api } = useServices();
+  return usePages(api, `/shops/${shopId}/reviews`, { queryKey: keys.shopReviews(shopId) });
 }
 
 // A review that is no longer there needs no deleting or reporting.

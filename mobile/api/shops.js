@@ -1,5 +1,5 @@
+import { useIsOnline } from '@hanip/client';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import useIsOnline from '../hooks/useIsOnline';
 import useServices from '../hooks/useServices';
 import { keys } from './keys';
 

@@ -1,13 +1,14 @@
+import { itemsOf, usePages } from '@hanip/client';
 import { SECOND_MS } from '@hanip/rules';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import useServices from '../hooks/useServices';
 import { affectedBy, keys, refresh } from './keys';
-import { itemsOf, usePages } from './pages';
 
 export const REWARD_REFETCH_MS = 10 * SECOND_MS;
 
 export function useHistory() {
-  return usePages(keys.history, '/visits');
+  const { api } = useServices();
+  return usePages(api, '/visits', { queryKey: keys.history });
 }
 
 export function useVisitSummary() {

@@ -1,19 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient, matchQuery } from '@tanstack/react-query';
+import { matchQuery } from '@tanstack/react-query';
 import { keys } from '../api/keys';
-
-export function createQueryClient() {
-  return new QueryClient({
-    defaultOptions: {
-      // Screens offer a retry; silent ones would stretch a 10 s timeout to most of a minute.
-      queries: { retry: false },
-      // By default a change made offline is sent on reconnect, which would record a visit that
-      // the user was told had failed.
-      mutations: { networkMode: 'always' },
-    },
-  });
-}
 
 // Of all the server's data, only the last map is kept on the phone.
 export function createPersistOptions() {

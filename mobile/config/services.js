@@ -1,9 +1,9 @@
+import { createApiClient, createQueryClient } from '@hanip/client';
 import { persistStore } from 'redux-persist';
-import createApiClient from '../api/client';
 import createStore from '../redux/store';
 import createEndedTokens from './endedTokens';
 import { createI18n } from './i18n';
-import { createPersistOptions, createQueryClient } from './queryClient';
+import { createPersistOptions } from './queryClient';
 import createSession from './session';
 
 // Everything that holds state for one run of the app.
@@ -24,6 +24,11 @@ export default function createServices({ apiUrl, device }) {
     persistOptions: createPersistOptions(),
     endedTokens,
     session,
-    api: createApiClient({ apiUrl, session, i18n }),
+    api: createApiClient({
+      baseURL: apiUrl,
+      i18n,
+      getToken: session.getToken,
+      onTokenRefused: session.expire,
+    }),
   };
 }

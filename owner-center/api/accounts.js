@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { endSession, startSession } from '../config/session';
-import { api, authorization } from './client';
+import { endSession, startSession, useSession } from '../config/session';
+import { api } from './client';
 
 function postAsOwner(path, form) {
   return api.post(path, { ...form, role: 'owner' });
@@ -29,7 +29,7 @@ export function useVerifyCode(purpose) {
 export function useSignOut() {
   return useMutation({
     mutationFn() {
-      const headers = { Authorization: authorization() };
+      const headers = { Authorization: `Bearer ${useSession.getState().token}` };
       endSession();
       return api.post('/auth/logout', {}, { headers });
     },

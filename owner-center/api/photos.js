@@ -1,8 +1,8 @@
+import { AppError } from '@hanip/client';
 import { MAX_PHOTO_SIDE, UPLOAD_TIMEOUT_MS } from '@hanip/rules';
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 import Compressor from 'compressorjs';
 import { api } from './client';
-import { AppError } from './errors';
 
 const UPLOADS = { mutationKey: ['uploads'] };
 

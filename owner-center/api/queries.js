@@ -1,25 +1,18 @@
 // A query's key is its address, so that no list of keys has to be kept in step with the calls.
-import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useRefetchOnEvent, useSocket } from '@hanip/client';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { showErrorToast, showToast } from '../components/Toast';
+import { useSession } from '../config/session';
 import { api } from './client';
+
+// Every key starts with the empty one.
+const ALL_QUERIES = [[]];
 
 export function useRead(path, { params, ...options } = {}) {
   return useQuery({
     queryKey: params ? [path, params] : [path],
     queryFn: ({ signal }) => api.get(path, { params, signal }),
-    ...options,
-  });
-}
-
-// Its data is the items of all the pages loaded so far.
-export function usePages(path, options) {
-  return useInfiniteQuery({
-    queryKey: [path],
-    queryFn: ({ pageParam: cursor, signal }) => api.get(path, { params: { cursor }, signal }),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
     ...options,
   });
 }
@@ -45,4 +38,11 @@ export function useWrite(announcementKey, request) {
   // A form shows its own refusal. A lone button has no place for one.
   const sendOrToast = (values) => send(values).catch(showErrorToast);
   return { isPending, send, sendOrToast };
+}
+
+// Fetches everything on the screen again whenever the server sends the event.
+export function useLiveUpdates(event) {
+  const token = useSession((session) => session.token);
+  const socket = useSocket({ url: '/', token, enabled: Boolean(token) });
+  useRefetchOnEvent(socket, event, ALL_QUERIES);
 }

@@ -1,9 +1,10 @@
+import { usePages } from '@hanip/client';
 import { api } from './client';
-import { usePages, useWrite } from './queries';
+import { useWrite } from './queries';
 import { shopPath } from './shops';
 
 export function useReviews(shopId) {
-  return usePages(shopPath(shopId, '/reviews'));
+  return usePages(api, shopPath(shopId, '/reviews'));
 }
 
 export function useReply(shopId, reviewId) {

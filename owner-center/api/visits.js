@@ -1,13 +1,14 @@
+import { usePages } from '@hanip/client';
 import { rewardExpiresAt } from '@hanip/rules';
 import { useEffect } from 'react';
 import { POLL_MS } from '../config/queryClient';
 import { api } from './client';
-import { usePages, useRead, useWrite } from './queries';
+import { useRead, useWrite } from './queries';
 import { shopPath } from './shops';
 
 // Loads pages by itself until they reach back past every reward that may still be open.
 export function useArrivals(shopId, now) {
-  const query = usePages(shopPath(shopId, '/visits'), { refetchInterval: POLL_MS });
+  const query = usePages(api, shopPath(shopId, '/visits'), { refetchInterval: POLL_MS });
   const { data, hasNextPage, isSuccess, fetchStatus, fetchNextPage } = query;
 
   const isSettled = isSuccess && fetchStatus === 'idle';

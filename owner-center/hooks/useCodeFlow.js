@@ -1,7 +1,7 @@
 import { emailStartSchema } from '@hanip/rules';
 import { useLocation, useNavigate } from 'react-router';
 import { useSendCode, useVerifyCode } from '../api/accounts';
-import useServerForm from './useServerForm';
+import useWebForm from './useWebForm';
 
 // Sign-up and reset both mail a code, then take it with fields of their own. The step is kept in
 // the browser's history, since a phone may reload the tab while the owner reads the mail.
@@ -12,14 +12,14 @@ export default function useCodeFlow({ purpose, schema, defaultValues }) {
   const verifyCode = useVerifyCode(purpose);
   const showStep = (state) => navigate('.', { state, replace: true });
 
-  const emailForm = useServerForm({
+  const emailForm = useWebForm({
     schema: emailStartSchema,
     defaultValues: { email },
     send: sendCode.mutateAsync,
     onSent: (reply, values) => showStep({ email: values.email, isCodeSent: true }),
   });
 
-  const codeForm = useServerForm({
+  const codeForm = useWebForm({
     schema: schema.omit({ email: true }),
     defaultValues: { ...defaultValues, code: '' },
     faultsByCode: { UNAUTHORIZED: { code: 'wrongCode' } },

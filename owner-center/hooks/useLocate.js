@@ -1,6 +1,6 @@
+import { AppError } from '@hanip/client';
 import { MAX_ACCURACY_METRES, SECOND_MS } from '@hanip/rules';
 import { useMutation } from '@tanstack/react-query';
-import { AppError } from '../api/errors';
 
 const OPTIONS = { enableHighAccuracy: true, timeout: 15 * SECOND_MS };
 // About 10 cm.

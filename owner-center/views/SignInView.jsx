@@ -11,14 +11,14 @@ import Form from '../components/forms/Form';
 import Notice from '../components/Notice';
 import PageTitle from '../components/PageTitle';
 import { useSession } from '../config/session';
-import useServerForm from '../hooks/useServerForm';
+import useWebForm from '../hooks/useWebForm';
 
 export default function SignInView() {
   const { t } = useTranslation();
   const { state } = useLocation();
   const expiredOwner = useSession((session) => session.owner);
 
-  const form = useServerForm({
+  const form = useWebForm({
     schema: loginSchema,
     defaultValues: { email: state?.email ?? expiredOwner?.email ?? '', password: '' },
     faultsByCode: { UNAUTHORIZED: { password: 'wrongPassword' } },

@@ -1,4 +1,5 @@
-import { isOfferActive, rewardExpiresAt } from '@hanip/rules';
+import { useTickingNow } from '@hanip/client';
+import { isOfferActive, rewardExpiresAt, SECOND_MS } from '@hanip/rules';
 import { Stack, VisuallyHidden } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { useArrivals } from '../api/visits';
@@ -11,12 +12,11 @@ import Counter from '../components/today/Counter';
 import LiveOffer from '../components/today/LiveOffer';
 import OfferChoices from '../components/today/OfferChoices';
 import useCurrentShop from '../hooks/useCurrentShop';
-import useNow from '../hooks/useNow';
 
 export default function TodayView() {
   const { t } = useTranslation();
   const shop = useCurrentShop();
-  const now = useNow();
+  const now = useTickingNow(5 * SECOND_MS);
   const arrivalsQuery = useArrivals(shop.id, now);
 
   const isOffering = isOfferActive(shop.session, now);

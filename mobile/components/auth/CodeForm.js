@@ -1,3 +1,4 @@
+import { useServerForm } from '@hanip/client';
 import { CODE_LIFETIME_MINUTES } from '@hanip/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,7 +6,6 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { useSendCode, useVerifyCode } from '../../api/accounts';
 import useAnnouncement from '../../hooks/useAnnouncement';
 import useErrorToast from '../../hooks/useErrorToast';
-import useServerForm from '../../hooks/useServerForm';
 import Form from '../form/Form';
 import SubmitButton from '../form/SubmitButton';
 import Row from '../layout/Row';
@@ -39,7 +39,7 @@ export default function CodeForm({ purpose, addressName, defaultValues, start, v
     defaultValues,
     shownFields: sentTo ? names.filter((name) => !start.schema.shape[name]) : names,
     send: sentTo ? verifyCode.mutateAsync : sendFirstCode,
-    unauthorized: { code: 'wrongCode' },
+    faultsByCode: { UNAUTHORIZED: { code: 'wrongCode' } },
   });
 
   async function sendFirstCode() {

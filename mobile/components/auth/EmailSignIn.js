@@ -1,9 +1,9 @@
+import { useServerForm } from '@hanip/client';
 import { loginSchema } from '@hanip/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useLogin } from '../../api/accounts';
-import useServerForm from '../../hooks/useServerForm';
 import { EmailField, PasswordField } from '../form/fields';
 import Form from '../form/Form';
 import SubmitButton from '../form/SubmitButton';
@@ -19,7 +19,7 @@ export default function EmailSignIn() {
     schema: loginSchema,
     defaultValues: { email: '', password: '' },
     send: login.mutateAsync,
-    unauthorized: { password: 'wrongPassword' },
+    faultsByCode: { UNAUTHORIZED: { password: 'wrongPassword' } },
   });
 
   const openWithEmail = (screen) => navigation.navigate(screen, { email: form.getValues('email') });

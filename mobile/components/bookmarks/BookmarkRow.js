@@ -1,8 +1,8 @@
+import { useIsBefore } from '@hanip/client';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useDistanceTo from '../location/useDistanceTo';
 import useFormat from '../../hooks/useFormat';
-import useIsBefore from '../../hooks/useIsBefore';
 import Card from '../Card';
 import Icon from '../Icon';
 import Photo from '../Photo';

@@ -1,7 +1,7 @@
+import { useIsForeground } from '@hanip/client';
 import { createContext, useContext, useEffect, useState } from 'react';
 import { useLocationPermission } from '../../hooks/permissions';
 import useDevice from '../../hooks/useDevice';
-import useIsForeground from '../../hooks/useIsForeground';
 
 const PositionContext = createContext(null);
 

@@ -1,9 +1,9 @@
+import { useNowAtDeadlines } from '@hanip/client';
 import { MAX_MAP_SHOPS } from '@hanip/rules';
 import { useIsFocused } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { useShopsInArea } from '../../api/map';
 import { selectBbox } from '../../redux/slices/map.slice';
-import useNowAtDeadlines from '../../hooks/useNowAtDeadlines';
 
 // The shops that the map shows. Each goes by itself when its offer ends.
 export default function useOfferingShops(category) {

@@ -1,9 +1,9 @@
+import { useServerForm } from '@hanip/client';
 import { REPORT_REASONS, reportSchema } from '@hanip/rules';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReportReview } from '../../api/reviews';
-import useServerForm from '../../hooks/useServerForm';
 import Choice from '../form/Choice';
 import ErrorText from '../form/ErrorText';
 import Form from '../form/Form';

@@ -1,9 +1,8 @@
+import { useIsOnline, useTickingNow } from '@hanip/client';
 import { REQUEST_TIMEOUT_MS } from '@hanip/rules';
 import { useTranslation } from 'react-i18next';
 import { REWARD_REFETCH_MS } from '../../api/visits';
 import useFormat from '../../hooks/useFormat';
-import useIsOnline from '../../hooks/useIsOnline';
-import useTickingNow from '../../hooks/useTickingNow';
 import Tag from '../Tag';
 
 const CONFIRMATION_LASTS_MS = REWARD_REFETCH_MS + REQUEST_TIMEOUT_MS;

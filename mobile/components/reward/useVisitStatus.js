@@ -1,5 +1,5 @@
+import { useNowAtDeadlines } from '@hanip/client';
 import { isReviewable, rewardExpiresAt, visitStatus } from '@hanip/rules';
-import useNowAtDeadlines from '../../hooks/useNowAtDeadlines';
 
 // Turns to expired on time, without waiting to hear it from the server.
 export default function useVisitStatus(visit) {

@@ -1,7 +1,7 @@
+import { useServerForm } from '@hanip/client';
 import { profileSchema } from '@hanip/rules';
 import { useTranslation } from 'react-i18next';
 import { useUpdateMe } from '../../api/accounts';
-import useServerForm from '../../hooks/useServerForm';
 import { NameField } from '../form/fields';
 import Form from '../form/Form';
 import SubmitButton from '../form/SubmitButton';

@@ -1,6 +1,6 @@
+import { useNowAtDeadlines } from '@hanip/client';
 import { MINUTE_MS, timeAfter } from '@hanip/rules';
 import { useTranslation } from 'react-i18next';
-import useNowAtDeadlines from '../../hooks/useNowAtDeadlines';
 import Tag from '../Tag';
 
 export const FEW_LEFT = 5;

@@ -1,8 +1,8 @@
+import { useIsBefore } from '@hanip/client';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import useActiveOffer from './useActiveOffer';
 import useFormat from '../../hooks/useFormat';
-import useIsBefore from '../../hooks/useIsBefore';
 import Button from '../Button';
 import ActionBar from '../layout/ActionBar';
 import Text from '../Text';

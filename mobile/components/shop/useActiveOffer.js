@@ -1,5 +1,5 @@
+import { useNowAtDeadlines } from '@hanip/client';
 import { isOfferActive } from '@hanip/rules';
-import useNowAtDeadlines from '../../hooks/useNowAtDeadlines';
 
 // The shop's offer until the moment it ends, and otherwise null.
 export default function useActiveOffer({ session }) {

@@ -1,5 +1,5 @@
+import { useIsOnline } from '@hanip/client';
 import { useTranslation } from 'react-i18next';
-import useIsOnline from '../../hooks/useIsOnline';
 import Banner from './Banner';
 
 // Says so when the data on screen could not be brought up to date.

@@ -1,5 +1,5 @@
+import { useIsOnline } from '@hanip/client';
 import { useState } from 'react';
-import useIsOnline from '../../hooks/useIsOnline';
 
 // Props for a list. The spinner shows for a pull only, not for refetches in the background.
 export default function usePullToRefresh(queries) {

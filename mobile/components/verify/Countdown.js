@@ -1,7 +1,7 @@
+import { useTickingNow } from '@hanip/client';
 import { SECOND_MS, secondsUntil, timeAfter } from '@hanip/rules';
 import { useState } from 'react';
 import useFormat from '../../hooks/useFormat';
-import useTickingNow from '../../hooks/useTickingNow';
 import DisplayText from '../DisplayText';
 
 export default function Countdown({ seconds }) {

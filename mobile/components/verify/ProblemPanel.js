@@ -1,9 +1,9 @@
+import { useIsOnline } from '@hanip/client';
 import { MAX_DISTANCE_METRES } from '@hanip/rules';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useAnnouncement from '../../hooks/useAnnouncement';
 import useErrorMessage from '../../hooks/useErrorMessage';
-import useIsOnline from '../../hooks/useIsOnline';
 import Button from '../Button';
 import DisplayText from '../DisplayText';
 import Halo from '../Halo';

@@ -1,7 +1,7 @@
+import { AppError } from '@hanip/client';
 import { SECOND_MS } from '@hanip/rules';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import pTimeout from 'p-timeout';
-import { AppError } from '../../api/errors';
 import useDevice from '../../hooks/useDevice';
 
 const TIMEOUT_MS = 15 * SECOND_MS;

@@ -1,9 +1,8 @@
+import { assertOnline, useIsOnline } from '@hanip/client';
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
-import { assertOnline } from '../../api/errors';
 import { useVerifyVisit } from '../../api/visits';
 import useDevice from '../../hooks/useDevice';
-import useIsOnline from '../../hooks/useIsOnline';
 import usePositionFix from './usePositionFix';
 import useScanPermissions from './useScanPermissions';
 

@@ -2,9 +2,10 @@ import { Button, Stack } from '@mantine/core';
 import { mdiAlertCircleOutline, mdiHistory } from '@mdi/js';
 import { FormProvider, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { errorMessage } from '../../config/errorMessages';
 import Notice from '../Notice';
 
-// Draws a form made by useServerForm: its fields, then any refusal, then its button.
+// Draws a form made by useWebForm: its fields, then any refusal, then its button.
 export default function Form({ form, submitLabel, isWaiting = false, children }) {
   const { t } = useTranslation();
   const { errors, isSubmitting } = useFormState({ control: form.methods.control });
@@ -26,7 +27,7 @@ export default function Form({ form, submitLabel, isWaiting = false, children })
         {children}
         {errors.root && (
           <Notice tone="problem" icon={mdiAlertCircleOutline}>
-            {errors.root.message}
+            {errorMessage(errors.root)}
           </Notice>
         )}
         <Button type="submit" loading={isSubmitting} disabled={isWaiting}>

@@ -1,9 +1,9 @@
+import { useIsOnline } from '@hanip/client';
 import { Button, Group, Text } from '@mantine/core';
 import { mdiSyncAlert, mdiWifiOff } from '@mdi/js';
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import useHasFailedRefresh from '../../hooks/useHasFailedRefresh';
-import useIsOnline from '../../hooks/useIsOnline';
 import Icon from '../Icon';
 import colours from '../themes/colours';
 

@@ -1,11 +1,11 @@
 import { Outlet, ScrollRestoration } from 'react-router';
 import useIgnoreDoublePress from '../../hooks/useIgnoreDoublePress';
-import useLiveUpdates from '../../hooks/useLiveUpdates';
+import { useLiveUpdates } from '../../api/queries';
 import Confirmation from '../modals/Confirmation';
 import Toast from '../Toast';
 
 export default function RootFrame() {
-  useLiveUpdates();
+  useLiveUpdates('shop:changed');
   useIgnoreDoublePress();
 
   return (

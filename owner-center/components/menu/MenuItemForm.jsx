@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSaveMenuItem } from '../../api/menu';
 import { useIsUploading } from '../../api/photos';
 import { formatNumber } from '../../config/format';
-import useServerForm from '../../hooks/useServerForm';
+import useWebForm from '../../hooks/useWebForm';
 import Field from '../forms/Field';
 import Form from '../forms/Form';
 import PhotosField from '../forms/PhotosField';
@@ -23,7 +23,7 @@ function valuesOf(item) {
 export default function MenuItemForm({ shop, item, onSaved }) {
   const { t } = useTranslation();
   const isUploading = useIsUploading();
-  const form = useServerForm({
+  const form = useWebForm({
     schema,
     defaultValues: valuesOf(item),
     draftKey: `menu/${shop.id}/${item?.id ?? 'new'}`,

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useChangeSlots } from '../../api/schedule';
-import useServerForm from '../../hooks/useServerForm';
+import useWebForm from '../../hooks/useWebForm';
 import ChipsField from '../forms/ChipsField';
 import Field from '../forms/Field';
 import Form from '../forms/Form';
@@ -21,7 +21,7 @@ export default function RoutineForm({ shop, routine, onSaved }) {
   const changeSlots = useChangeSlots(shop.id);
   const days = WEEKDAYS.map((day) => ({ value: String(day), label: t(`weekdays.${day}`) }));
 
-  const form = useServerForm({
+  const form = useWebForm({
     schema: routineSchema,
     defaultValues: valuesOf(routine ?? { ...AFTERNOON_LULL, menuItemId: shop.menu[0].id }),
     draftKey: `quietHours/${shop.id}/${routine?.id ?? 'new'}`,

@@ -3,13 +3,13 @@ import { Textarea } from '@mantine/core';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useReply } from '../../api/reviews';
-import useServerForm from '../../hooks/useServerForm';
+import useWebForm from '../../hooks/useWebForm';
 import Field from '../forms/Field';
 import Form from '../forms/Form';
 
 export default function ReplyForm({ shop, review, draftKey, onPosted }) {
   const { t } = useTranslation();
-  const form = useServerForm({
+  const form = useWebForm({
     schema: replySchema,
     defaultValues: { text: review.reply ?? '' },
     draftKey,

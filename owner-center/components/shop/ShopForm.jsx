@@ -3,7 +3,7 @@ import { Paper } from '@mantine/core';
 import { mdiSignDirection, mdiStorefrontOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { useIsUploading } from '../../api/photos';
-import useServerForm from '../../hooks/useServerForm';
+import useWebForm from '../../hooks/useWebForm';
 import ChipsField from '../forms/ChipsField';
 import Field from '../forms/Field';
 import Form from '../forms/Form';
@@ -38,7 +38,7 @@ export default function ShopForm({ shop, submitLabel, send, onSent }) {
     });
   }
 
-  const form = useServerForm({
+  const form = useWebForm({
     schema,
     defaultValues: valuesOf(shop),
     draftKey: `shop/${shop?.id ?? 'new'}`,

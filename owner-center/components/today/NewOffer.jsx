@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useStartOffer } from '../../api/offers';
 import { formatLength } from '../../config/format';
-import useServerForm from '../../hooks/useServerForm';
+import useWebForm from '../../hooks/useWebForm';
 import ChipsField from '../forms/ChipsField';
 import Field from '../forms/Field';
 import Form from '../forms/Form';
@@ -15,7 +15,7 @@ const USUAL_MINUTES = [30, 60, 120];
 
 export default function NewOffer({ shop }) {
   const { t } = useTranslation();
-  const form = useServerForm({
+  const form = useWebForm({
     schema: offerFormSchema,
     defaultValues: { menuItemId: shop.menu[0].id, duration: '60', until: '', quantity: '' },
     send: useStartOffer(shop.id).send,

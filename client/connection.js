@@ -1,0 +1,10 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+
+export function useIsOnline() {
+  return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+}
+
+export function useIsForeground() {
+  return useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+}

@@ -1,0 +1,6 @@
+export * from './api.js';
+export * from './clock.js';
+export * from './connection.js';
+export * from './forms.js';
+export * from './live.js';
+export * from './queries.js';

@@ -1,6 +1,0 @@
-import { focusManager } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
-
-export default function useIsForeground() {
-  return useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
-}
