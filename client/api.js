@@ -1,6 +1,7 @@
 import { REQUEST_TIMEOUT_MS } from '@hanip/rules';
 import { onlineManager } from '@tanstack/react-query';
 import axios from 'axios';
+import { correctClock } from './clock.js';
 
 // A failure that screens can word from its code: one of the server's, or one of the client's own.
 export class AppError extends Error {
@@ -33,11 +34,13 @@ export function createApiClient({ baseURL, i18n, getToken, onTokenRefused }) {
     assertOnline();
     request.headers.set('Accept-Language', i18n.language);
     if (getToken()) request.headers.set('Authorization', bearer());
+    request.sentAt = Date.now();
     return request;
   });
 
   api.interceptors.response.use(
     (response) => {
+      correctClock(response.headers.get('Date'), response.config.sentAt);
       // A late reply to the last account must not reach the one that has signed in since.
       if (getToken() && !hasCurrentToken(response.config)) throw new AppError('NO_REPLY');
       return response.data;

@@ -1,3 +1,4 @@
+import { serverNow } from '@hanip/client';
 import dayjs from 'dayjs';
 import 'dayjs/locale/ko';
 import duration from 'dayjs/plugin/duration';
@@ -18,7 +19,7 @@ export default function useFormat() {
   const timeOfDay = (time) => local(time).format('LT').replace(' ', NO_BREAK_SPACE);
 
   function day(time) {
-    const today = dayjs();
+    const today = dayjs(serverNow());
     if (today.isSame(time, 'day')) return t('formats.today');
     if (today.subtract(1, 'day').isSame(time, 'day')) return t('formats.yesterday');
     return local(time).format(today.isSame(time, 'year') ? t('formats.monthAndDay') : 'll');
@@ -35,8 +36,9 @@ export default function useFormat() {
   }
 
   function age(time) {
-    if (dayjs().diff(time, 'minute') < 1) return t('formats.justNow');
-    return dayjs().diff(time, 'day') < 1 ? local(time).fromNow() : day(time);
+    const now = dayjs(serverNow());
+    if (now.diff(time, 'minute') < 1) return t('formats.justNow');
+    return now.diff(time, 'day') < 1 ? local(time).from(now) : day(time);
   }
 
   function distance(exactMetres) {

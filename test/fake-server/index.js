@@ -15,10 +15,23 @@ export class FakeServer {
   records = new Records();
   traffic = new Traffic();
   live = new Live(this.records);
+  // The app and this server share one process, and so one clock. To play a phone that is fast, a
+  // test sets this, and every time in a reply is moved back by it.
+  clockBehindMs = 0;
 
   async start() {
     const { records, traffic, live } = this;
+    const onServerClock = (time) => new Date(time - this.clockBehindMs);
     const app = express()
+      .set('json replacer', function (key, value) {
+        return this[key] instanceof Date ? onServerClock(this[key]).toISOString() : value;
+      })
+      // Node's own Date header would ignore a test's fake timers.
+      .use((request, response, next) => {
+        response.set('Date', onServerClock(Date.now()).toUTCString());
+        response.set('Access-Control-Expose-Headers', 'Date');
+        next();
+      })
       .use(express.json(), traffic.middleware, signInRoutes(records), requireSignIn(records))
       .use(accountRoutes(records), shopRoutes(records), visitRoutes(records), reviewRoutes(records))
       .use(notFound, sendRefusal);

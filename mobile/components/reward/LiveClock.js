@@ -1,4 +1,4 @@
-import { useIsOnline, useTickingNow } from '@hanip/client';
+import { toServerTime, useIsOnline, useTickingNow } from '@hanip/client';
 import { REQUEST_TIMEOUT_MS } from '@hanip/rules';
 import { useTranslation } from 'react-i18next';
 import { REWARD_REFETCH_MS } from '../../api/visits';
@@ -15,7 +15,7 @@ export default function LiveClock({ query }) {
   const isOnline = useIsOnline();
   const now = useTickingNow();
   const hasFailed = !isOnline || query.isError;
-  const isConfirmed = now - query.dataUpdatedAt < CONFIRMATION_LASTS_MS;
+  const isConfirmed = now - toServerTime(query.dataUpdatedAt) < CONFIRMATION_LASTS_MS;
 
   if (hasFailed || !isConfirmed) {
     return (

@@ -1,3 +1,4 @@
+import { serverNow } from '@hanip/client';
 import {
   findEndProblem,
   MAX_OFFER_MS,
@@ -26,7 +27,7 @@ function nextClockTime(clockTime, now) {
 
 // Stops a minute short of the limit, which a clock slightly ahead of the server's would pass.
 export function endAfterMinutes(minutes) {
-  return timeAfter(new Date(), Math.min(minutes * MINUTE_MS, MAX_OFFER_MS - MINUTE_MS));
+  return timeAfter(serverNow(), Math.min(minutes * MINUTE_MS, MAX_OFFER_MS - MINUTE_MS));
 }
 
 export function plannedMinutes({ startedAt, endsAt }) {
@@ -34,12 +35,13 @@ export function plannedMinutes({ startedAt, endsAt }) {
 }
 
 function endOf({ duration, until }) {
-  return duration === UNTIL ? nextClockTime(until, new Date()) : endAfterMinutes(Number(duration));
+  return duration === UNTIL ? nextClockTime(until, serverNow()) : endAfterMinutes(Number(duration));
 }
 
 function hasUsableEnd(values) {
   if (values.duration === UNTIL && values.until === '') return false;
-  return findEndProblem({ startedAt: new Date(), endsAt: endOf(values) }) === null;
+  const now = serverNow();
+  return findEndProblem({ startedAt: now, endsAt: endOf(values) }, now) === null;
 }
 
 export const offerFormSchema = newOfferSchema

@@ -9,7 +9,7 @@ export function configureHttp(app, settings) {
   app.set('trust proxy', settings.TRUST_PROXY);
   app.set('etag', false);
   app.use(logRequests, helmet(), compression(), forbidCaching);
-  app.enableCors({ origin: settings.CORS_ORIGINS, exposedHeaders: ['Retry-After'] });
+  app.enableCors({ origin: settings.CORS_ORIGINS, exposedHeaders: ['Date', 'Retry-After'] });
   app.use('/owner-center', ownerCenter);
   app.useBodyParser('json', { limit: '100kb' });
   app.useGlobalPipes(validationPipe);
