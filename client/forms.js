@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
+import { useResetOnReconnect } from './connection.js';
 
 // A form that is checked against a schema and then sent. A refusal shows beside the fields that it
 // names, or that `faultsByCode` names for it, as in { UNAUTHORIZED: { code: 'wrongCode' } }.
@@ -12,7 +13,8 @@ export function useServerForm({
   shownFields = Object.keys(defaultValues),
 }) {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
-  const { isSubmitting } = form.formState;
+  const { errors, isSubmitting } = form.formState;
+  useResetOnReconnect({ error: errors.root, reset: () => form.clearErrors('root') });
 
   function showFailure({ code, details }) {
     const faults = faultsByCode[code] ?? details?.fields ?? {};
