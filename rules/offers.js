@@ -1,8 +1,13 @@
 import { MAX_OFFER_MS } from './limits.js';
 
-// An offer is over at its endsAt, whether or not its status has been flipped yet.
+// An offer is over at its endsAt, even before the server's job stores its status as ended.
 export function isOfferActive(offer, now = new Date()) {
   return offer?.status === 'active' && new Date(offer.endsAt) > now;
+}
+
+// The offer's last item is gone, and it would otherwise still be on.
+export function isSoldOut(offer, now = new Date()) {
+  return offer?.remaining === 0 && new Date(offer.endsAt) > now;
 }
 
 // Names what is wrong with an offer's end, or gives null.

@@ -1,15 +1,15 @@
 import { metresBetween } from './geo.js';
 import { MAX_ACCURACY_METRES, MAX_DISTANCE_METRES } from './limits.js';
-import { isOfferActive } from './offers.js';
+import { isOfferActive, isSoldOut } from './offers.js';
 import { idField } from './schemas/fields.js';
 import { secondsUntil } from './time.js';
-import { standingAfter } from './visits.js';
+import { cooldownAfterVisit } from './visits.js';
 
-const REFUSALS = {
-  WRONG_SHOP: { status: 422, message: 'Wrong shop code.' },
-  SESSION_ENDED: { status: 409, message: 'Service ended.' },
-  TOO_FAR: { status: 422, message: 'Too far away.' },
-  COOLDOWN: { status: 409, message: 'You verified at this shop less than 6 hours ago.' },
+const REFUSAL_MESSAGES = {
+  WRONG_SHOP: 'Wrong shop code.',
+  SESSION_ENDED: 'Service ended.',
+  TOO_FAR: 'Too far away.',
+  COOLDOWN: 'You verified at this shop less than 6 hours ago.',
 };
 
 export function formatQrPayload({ shopId, secret }) {
@@ -26,16 +26,22 @@ export function isAccurate({ accuracy }) {
   return accuracy !== null && accuracy <= MAX_ACCURACY_METRES;
 }
 
-// Gives the first reason to refuse a visit, as the reply's status and body, or null to accept it.
+// Gives the first reason to refuse a visit, as { code, message, details }, or null to accept it.
+// `offer` is the shop's latest, whether or not it is still on.
 export function findRefusal(attempt, { shop, qr, offer, lastVisit }, now = new Date()) {
-  const { cooldownEndsAt, openVisitId } = standingAfter(lastVisit, now);
-  const refuse = (code, details) => {
-    const { status, message } = REFUSALS[code];
-    return { status, body: { code, message, openVisitId, ...details } };
-  };
+  const { cooldownEndsAt, openVisitId } = cooldownAfterVisit(lastVisit, now);
+  // The name of a shop that was never approved isn't public yet.
+  const shopName = shop.wasApproved ? shop.name : null;
+  const refuse = (code, details) => ({
+    code,
+    message: REFUSAL_MESSAGES[code],
+    details: { shopName, openVisitId, ...details },
+  });
 
   if (attempt.qrPayload !== formatQrPayload(qr)) return refuse('WRONG_SHOP');
-  if (!isOfferActive(offer, now)) return refuse('SESSION_ENDED');
+  if (!isOfferActive(offer, now)) {
+    return refuse('SESSION_ENDED', { soldOut: isSoldOut(offer, now) });
+  }
 
   const metresTooFar = metresBetween(attempt, shop) - MAX_DISTANCE_METRES;
   if (!isAccurate(attempt)) {

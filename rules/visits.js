@@ -5,7 +5,7 @@ export function rewardExpiresAt(visit) {
   return timeAfter(visit.verifiedAt, REWARD_LIFETIME_MS);
 }
 
-// A visit reads as expired at once, whether or not its status has been flipped yet.
+// A visit reads as expired after 2 hours, even before the server's job stores that status.
 export function visitStatus(visit, now = new Date()) {
   const isOverdue = visit.status === 'verified' && rewardExpiresAt(visit) <= now;
   return isOverdue ? 'expired' : visit.status;
@@ -15,8 +15,9 @@ export function isReviewable(visit, now = new Date()) {
   return visitStatus(visit, now) !== 'expired' && !visit.reviewRemoved;
 }
 
-// What a customer's latest visit to a shop, if there is one, means for them now.
-export function standingAfter(lastVisit, now = new Date()) {
+// From a customer's latest visit to a shop, if any: when they may verify there again, and the
+// visit's id while its reward can still be collected.
+export function cooldownAfterVisit(lastVisit, now = new Date()) {
   if (!lastVisit) return { cooldownEndsAt: null, openVisitId: null };
 
   const cooldownEndsAt = timeAfter(lastVisit.verifiedAt, VISIT_COOLDOWN_MS);

@@ -20,7 +20,8 @@ function refusalOf({ metresAway = 0, offer, lastVisit, ...changes } = {}) {
     offer: offer === undefined ? { status: 'active', endsAt: '2027-03-01T13:00:00Z' } : offer,
     lastVisit,
   };
-  return findRefusal(attempt, facts, NOON)?.body ?? null;
+  const refusal = findRefusal(attempt, facts, NOON);
+  return refusal && { code: refusal.code, ...refusal.details };
 }
 
 function visitAt(verifiedAt) {
@@ -77,6 +78,14 @@ describe('refuses', () => {
     ['an offer exactly at its end', { status: 'active', endsAt: '2027-03-01T12:00:00Z' }],
   ])('%s as ended', (_, offer) => {
     expect(refusalOf({ offer }).code).toBe('SESSION_ENDED');
+  });
+
+  test.each([
+    [0, '2027-03-01T13:00:00Z', true],
+    [0, '2027-03-01T12:00:00Z', false],
+    [3, '2027-03-01T13:00:00Z', false],
+  ])('an ended offer with %i left until %s, with soldOut: %s', (remaining, endsAt, soldOut) => {
+    expect(refusalOf({ offer: { status: 'ended', remaining, endsAt } }).soldOut).toBe(soldOut);
   });
 
   test('a millimetre past 100 m as too far', () => {

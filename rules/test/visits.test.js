@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { isReviewable, rewardExpiresAt, standingAfter, visitStatus } from '../index.js';
+import { isReviewable, rewardExpiresAt, cooldownAfterVisit, visitStatus } from '../index.js';
 
 function noonVisit(status) {
   return { id: 'visit-1', status, verifiedAt: '2027-03-01T12:00:00Z' };
@@ -35,7 +35,7 @@ test("a visit whose review the operator removed can't be reviewed again", () => 
 });
 
 test('a customer who never visited has no cooldown and no open visit', () => {
-  expect(standingAfter(null)).toEqual({ cooldownEndsAt: null, openVisitId: null });
+  expect(cooldownAfterVisit(null)).toEqual({ cooldownEndsAt: null, openVisitId: null });
 });
 
 test.each([
@@ -43,6 +43,6 @@ test.each([
   ['redeemed', '13:00', { cooldownEndsAt: at('18:00'), openVisitId: null }],
   ['verified', '17:59:59.999', { cooldownEndsAt: at('18:00'), openVisitId: null }],
   ['verified', '18:00', { cooldownEndsAt: null, openVisitId: null }],
-])("a customer's standing after a %s noon visit, at %s", (stored, time, standing) => {
-  expect(standingAfter(noonVisit(stored), at(time))).toEqual(standing);
+])("a customer's cooldown after a %s noon visit, at %s", (stored, time, cooldown) => {
+  expect(cooldownAfterVisit(noonVisit(stored), at(time))).toEqual(cooldown);
 });

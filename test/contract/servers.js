@@ -25,6 +25,11 @@ function realServer() {
       await shop.change({ photoKeys: [key] });
       return key;
     },
+    async addItemPhoto(shop) {
+      const photoKey = await shop.owner.uploadedPhoto();
+      await bodyOf(shop.owner.patch(shop.menuItemPath, { photoKey }));
+      return photoKey;
+    },
     replyTo: (review, shop, text) =>
       bodyOf(shop.owner.put(`${shop.path}/reviews/${review.id}/reply`, { text })),
   };
@@ -61,6 +66,10 @@ function fakeServer() {
     async addShopPhoto(shop) {
       shop.photoKeys = [records.addPhoto(null, await jpeg())];
       return shop.photoKeys[0];
+    },
+    async addItemPhoto({ menuItem }) {
+      menuItem.photoKey = records.addPhoto(null, await jpeg());
+      return menuItem.photoKey;
     },
     replyTo({ id }, _shop, text) {
       findById(records.reviews, id).reply = text;

@@ -65,6 +65,7 @@ export class Records {
       photoKeys: [],
       menu: [{ id: randomUUID(), name: 'Americano', priceKrw: 4500 }],
       secret: randomUUID(),
+      wasApproved: true,
       offer: null,
       ...changes,
     });
@@ -101,18 +102,24 @@ export class Records {
       user,
       shop,
       serviceItemName: shop.offer?.serviceItemName ?? shop.menu[0].name,
-      priceKrw: shop.menu[0].priceKrw,
+      priceKrw: shop.offer?.priceKrw ?? shop.menu[0].priceKrw,
       code: randomDigits(STAFF_CODE_DIGITS),
       status: 'verified',
       verifiedAt: new Date(),
       redeemedAt: null,
+      redeemedBy: null,
       reviewRemoved: false,
       ...changes,
     });
   }
 
   addRedeemedVisit(user, shop, changes) {
-    return this.addVisit(user, shop, { status: 'redeemed', redeemedAt: new Date(), ...changes });
+    return this.addVisit(user, shop, {
+      status: 'redeemed',
+      redeemedAt: new Date(),
+      redeemedBy: 'customer',
+      ...changes,
+    });
   }
 
   // Gives the key.

@@ -1,4 +1,4 @@
-import { isReviewable, rewardExpiresAt, standingAfter, visitStatus } from '@hanip/rules';
+import { isReviewable, rewardExpiresAt, cooldownAfterVisit, visitStatus } from '@hanip/rules';
 import { activeOfferOf, ratingOf, reviewOf, visitsOf } from './queries.js';
 
 const photoUrl = (key) => `/media/${key}`;
@@ -15,10 +15,13 @@ function shopBasics(records, shop) {
 
 export function pinReply(records, shop) {
   const offer = activeOfferOf(shop);
+  const item = shop.menu.find(({ id }) => id === offer?.menuItemId);
   return {
     ...shopBasics(records, shop),
     photoUrl: thumbUrl(shop.photoKeys[0]),
     serviceItemName: offer?.serviceItemName ?? null,
+    priceKrw: offer?.priceKrw ?? null,
+    itemPhotoUrl: thumbUrl(item?.photoKey),
     endsAt: offer?.endsAt ?? null,
     remaining: offer?.remaining ?? null,
   };
@@ -29,11 +32,16 @@ export function shopReply(records, shop, user) {
   const reviewable = visits.find((visit) => isReviewable(visit) && !reviewOf(records, visit));
   return {
     ...shopBasics(records, shop),
-    ...standingAfter(visits[0]),
+    ...cooldownAfterVisit(visits[0]),
     addressText: shop.addressText,
     regionId: records.region.id,
     photoUrls: shop.photoKeys.map(photoUrl),
-    menu: shop.menu.map((item) => ({ ...item, shopId: shop.id, photoKey: null, photoUrl: null })),
+    menu: shop.menu.map((item) => ({
+      ...item,
+      shopId: shop.id,
+      photoKey: item.photoKey ?? null,
+      photoUrl: thumbUrl(item.photoKey),
+    })),
     session: activeOfferOf(shop),
     bookmarked: user.bookmarks.has(shop),
     reviewableVisitId: reviewable?.id ?? null,
@@ -69,11 +77,13 @@ export function visitReply(records, visit) {
     shopName: shop.name,
     photoUrl: thumbUrl(shop.photoKeys[0]),
     serviceItemName,
+    priceKrw: visit.priceKrw,
     code,
     status: visitStatus(visit),
     verifiedAt,
     expiresAt: rewardExpiresAt(visit),
     redeemedAt,
+    redeemedBy: visit.redeemedBy,
     review: review && reviewBasics(review),
     reviewRemoved,
   };

@@ -28,7 +28,7 @@ export class HistoryService {
   }
 
   async redeem(userId, id) {
-    await this.visits.redeem({ id, userId });
+    await this.visits.redeem({ id, userId }, 'customer');
     return this.get(userId, id);
   }
 

@@ -1,4 +1,4 @@
-import { standingAfter } from '@hanip/rules';
+import { cooldownAfterVisit } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { BookmarksService } from '../bookmarks/bookmarks.service.js';
@@ -30,7 +30,7 @@ export class ShopDetailService {
       menu: menu.map(presentMenuItem),
       session: await this.offers.current(shopId),
       bookmarked: await this.bookmarks.has(userId, shopId),
-      ...standingAfter(await this.visits.findLatest(userId, shopId)),
+      ...cooldownAfterVisit(await this.visits.findLatest(userId, shopId)),
       reviewableVisitId: await this.findReviewableVisitId(userId, shopId),
     };
   }

@@ -13,6 +13,7 @@ export const Offer = new EntitySchema({
     menuItemId: { type: 'uuid', nullable: true },
     serviceItemName: { type: 'text' },
     priceKrw: { type: 'integer' },
+    itemPhotoKey: { type: 'uuid', nullable: true },
     quantity: { type: 'integer', nullable: true },
     remaining: { type: 'integer', nullable: true },
     status: { type: 'text' },

@@ -29,9 +29,9 @@ export class OffersService {
     return presentOffer(await this.database.manager.findOneBy(Offer, activeAt(shopId)));
   }
 
-  async latest(shopId) {
+  async latest(shopId, manager = this.database.manager) {
     const options = { where: { shopId }, order: { startedAt: 'DESC' } };
-    return presentOffer(await this.database.manager.findOne(Offer, options));
+    return presentOffer(await manager.findOne(Offer, options));
   }
 
   lockActive(manager, shopId) {
@@ -100,6 +100,7 @@ export class OffersService {
       menuItemId,
       serviceItemName: item.name,
       priceKrw: item.priceKrw,
+      itemPhotoKey: item.photoKey,
       quantity,
       remaining: quantity,
       status: 'active',

@@ -4,6 +4,7 @@ import { DataSource } from 'typeorm';
 import { AppError, limitReached, notFound } from '../common/errors.js';
 import { isForeignKeyViolation } from '../database/database-errors.js';
 import { PhotosService } from '../media/photos.service.js';
+import { Offer } from '../offers/offer.entity.js';
 import { MenuItem } from './menu-item.entity.js';
 import { presentOwnMenuItem } from './present-shop.js';
 import { ShopsService } from './shops.service.js';
@@ -56,6 +57,7 @@ export class MenuService {
     return this.database.transaction(async (manager) => {
       const shop = await this.shops.lock(manager, ownShop);
       const item = await this.getItem(manager, shop, itemId);
+      await setOfferPhoto(manager, { ...item, photoKey: null });
       await manager.delete(MenuItem, item.id).catch((error) => {
         if (!isForeignKeyViolation(error)) throw error;
         throw new AppError('ITEM_IN_USE', 'The weekly quiet hours give this item away.');
@@ -68,6 +70,15 @@ export class MenuService {
     const item = await manager.save(MenuItem, fields);
     const keys = item.photoKey ? [item.photoKey] : [];
     await this.photos.attach(manager, { holderId: item.id, uploaderId: shop.ownerId, keys });
+    await setOfferPhoto(manager, item);
     return presentOwnMenuItem(item);
   }
+}
+
+function setOfferPhoto(manager, { id, shopId, photoKey }) {
+  return manager.update(
+    Offer,
+    { shopId, menuItemId: id, status: 'active' },
+    { itemPhotoKey: photoKey },
+  );
 }

@@ -9,5 +9,7 @@ export const SHOP_CARD_COLUMNS = `
   shop.rating_avg AS "ratingAvg",
   shop.rating_count AS "ratingCount",
   offer.service_item_name AS "serviceItemName",
+  offer.price_krw AS "priceKrw",
+  '/media/' || offer.item_photo_key || '/thumb' AS "itemPhotoUrl",
   to_char(offer.ends_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "endsAt",
   offer.remaining`;

@@ -25,7 +25,7 @@ export class CounterService {
   async handOver(ownShop, visitId) {
     const shop = await this.shops.get(ownShop);
     const whichVisit = { id: visitId, shopId: shop.id };
-    await this.visits.redeem(whichVisit);
+    await this.visits.redeem(whichVisit, 'shop');
     return presentArrival(await this.arrivalsWhere(whichVisit).getOne());
   }
 

@@ -2,7 +2,7 @@ import { rewardExpiresAt, visitStatus } from '@hanip/rules';
 import { thumbUrl } from '../media/photo-urls.js';
 
 function presentReward(visit) {
-  const { id, serviceItemName, code, verifiedAt, redeemedAt } = visit;
+  const { id, serviceItemName, code, verifiedAt, redeemedAt, redeemedBy } = visit;
   const expiresAt = rewardExpiresAt(visit);
   return {
     id,
@@ -12,6 +12,7 @@ function presentReward(visit) {
     verifiedAt,
     expiresAt,
     redeemedAt,
+    redeemedBy,
   };
 }
 
@@ -22,6 +23,7 @@ export function presentVisit(visit, shop, review = null) {
     shopId: shop.id,
     shopName: shop.name,
     photoUrl: thumbUrl(shop.photoKeys[0]),
+    priceKrw: visit.priceKrw,
     review,
     reviewRemoved: visit.reviewRemoved,
   };

@@ -49,12 +49,14 @@ export class VerificationService {
     // With the user locked, a double tap waits here, and then finds the first tap's visit.
     await this.users.lock(manager, userId);
     const shop = await this.shops.lock(manager, { id: attempt.shopId });
-    const offer = await this.offers.lockActive(manager, shop.id);
+    const offer =
+      (await this.offers.lockActive(manager, shop.id)) ??
+      (await this.offers.latest(shop.id, manager));
     const qr = await manager.findOneBy(ShopQr, { shopId: shop.id });
     const lastVisit = await this.visits.findLatest(userId, shop.id, manager);
 
     const refusal = findRefusal(attempt, { shop, qr, offer, lastVisit });
-    if (refusal) throw new AppError(refusal.body.code, refusal.body.message, refusal.body);
+    if (refusal) throw new AppError(refusal.code, refusal.message, refusal.details);
 
     await this.offers.takeOneItem(manager, offer);
     const visit = await manager.save(Visit, {

@@ -15,6 +15,7 @@ export const Visit = new EntitySchema({
     status: { type: 'text' },
     verifiedAt: { type: 'timestamptz', precision: 3 },
     redeemedAt: { type: 'timestamptz', nullable: true },
+    redeemedBy: { type: 'text', nullable: true },
     reviewRemoved: { type: 'boolean', default: false },
     lat: { type: 'double precision', nullable: true, select: false },
     lng: { type: 'double precision', nullable: true, select: false },

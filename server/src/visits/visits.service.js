@@ -1,4 +1,4 @@
-import { standingAfter } from '@hanip/rules';
+import { cooldownAfterVisit } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { AppError, notFound } from '../common/errors.js';
@@ -27,12 +27,12 @@ export class VisitsService {
   }
 
   // Redeeming twice changes nothing, since the customer and the staff may both press.
-  async redeem(whichVisit) {
+  async redeem(whichVisit, redeemedBy) {
     const { manager } = this.database;
     const { affected } = await manager.update(
       Visit,
       { ...whichVisit, ...whereRewardIsOpen() },
-      { status: 'redeemed', redeemedAt: new Date() },
+      { status: 'redeemed', redeemedAt: new Date(), redeemedBy },
     );
 
     const visit = await manager.findOneBy(Visit, whichVisit);
@@ -48,7 +48,7 @@ export class VisitsService {
   // When the last of the customer's cooldowns ends, or null if none is running.
   async lastCooldownEnd(manager, userId) {
     const lastVisit = await manager.findOne(Visit, { where: { userId }, order: NEWEST_FIRST });
-    return standingAfter(lastVisit).cooldownEndsAt;
+    return cooldownAfterVisit(lastVisit).cooldownEndsAt;
   }
 
   async anonymise(manager, userId) {

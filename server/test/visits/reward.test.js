@@ -24,7 +24,12 @@ describe('marking a reward received', () => {
     const reply = await redeem();
 
     expect(reply.status).toBe(200);
-    expect(reply.body).toEqual({ ...visit, status: 'redeemed', redeemedAt: expect.any(String) });
+    expect(reply.body).toEqual({
+      ...visit,
+      status: 'redeemed',
+      redeemedAt: expect.any(String),
+      redeemedBy: 'customer',
+    });
   });
 
   test('twice changes nothing', async () => {

@@ -4,6 +4,8 @@ import { pageOf, qrOf, visitsOf } from '../queries.js';
 import { findById, parse, refuse } from '../refusals.js';
 import { visitReply } from '../replies.js';
 
+const REFUSAL_STATUSES = { WRONG_SHOP: 422, SESSION_ENDED: 409, TOO_FAR: 422, COOLDOWN: 409 };
+
 export function visitRoutes(records) {
   const router = Router();
 
@@ -13,7 +15,7 @@ export function visitRoutes(records) {
     const { offer } = shop;
     const lastVisit = visitsOf(records, user).find((visit) => visit.shop === shop);
     const refusal = findRefusal(attempt, { shop, qr: qrOf(shop), offer, lastVisit });
-    if (refusal) refuse(refusal.status, refusal.body.code, refusal.body);
+    if (refusal) refuse(REFUSAL_STATUSES[refusal.code], refusal.code, refusal.details);
 
     if (offer.remaining !== null) offer.remaining -= 1;
     if (offer.remaining === 0) records.endOffer(shop);
@@ -45,6 +47,7 @@ export function visitRoutes(records) {
     if (visitStatus(visit) === 'expired') refuse(409, 'VISIT_EXPIRED');
     visit.status = 'redeemed';
     visit.redeemedAt ??= new Date();
+    visit.redeemedBy ??= 'customer';
     response.json(visitReply(records, visit));
   });
 
