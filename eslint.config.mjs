@@ -3,7 +3,7 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 
-const PRODUCTS = ['mobile', 'server/src', 'owner-center'];
+const PRODUCTS = ['mobile', 'server/src', 'web'];
 const TOOLING = ['dev', 'test', 'bench', 'server/test'];
 
 const NATIVE_MODULES = [
@@ -81,7 +81,7 @@ export default defineConfig([
     rules: { 'no-restricted-imports': ['error', { paths: NATIVE_MODULES, patterns: [ADAPTERS] }] },
   },
   {
-    files: ['{mobile,owner-center}/{views,components}/**'],
+    files: ['{mobile,web/*}/{views,components}/**'],
     rules: {
       'no-restricted-imports': ['error', { paths: NATIVE_MODULES, patterns: [ADAPTERS, AXIOS] }],
     },

@@ -4,7 +4,7 @@ import express from 'express';
 import helmet from 'helmet';
 import { randomSecret } from '../common/random.js';
 
-const BUILD_FOLDER = path.join(import.meta.dirname, '../../../owner-center/dist');
+const BUILD_FOLDER = path.join(import.meta.dirname, '../../../web/owner-center/dist');
 
 // Mantine writes its theme into <style> tags, which the page's nonce lets through.
 const strictPolicy = helmet.contentSecurityPolicy({

@@ -1,15 +1,26 @@
 import AxeBuilder from '@axe-core/playwright';
-import en from '../../../owner-center/locales/en.json' with { type: 'json' };
-import ko from '../../../owner-center/locales/ko.json' with { type: 'json' };
+import en from '../../../web/owner-center/locales/en.json' with { type: 'json' };
+import ko from '../../../web/owner-center/locales/ko.json' with { type: 'json' };
+import sharedEn from '../../../web/shared/locales/en.json' with { type: 'json' };
+import sharedKo from '../../../web/shared/locales/ko.json' with { type: 'json' };
 import { SCREENS } from './support/screens.js';
 import { expect, test } from './support/test.js';
 
 const SMALL_PHONE = { width: 320, height: 640 };
 const DESKTOP = { width: 1280, height: 800 };
 
+function mergeTexts(shared, own) {
+  const texts = { ...shared };
+  for (const group of Object.keys(own)) texts[group] = { ...shared[group], ...own[group] };
+  return texts;
+}
+
+const ENGLISH = mergeTexts(sharedEn, en);
+const KOREAN = mergeTexts(sharedKo, ko);
+
 const BROWSERS = [
-  { name: 'a small phone in English', viewport: SMALL_PHONE, locale: 'en-US', text: en },
-  { name: 'a desktop in Korean', viewport: DESKTOP, locale: 'ko-KR', text: ko },
+  { name: 'a small phone in English', viewport: SMALL_PHONE, locale: 'en-US', text: ENGLISH },
+  { name: 'a desktop in Korean', viewport: DESKTOP, locale: 'ko-KR', text: KOREAN },
 ];
 
 // Runs in the page. A chip's input is invisible, and its label is what gets pressed.

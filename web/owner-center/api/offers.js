@@ -1,0 +1,17 @@
+import { api } from '../../shared/api/client';
+import { useWrite } from '../../shared/api/queries';
+import { shopPath } from './shops';
+
+export function useStartOffer(shopId) {
+  return useWrite('news.offerStarted', (offer) => api.post(shopPath(shopId, '/session'), offer));
+}
+
+export function useExtendOffer(shopId) {
+  return useWrite('news.offerExtended', (endsAt) =>
+    api.patch(shopPath(shopId, '/session'), { endsAt }),
+  );
+}
+
+export function useEndOffer(shopId) {
+  return useWrite('news.offerEnded', () => api.delete(shopPath(shopId, '/session')));
+}

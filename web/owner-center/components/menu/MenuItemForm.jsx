@@ -1,0 +1,54 @@
+import { menuItemSchema, photoKeysField } from '@hanip/rules';
+import { mdiCurrencyKrw, mdiSilverwareForkKnife } from '@mdi/js';
+import { useTranslation } from 'react-i18next';
+import Field from '../../../shared/components/forms/Field';
+import Form from '../../../shared/components/forms/Form';
+import useWebForm from '../../../shared/components/forms/useWebForm';
+import { formatNumber } from '../../../shared/config/format';
+import { useSaveMenuItem } from '../../api/menu';
+import { useIsUploading } from '../../api/photos';
+import PhotosField from '../forms/PhotosField';
+
+const schema = menuItemSchema
+  .extend({ photoKeys: photoKeysField(1) })
+  .transform(({ photoKeys, ...fields }) => ({ ...fields, photoKey: photoKeys[0] ?? null }));
+
+function valuesOf(item) {
+  if (!item) return { name: '', priceKrw: '', photoKeys: [] };
+  const photoKeys = item.photoKey ? [item.photoKey] : [];
+  return { name: item.name, priceKrw: formatNumber(item.priceKrw), photoKeys };
+}
+
+// With no item, it adds a new one.
+export default function MenuItemForm({ shop, item, onSaved }) {
+  const { t } = useTranslation();
+  const isUploading = useIsUploading();
+  const form = useWebForm({
+    schema,
+    defaultValues: valuesOf(item),
+    draftKey: `menu/${shop.id}/${item?.id ?? 'new'}`,
+    isAdding: !item,
+    send: useSaveMenuItem(shop.id, item?.id).send,
+    onSent: onSaved,
+  });
+
+  return (
+    <Form form={form} submitLabel={t('common.save')} isWaiting={isUploading}>
+      <Field
+        name="name"
+        label={t('menu.name')}
+        icon={mdiSilverwareForkKnife}
+        autoComplete="off"
+        data-autofocus
+      />
+      <Field
+        name="priceKrw"
+        label={t('menu.price')}
+        icon={mdiCurrencyKrw}
+        inputMode="numeric"
+        autoComplete="off"
+      />
+      <PhotosField label={t('menu.photo')} max={1} />
+    </Form>
+  );
+}

@@ -1,0 +1,37 @@
+import { Button, Text } from '@mantine/core';
+import { useTranslation } from 'react-i18next';
+import { askToConfirm } from '../../../shared/components/modals/Confirmation';
+import Section from '../../../shared/components/Section';
+import { formatDate } from '../../../shared/config/format';
+import { useRotateQr } from '../../api/qr';
+
+export default function ReplaceCode({ shop, qr }) {
+  const { t } = useTranslation();
+  const rotateQr = useRotateQr(shop.id);
+
+  async function confirmRotation() {
+    const isConfirmed = await askToConfirm({
+      title: t('poster.replaceTitle'),
+      message: t('poster.replaceWarning'),
+      action: t('poster.replace'),
+    });
+    if (isConfirmed) rotateQr.sendOrToast();
+  }
+
+  return (
+    <Section title={t('poster.copiedTitle')}>
+      <Text size="sm" c="dimmed" mb="sm">
+        {t('poster.copied', { date: formatDate(qr.rotatedAt) })}
+      </Text>
+      <Button
+        variant="default"
+        size="sm"
+        fullWidth
+        loading={rotateQr.isPending}
+        onClick={confirmRotation}
+      >
+        {t('poster.replace')}
+      </Button>
+    </Section>
+  );
+}

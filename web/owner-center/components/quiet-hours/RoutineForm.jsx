@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import ChipsField from '../../../shared/components/forms/ChipsField';
+import Field from '../../../shared/components/forms/Field';
+import Form from '../../../shared/components/forms/Form';
+import useWebForm from '../../../shared/components/forms/useWebForm';
+import { useChangeSlots } from '../../api/schedule';
+import FreeItemField from '../forms/FreeItemField';
+import QuantityField from '../forms/QuantityField';
+import classes from './RoutineForm.module.css';
+import { routineSchema, slotsWith, slotsWithout, WEEKDAYS } from './routines';
+
+const AFTERNOON_LULL = { weekdays: [], start: '15:00', end: '17:00', quantity: null };
+
+function valuesOf({ weekdays, start, end, menuItemId, quantity }) {
+  return { weekdays: weekdays.map(String), start, end, menuItemId, quantity: `${quantity ?? ''}` };
+}
+
+// With no routine, it adds a new one.
+export default function RoutineForm({ shop, routine, onSaved }) {
+  const { t } = useTranslation();
+  const changeSlots = useChangeSlots(shop.id);
+  const days = WEEKDAYS.map((day) => ({ value: String(day), label: t(`weekdays.${day}`) }));
+
+  const form = useWebForm({
+    schema: routineSchema,
+    defaultValues: valuesOf(routine ?? { ...AFTERNOON_LULL, menuItemId: shop.menu[0].id }),
+    draftKey: `quietHours/${shop.id}/${routine?.id ?? 'new'}`,
+    send: (edited) => changeSlots.send((slots) => slotsWith(edited, slotsWithout(routine, slots))),
+    onSent: onSaved,
+  });
+
+  return (
+    <Form form={form} submitLabel={t('common.save')}>
+      <ChipsField
+        name="weekdays"
+        label={t('quietHours.days')}
+        options={days}
+        className={classes.days}
+      />
+      <div className={classes.times}>
+        <Field name="start" type="time" label={t('quietHours.start')} />
+        <Field name="end" type="time" label={t('quietHours.end')} />
+      </div>
+      <FreeItemField menu={shop.menu} />
+      <QuantityField />
+    </Form>
+  );
+}

@@ -1,0 +1,78 @@
+import { MAX_REVIEW_PHOTOS } from '@hanip/rules';
+import {
+  AspectRatio,
+  Avatar,
+  Group,
+  Image,
+  Paper,
+  SimpleGrid,
+  Spoiler,
+  Stack,
+  Text,
+} from '@mantine/core';
+import { mdiCheckDecagram } from '@mdi/js';
+import { useTranslation } from 'react-i18next';
+import Stars from '../../../shared/components/Stars';
+import Tag from '../../../shared/components/Tag';
+import { formatDate } from '../../../shared/config/format';
+import Reply from './Reply';
+
+// Eight lines.
+const FOLDED_HEIGHT = 160;
+
+export default function ReviewCard({ shop, review }) {
+  const { t } = useTranslation();
+  const [initial] = review.authorName;
+
+  return (
+    <Paper component="article" aria-label={review.authorName} p="md">
+      <Stack gap="xs">
+        <Group gap="sm" wrap="nowrap">
+          <Avatar color="brand" size={44} aria-hidden>
+            {initial}
+          </Avatar>
+          <div>
+            <Text fw={700}>{review.authorName}</Text>
+            <Group gap={6}>
+              <Stars rating={review.stars} />
+              <Text size="xs" c="dimmed">
+                {formatDate(review.createdAt)}
+              </Text>
+            </Group>
+          </div>
+        </Group>
+        <Spoiler
+          maxHeight={FOLDED_HEIGHT}
+          showLabel={t('reviews.readAll')}
+          hideLabel={t('reviews.fold')}
+        >
+          <Text size="sm" lh="1.25rem" style={{ whiteSpace: 'pre-line' }}>
+            {review.text}
+          </Text>
+        </Spoiler>
+        {review.photoUrls.length > 0 && <Photos review={review} />}
+        <Tag icon={mdiCheckDecagram}>{t('reviews.gotFree', { item: review.serviceItemName })}</Tag>
+        <Reply shop={shop} review={review} />
+      </Stack>
+    </Paper>
+  );
+}
+
+function Photos({ review }) {
+  const { t } = useTranslation();
+
+  return (
+    <SimpleGrid cols={MAX_REVIEW_PHOTOS} spacing={8} maw={400}>
+      {review.photoUrls.map((url, index) => (
+        <AspectRatio key={url} component="a" href={url} target="_blank">
+          <Image
+            src={review.thumbUrls[index]}
+            alt={t('photos.open', { number: index + 1 })}
+            radius="sm"
+            loading="lazy"
+          />
+        </AspectRatio>
+      ))}
+    </SimpleGrid>
+  );
+}

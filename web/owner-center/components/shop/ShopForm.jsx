@@ -1,0 +1,78 @@
+import { CATEGORIES, MAX_ADDRESS_LENGTH, MAX_SHOP_PHOTOS, newShopSchema } from '@hanip/rules';
+import { Paper } from '@mantine/core';
+import { mdiSignDirection, mdiStorefrontOutline } from '@mdi/js';
+import { useTranslation } from 'react-i18next';
+import ChipsField from '../../../shared/components/forms/ChipsField';
+import Field from '../../../shared/components/forms/Field';
+import Form from '../../../shared/components/forms/Form';
+import useWebForm from '../../../shared/components/forms/useWebForm';
+import { askToConfirm } from '../../../shared/components/modals/Confirmation';
+import { useIsUploading } from '../../api/photos';
+import PhotosField from '../forms/PhotosField';
+import { formatPosition, needsApprovalAgain, typedPosition } from './position';
+import PositionField from './PositionField';
+
+const schema = newShopSchema
+  .omit({ lat: true, lng: true })
+  .extend({ position: typedPosition })
+  .transform(({ position, ...fields }) => ({ ...fields, ...position }));
+
+function valuesOf(shop) {
+  if (!shop) return { name: '', category: '', addressText: '', position: '', photoKeys: [] };
+  const { name, category, addressText, photoKeys } = shop;
+  return { name, category, addressText, position: formatPosition(shop), photoKeys };
+}
+
+// With no shop, it registers a new one.
+export default function ShopForm({ shop, submitLabel, send, onSent }) {
+  const { t } = useTranslation();
+  const isUploading = useIsUploading();
+  const categories = CATEGORIES.map((value) => ({ value, label: t(`categories.${value}`) }));
+
+  function confirmMove(values) {
+    if (!needsApprovalAgain(shop, values)) return true;
+    return askToConfirm({
+      title: t('shop.moveTitle'),
+      message: t('shop.moveWarning'),
+      action: t('shop.move'),
+    });
+  }
+
+  const form = useWebForm({
+    schema,
+    defaultValues: valuesOf(shop),
+    draftKey: `shop/${shop?.id ?? 'new'}`,
+    isAdding: !shop,
+    faultsByCode: { REGION_CLOSED: { position: 'regionClosed' } },
+    confirm: confirmMove,
+    send,
+    onSent,
+  });
+
+  return (
+    <Paper p="md" maw={640}>
+      <Form form={form} submitLabel={submitLabel} isWaiting={isUploading}>
+        <Field
+          name="name"
+          label={t('shop.name')}
+          icon={mdiStorefrontOutline}
+          autoComplete="organization"
+        />
+        <ChipsField name="category" label={t('shop.category')} options={categories} />
+        <Field
+          name="addressText"
+          label={t('shop.address')}
+          icon={mdiSignDirection}
+          maxCharacters={MAX_ADDRESS_LENGTH}
+          autoComplete="street-address"
+        />
+        <PositionField shop={shop} />
+        <PhotosField
+          label={t('shop.photos')}
+          description={t('shop.photosHint', { max: MAX_SHOP_PHOTOS })}
+          max={MAX_SHOP_PHOTOS}
+        />
+      </Form>
+    </Paper>
+  );
+}

@@ -1,0 +1,60 @@
+import { visitStatus } from '@hanip/rules';
+import { Button, Text } from '@mantine/core';
+import { useId } from 'react';
+import { useTranslation } from 'react-i18next';
+import Tag from '../../../shared/components/Tag';
+import colours from '../../../shared/components/themes/colours';
+import { formatPastTime, joinFacts } from '../../../shared/config/format';
+import { useHandOver } from '../../api/visits';
+import classes from './Counter.module.css';
+
+export default function Arrival({ shop, visit, now }) {
+  const { t } = useTranslation();
+  const codeId = useId();
+  const handOver = useHandOver(shop.id, visit.id);
+
+  const status = visitStatus(visit, now);
+  const isWaiting = status === 'verified';
+  // A reward outlives its offer, so it may not be the item that the screen shows above.
+  const isOtherItem = visit.serviceItemName !== shop.session?.serviceItemName;
+  const whichVisit =
+    visit.visitNumber === 1
+      ? t('counter.firstVisit')
+      : t('counter.visit', { count: visit.visitNumber, ordinal: true });
+
+  return (
+    <li className={classes.arrival}>
+      <span id={codeId} className={classes.code}>
+        {visit.code}
+      </span>
+      <Text size="sm" fw={700} className={classes.name}>
+        {visit.displayName ?? t('counter.formerCustomer')}
+      </Text>
+      <div className={classes.facts}>
+        <Text size="xs" c="dimmed">
+          {joinFacts(formatPastTime(visit.verifiedAt, now), whichVisit)}
+        </Text>
+        {isWaiting && isOtherItem && (
+          <Text size="xs" fw={700} c={colours.link}>
+            {visit.serviceItemName}
+          </Text>
+        )}
+      </div>
+      {isWaiting ? (
+        <Button
+          size="sm"
+          className={classes.handOver}
+          aria-describedby={codeId}
+          loading={handOver.isPending}
+          onClick={() => handOver.sendOrToast()}
+        >
+          {t('counter.handOver')}
+        </Button>
+      ) : (
+        <div className={classes.status}>
+          <Tag tone={status === 'redeemed' ? 'good' : 'quiet'}>{t(`counter.${status}`)}</Tag>
+        </div>
+      )}
+    </li>
+  );
+}

@@ -1,0 +1,66 @@
+import { visitStatus } from '@hanip/rules';
+import { VisuallyHidden } from '@mantine/core';
+import { mdiRoomServiceOutline } from '@mdi/js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import EmptyState from '../../../shared/components/EmptyState';
+import MoreButton from '../../../shared/components/MoreButton';
+import QueryState from '../../../shared/components/QueryState';
+import Section from '../../../shared/components/Section';
+import Arrival from './Arrival';
+import classes from './Counter.module.css';
+
+const LATEST_SHOWN = 4;
+
+export default function Counter({ shop, query, now }) {
+  const { t } = useTranslation();
+
+  return (
+    <Section title={t('counter.title')}>
+      <QueryState query={query} skeletonHeights={[52, 52, 52]}>
+        {() => <Arrivals shop={shop} query={query} now={now} />}
+      </QueryState>
+    </Section>
+  );
+}
+
+// The latest few, and everyone who is still owed an item, until the owner asks for more.
+function Arrivals({ shop, query, now }) {
+  const { t } = useTranslation();
+  const [showsAll, setShowsAll] = useState(false);
+
+  const visits = query.data;
+  const waiting = visits.filter((visit) => visitStatus(visit, now) === 'verified');
+  const shown = visits.filter(
+    (visit, index) => showsAll || index < LATEST_SHOWN || waiting.includes(visit),
+  );
+  const hasHidden = shown.length < visits.length;
+
+  function showMore() {
+    setShowsAll(true);
+    if (!hasHidden) query.fetchNextPage();
+  }
+
+  return (
+    <>
+      <VisuallyHidden role="status">
+        {waiting.length > 0 && t('counter.announcement', { code: waiting[0].code })}
+      </VisuallyHidden>
+      {visits.length === 0 && (
+        <EmptyState
+          icon={mdiRoomServiceOutline}
+          title={t('counter.emptyTitle')}
+          message={t('counter.empty')}
+        />
+      )}
+      <ul className={classes.list}>
+        {shown.map((visit) => (
+          <Arrival key={visit.id} shop={shop} visit={visit} now={now} />
+        ))}
+      </ul>
+      {(hasHidden || query.hasNextPage) && (
+        <MoreButton loading={query.isFetchingNextPage} onClick={showMore} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import { Text } from '@mantine/core';
+import { useTranslation } from 'react-i18next';
+import { Navigate, Outlet, useLocation } from 'react-router';
+import { useStore } from '../../config/store';
+import Wordmark from '../Wordmark';
+import classes from './GuestFrame.module.css';
+
+export default function GuestFrame() {
+  const { t } = useTranslation();
+  const token = useStore((state) => state.token);
+  const { state } = useLocation();
+
+  if (token) return <Navigate to={state?.returnTo ?? '/'} replace />;
+
+  return (
+    <div className={classes.frame}>
+      <header className={classes.header}>
+        <Wordmark size="var(--wordmark-size)" withPin />
+        <Text className={classes.product}>{t('frame.name')}</Text>
+        <Text className={classes.tagline}>{t('auth.tagline')}</Text>
+      </header>
+      <main className={classes.main}>
+        <Outlet />
+      </main>
+    </div>
+  );
+}

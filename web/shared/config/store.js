@@ -1,0 +1,35 @@
+// All that this browser keeps: the token, the forms' drafts, and whatever an entry adds to them.
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+
+export const useStore = create(
+  persist(() => ({ token: null, drafts: {} }), { version: 1, skipHydration: true }),
+);
+
+// Each entry keeps its store under its own localStorage key, so that their sign-ins stay apart.
+export function openStore(name) {
+  useStore.persist.setOptions({ name });
+  useStore.persist.rehydrate();
+  // Signing in or out in one tab does so in the others.
+  window.addEventListener('storage', () => useStore.persist.rehydrate());
+}
+
+// A draft is { requestId, changes }: the fields that differ from what its form opened with.
+export function saveDraft(key, draft) {
+  useStore.setState(({ drafts }) => ({ drafts: { ...drafts, [key]: draft } }));
+}
+
+export function dropDraft(key) {
+  const drafts = { ...useStore.getState().drafts };
+  delete drafts[key];
+  useStore.setState({ drafts });
+}
+
+// A draft keeps its `requestId`. Drop the draft once the server has it, even if the reply was lost,
+// so that the next shop or item gets a new id instead of replacing the saved one.
+export function dropSavedDrafts(savedRecords) {
+  const savedRequestIds = savedRecords.map(({ requestId }) => requestId);
+  for (const [key, draft] of Object.entries(useStore.getState().drafts)) {
+    if (savedRequestIds.includes(draft.requestId)) dropDraft(key);
+  }
+}

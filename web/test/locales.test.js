@@ -1,0 +1,34 @@
+import { describe, expect, test } from 'vitest';
+import ownerEn from '../owner-center/locales/en.json';
+import ownerKo from '../owner-center/locales/ko.json';
+import sharedEn from '../shared/locales/en.json';
+import sharedKo from '../shared/locales/ko.json';
+
+// English has several plural forms where Korean has only `_other`.
+const ENGLISH_ONLY_FORM = /_(one|two|few)$/;
+
+function flatten(texts, prefix = '') {
+  return Object.entries(texts).flatMap(([key, value]) =>
+    typeof value === 'string' ? [[prefix + key, value]] : flatten(value, `${prefix}${key}.`),
+  );
+}
+
+function placeholdersByKey(texts) {
+  return Object.fromEntries(texts.map(([key, text]) => [key, text.match(/{{.+?}}/g)?.sort()]));
+}
+
+describe.each([
+  ['shared', sharedEn, sharedKo],
+  ["owner center's", ownerEn, ownerKo],
+])('the %s English and Korean texts', (_whose, en, ko) => {
+  const english = flatten(en).filter(([key]) => !ENGLISH_ONLY_FORM.test(key));
+  const korean = flatten(ko);
+
+  test('have the same keys', () => {
+    expect(korean.map(([key]) => key)).toEqual(english.map(([key]) => key));
+  });
+
+  test('fill in the same values', () => {
+    expect(placeholdersByKey(korean)).toEqual(placeholdersByKey(english));
+  });
+});
