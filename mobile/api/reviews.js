@@ -1,9 +1,11 @@
 import { usePages } from '@hanip/client';
+import { UPLOAD_TIMEOUT_MS } from '@hanip/rules';
 import { useIsMutating, useMutation, useQueryClient } from '@tanstack/react-query';
-import useDrafts from '../hooks/useDrafts';
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
 import useServices from '../hooks/useServices';
+import { discardDraft } from '../redux/slices/drafts.slice';
 import { affectedBy, keys, refresh } from './keys';
-import { usePhotoUpload } from './photos';
 
 export function useShopReviews(shopId) {
   const { api } = useServices();
@@ -15,24 +17,49 @@ function allowGone(error) {
   if (error.code !== 'NOT_FOUND') throw error;
 }
 
-// The change resolves with what is now the visit's review: the saved one, or null.
-function useOwnReviewChange(visitId, change) {
+// Saves or deletes a visit's review, and then discards its draft. `mutationFn` resolves with the
+// saved review, or with null after a deletion.
+function useOwnReviewChange(visitId, mutationFn) {
   const queryClient = useQueryClient();
-  const drafts = useDrafts();
+  const dispatch = useDispatch();
   return useMutation({
     mutationKey: keys.ownReview(visitId),
-    mutationFn: change,
+    mutationFn,
     async onSuccess(review) {
       queryClient.setQueryData(keys.visit(visitId), (visit) => visit && { ...visit, review });
       refresh(queryClient, affectedBy.reviews);
-      await drafts.discard(visitId);
+      await dispatch(discardDraft(visitId));
     },
   });
 }
 
 export function useSubmitReview(visit) {
-  const { api } = useServices();
-  const { uploadAll, progress } = usePhotoUpload();
+  const { api, device } = useServices();
+  const [progress, setProgress] = useState(null);
+
+  async function upload(name, onProgress) {
+    onProgress(0);
+    const body = new FormData();
+    body.append('file', await device.photos.uploadPart(name));
+    const { key } = await api.post('/media', body, {
+      timeout: UPLOAD_TIMEOUT_MS,
+      onUploadProgress: (event) => onProgress(event.progress ?? 0),
+    });
+    return key;
+  }
+
+  // Gives the photos' keys, in order, uploading those that have none yet.
+  async function uploadAll(photos) {
+    const total = photos.length;
+    const photoKeys = [];
+    setProgress(null);
+    for (const [index, photo] of photos.entries()) {
+      const onProgress = (sent) =>
+        setProgress({ number: index + 1, total, fraction: (index + sent) / total });
+      photoKeys.push(photo.key ?? (await upload(photo.name, onProgress)));
+    }
+    return photoKeys;
+  }
 
   async function create({ stars, text, photos }) {
     // If the draft was an edit of a review that has gone, that review's photos went with it.

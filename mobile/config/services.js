@@ -9,7 +9,7 @@ import createSession from './session';
 // Everything that holds state for one run of the app.
 export default function createServices({ apiUrl, device }) {
   const i18n = createI18n();
-  const store = createStore();
+  const store = createStore(device);
   const queryClient = createQueryClient();
   const endedTokens = createEndedTokens(device.tokenStore);
   const session = createSession({ device, endedTokens, store, queryClient, i18n });

@@ -1,18 +1,18 @@
 import { keys } from '../api/keys';
 import { hideToast, showToast } from '../components/Toasts';
+import { discardAllDrafts } from '../redux/slices/drafts.slice';
 import {
   selectMayBeDeleted,
   selectUserId,
   signedIn,
   signedOut,
 } from '../redux/slices/session.slice';
-import draftsOf from './drafts';
 
 // Keeps the token, the signed-in user and all that the phone holds of theirs in step.
 export default function createSession({ device, endedTokens, store, queryClient, i18n }) {
   const { tokenStore } = device;
   const userId = () => selectUserId(store.getState());
-  const discardDrafts = () => draftsOf(userId(), { store, device }).discardAll();
+  const discardDrafts = () => store.dispatch(discardAllDrafts());
   // Read once, because the secure store is too slow to ask before every call.
   let token = null;
 

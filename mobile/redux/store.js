@@ -8,10 +8,13 @@ import { sessionSlice } from './slices/session.slice';
 // With a timeout, a slow read would start the app empty and then overwrite the saved drafts.
 const PERSISTENCE = { key: 'hanip', version: 1, storage: AsyncStorage, timeout: 0 };
 
-export default function createStore() {
+export default function createStore(device) {
   return configureStore({
     reducer: persistReducer(PERSISTENCE, combineSlices(sessionSlice, mapSlice, draftsSlice)),
     middleware: (getDefaultMiddleware) =>
-      getDefaultMiddleware({ serializableCheck: { ignoredActions: [FLUSH, PERSIST, REHYDRATE] } }),
+      getDefaultMiddleware({
+        thunk: { extraArgument: device },
+        serializableCheck: { ignoredActions: [FLUSH, PERSIST, REHYDRATE] },
+      }),
   });
 }

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useShopReviews } from '../api/reviews';
 import IconButton from '../components/IconButton';
 import DarkScreen from '../components/layout/DarkScreen';
 import Header from '../components/layout/Header';
@@ -9,7 +10,8 @@ import PhotoPager from '../components/PhotoPager';
 import useBottomInset from '../components/layout/useBottomInset';
 
 export default function PhotosView({ route }) {
-  const { paths, firstIndex } = route.params;
+  const { shopId, reviewId, firstIndex } = route.params;
+  const paths = useShopReviews(shopId).data?.find(({ id }) => id === reviewId)?.photoUrls ?? [];
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const paddingBottom = useBottomInset();

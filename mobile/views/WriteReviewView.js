@@ -1,12 +1,25 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useVisit } from '../api/visits';
 import Header from '../components/layout/Header';
 import Screen from '../components/layout/Screen';
-import QueryFallback from '../components/states/QueryFallback';
-import { showToast } from '../components/Toasts';
 import DeleteReviewButton from '../components/review/DeleteReviewButton';
 import ReviewForm from '../components/review/ReviewForm';
-import ReviewFormSkeleton from '../components/review/ReviewFormSkeleton';
+import QueryFallback from '../components/states/QueryFallback';
+import Skeleton from '../components/states/Skeleton';
+import SkeletonRows from '../components/states/SkeletonRows';
+import { radii } from '../components/themes';
+import { showToast } from '../components/Toasts';
+
+function FormSkeleton() {
+  return (
+    <View style={styles.skeleton}>
+      <SkeletonRows count={1} pictureSize={46} Frame={View} />
+      <Skeleton height={76} radius={radii.card} />
+      <Skeleton height={150} radius={radii.card} />
+    </View>
+  );
+}
 
 export default function WriteReviewView({ navigation, route }) {
   const { t } = useTranslation();
@@ -36,8 +49,12 @@ export default function WriteReviewView({ navigation, route }) {
       {visit ? (
         <ReviewForm visit={visit} onSaved={handleSaved} onFailed={handleFailed} />
       ) : (
-        <QueryFallback query={query} skeleton={<ReviewFormSkeleton />} />
+        <QueryFallback query={query} skeleton={<FormSkeleton />} />
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  skeleton: { gap: 20, paddingTop: 12, paddingHorizontal: 20 },
+});

@@ -1,16 +1,39 @@
 import { MAX_REVIEW_PHOTOS } from '@hanip/rules';
-import { useController } from 'react-hook-form';
+import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import useDevice from '../../hooks/useDevice';
-import usePhotoPicker from './usePhotoPicker';
+import Halo from '../Halo';
 import Icon from '../Icon';
 import Row from '../layout/Row';
-import PhotoTiles from './PhotoTiles';
+import Photo from '../Photo';
 import Text from '../Text';
 import { colors, radii } from '../themes';
 import Touchable from '../Touchable';
-import DraftPhoto from './DraftPhoto';
+import PhotoTiles from './PhotoTiles';
+
+function RemovablePhoto({ photo, number, isLocked, onRemove }) {
+  const { t } = useTranslation();
+  const { photos } = useDevice();
+
+  return (
+    <>
+      {photo.name ? (
+        <Image source={{ uri: photos.uriOf(photo.name) }} style={StyleSheet.absoluteFill} />
+      ) : (
+        <Photo path={photo.thumbUrl} style={StyleSheet.absoluteFill} />
+      )}
+      <Touchable
+        aria-label={t('writeReview.removePhoto', { number })}
+        disabled={isLocked}
+        onPress={onRemove}
+        style={styles.remove}
+      >
+        <Halo icon="close-thick" size={24} fill="ink" color="white" />
+      </Touchable>
+    </>
+  );
+}
 
 function SourceButton({ icon, title, disabled, onPress }) {
   return (
@@ -28,18 +51,9 @@ function SourceButton({ icon, title, disabled, onPress }) {
   );
 }
 
-export default function PhotosField({ control, isLocked, onChange }) {
+export default function PhotosField({ photos, picker, isLocked, onRemove }) {
   const { t } = useTranslation();
-  const device = useDevice();
-  const { field } = useController({ control, name: 'photos', rules: { onChange } });
-  const photos = field.value;
-  const picker = usePhotoPicker({ photos, onChange: field.onChange });
-  const cannotAdd = isLocked || picker.isBusy || photos.length === MAX_REVIEW_PHOTOS;
-
-  function remove(photo) {
-    field.onChange(photos.filter((other) => other !== photo));
-    if (photo.name) device.photos.discard(photo.name);
-  }
+  const cannotAdd = isLocked || photos.length === MAX_REVIEW_PHOTOS;
 
   return (
     <View style={styles.field}>
@@ -57,11 +71,11 @@ export default function PhotosField({ control, isLocked, onChange }) {
       <PhotoTiles
         photos={photos}
         renderPhoto={(photo, index) => (
-          <DraftPhoto
+          <RemovablePhoto
             photo={photo}
             number={index + 1}
-            isLocked={isLocked || picker.isBusy}
-            onRemove={() => remove(photo)}
+            isLocked={isLocked}
+            onRemove={() => onRemove(photo)}
           />
         )}
       />
@@ -85,6 +99,7 @@ export default function PhotosField({ control, isLocked, onChange }) {
 
 const styles = StyleSheet.create({
   field: { gap: 10 },
+  remove: { alignSelf: 'flex-end', alignItems: 'flex-end', padding: 5 },
   sources: { alignItems: 'stretch' },
   source: {
     flex: 1,

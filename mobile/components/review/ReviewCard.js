@@ -1,19 +1,92 @@
-import { memo } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useFormat from '../../hooks/useFormat';
 import Avatar from '../Avatar';
-import Card from '../Card';
+import Card, { CardActions } from '../Card';
+import IconButton from '../IconButton';
 import Row from '../layout/Row';
+import LinkButton from '../LinkButton';
+import Photo from '../Photo';
 import Tag from '../Tag';
 import Text from '../Text';
 import { colors, radii } from '../themes';
-import OwnReviewActions from './OwnReviewActions';
-import ReportButton from './ReportButton';
-import ReviewPhotos from './ReviewPhotos';
+import Touchable from '../Touchable';
+import DeleteReviewDialog from './DeleteReviewDialog';
+import PhotoTiles from './PhotoTiles';
+import ReportDialog from './ReportDialog';
 import Stars from './Stars';
 
-function ReviewCard({ review, style }) {
+function ReportButton({ review }) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <IconButton
+        icon="dots-horizontal"
+        label={t('report.open', { author: review.authorName })}
+        color="quiet"
+        fill="white"
+        onPress={() => setIsOpen(true)}
+        style={styles.report}
+      />
+      {isOpen && <ReportDialog review={review} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+function Photos({ review, shopId }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <PhotoTiles
+      photos={review.thumbUrls}
+      renderPhoto={(path, index) => (
+        <Touchable
+          aria-label={t('photos.open', { number: index + 1, total: review.thumbUrls.length })}
+          onPress={() =>
+            navigation.navigate('Photos', { shopId, reviewId: review.id, firstIndex: index })
+          }
+          style={StyleSheet.absoluteFill}
+        >
+          <Photo path={path} style={StyleSheet.absoluteFill} />
+        </Touchable>
+      )}
+    />
+  );
+}
+
+function AuthorActions({ review }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isAsking, setIsAsking] = useState(false);
+
+  return (
+    <CardActions>
+      <LinkButton
+        icon="pencil-outline"
+        title={t('reviews.edit')}
+        onPress={() => navigation.navigate('WriteReview', { visitId: review.visitId })}
+      />
+      <LinkButton
+        icon="trash-can-outline"
+        title={t('reviews.delete')}
+        color="bad"
+        onPress={() => setIsAsking(true)}
+      />
+      {isAsking && (
+        <DeleteReviewDialog
+          reviewId={review.id}
+          visitId={review.visitId}
+          onClose={() => setIsAsking(false)}
+        />
+      )}
+    </CardActions>
+  );
+}
+
+function ReviewCard({ review, shopId, style }) {
   const { t } = useTranslation();
   const format = useFormat();
 
@@ -35,7 +108,7 @@ function ReviewCard({ review, style }) {
         {!review.mine && <ReportButton review={review} />}
       </Row>
       <Text size="small">{review.text}</Text>
-      <ReviewPhotos review={review} />
+      <Photos review={review} shopId={shopId} />
       <Tag tone="good" icon="check-decagram" style={styles.label}>
         {t('reviews.gotFree', { item: review.serviceItemName })}
       </Tag>
@@ -47,7 +120,7 @@ function ReviewCard({ review, style }) {
           <Text size="small">{review.reply}</Text>
         </View>
       )}
-      {review.mine && <OwnReviewActions review={review} />}
+      {review.mine && <AuthorActions review={review} />}
     </Card>
   );
 }
@@ -57,6 +130,7 @@ export default memo(ReviewCard);
 const styles = StyleSheet.create({
   author: { flex: 1, gap: 2 },
   verdict: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  report: { marginHorizontal: -8 },
   label: { alignSelf: 'flex-start' },
   reply: { gap: 4, padding: 12, borderRadius: radii.photo, backgroundColor: colors.ground },
 });

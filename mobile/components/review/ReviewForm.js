@@ -1,11 +1,12 @@
+import { reviewFormSchema } from '@hanip/rules';
+import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef } from 'react';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSubmitReview } from '../../api/reviews';
 import useErrorMessage from '../../hooks/useErrorMessage';
 import useFormat from '../../hooks/useFormat';
-import { useIsAddingPhotos } from './usePhotoPicker';
-import useReviewForm from './useReviewForm';
 import Button from '../Button';
 import ErrorText from '../form/ErrorText';
 import VisitHeading from '../history/VisitHeading';
@@ -16,31 +17,58 @@ import PhotosField from './PhotosField';
 import ReviewTextField from './ReviewTextField';
 import StarsField from './StarsField';
 import UploadProgress from './UploadProgress';
+import useDraft from './useDraft';
+import usePhotoPicker from './usePhotoPicker';
 
 export default function ReviewForm({ visit, onSaved, onFailed }) {
   const { t } = useTranslation();
   const format = useFormat();
   const messageFor = useErrorMessage();
-  const { form, hasDraft, saveDraft } = useReviewForm(visit);
-  const submission = useSubmitReview(visit);
-  const isAddingPhotos = useIsAddingPhotos();
   const bodyRef = useRef(null);
-  const field = { control: form.control, isLocked: submission.isPending, onChange: saveDraft };
+  const draft = useDraft(visit);
+  const { stars, text, photos } = draft.values;
+  const picker = usePhotoPicker(photos, (allPhotos) => draft.change({ photos: allPhotos }));
+  const submission = useSubmitReview(visit);
+  const form = useForm({
+    resolver: zodResolver(reviewFormSchema),
+    values: { stars, text },
+    resetOptions: { keepErrors: true },
+  });
+
+  function fieldProps(name) {
+    return {
+      value: draft.values[name],
+      error: form.formState.errors[name],
+      isLocked: submission.isPending,
+      onChange(value) {
+        form.clearErrors(name);
+        draft.change({ [name]: value });
+      },
+    };
+  }
 
   function submit() {
     Keyboard.dismiss();
-    const send = (draft) => submission.mutateAsync(draft).then(onSaved, onFailed);
-    const showFaults = () => bodyRef.current.scrollTo({ y: 0 });
-    form.handleSubmit(send, showFaults)();
+    const send = (fields) => submission.mutateAsync({ ...fields, photos }).then(onSaved, onFailed);
+    const scrollToErrors = () => bodyRef.current.scrollTo({ y: 0 });
+    form.handleSubmit(send, scrollToErrors)();
   }
 
   return (
     <>
       <ScrollingBody ref={bodyRef} style={styles.body}>
         <VisitHeading visit={visit} when={format.dayAndTime(visit.verifiedAt)} />
-        <StarsField {...field} />
-        <ReviewTextField {...field} hasDraft={hasDraft} />
-        <PhotosField {...field} />
+        <StarsField {...fieldProps('stars')} />
+        <ReviewTextField
+          {...fieldProps('text')}
+          note={draft.isStored && t('writeReview.draftSaved')}
+        />
+        <PhotosField
+          photos={photos}
+          picker={picker}
+          isLocked={submission.isPending || picker.isBusy}
+          onRemove={draft.removePhoto}
+        />
       </ScrollingBody>
       <ActionBar>
         {submission.isPending && submission.progress && <UploadProgress {...submission.progress} />}
@@ -55,7 +83,7 @@ export default function ReviewForm({ visit, onSaved, onFailed }) {
         <Button
           title={visit.review ? t('writeReview.submitChanges') : t('writeReview.submit')}
           busy={submission.isPending}
-          disabled={isAddingPhotos}
+          disabled={picker.isBusy}
           onPress={submit}
         />
       </ActionBar>

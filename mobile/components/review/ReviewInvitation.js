@@ -1,6 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useVisit } from '../../api/visits';
-import useOpenReview from './useOpenReview';
 import Button from '../Button';
 import Card from '../Card';
 import Text from '../Text';
@@ -8,7 +8,7 @@ import Text from '../Text';
 export default function ReviewInvitation({ visitId, style }) {
   const { t } = useTranslation();
   const { data: visit } = useVisit(visitId);
-  const openReview = useOpenReview();
+  const navigation = useNavigation();
 
   return (
     <Card style={style}>
@@ -21,7 +21,7 @@ export default function ReviewInvitation({ visitId, style }) {
         look="secondary"
         icon="pencil-outline"
         title={t('reviews.write')}
-        onPress={() => openReview(visitId)}
+        onPress={() => navigation.navigate('WriteReview', { visitId })}
       />
     </Card>
   );

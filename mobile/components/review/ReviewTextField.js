@@ -1,6 +1,5 @@
 import { MAX_REVIEW_LENGTH, MIN_REVIEW_LENGTH, countCharacters } from '@hanip/rules';
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import useIsShortScreen from '../layout/useIsShortScreen';
@@ -11,12 +10,11 @@ import { colors, radii, textSizes } from '../themes';
 
 const LIMITS = { min: MIN_REVIEW_LENGTH, max: MAX_REVIEW_LENGTH };
 
-export default function ReviewTextField({ control, isLocked, hasDraft, onChange }) {
+export default function ReviewTextField({ value, error, note, isLocked, onChange }) {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name: 'text', rules: { onChange } });
   const [isFocused, setIsFocused] = useState(false);
   const minHeight = useIsShortScreen() ? 96 : 150;
-  const length = countCharacters(field.value);
+  const length = countCharacters(value);
 
   // No maxLength: it counts an emoji twice, and would cut a pasted text short without a word.
   return (
@@ -26,23 +24,18 @@ export default function ReviewTextField({ control, isLocked, hasDraft, onChange 
         aria-label={t('writeReview.text')}
         placeholder={t('writeReview.placeholder')}
         placeholderTextColor={colors.quiet}
-        value={field.value}
-        onChangeText={field.onChange}
+        value={value}
+        onChangeText={onChange}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         readOnly={isLocked}
-        style={[
-          styles.input,
-          { minHeight },
-          isFocused && styles.focused,
-          fieldState.error && styles.faulty,
-        ]}
+        style={[styles.input, { minHeight }, isFocused && styles.focused, error && styles.invalid]}
       />
       <Row style={styles.note}>
-        <FieldError error={fieldState.error} limits={LIMITS} style={styles.error} />
-        {hasDraft && !fieldState.error && (
+        <FieldError error={error} limits={LIMITS} style={styles.error} />
+        {note && !error && (
           <Text size="caption" color="quiet">
-            {t('writeReview.draftSaved')}
+            {note}
           </Text>
         )}
         <Text size="caption" color={length > LIMITS.max ? 'bad' : 'quiet'} style={styles.counter}>
@@ -66,7 +59,7 @@ const styles = StyleSheet.create({
     verticalAlign: 'top',
   },
   focused: { borderColor: colors.link },
-  faulty: { borderColor: colors.bad },
+  invalid: { borderColor: colors.bad },
   note: { paddingHorizontal: 4 },
   error: { flex: 1 },
   counter: { marginLeft: 'auto' },

@@ -1,4 +1,3 @@
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import FieldError from '../form/FieldError';
@@ -8,9 +7,8 @@ import { STAR_NUMBERS } from './Stars';
 import Text from '../Text';
 import Touchable from '../Touchable';
 
-export default function StarsField({ control, isLocked, onChange }) {
+export default function StarsField({ value, error, isLocked, onChange }) {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name: 'stars', rules: { onChange } });
 
   return (
     <View style={styles.field}>
@@ -23,15 +21,15 @@ export default function StarsField({ control, isLocked, onChange }) {
             key={count}
             role="radio"
             aria-label={t('reviews.stars', { count })}
-            aria-checked={count === field.value}
+            aria-checked={count === value}
             disabled={isLocked}
-            onPress={() => field.onChange(count)}
+            onPress={() => onChange(count)}
           >
-            <Icon name={count <= field.value ? 'star' : 'star-outline'} size={46} color="orange" />
+            <Icon name={count <= value ? 'star' : 'star-outline'} size={46} color="orange" />
           </Touchable>
         ))}
       </Row>
-      <FieldError centred error={fieldState.error} />
+      <FieldError centred error={error} />
     </View>
   );
 }

@@ -8,17 +8,14 @@ import useServices from '../../hooks/useServices';
 
 const mutationKey = ['addPhotos'];
 
-export function useIsAddingPhotos() {
-  return useIsMutating({ mutationKey }) > 0;
-}
-
-// Adds to a draft's photos from the gallery or the camera, each one as soon as it is safely kept.
-export default function usePhotoPicker({ photos, onChange }) {
+// Adds to `photos` from the gallery or the camera, calling `onChange` as each file is saved.
+export default function usePhotoPicker(photos, onChange) {
   const { t } = useTranslation();
   const { storePersistor } = useServices();
   const device = useDevice();
   const { openSettings } = useLinks();
-  const isBusy = useIsAddingPhotos();
+  // Adding goes on when the form is closed, and must lock the form that is opened next too.
+  const isBusy = useIsMutating({ mutationKey }) > 0;
   const room = MAX_REVIEW_PHOTOS - photos.length;
   const showFailure = () => showToast(t('errors.PHOTO_FAILED'));
 
@@ -48,7 +45,7 @@ export default function usePhotoPicker({ photos, onChange }) {
   const picking = useMutation({
     mutationKey,
     async mutationFn(pick) {
-      // Android may kill the app while the picker is open, so the draft is written out first.
+      // Android may kill the app while the picker is open, so the store is written out first.
       await storePersistor.flush();
       await keepAll(await pick());
     },

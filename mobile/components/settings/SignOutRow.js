@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import { useSignOut } from '../../api/accounts';
 import useDialog from '../modals/useDialog';
-import useDrafts from '../../hooks/useDrafts';
+import { selectHasDrafts } from '../../redux/slices/drafts.slice';
 import ConfirmDialog from '../modals/ConfirmDialog';
 import SettingsRow from './SettingsRow';
 
 // It asks first only when there are drafts to lose.
 export default function SignOutRow() {
   const { t } = useTranslation();
-  const drafts = useDrafts();
+  const hasDrafts = useSelector(selectHasDrafts);
   const signOut = useSignOut();
   const warning = useDialog();
 
@@ -17,7 +18,7 @@ export default function SignOutRow() {
       <SettingsRow
         icon="logout"
         title={t('settings.signOut')}
-        onPress={() => (drafts.hasAny() ? warning.open() : signOut.mutate())}
+        onPress={() => (hasDrafts ? warning.open() : signOut.mutate())}
       />
       {warning.isOpen && (
         <ConfirmDialog

@@ -8,7 +8,7 @@ import MenuCard, { MENU_GAP } from './MenuCard';
 // A long menu has a screen of its own, so that the reviews stay within reach.
 const SHOWN_ITEMS = 6;
 
-export default function MenuPreview({ menu }) {
+export default function MenuPreview({ shopId, menu }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -26,7 +26,7 @@ export default function MenuPreview({ menu }) {
         <Button
           look="neutral"
           title={t('shop.wholeMenu', { total: menu.length })}
-          onPress={() => navigation.navigate('Menu', { menu })}
+          onPress={() => navigation.navigate('Menu', { shopId })}
         />
       )}
     </View>

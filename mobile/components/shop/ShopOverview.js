@@ -18,7 +18,7 @@ export default function ShopOverview({ query, onSeeReviews, onLayout }) {
         <ShopFacts shop={shop} onSeeReviews={onSeeReviews} />
         <StaleBanner query={query} />
         {offer && <OfferCard offer={offer} />}
-        {shop.menu.length > 0 && <MenuPreview menu={shop.menu} />}
+        {shop.menu.length > 0 && <MenuPreview shopId={shop.id} menu={shop.menu} />}
       </View>
     </View>
   );

@@ -1,19 +1,40 @@
 import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useShopReviews } from '../../api/reviews';
-import useLoadMore from '../states/useLoadMore';
-import usePullToRefresh from '../states/usePullToRefresh';
 import BookmarkButton from '../bookmarks/BookmarkButton';
+import Card from '../Card';
 import Header from '../layout/Header';
-import NoReviews from '../review/NoReviews';
 import RatingSummary from '../review/RatingSummary';
 import ReviewCard from '../review/ReviewCard';
 import ReviewInvitation from '../review/ReviewInvitation';
+import EmptyState from '../states/EmptyState';
 import NextPage from '../states/NextPage';
+import QueryFallback from '../states/QueryFallback';
+import SkeletonRows from '../states/SkeletonRows';
+import useLoadMore from '../states/useLoadMore';
+import usePullToRefresh from '../states/usePullToRefresh';
 import { GUTTER, HEADER_HEIGHT, radii } from '../themes';
 import { useCarouselHeight } from './PhotoCarousel';
 import ShopOverview from './ShopOverview';
+
+function NoReviews({ query }) {
+  const { t } = useTranslation();
+
+  if (!query.data) {
+    return <QueryFallback query={query} skeleton={<SkeletonRows count={2} pictureSize={44} />} />;
+  }
+  return (
+    <Card>
+      <EmptyState
+        icon="comment-text-outline"
+        message={t('reviews.empty')}
+        hint={t('reviews.emptyHint')}
+      />
+    </Card>
+  );
+}
 
 // One list: the shop is its header, and the reviews are its rows.
 export default function ShopPage({ query }) {
@@ -64,7 +85,9 @@ export default function ShopPage({ query }) {
         ref={listRef}
         testID="shop-page"
         data={reviews.data}
-        renderItem={({ item }) => <ReviewCard review={item} style={styles.spaced} />}
+        renderItem={({ item }) => (
+          <ReviewCard review={item} shopId={shop.id} style={styles.spaced} />
+        )}
         ListHeaderComponent={aboveReviews}
         ListEmptyComponent={
           <View style={styles.spaced}>

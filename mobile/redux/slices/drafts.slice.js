@@ -7,8 +7,10 @@ export const draftsSlice = createSlice({
   name: 'drafts',
   initialState: {},
   reducers: {
-    draftSaved(drafts, { payload: { userId, visitId, draft } }) {
-      drafts[userId] = { ...drafts[userId], [visitId]: draft };
+    // `initial` is what the draft starts from, if these are its first changes.
+    draftChanged(drafts, { payload: { userId, visitId, initial, changes } }) {
+      drafts[userId] ??= {};
+      drafts[userId][visitId] = { ...initial, ...drafts[userId][visitId], ...changes };
     },
     draftRemoved(drafts, { payload: { userId, visitId } }) {
       delete drafts[userId][visitId];
@@ -17,8 +19,28 @@ export const draftsSlice = createSlice({
   },
 });
 
-export const { draftSaved, draftRemoved } = draftsSlice.actions;
+export const { draftChanged } = draftsSlice.actions;
+const { draftRemoved } = draftsSlice.actions;
 
-export const selectDraftsOf = (state, userId) => state.drafts[userId] ?? {};
-export const selectDraftPhotos = (state, visitId) =>
-  selectDraftsOf(state, selectUserId(state))[visitId]?.photos;
+// Drafts outlive a 401, so the phone may also hold those of another account.
+const selectOwnDrafts = (state) => state.drafts[selectUserId(state)] ?? {};
+export const selectDraft = (state, visitId) => selectOwnDrafts(state)[visitId];
+export const selectHasDrafts = (state) => Object.keys(selectOwnDrafts(state)).length > 0;
+
+// Removes a visit's draft, and the files of its photos.
+export function discardDraft(visitId) {
+  return async (dispatch, getState, device) => {
+    const draft = selectDraft(getState(), visitId);
+    if (!draft) return;
+    dispatch(draftRemoved({ userId: selectUserId(getState()), visitId }));
+    const files = draft.photos.filter((photo) => photo.name);
+    await Promise.all(files.map((photo) => device.photos.discard(photo.name)));
+  };
+}
+
+export function discardAllDrafts() {
+  return (dispatch, getState) => {
+    const visitIds = Object.keys(selectOwnDrafts(getState()));
+    return Promise.all(visitIds.map((visitId) => dispatch(discardDraft(visitId))));
+  };
+}
