@@ -5,7 +5,7 @@ import { DataSource } from 'typeorm';
 import { AppModule } from './app.module.js';
 import { AppError, exitWith } from './common/errors.js';
 import { migrate } from './database/migrate.js';
-import { cutStuckConnections } from './database/pool.js';
+import { endSilentConnections } from './database/pool.js';
 import { configureHttp } from './http/configure-http.js';
 import { shutDownOnSignals } from './http/shut-down.js';
 import { JobRunner } from './jobs/job-runner.js';
@@ -15,16 +15,13 @@ import { readSettings } from './settings/read-settings.js';
 
 const logger = new ConsoleLogger('Hanip', { json: true });
 
-// pg-boss doesn't await the query that completes a job, so an outage would end the process here.
-process.on('unhandledRejection', (error) => logger.error(error.stack));
-
 async function serve() {
   const settings = readSettings();
   await migrate(settings.DATABASE_URL);
 
   const app = await NestFactory.create(AppModule, { logger, bodyParser: false });
   const database = app.get(DataSource);
-  cutStuckConnections(database);
+  endSilentConnections(database);
   configureHttp(app, settings);
   app.useWebSocketAdapter(new PostgresIoAdapter(app, database));
   shutDownOnSignals(app);

@@ -1,6 +1,7 @@
 import { isOfferActive, SECOND_MS } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { DataSource, MoreThan } from 'typeorm';
+import { getRepositoryToken } from '@nestjs/typeorm';
+import { MoreThan } from 'typeorm';
 import { Bookmark } from '../bookmarks/bookmark.entity.js';
 import { JobRunner } from '../jobs/job-runner.js';
 import { JobSender } from '../jobs/job-sender.js';
@@ -11,84 +12,91 @@ import { PushTokensService } from './push-tokens.service.js';
 import { SentAlertsService } from './sent-alerts.service.js';
 
 const FOLLOWERS_PER_BATCH = 100;
-// A large alert goes out in turns, so that it holds up no other shop's.
-const TURN_MS = SECOND_MS;
+// After this long a job leaves the rest to a new one, so that it outlasts no expiry or shutdown.
+const JOB_MS = SECOND_MS;
 const MAX_RETRY_DELAY_SECONDS = 30;
 
-// Makes a pass over a shop's followers when an offer starts. If some alerts surely weren't
-// delivered, it makes another pass later, for as long as the offer lasts.
+// Runs the job that OffersService queues with each new offer: it alerts the shop's followers, one
+// batch at a time.
 @Injectable()
-@Dependencies(DataSource, SentAlertsService, PushTokensService, PushRelay, JobSender, JobRunner)
+@Dependencies(
+  getRepositoryToken(Offer),
+  getRepositoryToken(Bookmark),
+  SentAlertsService,
+  PushTokensService,
+  PushRelay,
+  JobSender,
+  JobRunner,
+)
 export class AlertDispatcher {
-  constructor(database, sentAlerts, pushTokens, relay, jobs, jobRunner) {
-    this.manager = database.manager;
+  constructor(offers, bookmarks, sentAlerts, pushTokens, relay, jobs, jobRunner) {
+    this.offers = offers;
+    this.bookmarks = bookmarks;
     this.sentAlerts = sentAlerts;
     this.pushTokens = pushTokens;
     this.relay = relay;
     this.jobs = jobs;
-
-    jobRunner.onJob(QUEUES.sendAlerts, (progress) => this.takeTurn(progress));
+    this.jobRunner = jobRunner;
   }
 
-  async takeTurn({ offerId, pass = 1, lastBookmarkId = 0, needsRetry = false }) {
-    const offer = await this.findOffer(offerId);
+  onModuleInit() {
+    this.jobRunner.onJob(QUEUES.sendAlerts, (job) => this.run(job));
+  }
+
+  // A job is for the followers after lastBookmarkId, unless it names the bookmarkIds to try again.
+  async run({ offerId, lastBookmarkId = 0, bookmarkIds, retries = 0 }) {
+    const [offer] = await this.offers.find({ where: { id: offerId }, relations: { shop: true } });
     if (!isOfferActive(offer)) return;
+    if (!bookmarkIds) return this.alertFollowers(offer, lastBookmarkId, retries);
 
-    const turnEndsAt = Date.now() + TURN_MS;
-    while (Date.now() < turnEndsAt) {
-      const bookmarks = await this.bookmarksAfter(offer, lastBookmarkId);
-      const { someFailed, isRelayDown } = await this.alertFollowers(offer, bookmarks);
-      needsRetry ||= someFailed;
+    await this.retryLater(offer, await this.sendBatch(offer, bookmarkIds), retries);
+  }
 
-      const isPassOver = isRelayDown || bookmarks.length < FOLLOWERS_PER_BATCH;
-      if (isPassOver) {
-        if (needsRetry) await this.queueNextPass(offerId, pass);
-        return;
-      }
-      lastBookmarkId = bookmarks.at(-1).id;
+  async alertFollowers(offer, lastBookmarkId, retries) {
+    const stopAt = Date.now() + JOB_MS;
+    while (Date.now() < stopAt) {
+      const bookmarkIds = await this.findBookmarkIds(offer, lastBookmarkId);
+      const unsent = await this.sendBatch(offer, bookmarkIds);
+
+      const isRelayDown = unsent.some(({ outcome }) => outcome === 'relayDown');
+      if (isRelayDown) return this.queue(offer, { lastBookmarkId }, retries + 1);
+
+      await this.retryLater(offer, unsent, 0);
+      if (bookmarkIds.length < FOLLOWERS_PER_BATCH) return;
+      lastBookmarkId = bookmarkIds.at(-1);
     }
-
-    const progress = { offerId, pass, lastBookmarkId, needsRetry };
-    await this.jobs.send(this.manager, QUEUES.sendAlerts, progress);
+    await this.queue(offer, { lastBookmarkId }, 0);
   }
 
-  // Claimed before it is posted: a crash may lose this batch, but can never double it.
-  async alertFollowers(offer, bookmarks) {
-    const followerIds = bookmarks.map((bookmark) => bookmark.userId);
-    const alerts = await this.relay.send(offer, await this.sentAlerts.claim(offer, followerIds));
+  // Gives the alerts to try again. The batch is recorded before it is posted, so a crash may lose
+  // it but can never double it.
+  async sendBatch(offer, bookmarkIds) {
+    const alerts = await this.relay.send(offer, await this.sentAlerts.record(offer, bookmarkIds));
 
-    const withOutcome = (outcome) => alerts.filter((alert) => alert.outcome === outcome);
-    const undelivered = [...withOutcome('failed'), ...withOutcome('relayDown')];
-    await this.sentAlerts.release(undelivered);
-    await this.pushTokens.remove(withOutcome('deadToken'));
-
-    return { someFailed: undelivered.length > 0, isRelayDown: withOutcome('relayDown').length > 0 };
+    const unsent = alerts.filter(({ outcome }) => outcome === 'failed' || outcome === 'relayDown');
+    await this.sentAlerts.delete(unsent);
+    await this.pushTokens.remove(alerts.filter(({ outcome }) => outcome === 'deadToken'));
+    return unsent;
   }
 
-  queueNextPass(offerId, pass) {
-    const startAfter = Math.min(2 * pass, MAX_RETRY_DELAY_SECONDS);
-    return this.jobs.send(
-      this.manager,
-      QUEUES.sendAlerts,
-      { offerId, pass: pass + 1 },
-      { startAfter },
-    );
+  async retryLater(offer, unsent, retries) {
+    const bookmarkIds = unsent.map((alert) => alert.bookmarkId);
+    if (bookmarkIds.length > 0) await this.queue(offer, { bookmarkIds }, retries + 1);
   }
 
-  findOffer(id) {
-    return this.manager
-      .createQueryBuilder(Offer, 'offer')
-      .innerJoinAndMapOne('offer.shop', 'Shop', 'shop', 'shop.id = offer.shopId')
-      .where({ id })
-      .getOne();
+  queue(offer, followers, retries) {
+    const job = { offerId: offer.id, ...followers, retries };
+    const startAfter = Math.min(2 * retries, MAX_RETRY_DELAY_SECONDS);
+    return this.jobs.send(this.offers.manager, QUEUES.sendAlerts, job, { startAfter });
   }
 
-  bookmarksAfter(offer, bookmarkId) {
-    return this.manager.find(Bookmark, {
-      select: { id: true, userId: true },
-      where: { shopId: offer.shopId, id: MoreThan(bookmarkId) },
+  async findBookmarkIds(offer, lastBookmarkId) {
+    const bookmarks = await this.bookmarks.find({
+      select: { id: true },
+      where: { shopId: offer.shopId, id: MoreThan(lastBookmarkId) },
       order: { id: 'ASC' },
       take: FOLLOWERS_PER_BATCH,
     });
+    return bookmarks.map((bookmark) => bookmark.id);
   }
 }

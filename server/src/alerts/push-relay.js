@@ -1,7 +1,11 @@
-import { SECOND_MS } from '@hanip/rules';
+import { ALERT_CHANNEL_ID, SECOND_MS, secondsUntil } from '@hanip/rules';
 import { Dependencies, HttpStatus, Injectable, Logger } from '@nestjs/common';
 import { SETTINGS } from '../settings/settings.module.js';
-import { toRelayNotification } from './relay-notification.js';
+
+const TEXTS = {
+  en: (shop, item) => ({ title: 'Hanip', message: `${shop} is offering ${item} now` }),
+  ko: (shop, item) => ({ title: '한입', message: `${shop}에서 지금 ${item} 서비스 중이에요` }),
+};
 
 const MAX_ALERTS_PER_POST = 100;
 // Longer than fetch's own 10 s to connect, which tells us that nothing was sent.
@@ -13,11 +17,13 @@ const MISMATCHED_TOKEN = /BadDeviceToken|DeviceTokenNotForTopic/;
 const NEVER_CONNECTED =
   /ECONNREFUSED|ENOTFOUND|EAI_AGAIN|UNREACH|CONNECT_TIMEOUT|CERT|SSL|SIGNATURE/;
 
-// Speaks to the operator's gorush relay. Each alert comes back with one outcome:
-//   done       delivered, or possibly so, and never to be sent again
-//   deadToken  the phone is gone
-//   failed     surely not delivered
-//   relayDown  surely not delivered, and nor would any other be
+// Words alerts and posts them to the operator's gorush relay. Each comes back with one outcome:
+//   accepted         the relay took it
+//   unknown          it may have been delivered
+//   deadToken        the phone is gone
+//   mismatchedToken  the token isn't for the app that the relay is set up for
+//   failed           surely not delivered
+//   relayDown        surely not delivered, and nor would any other be
 @Injectable()
 @Dependencies(SETTINGS)
 export class PushRelay {
@@ -37,9 +43,7 @@ export class PushRelay {
   }
 
   async post(offer, alerts) {
-    const notifications = alerts.map((alert) =>
-      toRelayNotification(alert, offer, this.iosBundleId),
-    );
+    const notifications = alerts.map((alert) => toNotification(alert, offer, this.iosBundleId));
     try {
       const response = await fetch(this.url, {
         method: 'POST',
@@ -52,11 +56,11 @@ export class PushRelay {
       await response.body?.cancel();
       this.logger.error(`The relay refused a batch with status ${response.status}`);
       const proxyTimedOut = response.status === HttpStatus.GATEWAY_TIMEOUT;
-      return withOutcome(alerts, proxyTimedOut ? 'done' : 'relayDown');
+      return withOutcome(alerts, proxyTimedOut ? 'unknown' : 'relayDown');
     } catch (error) {
       const cause = error.cause?.code ?? error.name;
       this.logger.error(`The relay didn't answer a batch: ${cause}`);
-      return withOutcome(alerts, NEVER_CONNECTED.test(cause) ? 'relayDown' : 'done');
+      return withOutcome(alerts, NEVER_CONNECTED.test(cause) ? 'relayDown' : 'unknown');
     }
   }
 
@@ -75,6 +79,43 @@ function withOutcome(alerts, outcome) {
 }
 
 function outcomeOf(error) {
-  if (!error || MISMATCHED_TOKEN.test(error)) return 'done';
+  if (!error) return 'accepted';
+  if (MISMATCHED_TOKEN.test(error)) return 'mismatchedToken';
   return DEAD_TOKEN.test(error) ? 'deadToken' : 'failed';
+}
+
+// One alert for one phone, in the format of gorush's POST /api/push.
+function toNotification(alert, offer, iosBundleId) {
+  return {
+    notif_id: alert.id,
+    tokens: [alert.token],
+    ...TEXTS[alert.language](offer.shop.name, offer.serviceItemName),
+    // iOS passes only what is under `body` on to the app.
+    data: { body: { shopId: offer.shopId } },
+    ...(alert.platform === 'ios' ? iosFields(offer, iosBundleId) : androidFields(offer)),
+  };
+}
+
+function iosFields(offer, bundleId) {
+  return {
+    platform: 1,
+    topic: bundleId,
+    push_type: 'alert',
+    priority: 'high',
+    sound: 'default',
+    expiration: Math.floor(offer.endsAt / SECOND_MS),
+    collapse_id: offer.shopId,
+  };
+}
+
+// No topic here: on Android it would broadcast the alert.
+function androidFields(offer) {
+  return {
+    platform: 2,
+    android: {
+      priority: 'high',
+      ttl: `${Math.max(0, secondsUntil(offer.endsAt))}s`,
+      notification: { channel_id: ALERT_CHANNEL_ID, tag: offer.shopId, sound: 'default' },
+    },
+  };
 }

@@ -1,14 +1,15 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { Any, DataSource } from 'typeorm';
+import { getRepositoryToken } from '@nestjs/typeorm';
+import { Any } from 'typeorm';
 import { PushToken } from './push-token.entity.js';
 
 const MAX_TOKENS_PER_ACCOUNT = 10;
 
 @Injectable()
-@Dependencies(DataSource)
+@Dependencies(getRepositoryToken(PushToken))
 export class PushTokensService {
-  constructor(database) {
-    this.tokens = database.getRepository(PushToken);
+  constructor(tokens) {
+    this.tokens = tokens;
   }
 
   // A token belongs to the sign-in that last registered it, and is deleted with that sign-in.

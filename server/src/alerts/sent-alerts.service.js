@@ -3,24 +3,25 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { JobRunner } from '../jobs/job-runner.js';
 import { QUEUES } from '../jobs/queues.js';
+import { OFFERING_NOW } from '../offers/offer.entity.js';
 
-// $1 is the offer, $2 the followers, and $3 the time 6 hours ago.
+// Chooses and records in one statement. $1 is the offer, $2 the bookmarks, and $3 6 hours ago.
 // Two workers on one offer collide on the unique key, so only one of them gets each phone.
-// FOR SHARE makes the offer's end wait for this claim, so the shop's next offer sees it.
-const CLAIM_SQL = `
+// FOR SHARE makes the offer's end wait for this record, so the shop's next offer sees it.
+const RECORD_SQL = `
   WITH offer AS (
-    SELECT id, shop_id FROM service_sessions
-    WHERE id = $1 AND status = 'active' AND ends_at > now()
-    FOR SHARE
+    SELECT id, shop_id FROM service_sessions offer WHERE id = $1 AND ${OFFERING_NOW} FOR SHARE
   ),
   phones AS (
-    SELECT users.id AS user_id, token, md5(token) AS token_hash, platform, language
-    FROM users
+    SELECT bookmarks.id AS "bookmarkId", users.id AS user_id, md5(token) AS token_hash,
+      token, platform, push_tokens.language
+    FROM bookmarks
+    JOIN users ON users.id = bookmarks.user_id
     JOIN push_tokens ON push_tokens.user_id = users.id
     JOIN sign_ins ON sign_ins.id = push_tokens.sign_in_id
-    WHERE users.id = ANY($2) AND users.notify_enabled AND sign_ins.expires_at > now()
+    WHERE bookmarks.id = ANY($2) AND users.notify_enabled AND sign_ins.expires_at > now()
   ),
-  claimed AS (
+  recorded AS (
     INSERT INTO sent_alerts (user_id, shop_id, session_id, token_hash)
     SELECT phones.user_id, offer.shop_id, offer.id, phones.token_hash
     FROM phones, offer
@@ -33,7 +34,8 @@ const CLAIM_SQL = `
     ON CONFLICT DO NOTHING
     RETURNING id, token_hash
   )
-  SELECT claimed.id::text, token, platform, language FROM claimed JOIN phones USING (token_hash)`;
+  SELECT recorded.id::text, "bookmarkId", token, platform, language
+  FROM recorded JOIN phones USING (token_hash)`;
 
 // The record that holds alerts to one per customer and shop in 6 hours.
 @Injectable()
@@ -41,18 +43,21 @@ const CLAIM_SQL = `
 export class SentAlertsService {
   constructor(database, jobRunner) {
     this.database = database;
+    this.jobRunner = jobRunner;
+  }
 
-    jobRunner.everyMinute(QUEUES.sweepAlerts, () => this.deleteOld());
+  onModuleInit() {
+    this.jobRunner.everyMinute(QUEUES.sweepAlerts, () => this.deleteOld());
   }
 
   // Records an alert as sent for each of these followers' phones that is due one, and gives those.
-  claim(offer, followerIds) {
+  record(offer, bookmarkIds) {
     const cooldownStart = timeAfter(new Date(), -ALERT_COOLDOWN_MS);
-    return this.database.query(CLAIM_SQL, [offer.id, followerIds, cooldownStart]);
+    return this.database.query(RECORD_SQL, [offer.id, bookmarkIds, cooldownStart]);
   }
 
-  // Takes back claims that surely weren't delivered, so that they can be made again.
-  async release(alerts) {
+  // Forgets alerts that surely weren't delivered, so that they can be sent again.
+  async delete(alerts) {
     if (alerts.length === 0) return;
     const ids = alerts.map((alert) => alert.id);
     await this.database.query('DELETE FROM sent_alerts WHERE id = ANY($1)', [ids]);

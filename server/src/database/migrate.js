@@ -1,6 +1,6 @@
 import { DataSource } from 'typeorm';
 import { AppError } from '../common/errors.js';
-import { installQueues } from '../jobs/install-queues.js';
+import { installQueues } from '../jobs/boss.js';
 import { databaseOptions } from './database-options.js';
 
 export async function migrate(url) {

@@ -1,56 +1,83 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { MINUTE_MS, SECOND_MS } from '@hanip/rules';
 import { Dependencies, Injectable, Logger } from '@nestjs/common';
 import { DataSource } from 'typeorm';
-import { createBoss } from './create-boss.js';
+import { createBoss } from './boss.js';
 
-// Modules register their jobs here. The server starts them; the operator's commands don't.
+const POLL_MS = SECOND_MS / 2;
+const SHUTDOWN_MS = 30 * SECOND_MS;
+
+// Services register their jobs here in onModuleInit(). The server runs them; commands don't.
+// pg-boss 10's own work() and schedule() are avoided: they don't await the query that completes a
+// job, so a database outage would end the process.
 @Injectable()
 @Dependencies(DataSource)
 export class JobRunner {
   logger = new Logger('Jobs');
   workers = [];
+  loops = [];
+  isStopping = false;
 
   constructor(database) {
-    this.boss = createBoss(database, {
-      maintenanceIntervalSeconds: 5,
-      cronMonitorIntervalSeconds: 5,
-      cronWorkerIntervalSeconds: 2,
-    });
+    this.boss = createBoss(database, { supervise: true, maintenanceIntervalSeconds: 5 });
   }
 
   onJob(queue, handle) {
-    this.workers.push({ queue, handle, options: { pollingIntervalSeconds: 0.5, batchSize: 20 } });
+    this.workers.push({ queue, handle, concurrency: 20 });
   }
 
   everyMinute(queue, handle) {
-    this.workers.push({ queue, handle, options: { pollingIntervalSeconds: 1 }, cron: '* * * * *' });
+    this.workers.push({ queue, handle, concurrency: 1, isScheduled: true });
   }
 
-  start() {
-    this.starting = this.startWorkers();
-    return this.starting;
-  }
-
-  async startWorkers() {
+  async start() {
     await this.boss.start();
     for (const worker of this.workers) {
-      const { queue, options, cron } = worker;
-      await this.boss.work(queue.name, options, (jobs) => this.run(worker, jobs));
-      if (cron) await this.boss.schedule(queue.name, cron);
+      if (worker.isScheduled) this.schedule(worker.queue);
+      this.loops.push(this.work(worker));
     }
   }
 
-  async run({ queue, handle }, jobs) {
-    try {
-      await Promise.all(jobs.map((job) => handle(job.data)));
-    } catch (error) {
-      this.logger.error(`${queue.name}: ${error.stack}`);
-      // pg-boss stores what is thrown, and a failed query's error carries its parameters.
-      throw new Error(error.message);
+  // Every server queues the minute's job, and pg-boss keeps the first.
+  async schedule(queue) {
+    while (!this.isStopping) {
+      const minute = Math.floor(Date.now() / MINUTE_MS);
+      await this.boss
+        .sendThrottled(queue.name, {}, {}, MINUTE_MS / SECOND_MS, String(minute))
+        .catch((error) => this.logError(queue, error));
+      await sleep(Math.max(0, (minute + 1) * MINUTE_MS - Date.now()));
     }
+  }
+
+  async work({ queue, handle, concurrency }) {
+    while (!this.isStopping) {
+      const jobs = await this.boss.fetch(queue.name, { batchSize: concurrency });
+      await Promise.all(jobs.map((job) => this.run(queue, job, handle)));
+      if (jobs.length === 0) await sleep(POLL_MS);
+    }
+  }
+
+  // A job whose outcome can't be stored expires, and is then run again.
+  async run(queue, job, handle) {
+    try {
+      await handle(job.data);
+      await this.boss.complete(queue.name, job.id);
+    } catch (error) {
+      this.logError(queue, error);
+      // Only the message is stored, since a failed query's error carries its parameters.
+      await this.boss
+        .fail(queue.name, job.id, { message: error.message })
+        .catch((storeError) => this.logError(queue, storeError));
+    }
+  }
+
+  logError(queue, error) {
+    this.logger.error(`${queue.name}: ${error.stack}`);
   }
 
   async beforeApplicationShutdown() {
-    await this.starting;
+    this.isStopping = true;
+    await Promise.race([Promise.all(this.loops), sleep(SHUTDOWN_MS, null, { ref: false })]);
     await this.boss.stop();
   }
 }

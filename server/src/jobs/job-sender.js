@@ -1,12 +1,12 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
-import { createBoss, WITHOUT_TIMERS } from './create-boss.js';
+import { createBoss } from './boss.js';
 
 @Injectable()
 @Dependencies(DataSource)
 export class JobSender {
   constructor(database) {
-    this.boss = createBoss(database, WITHOUT_TIMERS);
+    this.boss = createBoss(database);
   }
 
   onModuleInit() {

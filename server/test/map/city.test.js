@@ -1,7 +1,5 @@
 import { DEFAULT_CENTRE, metresBetween } from '@hanip/rules';
-import pg from 'pg';
-import { beforeAll, expect, onTestFinished, test } from 'vitest';
-import { POOL_OPTIONS } from '../../src/database/pool.js';
+import { beforeAll, expect, test } from 'vitest';
 import { MAP_SQL } from '../../src/shops/map.sql.js';
 import { bboxAround, boxAround } from '../support/places.js';
 import { stackForThisFile } from '../support/vitest.js';
@@ -59,10 +57,8 @@ test.each([
   ['the city', CITY_METRES],
 ])('the query for %s reads the index nearest first, and sorts nothing', async (_, metres) => {
   const { west, south, east, north } = boxAround(DEFAULT_CENTRE, metres);
-  const pool = new pg.Pool({ ...POOL_OPTIONS, connectionString: database.url });
-  onTestFinished(() => pool.end());
 
-  const { rows } = await pool.query(`EXPLAIN ${MAP_SQL}`, [west, south, east, north, null, 200]);
+  const rows = await database.query(`EXPLAIN ${MAP_SQL}`, [west, south, east, north, null, 200]);
 
   const plan = rows.map((row) => row['QUERY PLAN']).join('\n');
   expect(plan).toContain('Index Scan using service_sessions_on_map');
