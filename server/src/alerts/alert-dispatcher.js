@@ -14,6 +14,7 @@ import { SentAlertsService } from './sent-alerts.service.js';
 const FOLLOWERS_PER_BATCH = 100;
 // After this long a job leaves the rest to a new one, so that it outlasts no expiry or shutdown.
 const JOB_MS = SECOND_MS;
+const MAX_RETRIES_AFTER_FAILURE = 3;
 const MAX_RETRY_DELAY_SECONDS = 30;
 
 // Runs the job that OffersService queues with each new offer: it alerts the shop's followers, one
@@ -49,14 +50,14 @@ export class AlertDispatcher {
     if (!isOfferActive(offer)) return;
     if (!bookmarkIds) return this.alertFollowers(offer, lastBookmarkId, retries);
 
-    await this.retryLater(offer, await this.sendBatch(offer, bookmarkIds), retries);
+    await this.retryLater(offer, await this.sendBatch(offer, bookmarkIds, retries), retries);
   }
 
   async alertFollowers(offer, lastBookmarkId, retries) {
     const stopAt = Date.now() + JOB_MS;
     while (Date.now() < stopAt) {
       const bookmarkIds = await this.findBookmarkIds(offer, lastBookmarkId);
-      const unsent = await this.sendBatch(offer, bookmarkIds);
+      const unsent = await this.sendBatch(offer, bookmarkIds, 0);
 
       const isRelayDown = unsent.some(({ outcome }) => outcome === 'relayDown');
       if (isRelayDown) return this.queue(offer, { lastBookmarkId }, retries + 1);
@@ -70,10 +71,10 @@ export class AlertDispatcher {
 
   // Gives the alerts to try again. The batch is recorded before it is posted, so a crash may lose
   // it but can never double it.
-  async sendBatch(offer, bookmarkIds) {
+  async sendBatch(offer, bookmarkIds, retries) {
     const alerts = await this.relay.send(offer, await this.sentAlerts.record(offer, bookmarkIds));
 
-    const unsent = alerts.filter(({ outcome }) => outcome === 'failed' || outcome === 'relayDown');
+    const unsent = alerts.filter(({ outcome }) => shouldRetry(outcome, retries));
     await this.sentAlerts.delete(unsent);
     await this.pushTokens.remove(alerts.filter(({ outcome }) => outcome === 'deadToken'));
     return unsent;
@@ -87,7 +88,9 @@ export class AlertDispatcher {
   queue(offer, followers, retries) {
     const job = { offerId: offer.id, ...followers, retries };
     const startAfter = Math.min(2 * retries, MAX_RETRY_DELAY_SECONDS);
-    return this.jobs.send(this.offers.manager, QUEUES.sendAlerts, job, { startAfter });
+    // However many retries are due, a new offer's alert goes ahead of them.
+    const priority = retries > 0 ? -1 : 0;
+    return this.jobs.send(this.offers.manager, QUEUES.sendAlerts, job, { startAfter, priority });
   }
 
   async findBookmarkIds(offer, lastBookmarkId) {
@@ -99,4 +102,10 @@ export class AlertDispatcher {
     });
     return bookmarks.map((bookmark) => bookmark.id);
   }
+}
+
+// The relay's own troubles pass, so they are retried until the offer ends. A junk token's never do.
+function shouldRetry(outcome, retries) {
+  if (outcome === 'failed') return retries < MAX_RETRIES_AFTER_FAILURE;
+  return outcome === 'overloaded' || outcome === 'relayDown';
 }

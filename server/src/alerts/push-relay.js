@@ -11,9 +11,13 @@ const MAX_ALERTS_PER_POST = 100;
 // Longer than fetch's own 10 s to connect, which tells us that nothing was sent.
 const TIMEOUT_MS = 12 * SECOND_MS;
 
-const DEAD_TOKEN = /Unregistered|ExpiredToken|NotRegistered|Requested entity was not found/;
+const DEAD_TOKEN =
+  /Unregistered|ExpiredToken|NotRegistered|entity was not found|not a valid FCM registration token/;
 // One wrong relay setting gives these for every token, so they are no reason to drop one.
 const MISMATCHED_TOKEN = /BadDeviceToken|DeviceTokenNotForTopic/;
+const OVERLOADED = /max capacity reached|maximum size limit reached/;
+// The relay's own request to Apple or Google got no answer.
+const TIMED_OUT = /\btimeout|deadline exceeded/i;
 const NEVER_CONNECTED =
   /ECONNREFUSED|ENOTFOUND|EAI_AGAIN|UNREACH|CONNECT_TIMEOUT|CERT|SSL|SIGNATURE/;
 
@@ -22,8 +26,9 @@ const NEVER_CONNECTED =
 //   unknown          it may have been delivered
 //   deadToken        the phone is gone
 //   mismatchedToken  the token isn't for the app that the relay is set up for
-//   failed           surely not delivered
-//   relayDown        surely not delivered, and nor would any other be
+//   overloaded       the relay had no room for it
+//   relayDown        the relay refused the connection or the whole request
+//   failed           it surely wasn't delivered, for any other reason
 @Injectable()
 @Dependencies(SETTINGS)
 export class PushRelay {
@@ -65,10 +70,18 @@ export class PushRelay {
   }
 
   readOutcomes(alerts, { counts, logs }) {
-    if (counts < alerts.length) this.logger.warn('A platform is switched off in the relay');
+    // gorush 1.23.0 counts each iOS alert twice.
+    const iosCount = alerts.filter((alert) => alert.platform === 'ios').length;
+    if (counts !== alerts.length && counts !== alerts.length + iosCount) {
+      this.logger.warn('A platform is switched off in the relay');
+    }
 
     const errors = new Map(logs?.map((entry) => [entry.notif_id, entry.error]));
-    for (const error of new Set(errors.values())) this.logger.warn(`The relay reported: ${error}`);
+    // A failed request to Apple is reported with its address, which ends in the token.
+    const reports = alerts.map(({ id, token }) => errors.get(id)?.replaceAll(token, '…'));
+    for (const report of new Set(reports)) {
+      if (report) this.logger.warn(`The relay reported: ${report}`);
+    }
 
     return alerts.map((alert) => ({ ...alert, outcome: outcomeOf(errors.get(alert.id)) }));
   }
@@ -81,7 +94,9 @@ function withOutcome(alerts, outcome) {
 function outcomeOf(error) {
   if (!error) return 'accepted';
   if (MISMATCHED_TOKEN.test(error)) return 'mismatchedToken';
-  return DEAD_TOKEN.test(error) ? 'deadToken' : 'failed';
+  if (DEAD_TOKEN.test(error)) return 'deadToken';
+  if (OVERLOADED.test(error)) return 'overloaded';
+  return TIMED_OUT.test(error) ? 'unknown' : 'failed';
 }
 
 // One alert for one phone, in the format of gorush's POST /api/push.

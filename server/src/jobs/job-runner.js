@@ -4,6 +4,7 @@ import { Dependencies, Injectable, Logger } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { createBoss } from './boss.js';
 
+const JOBS_AT_ONCE = 40;
 const POLL_MS = SECOND_MS / 2;
 const SHUTDOWN_MS = 30 * SECOND_MS;
 
@@ -23,7 +24,7 @@ export class JobRunner {
   }
 
   onJob(queue, handle) {
-    this.workers.push({ queue, handle, concurrency: 20 });
+    this.workers.push({ queue, handle, concurrency: JOBS_AT_ONCE });
   }
 
   everyMinute(queue, handle) {
@@ -49,12 +50,20 @@ export class JobRunner {
     }
   }
 
+  // Each job that ends makes room for the next at once, so a backlog waits neither for the poll nor
+  // for a slow job.
   async work({ queue, handle, concurrency }) {
+    const running = new Set();
     while (!this.isStopping) {
-      const jobs = await this.boss.fetch(queue.name, { batchSize: concurrency });
-      await Promise.all(jobs.map((job) => this.run(queue, job, handle)));
-      if (jobs.length === 0) await sleep(POLL_MS);
+      const batchSize = concurrency - running.size;
+      const jobs = batchSize > 0 ? await this.boss.fetch(queue.name, { batchSize }) : [];
+      for (const job of jobs) {
+        const run = this.run(queue, job, handle).finally(() => running.delete(run));
+        running.add(run);
+      }
+      await Promise.race([...running, sleep(POLL_MS)]);
     }
+    await Promise.all(running);
   }
 
   // A job whose outcome can't be stored expires, and is then run again.

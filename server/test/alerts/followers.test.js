@@ -153,9 +153,9 @@ test('two servers that both get the job alert each of 250 followers once', async
   const shop = await approvedShop();
   const followers = await inParallel(250, () => followerWithPhone(shop));
 
-  // A job is handed out again if its worker seems to have died. One worker takes up to 20 at a time.
+  // A job is handed out again if its worker seems to have died. One server runs up to 40 at a time.
   const offer = await shop.startOffer();
-  await inParallel(30, () => jobs.run('send-alerts', { offerId: offer.id }));
+  await inParallel(60, () => jobs.run('send-alerts', { offerId: offer.id }));
   await jobs.finished('send-alerts');
 
   const alertCounts = followers.map(({ pushToken }) => relay.deliveredTo(pushToken).length);

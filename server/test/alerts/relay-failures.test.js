@@ -29,14 +29,17 @@ async function outcomeFor(pushToken) {
   };
 }
 
-test.each(['Unregistered', 'ExpiredToken', 'NotRegistered', 'Requested entity was not found.'])(
-  'a token reported as "%s" is dropped',
-  async (error) => {
-    const { pushToken } = await firstTry({ error });
+test.each([
+  'Unregistered',
+  'ExpiredToken',
+  'NotRegistered',
+  'Requested entity was not found.',
+  'The registration token is not a valid FCM registration token',
+])('a token reported as "%s" is dropped', async (error) => {
+  const { pushToken } = await firstTry({ error });
 
-    expect(await outcomeFor(pushToken)).toMatchObject({ posted: 1, isTokenKept: false });
-  },
-);
+  expect(await outcomeFor(pushToken)).toMatchObject({ posted: 1, isTokenKept: false });
+});
 
 test.each(['BadDeviceToken', 'DeviceTokenNotForTopic'])(
   'a token reported as "%s" is kept, since the relay may be set up wrongly',
@@ -101,6 +104,23 @@ test.each([
   relay.override = null;
 
   expect(await outcomeFor(pushToken)).toMatchObject({ posted: 1 });
+});
+
+test("after the relay's own time-out the outcome is unknown, so nothing is sent again", async () => {
+  const { pushToken } = await firstTry({ error: 'context deadline exceeded' });
+
+  expect(await outcomeFor(pushToken)).toMatchObject({ posted: 1, isTokenKept: true });
+});
+
+test('an error that quotes the token is logged without it', async () => {
+  const shop = await approvedShop();
+  const { pushToken } = await followerWithPhone(shop);
+  relay.tokenErrors.set(pushToken, `Post "/3/device/${pushToken}": i/o timeout`);
+
+  await shop.startOffer();
+
+  await waitFor('the error in the log', () => server.log.includes('/3/device/'));
+  expect(server.log).not.toContain(pushToken);
 });
 
 test('alerts for a platform that the relay has switched off are not sent again', async () => {
