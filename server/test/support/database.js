@@ -27,8 +27,8 @@ export class Database {
   url = urlOf(this.name);
   pool = new pg.Pool({ connectionString: this.url, max: 2 });
 
-  async create() {
-    await administer(`CREATE DATABASE ${this.name} TEMPLATE template0 ENCODING 'UTF8'`);
+  async create(template = 'template0') {
+    await administer(`CREATE DATABASE ${this.name} TEMPLATE ${template} ENCODING 'UTF8'`);
     this.exists = true;
   }
 

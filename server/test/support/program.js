@@ -1,6 +1,9 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+
+const THIS_CHECKOUT = fileURLToPath(new URL('../../..', import.meta.url));
 
 // What pg may need to log in. No other setting leaks in from the developer's shell.
 const DATABASE_LOGIN = Object.fromEntries(
@@ -13,8 +16,8 @@ export class Program {
   stderr = '';
   hasEnded = false;
 
-  constructor(script, commandLine, settings) {
-    const file = fileURLToPath(new URL(`../../dist/${script}`, import.meta.url));
+  constructor(script, commandLine, settings, checkout = THIS_CHECKOUT) {
+    const file = path.resolve(checkout, 'server/dist', script);
     this.child = spawn(process.execPath, [file, ...commandLine], {
       env: { ...DATABASE_LOGIN, ...settings },
     });

@@ -17,11 +17,12 @@ import { signInFlows } from './sign-in-flows.js';
 
 // The built server with a database, an inbox, a relay and a photo folder of its own. Nothing runs
 // until start(), but every part exists at once, so a test file can take the ones it needs up front.
-export function createStack(extraSettings) {
+// Given the folder of another built checkout, it runs that one's server and commands.
+export function createStack(extraSettings, checkout) {
   const database = new Database();
   const inbox = new Inbox();
   const relay = new Relay();
-  const server = new Server();
+  const server = new Server(checkout);
   const servers = [server];
   const jobs = new Jobs(database);
   const guest = new Client(server);
@@ -46,9 +47,9 @@ export function createStack(extraSettings) {
     };
   }
 
-  // All but the server. The database is left empty.
-  async function prepare() {
-    await database.create();
+  // All but the server. The database is left empty, or is a copy of the one named.
+  async function prepare(template) {
+    await database.create(template);
     await Promise.all([inbox.start(), relay.start(), mkdir(scratchFolder)]);
   }
 
@@ -60,14 +61,14 @@ export function createStack(extraSettings) {
 
   // One more process on the same database, inbox, relay and photo folder.
   function startAnotherServer(changes) {
-    const another = new Server();
+    const another = new Server(checkout);
     servers.push(another);
     return another.start(settingsWith(changes));
   }
 
   // Gives { exitCode, stdout, stderr }.
   function operator(...commandLine) {
-    return new Program('operator/main.js', commandLine, settingsWith()).ended;
+    return new Program('operator/main.js', commandLine, settingsWith(), checkout).ended;
   }
 
   async function photoFiles() {
