@@ -5,6 +5,7 @@ const METRES_PER_DEGREE_OF_LATITUDE = 111_195;
 // Near enough to verify, and far enough for the dot to show beside the pin.
 const METRES_FROM_SHOP = { inside: 85, far: 500 };
 const ACCURACY_METRES = { good: 10, weak: 250 };
+const REPORT_EVERY_MS = 2000;
 
 export const location = {
   getAccess: async () => access(),
@@ -14,14 +15,18 @@ export const location = {
     return access();
   },
 
-  async getPosition() {
-    if (!mayLocate(getControls())) throw new Error('Location is not allowed.');
-    // With no signal, a phone simply never answers.
-    return myPosition(getControls()) ?? new Promise(() => {});
-  },
+  getLastKnownPosition: async () => null,
 
-  watchPosition: (handler) =>
-    watchControls(myPosition, (position) => position && handler(position)),
+  // Like a phone, it reports again and again, and with no signal it simply never does.
+  watchPosition(handler) {
+    const report = (position) => position && handler({ ...position, takenAt: Date.now() });
+    const stopWatching = watchControls(myPosition, report);
+    const timer = setInterval(() => report(myPosition(getControls())), REPORT_EVERY_MS);
+    return () => {
+      stopWatching();
+      clearInterval(timer);
+    };
+  },
 };
 
 export function myPosition(controls) {

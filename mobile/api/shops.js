@@ -20,6 +20,7 @@ export function useShop(shopId) {
   return useQuery({
     queryKey: keys.shop(shopId),
     queryFn: ({ signal }) => api.get(`/shops/${shopId}`, { signal }),
+    enabled: Boolean(shopId),
     // Offline, what the last map knows is enough to see the offer and to get directions.
     placeholderData() {
       const pin = queryClient.getQueryData(keys.lastMap)?.find((shop) => shop.id === shopId);

@@ -1,21 +1,34 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 
-// The default accuracy is about 100 m, which is exactly the limit for a visit.
-const PRECISE = { accuracy: Location.Accuracy.High };
-const WATCH_STEP_METRES = 10;
+const WATCH_OPTIONS = {
+  // The default accuracy is about 100 m, which is exactly the limit for a visit.
+  accuracy: Location.Accuracy.High,
+  // A position grows more accurate while the phone lies still, so every one is wanted.
+  distanceInterval: 0,
+  mayShowUserSettingsDialog: false,
+};
 
 export const location = {
   getAccess: async () => accessOf(await Location.getForegroundPermissionsAsync()),
   requestAccess: async () => accessOf(await Location.requestForegroundPermissionsAsync()),
 
-  // Indoors this may never settle, so callers set a time limit.
-  getPosition: async () => positionOf(await Location.getCurrentPositionAsync(PRECISE)),
+  // The last position that the phone took for any app, or null.
+  async getLastKnownPosition() {
+    const fix = await Location.getLastKnownPositionAsync().catch((error) =>
+      console.warn('Could not read the last position.', error),
+    );
+    return fix ? positionOf(fix) : null;
+  },
 
+  // Indoors the handler may never be called, so callers set a time limit.
   watchPosition(handler) {
-    const watching = Location.watchPositionAsync(
-      { ...PRECISE, distanceInterval: WATCH_STEP_METRES, mayShowUserSettingsDialog: false },
-      (fix) => handler(positionOf(fix)),
-    ).catch((error) => console.warn('Could not follow the position.', error));
+    const watching = Location.watchPositionAsync(WATCH_OPTIONS, (fix) => {
+      // iOS may start with an old position. Android's are all new, but may be timed by the
+      // satellites, whose clock can differ from the phone's.
+      const timestamp = Platform.OS === 'android' ? Date.now() : fix.timestamp;
+      handler(positionOf({ ...fix, timestamp }));
+    }).catch((error) => console.warn('Could not follow the position.', error));
 
     return () => {
       watching.then((subscription) => subscription?.remove());
@@ -35,6 +48,7 @@ async function statusOf({ granted, status, ios, android }) {
   return 'precise';
 }
 
-function positionOf({ coords, mocked = false }) {
-  return { lat: coords.latitude, lng: coords.longitude, accuracy: coords.accuracy, mocked };
+function positionOf({ coords, timestamp, mocked = false }) {
+  const { latitude: lat, longitude: lng, accuracy } = coords;
+  return { lat, lng, accuracy, mocked, takenAt: timestamp };
 }

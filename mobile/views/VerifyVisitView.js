@@ -2,37 +2,43 @@ import { StackActions, useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useShop } from '../api/shops';
 import IconButton from '../components/IconButton';
 import DarkScreen from '../components/layout/DarkScreen';
 import Header from '../components/layout/Header';
 import { colors } from '../components/themes';
+import CooldownPanel from '../components/verify/CooldownPanel';
 import ProblemPanel from '../components/verify/ProblemPanel';
 import ScanHints from '../components/verify/ScanHints';
+import useVerification from '../components/verify/useVerification';
 import Viewfinder from '../components/verify/Viewfinder';
 import useDevice from '../hooks/useDevice';
 import useLinks from '../hooks/useLinks';
-import useVerification from '../components/verify/useVerification';
 
+// Shop Detail opens this screen for its own shop. The map opens it with none, for any shop's code.
 export default function VerifyVisitView({ navigation, route }) {
-  const { shopId, shopName } = route.params;
+  const shopId = route.params?.shopId;
   const { t } = useTranslation();
+  const shop = useShop(shopId);
   const { Scanner } = useDevice();
   const { openSettings, openLocationSettings } = useLinks();
   const isFocused = useIsFocused();
   const [isTorchOn, setIsTorchOn] = useState(false);
 
   // A plain replace takes the top screen, which may be a shop that an alert has opened meanwhile.
-  function showReward(visitId) {
+  function replaceWith(screen, params) {
     navigation.dispatch({
-      ...StackActions.replace('Reward', { visitId }),
+      ...StackActions.replace(screen, params),
       source: route.key,
       target: navigation.getState().key,
     });
   }
 
+  const showReward = (visitId) => replaceWith('Reward', { visitId });
   const otherShops = () => navigation.popTo('Tabs', { screen: 'Map' });
-  const verification = useVerification({ shopId, onVerified: (visit) => showReward(visit.id) });
+  const verification = useVerification({ shopId, onVerified: showReward });
   const { canScan, problem, progress, scanAgain, tryAgain } = verification;
+  const Panel = problem?.kind === 'COOLDOWN' ? CooldownPanel : ProblemPanel;
 
   const torchButton = (
     <IconButton
@@ -58,14 +64,14 @@ export default function VerifyVisitView({ navigation, route }) {
       <Header closes look="overDark" title={t('verify.title')} action={canScan && torchButton} />
       <Viewfinder isDimmed={problem !== null} />
       {problem ? (
-        <ProblemPanel
+        <Panel
           problem={problem}
-          shopName={shopName}
           remedies={{ scanAgain, tryAgain, otherShops, openSettings, openLocationSettings }}
           onShowReward={showReward}
+          onOpenShop={shopId ? null : () => replaceWith('ShopDetail', { shopId: problem.shopId })}
         />
       ) : (
-        <ScanHints shopName={shopName} progress={progress} />
+        <ScanHints shopName={shop.data?.name} progress={progress} />
       )}
     </DarkScreen>
   );

@@ -109,6 +109,24 @@ describe('refusals', () => {
     expect(screen.getByRole('timer')).toHaveTextContent('03:59');
   });
 
+  test('the time remaining has its units beneath it', async () => {
+    await scanAfterVisit(2 * HOUR_MS);
+
+    expect(screen.getByText('hours')).toBeOnTheScreen();
+    expect(screen.getByText('minutes')).toBeOnTheScreen();
+  });
+
+  test('at 00:00 the code can be scanned again', async () => {
+    await scanAfterVisit(6 * HOUR_MS - 3 * SECOND_MS);
+    await passTime(4 * SECOND_MS);
+    expect(screen.getByRole('timer')).toHaveTextContent('00:00');
+
+    await press('Scan again');
+    await scanCodeOf(shop);
+
+    expect(screen.getByText('Visit verified')).toBeOnTheScreen();
+  });
+
   test('the last seconds of the wait do not read as 00:00', async () => {
     await scanAfterVisit(6 * HOUR_MS - 10 * SECOND_MS);
 
@@ -172,6 +190,17 @@ describe('refusals', () => {
     await scanCodeOf(shop);
 
     expect(heading('Service ended')).toBeOnTheScreen();
+  });
+
+  test('a customer who comes after the last item reads that it sold out', async () => {
+    shop.offer.remaining = 1;
+    await launchAtScanner(shop);
+    shop.offer.remaining = 0;
+    records.endOffer(shop);
+
+    await scanCodeOf(shop);
+
+    expect(heading('Sold out')).toBeOnTheScreen();
   });
 
   test('from an ended offer, the way leads to the other shops', async () => {

@@ -40,6 +40,19 @@ describe('the camera', () => {
     expect(phone.device.camera.requestPermission).toHaveBeenCalledTimes(1);
   });
 
+  test("is asked for at the next opening, after Android's prompt was dismissed", async () => {
+    phone.cameraPermission = CAMERA_DENIED;
+    await launchAtScanner(shop);
+    await press('Close');
+    phone.device.camera.requestPermission.mockImplementation(
+      async () => (phone.cameraPermission = CAMERA_ALLOWED),
+    );
+
+    await press('Verify Visit');
+
+    expect(screen.getByTestId('scanner')).toBeOnTheScreen();
+  });
+
   test('when denied, is explained', async () => {
     phone.cameraPermission = CAMERA_DENIED;
 

@@ -1,13 +1,14 @@
 import { MINUTE_MS, SECOND_MS } from '@hanip/rules';
 import {
   button,
+  customer,
+  getFix,
   goOffline,
   goOnline,
   happen,
   heading,
   launchAtScanner,
   launchAtShop,
-  leavePending,
   passTime,
   phone,
   press,
@@ -48,15 +49,37 @@ test('a scan made offline is not sent on reconnect', async () => {
 });
 
 test('a scan made offline is not sent though its position comes after the reconnect', async () => {
-  const findPosition = leavePending(phone.device.location.getPosition);
+  phone.position = null;
   await launchAtScanner(shop);
   await goOffline();
   await scanCodeOf(shop);
   await goOnline();
 
-  await findPosition(phone.position);
+  await getFix();
 
   expect(traffic.to('POST /visits')).toEqual([]);
+});
+
+test('"You\'re offline." goes once the phone is connected again', async () => {
+  await launchAtScanner(shop);
+  await goOffline();
+  await scanCodeOf(shop);
+
+  await goOnline();
+
+  expect(screen.queryByText("You're offline.")).toBeNull();
+});
+
+test('the scanner comes back on reconnect, though it went offline in mid-check', async () => {
+  phone.position = null;
+  await launchAtScanner(shop);
+  await scanCodeOf(shop);
+  await goOffline();
+  await getFix();
+
+  await goOnline();
+
+  expect(screen.getByText('Scan the code at Corner Cafe')).toBeOnTheScreen();
 });
 
 test('once connected again, a new scan works', async () => {
@@ -65,7 +88,6 @@ test('once connected again, a new scan works', async () => {
   await scanCodeOf(shop);
   await goOnline();
 
-  await press('Scan again');
   await scanCodeOf(shop);
 
   expect(screen.getByText('Visit verified')).toBeOnTheScreen();
@@ -85,17 +107,33 @@ test.each([
   expect(screen.queryByText(/offline/)).toBeNull();
 });
 
-test('a verification whose reply is lost still leads to the reward', async () => {
-  traffic.drop('POST /visits');
+test.each([
+  ['an item', null],
+  ['the last item', 1],
+])(
+  'after taking %s with the reply lost, Try again leads to the reward',
+  async (_case, remaining) => {
+    shop.offer.remaining = remaining;
+    traffic.drop('POST /visits');
+    await launchAtScanner(shop);
+    await scanCodeOf(shop);
+    traffic.mend('POST /visits');
+
+    await press('Try again');
+
+    expect(records.visits).toHaveLength(1);
+    expect(screen.getByTestId('staff-code')).toHaveTextContent(records.visits[0].code);
+  },
+);
+
+test('a refusal offers the reward that an earlier scan won', async () => {
+  const visit = records.addVisit(customer, shop);
   await launchAtScanner(shop);
   await scanCodeOf(shop);
-  traffic.mend('POST /visits');
 
-  await press('Try again');
   await press('Show my reward');
 
-  expect(records.visits).toHaveLength(1);
-  expect(screen.getByTestId('staff-code')).toHaveTextContent(records.visits[0].code);
+  expect(screen.getByTestId('staff-code')).toHaveTextContent(visit.code);
 });
 
 test('a reply that comes after the scanner was closed still leads to the reward', async () => {

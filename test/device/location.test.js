@@ -1,11 +1,12 @@
 import { location } from '@hanip/mobile/device/location';
 import { waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 
 jest.mock('expo-location', () => ({
   Accuracy: jest.requireActual('expo-location').Accuracy,
-  getCurrentPositionAsync: jest.fn(),
   getForegroundPermissionsAsync: jest.fn(),
+  getLastKnownPositionAsync: jest.fn(),
   hasServicesEnabledAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
   watchPositionAsync: jest.fn(),
@@ -13,13 +14,12 @@ jest.mock('expo-location', () => ({
 
 const GRANTED = { status: 'granted', granted: true, canAskAgain: true };
 const DENIED = { status: 'denied', granted: false, canAskAgain: false };
-const FIX = { coords: { latitude: 37.5, longitude: 126.9, accuracy: 12 } };
+const FIX = { coords: { latitude: 37.5, longitude: 126.9, accuracy: 12 }, timestamp: 1000 };
 const POSITION = { lat: 37.5, lng: 126.9, accuracy: 12, mocked: false };
 
 beforeEach(() => {
   jest.resetAllMocks();
   Location.hasServicesEnabledAsync.mockResolvedValue(true);
-  Location.getCurrentPositionAsync.mockResolvedValue(FIX);
 });
 
 afterEach(() => jest.restoreAllMocks());
@@ -55,42 +55,64 @@ describe('access', () => {
   });
 });
 
-describe('a position', () => {
-  test('has the fields that a visit is sent with', async () => {
-    expect(await location.getPosition()).toEqual(POSITION);
+describe('the last known position', () => {
+  test('says when it was taken', async () => {
+    Location.getLastKnownPositionAsync.mockResolvedValue(FIX);
+
+    expect(await location.getLastKnownPosition()).toEqual({ ...POSITION, takenAt: FIX.timestamp });
   });
 
-  test('is asked for at high accuracy', async () => {
-    await location.getPosition();
+  test('is null when the phone has none', async () => {
+    Location.getLastKnownPositionAsync.mockResolvedValue(null);
 
-    expect(Location.getCurrentPositionAsync).toHaveBeenCalledWith({
-      accuracy: Location.Accuracy.High,
-    });
+    expect(await location.getLastKnownPosition()).toBeNull();
   });
 
-  test('keeps an unknown accuracy unknown', async () => {
-    Location.getCurrentPositionAsync.mockResolvedValue({
-      coords: { ...FIX.coords, accuracy: null },
-    });
+  test('is null when the phone refuses', async () => {
+    jest.spyOn(console, 'warn').mockImplementation();
+    Location.getLastKnownPositionAsync.mockRejectedValue(new Error('Not authorised'));
 
-    expect(await location.getPosition()).toMatchObject({ accuracy: null });
-  });
-
-  test('says when it was faked', async () => {
-    Location.getCurrentPositionAsync.mockResolvedValue({ ...FIX, mocked: true });
-
-    expect(await location.getPosition()).toMatchObject({ mocked: true });
+    expect(await location.getLastKnownPosition()).toBeNull();
   });
 });
 
 describe('a watch', () => {
-  test('passes on each position', () => {
+  function positionFrom(fix) {
     const handler = jest.fn();
-    Location.watchPositionAsync.mockImplementation(async (_, report) => report(FIX));
-
+    Location.watchPositionAsync.mockImplementation(async (_, report) => report(fix));
     location.watchPosition(handler);
+    return handler.mock.lastCall[0];
+  }
 
-    expect(handler).toHaveBeenCalledWith(POSITION);
+  test('gives the fields that a visit is sent with', () => {
+    expect(positionFrom(FIX)).toMatchObject(POSITION);
+  });
+
+  test('asks for every position, at high accuracy', () => {
+    positionFrom(FIX);
+
+    const [options] = Location.watchPositionAsync.mock.lastCall;
+    expect(options).toMatchObject({ accuracy: Location.Accuracy.High, distanceInterval: 0 });
+  });
+
+  test('keeps an unknown accuracy unknown', () => {
+    const fix = { ...FIX, coords: { ...FIX.coords, accuracy: null } };
+
+    expect(positionFrom(fix)).toMatchObject({ accuracy: null });
+  });
+
+  test('says when a position was faked', () => {
+    expect(positionFrom({ ...FIX, mocked: true })).toMatchObject({ mocked: true });
+  });
+
+  test.each([
+    ['ios', 'its own time', FIX.timestamp],
+    ['android', "the phone's clock", 9000],
+  ])('on %s, dates a position by %s', (platform, _source, takenAt) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+    jest.spyOn(Date, 'now').mockReturnValue(9000);
+
+    expect(positionFrom(FIX)).toMatchObject({ takenAt });
   });
 
   test('ends even if it is stopped before it has started', async () => {

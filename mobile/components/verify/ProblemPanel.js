@@ -1,4 +1,3 @@
-import { useIsOnline } from '@hanip/client';
 import { MAX_DISTANCE_METRES } from '@hanip/rules';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,24 +7,23 @@ import Button from '../Button';
 import DisplayText from '../DisplayText';
 import Halo from '../Halo';
 import ScrollingBody from '../layout/ScrollingBody';
+import LinkButton from '../LinkButton';
 import Text from '../Text';
 import { colors, radii } from '../themes';
-import Countdown from './Countdown';
-import describeProblem from './problems';
+import { PROBLEMS } from './problems';
 
 // Says what stopped the visit and what to do next. `remedies` has a handler for each remedy.
-export default function ProblemPanel({ problem, shopName, remedies, onShowReward }) {
+export default function ProblemPanel({ problem, remedies, onShowReward, onOpenShop, children }) {
   const { t } = useTranslation();
   const messageFor = useErrorMessage();
-  const isOnline = useIsOnline();
-  const { kind, icon, remedy } = describeProblem(problem);
-  const { openVisitId, remainingSeconds } = problem.details ?? {};
+  const { kind, shopName, openVisitId, error } = problem;
+  const { icon, remedy } = PROBLEMS[kind];
 
   const title = t(`verify.problems.${kind}.title`);
   const advice = t(`verify.problems.${kind}.advice`, {
-    shop: shopName,
+    shop: shopName ?? t('verify.unnamedShop'),
     metres: MAX_DISTANCE_METRES,
-    cause: messageFor(problem),
+    cause: error && messageFor(error),
   });
   useAnnouncement(title);
 
@@ -40,7 +38,7 @@ export default function ProblemPanel({ problem, shopName, remedies, onShowReward
           <Text centred color="quiet">
             {advice}
           </Text>
-          {kind === 'COOLDOWN' && <Countdown seconds={remainingSeconds} />}
+          {children}
         </View>
         {openVisitId && (
           <Button
@@ -49,12 +47,14 @@ export default function ProblemPanel({ problem, shopName, remedies, onShowReward
             onPress={() => onShowReward(openVisitId)}
           />
         )}
-        <Button
-          title={t(`verify.remedies.${remedy}`)}
-          look={openVisitId ? 'secondary' : 'primary'}
-          disabled={kind === 'OFFLINE' && !isOnline}
-          onPress={remedies[remedy]}
-        />
+        {remedy && (
+          <Button
+            title={t(`verify.remedies.${remedy}`)}
+            look={openVisitId ? 'secondary' : 'primary'}
+            onPress={remedies[remedy]}
+          />
+        )}
+        {shopName && onOpenShop && <LinkButton title={t('verify.openShop')} onPress={onOpenShop} />}
       </ScrollingBody>
     </View>
   );

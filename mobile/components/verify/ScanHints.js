@@ -22,7 +22,7 @@ export default function ScanHints({ shopName, progress }) {
     <ScrollingBody style={styles.hints}>
       <View style={styles.plate}>
         <Text bold centred size="large" color="white">
-          {t('verify.scan', { shop: shopName })}
+          {shopName ? t('verify.scan', { shop: shopName }) : t('verify.scanAnyShop')}
         </Text>
         <Text centred size="small" color="white">
           {t('verify.scanHint')}

@@ -8,9 +8,11 @@ const LOCATION_PROBLEMS = {
   approximate: 'LOCATION_APPROXIMATE',
 };
 
-// Asks once, if there is a reason to. Gives whether the permission's state is now settled.
-function useAskOnce({ isKnown, wasAsked, isAsking, ask }, isWorthAsking) {
-  const shouldAsk = isWorthAsking && !wasAsked;
+// Asks once each time the scanner opens, and gives whether the answer is in. It ignores
+// `canAskAgain`, which Android also turns off for a prompt that was merely dismissed. After a
+// final refusal, the phone answers without a prompt.
+function useAskOnce({ isKnown, wasAsked, isAsking, ask }, isNeeded) {
+  const shouldAsk = isKnown && isNeeded && !wasAsked;
 
   useEffect(() => {
     if (shouldAsk) ask();
@@ -23,19 +25,18 @@ function useAskOnce({ isKnown, wasAsked, isAsking, ask }, isWorthAsking) {
 export default function useScanPermissions() {
   const camera = useCameraPermission();
   const location = useLocationPermission();
-  const isCameraSettled = useAskOnce(camera, !camera.granted && camera.canAskAgain);
-  const isLocationSettled = useAskOnce(location, camera.granted && location.canAsk);
+  const hasCamera = camera.granted === true;
+  const hasLocation = location.status === 'precise';
+  const needsLocationPrompt = hasCamera && !hasLocation && location.status !== 'servicesOff';
+  const isCameraAnswered = useAskOnce(camera, !hasCamera);
+  const isLocationAnswered = useAskOnce(location, needsLocationPrompt);
 
   function findProblem() {
-    if (!isCameraSettled) return null;
-    if (!camera.granted) return { code: 'CAMERA_DENIED' };
-    if (!isLocationSettled || location.status === 'precise') return null;
-    return { code: LOCATION_PROBLEMS[location.status] };
+    if (!isCameraAnswered) return null;
+    if (!hasCamera) return { kind: 'CAMERA_DENIED' };
+    if (!isLocationAnswered || hasLocation) return null;
+    return { kind: LOCATION_PROBLEMS[location.status] };
   }
 
-  return {
-    hasCamera: camera.granted === true,
-    hasLocation: location.status === 'precise',
-    problem: findProblem(),
-  };
+  return { hasCamera, hasLocation, problem: findProblem() };
 }

@@ -1,84 +1,81 @@
-import { assertOnline, useIsOnline } from '@hanip/client';
+import { useIsOnline } from '@hanip/client';
+import { shopIdInQrPayload } from '@hanip/rules';
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useVerifyVisit } from '../../api/visits';
 import useDevice from '../../hooks/useDevice';
+import { problemFromError } from './problems';
 import usePositionFix from './usePositionFix';
 import useScanPermissions from './useScanPermissions';
 
-const FIX_PROGRESS = { pending: 'locating', success: 'located', error: 'unlocated' };
-
-// From a scanned code to a verified visit, or to the problem that stopped it.
+// From a scanned code to a verified visit, or to the problem that stopped it. With no `shopId`,
+// the visit is to whichever shop the code names.
 export default function useVerification({ shopId, onVerified }) {
   const { haptics } = useDevice();
   const isOnline = useIsOnline();
   const permissions = useScanPermissions();
   const fix = usePositionFix({ enabled: permissions.hasLocation });
-  const [hasCameraFailed, setHasCameraFailed] = useState(false);
-  // A ref, because one code fires many scan events before the next render.
-  const scannedCode = useRef(null);
-
+  const locating = useMutation({ mutationFn: fix.take });
   const verifying = useVerifyVisit();
-  const locating = useMutation({
-    async mutationFn() {
-      assertOnline();
-      return fix.get();
-    },
-  });
+  const [failure, setFailure] = useState(null);
+  // A ref, because one code fires many scan events before the next render.
+  const scan = useRef(null);
+  const hasLostReply = useRef(false);
   const isChecking = locating.isPending || verifying.isPending || verifying.isSuccess;
-
-  function celebrate(visit) {
-    haptics.success();
-    onVerified(visit);
-  }
-
-  // Callbacks given to mutate are dropped when the screen closes, so a late position sends nothing.
-  function submit(qrPayload) {
-    locating.mutate(undefined, {
-      onSuccess: (position) =>
-        verifying.mutate({ shopId, qrPayload, ...position }, { onSuccess: celebrate }),
-    });
-  }
-
-  function handleScan(qrPayload) {
-    if (scannedCode.current !== null || !permissions.hasLocation) return;
-    scannedCode.current = qrPayload;
-    submit(qrPayload);
-  }
-
-  function forgetAttempt() {
-    locating.reset();
-    verifying.reset();
-    fix.renew();
-  }
-
-  function tryAgain() {
-    forgetAttempt();
-    submit(scannedCode.current);
-  }
-
-  function scanAgain() {
-    forgetAttempt();
-    setHasCameraFailed(false);
-    scannedCode.current = null;
-  }
 
   function findProblem() {
     if (isChecking) return null;
-    const failure = locating.error ?? verifying.error;
     if (failure) return failure;
-    if (!isOnline) return { code: 'OFFLINE' };
-    if (hasCameraFailed) return { code: 'CAMERA_FAILED' };
-    return permissions.problem;
+    return isOnline ? permissions.problem : { kind: 'OFFLINE' };
+  }
+
+  function handleScan(qrPayload) {
+    if (scan.current || !isOnline || !permissions.hasLocation) return;
+    scan.current = { shopId: shopId ?? shopIdInQrPayload(qrPayload), qrPayload };
+    if (scan.current.shopId) submit();
+    else setFailure({ kind: 'NOT_HANIP_CODE' });
+  }
+
+  // Callbacks given to mutate are dropped when the screen closes, so a late position sends nothing.
+  function submit() {
+    setFailure(null);
+    locating.mutate(undefined, { onSuccess: verifyFrom, onError: handleError });
+  }
+
+  function verifyFrom(position) {
+    verifying.mutate(
+      { ...scan.current, ...position },
+      { onSuccess: (visit) => handleVerified(visit.id), onError: handleError },
+    );
+  }
+
+  function handleVerified(visitId) {
+    haptics.success();
+    onVerified(visitId);
+  }
+
+  function handleError(error) {
+    const problem = problemFromError(error);
+    if (problem.kind === 'UNCONFIRMED') hasLostReply.current = true;
+
+    // The attempt whose reply was lost did record a visit, and that is why this one is refused.
+    if (hasLostReply.current && problem.openVisitId) handleVerified(problem.openVisitId);
+    else if (problem.kind === 'OFFLINE') scanAgain();
+    else setFailure({ ...problem, shopId: scan.current.shopId });
+  }
+
+  function scanAgain() {
+    setFailure(null);
+    scan.current = null;
   }
 
   return {
-    canScan: permissions.hasCamera && !hasCameraFailed,
-    progress: isChecking ? 'checking' : FIX_PROGRESS[fix.status],
+    canScan: permissions.hasCamera && failure?.kind !== 'CAMERA_FAILED',
+    progress: isChecking ? 'checking' : fix.progress,
     problem: findProblem(),
     handleScan,
-    handleCameraError: () => setHasCameraFailed(true),
-    tryAgain,
+    handleCameraError: () => setFailure({ kind: 'CAMERA_FAILED' }),
+    tryAgain: submit,
     scanAgain,
   };
 }

@@ -1,5 +1,5 @@
 // What befalls the app from outside. Each event waits for all that follows from it.
-import { MAP_DEBOUNCE_MS } from '@hanip/rules';
+import { DEFAULT_CENTRE, MAP_DEBOUNCE_MS } from '@hanip/rules';
 import { screen } from '@testing-library/react-native';
 import { qrPayloadOf } from '../../fake-server/queries';
 import { happen, passTime } from './clock';
@@ -30,6 +30,12 @@ export function returnToApp() {
 
 export function walkTo({ lat, lng }) {
   phone.position = { ...phone.position, lat, lng };
+  return fromPhone('position', phone.position);
+}
+
+// The phone works out its position anew, where it started.
+export function getFix({ accuracy = 10 } = {}) {
+  phone.position = { ...DEFAULT_CENTRE, accuracy, mocked: false };
   return fromPhone('position', phone.position);
 }
 

@@ -17,6 +17,7 @@ export function pictureIn(bytes) {
 export class Phone extends EventEmitter {
   language = 'en';
   isOnline = true;
+  // Null while the phone has no signal.
   position = { ...DEFAULT_CENTRE, accuracy: 10, mocked: false };
   locationAccess = { status: 'precise', canAskAgain: true };
   cameraPermission = { granted: true, canAskAgain: true };
@@ -44,8 +45,11 @@ export class Phone extends EventEmitter {
     location: {
       getAccess: async () => this.locationAccess,
       requestAccess: jest.fn(async () => this.locationAccess),
-      getPosition: jest.fn(async () => this.position),
-      watchPosition: (handler) => this.follow('position', handler, this.position),
+      getLastKnownPosition: jest.fn(async () => null),
+      watchPosition: (handler) => {
+        const report = (position) => handler({ takenAt: Date.now(), ...position });
+        return this.follow('position', report, this.position);
+      },
     },
     network: { subscribe: (handler) => this.follow('network', handler, this.isOnline) },
     tokenStore: {

@@ -1,0 +1,43 @@
+import { useTickingNow } from '@hanip/client';
+import { SECOND_MS, secondsUntil, timeAfter } from '@hanip/rules';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import useFormat from '../../hooks/useFormat';
+import DisplayText from '../DisplayText';
+import Row from '../layout/Row';
+import Text from '../Text';
+import ProblemPanel from './ProblemPanel';
+
+// Counts down the wait between two visits to a shop, and offers a new scan when it is over.
+export default function CooldownPanel({ problem, ...props }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const now = useTickingNow();
+  const [endsAt] = useState(() => timeAfter(now, problem.remainingSeconds * SECOND_MS));
+  const secondsLeft = Math.max(0, secondsUntil(endsAt, now));
+  const kind = secondsLeft > 0 ? 'COOLDOWN' : 'COOLDOWN_OVER';
+
+  return (
+    <ProblemPanel problem={{ ...problem, kind }} {...props}>
+      <View accessible style={styles.countdown}>
+        <DisplayText role="timer" size="huge">
+          {format.wait(secondsLeft)}
+        </DisplayText>
+        <Row gap={8}>
+          {[t('verify.hours'), t('verify.minutes')].map((unit) => (
+            <Text key={unit} centred size="caption" color="quiet" style={styles.unit}>
+              {unit}
+            </Text>
+          ))}
+        </Row>
+      </View>
+    </ProblemPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  countdown: { alignItems: 'center' },
+  // As wide as the two digits above it.
+  unit: { minWidth: 56, marginTop: -6 },
+});
