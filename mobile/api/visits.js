@@ -1,5 +1,5 @@
-import { itemsOf, usePages } from '@hanip/client';
-import { SECOND_MS } from '@hanip/rules';
+import { itemsOf, useNowAtDeadlines, usePages } from '@hanip/client';
+import { SECOND_MS, visitStatus } from '@hanip/rules';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import useServices from '../hooks/useServices';
 import { affectedBy, keys, refresh } from './keys';
@@ -9,6 +9,13 @@ export const REWARD_REFETCH_MS = 10 * SECOND_MS;
 export function useHistory() {
   const { api } = useServices();
   return usePages(api, '/visits', { queryKey: keys.history });
+}
+
+// Counted from History's newest visits, so that each reward leaves the count as it expires.
+export function useOpenRewardCount() {
+  const visits = useHistory().data ?? [];
+  const now = useNowAtDeadlines(visits.map((visit) => visit.expiresAt));
+  return visits.filter((visit) => visitStatus(visit, now) === 'verified').length;
 }
 
 export function useVisitSummary() {
@@ -25,6 +32,7 @@ export function useVisit(visitId, { refetchInterval } = {}) {
   return useQuery({
     queryKey: keys.visit(visitId),
     queryFn: ({ signal }) => api.get(`/visits/${visitId}`, { signal }),
+    enabled: Boolean(visitId),
     refetchInterval,
     // A visit that History has shown opens at once, and offline too.
     initialData: () => history?.data && itemsOf(history.data).find(({ id }) => id === visitId),

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from '@hanip/rules';
+import { DAY_MS, HOUR_MS, SECOND_MS } from '@hanip/rules';
 import {
   ago,
   customer,
@@ -6,6 +6,7 @@ import {
   launchAtReward,
   launchAtTab,
   launchSignedIn,
+  passTime,
   press,
   pullToRefresh,
   records,
@@ -39,15 +40,18 @@ test('the empty screen leads to the map', async () => {
 test('lists visits newest first, each with its status and the actions it allows', async () => {
   const shop = records.addShop();
   records.addVisit(customer, shop, { serviceItemName: 'Latte' });
-  records.addVisit(customer, shop, { serviceItemName: 'Scone', verifiedAt: ago(5 * DAY_MS) });
+  records.addVisit(customer, shop, {
+    serviceItemName: 'Scone',
+    verifiedAt: new Date(2026, 2, 5, 14, 30),
+  });
   records.addRedeemedVisit(customer, shop, { serviceItemName: 'Mocha', verifiedAt: ago(DAY_MS) });
 
   await launchAtTab('History');
 
   expect(rows('visit-card')).toEqual([
-    ['Corner Cafe', 'Latte · Today', 'Verified', 'Show reward', 'Review'],
-    ['Corner Cafe', 'Mocha · Yesterday', 'Redeemed', 'Review'],
-    ['Corner Cafe', 'Scone · Mar 5', 'Expired'],
+    ['Corner Cafe', 'Latte · Today, 2:30 PM', 'Verified', '₩4,500', 'Show reward', 'Review'],
+    ['Corner Cafe', 'Mocha · Yesterday, 2:30 PM', 'Redeemed', '₩4,500', 'Review'],
+    ['Corner Cafe', 'Scone · Mar 5, 2:30 PM', 'Expired', '₩4,500'],
   ]);
 });
 
@@ -57,7 +61,7 @@ test('keeps a review written in time open to editing after its visit expires', a
   await launchAtTab('History');
 
   expect(rows('visit-card')).toEqual([
-    ['Corner Cafe', 'Americano · Yesterday', 'Expired', 'Edit review'],
+    ['Corner Cafe', 'Americano · Yesterday, 2:30 PM', 'Expired', '₩4,500', 'Edit review'],
   ]);
 });
 
@@ -67,7 +71,7 @@ test('offers the reward, but no new review, once the operator has removed the re
   await launchAtTab('History');
 
   expect(rows('visit-card')).toEqual([
-    ['Corner Cafe', 'Americano · Today', 'Verified', 'Show reward'],
+    ['Corner Cafe', 'Americano · Today, 2:30 PM', 'Verified', '₩4,500', 'Show reward'],
   ]);
 });
 
@@ -76,7 +80,7 @@ test('gives the year of a visit from another one', async () => {
 
   await launchAtTab('History');
 
-  expect(screen.getByText('Americano · Mar 10, 2025')).toBeOnTheScreen();
+  expect(screen.getByText('Americano · Mar 10, 2025, 2:30 PM')).toBeOnTheScreen();
 });
 
 test('adds up what was received', async () => {
@@ -99,6 +103,16 @@ test('counts the rewards still to collect on its tab', async () => {
   expect(screen.getByRole('tab', { name: 'History, 2 rewards to collect' })).toBeOnTheScreen();
 });
 
+test('stops counting a reward on its tab when its 2 hours are up', async () => {
+  records.addVisit(customer, records.addShop(), { verifiedAt: ago(2 * HOUR_MS - 3 * SECOND_MS) });
+  records.addVisit(customer, records.addShop());
+  await launchSignedIn();
+
+  await passTime(3 * SECOND_MS);
+
+  expect(screen.getByRole('tab', { name: 'History, 1 reward to collect' })).toBeOnTheScreen();
+});
+
 test('shows a visit as redeemed on the way back from its reward', async () => {
   records.addVisit(customer, records.addShop());
   await launchAtReward();
@@ -106,7 +120,9 @@ test('shows a visit as redeemed on the way back from its reward', async () => {
 
   await press('Close');
 
-  expect(rows('visit-card')).toEqual([['Corner Cafe', 'Americano · Today', 'Redeemed', 'Review']]);
+  expect(rows('visit-card')).toEqual([
+    ['Corner Cafe', 'Americano · Today, 2:30 PM', 'Redeemed', '₩4,500', 'Review'],
+  ]);
 });
 
 test('opens a shop that is no longer offering', async () => {

@@ -7,6 +7,7 @@ import {
   goOnline,
   heading,
   launchAtReward,
+  launchAtShop,
   passTime,
   press,
   queryButton,
@@ -56,9 +57,31 @@ test('turns to expired by itself after 2 hours', async () => {
 
   await passTime(3 * SECOND_MS);
 
-  expect(screen.getByText("This reward wasn't collected by 2:30 PM.")).toBeOnTheScreen();
+  expect(screen.getByText("This reward wasn't redeemed by 2:30 PM.")).toBeOnTheScreen();
   expect(screen.queryByTestId('staff-code')).toBeNull();
   expect(queryButton(/Mark received|review/)).toBeNull();
+});
+
+test("leaves its shop's page after 2 hours", async () => {
+  visit.verifiedAt = ago(2 * HOUR_MS - 3 * SECOND_MS);
+  await launchAtShop(visit.shop);
+  expect(button('Show my reward')).toBeOnTheScreen();
+
+  await passTime(3 * SECOND_MS);
+
+  expect(queryButton('Show my reward')).toBeNull();
+});
+
+test.each([
+  ['shop', 'Code 0482 · Marked by the shop'],
+  [null, 'Code 0482'],
+])('redeemed by %s, has "%s" on its receipt', async (redeemedBy, smallPrint) => {
+  await launchAtReward();
+  Object.assign(visit, { status: 'redeemed', redeemedAt: new Date(), redeemedBy });
+
+  await passTime(10 * SECOND_MS);
+
+  expect(screen.getByText(smallPrint)).toBeOnTheScreen();
 });
 
 describe('Mark received', () => {
@@ -70,10 +93,11 @@ describe('Mark received', () => {
     expect(visit.status).toBe('redeemed');
   });
 
-  test('replaces the code with a notice', async () => {
+  test('replaces the code with a receipt', async () => {
     await press('Mark received');
 
-    expect(screen.getByText('You received this at 2:30 PM. Enjoy!')).toBeOnTheScreen();
+    expect(screen.getByText('Redeemed at 2:30 PM')).toBeOnTheScreen();
+    expect(screen.getByText('Code 0482 · Marked by the customer')).toBeOnTheScreen();
     expect(screen.queryByTestId('staff-code')).toBeNull();
     expect(queryButton('Mark received')).toBeNull();
   });
@@ -96,12 +120,12 @@ describe('Mark received', () => {
     expect(screen.getByTestId('staff-code')).toBeOnTheScreen();
   });
 
-  test('shows as received though its reply is lost', async () => {
+  test('shows as redeemed though its reply is lost', async () => {
     traffic.drop('PATCH /visits/:id/redeem');
 
     await press('Mark received');
 
-    expect(screen.getByText('Received')).toBeOnTheScreen();
+    expect(screen.getByText('Redeemed')).toBeOnTheScreen();
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
@@ -112,6 +136,16 @@ describe('Mark received', () => {
     await goOnline();
 
     expect(visit.status).toBe('verified');
+  });
+
+  test('pressed offline says so only until the phone is connected again', async () => {
+    await goOffline();
+    await press('Mark received');
+    expect(screen.getByRole('alert')).toHaveTextContent("You're offline.");
+
+    await goOnline();
+
+    expect(screen.queryByRole('alert')).toBeNull();
   });
 
   test('shows as expired when the server says it is too late', async () => {

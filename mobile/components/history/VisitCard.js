@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import useFormat from '../../hooks/useFormat';
 import useOpenReview from '../review/useOpenReview';
 import useOpenShop from '../shop/useOpenShop';
@@ -7,6 +8,7 @@ import useVisitStatus from '../reward/useVisitStatus';
 import Card, { CardActions } from '../Card';
 import LinkButton from '../LinkButton';
 import Tag from '../Tag';
+import Text from '../Text';
 import Touchable from '../Touchable';
 import VisitHeading from './VisitHeading';
 
@@ -19,12 +21,24 @@ export default function VisitCard({ visit }) {
   const openShop = useOpenShop();
   const openReview = useOpenReview();
   const { status, isOpen, canReview } = useVisitStatus(visit);
+  // History's total adds up the redeemed visits only.
+  const isInTotal = status === 'redeemed';
 
   return (
     <Card testID="visit-card">
       <Touchable onPress={() => openShop(visit.shopId)}>
-        <VisitHeading visit={visit} when={format.day(visit.verifiedAt)}>
-          <Tag tone={TONES[status]}>{t(`history.statuses.${status}`)}</Tag>
+        <VisitHeading visit={visit} when={format.dayAndTime(visit.verifiedAt)}>
+          <View style={styles.outcome}>
+            <Tag tone={TONES[status]}>{t(`history.statuses.${status}`)}</Tag>
+            <Text
+              bold={isInTotal}
+              size="small"
+              color={isInTotal ? 'text' : 'quiet'}
+              style={status === 'expired' && styles.missed}
+            >
+              {format.won(visit.priceKrw)}
+            </Text>
+          </View>
         </VisitHeading>
       </Touchable>
       {(isOpen || canReview) && (
@@ -48,3 +62,8 @@ export default function VisitCard({ visit }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  outcome: { alignItems: 'flex-end', gap: 2 },
+  missed: { textDecorationLine: 'line-through' },
+});

@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
-import { useVisitSummary } from '../../api/visits';
+import { useOpenRewardCount } from '../../api/visits';
 import useTabBarLayout from './useTabBarLayout';
 import { colors, gradients, radii, shadows } from '../themes';
 import Frosted from './Frosted';
@@ -16,7 +16,7 @@ export default function TabBar({ state, navigation }) {
   const { t } = useTranslation();
   const { height, bottom } = useTabBarLayout();
   const { width } = useWindowDimensions();
-  const openRewards = useVisitSummary().data?.openRewards ?? 0;
+  const openRewards = useOpenRewardCount();
 
   const tabWidth = (width - 2 * (SIDE_MARGIN + SIDE_PADDING)) / state.routes.length;
   const offset = (state.index + 0.5) * tabWidth - INDICATOR_WIDTH / 2;

@@ -1,3 +1,4 @@
+import { useResetOnReconnect } from '@hanip/client';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRedeemVisit } from '../../api/visits';
@@ -16,6 +17,7 @@ export default function RewardActions({ visit, docked }) {
   const messageFor = useErrorMessage();
   const openReview = useOpenReview();
   const redeem = useRedeemVisit();
+  useResetOnReconnect(redeem);
   const { isOpen, canReview } = useVisitStatus(visit);
   const paddingBottom = useBottomInset();
 

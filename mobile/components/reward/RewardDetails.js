@@ -1,18 +1,22 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import useAnnouncement from '../../hooks/useAnnouncement';
 import useFormat from '../../hooks/useFormat';
 import useIsShortScreen from '../layout/useIsShortScreen';
-import useVisitStatus from './useVisitStatus';
 import DisplayText from '../DisplayText';
 import Icon from '../Icon';
 import Row from '../layout/Row';
 import Text from '../Text';
 import { colors, radii } from '../themes';
 import LiveClock from './LiveClock';
+import Receipt from './Receipt';
 import StaffCode from './StaffCode';
+import useVisitStatus from './useVisitStatus';
 
 const LONG_NAME_LENGTH = 14;
+// Past either of these, the item's and the shop's names could push the code out of view.
+const MAX_NAMES_LENGTH_ABOVE_CODE = 50;
+const MAX_FONT_SCALE_ABOVE_CODE = 1.2;
 
 const MARKS = {
   verified: { icon: 'check-circle', color: 'good' },
@@ -30,8 +34,8 @@ function OpenReward({ query }) {
   const format = useFormat();
   return (
     <>
-      <View style={[styles.well, styles.open]}>
-        <Text centred size="small" color="quiet">
+      <View style={styles.codePanel}>
+        <Text centred size="small" color="quiet" maxFontSizeMultiplier={1.3}>
           {t('reward.showCode')}
         </Text>
         <StaffCode code={query.data.code} />
@@ -39,25 +43,11 @@ function OpenReward({ query }) {
       </View>
       <Row gap={4} style={styles.validity}>
         <Icon name="clock-outline" size={16} color="quiet" />
-        <Text size="small" color="quiet">
+        <Text size="small" color="quiet" style={styles.validUntil}>
           {t('reward.validUntil', { time: format.time(query.data.expiresAt) })}
         </Text>
       </Row>
     </>
-  );
-}
-
-function ClosedReward({ visit }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  return (
-    <View style={[styles.well, styles.closed]}>
-      <Text centred>
-        {visit.redeemedAt
-          ? t('reward.redeemedNotice', { time: format.time(visit.redeemedAt) })
-          : t('reward.expiredNotice', { time: format.time(visit.expiresAt) })}
-      </Text>
-    </View>
   );
 }
 
@@ -71,29 +61,44 @@ export default function RewardDetails({ query }) {
   const heading = t(`reward.headings.${status}`);
   useAnnouncement(heading);
 
+  const { fontScale } = useWindowDimensions();
+  const namesLength = visit.serviceItemName.length + visit.shopName.length;
+  const isCodeFirst =
+    isOpen && (namesLength > MAX_NAMES_LENGTH_ABOVE_CODE || fontScale > MAX_FONT_SCALE_ABOVE_CODE);
+
+  const summary = (
+    <View style={styles.summary}>
+      {!isShortScreen && !isCodeFirst && <Icon name={icon} size={54} color={color} />}
+      <Text bold centred color={color}>
+        {heading}
+      </Text>
+      <DisplayText role="heading" centred size={sizeOfName(visit.serviceItemName, isShortScreen)}>
+        {visit.serviceItemName}
+      </DisplayText>
+      <Text centred size={isShortScreen ? 'small' : 'body'} color="quiet">
+        {format.facts(visit.shopName, format.dayAndTime(visit.verifiedAt))}
+      </Text>
+    </View>
+  );
+
   return (
     <>
-      <View style={styles.summary}>
-        {!isShortScreen && <Icon name={icon} size={54} color={color} />}
-        <Text bold centred color={color}>
-          {heading}
-        </Text>
-        <DisplayText role="heading" centred size={sizeOfName(visit.serviceItemName, isShortScreen)}>
-          {visit.serviceItemName}
-        </DisplayText>
-        <Text centred size={isShortScreen ? 'small' : 'body'} color="quiet">
-          {format.facts(visit.shopName, format.dayAndTime(visit.verifiedAt))}
-        </Text>
-      </View>
-      {isOpen ? <OpenReward query={query} /> : <ClosedReward visit={visit} />}
+      {!isCodeFirst && summary}
+      {isOpen ? <OpenReward query={query} /> : <Receipt visit={visit} />}
+      {isCodeFirst && summary}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   summary: { alignItems: 'center', gap: 2 },
-  well: { alignItems: 'center', gap: 10, padding: 14, borderRadius: radii.card },
-  open: { backgroundColor: colors.cream },
-  closed: { backgroundColor: colors.ground },
+  codePanel: {
+    alignItems: 'center',
+    gap: 10,
+    padding: 14,
+    borderRadius: radii.card,
+    backgroundColor: colors.cream,
+  },
   validity: { justifyContent: 'center' },
+  validUntil: { flexShrink: 1 },
 });

@@ -1,6 +1,7 @@
 import { useIsBefore } from '@hanip/client';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useVisit } from '../../api/visits';
 import useActiveOffer from './useActiveOffer';
 import useFormat from '../../hooks/useFormat';
 import Button from '../Button';
@@ -13,17 +14,18 @@ export default function ShopActions({ shop }) {
   const format = useFormat();
   const offer = useActiveOffer(shop);
   const isCoolingDown = useIsBefore(shop.cooldownEndsAt);
+  const hasReward = useIsBefore(useVisit(shop.openVisitId).data?.expiresAt);
 
   return (
     <ActionBar>
-      {shop.openVisitId && (
+      {hasReward && (
         <Button
           icon="gift-outline"
           title={t('reward.show')}
           onPress={() => navigation.navigate('Reward', { visitId: shop.openVisitId })}
         />
       )}
-      {offer && isCoolingDown && !shop.openVisitId && (
+      {offer && isCoolingDown && !hasReward && (
         <Text centred size="caption" color="quiet">
           {t('shop.cooldown', { time: format.time(shop.cooldownEndsAt) })}
         </Text>
@@ -33,9 +35,7 @@ export default function ShopActions({ shop }) {
           icon="qrcode-scan"
           title={t('verify.title')}
           look={isCoolingDown ? 'secondary' : 'primary'}
-          onPress={() =>
-            navigation.navigate('VerifyVisit', { shopId: shop.id, shopName: shop.name })
-          }
+          onPress={() => navigation.navigate('VerifyVisit', { shopId: shop.id })}
         />
       ) : (
         <Button disabled title={t('shop.notOffering')} />

@@ -105,7 +105,7 @@ test('check 11: in airplane mode Verify Visit says so, and no visit is recorded'
   expect(await visitsOf(customer)).toEqual([]);
 });
 
-test('Mark received puts a notice in place of the staff code', async ({ stack, phone }) => {
+test('Mark received puts a receipt in place of the staff code', async ({ stack, phone }) => {
   const shop = await stack.offeringShop();
   const customer = await stack.signedInCustomer();
   await customer.visit(shop);
@@ -115,12 +115,12 @@ test('Mark received puts a notice in place of the staff code', async ({ stack, p
 
   await phone.press('Mark received');
 
-  await expect(phone.text('Received')).toBeVisible();
+  await expect(phone.text('Redeemed')).toBeVisible();
   await expect(phone.part('staff-code')).toBeHidden();
   expect(await visitsOf(customer)).toMatchObject([{ status: 'redeemed' }]);
 });
 
-test('Reward turns to received when the staff hand the item over', async ({ stack, phone }) => {
+test('Reward turns to redeemed when the staff hand the item over', async ({ stack, phone }) => {
   const shop = await stack.offeringShop();
   const customer = await stack.signedInCustomer();
   const visit = await customer.visit(shop);
@@ -131,5 +131,5 @@ test('Reward turns to received when the staff hand the item over', async ({ stac
 
   const handOver = () => bodyOf(shop.owner.patch(`${shop.path}/visits/${visit.id}/redeem`));
 
-  await phone.expectWithinASecond(handOver, phone.text('Received'));
+  await phone.expectWithinASecond(handOver, phone.text('Redeemed'));
 });
