@@ -71,6 +71,14 @@ test('"Handed over" redeems the visit for the customer too', async ({ center, st
   expect((await customer.get(`/visits/${visit.id}`)).body.status).toBe('redeemed');
 });
 
+test('a redeemed visit says when it was marked, and by whom', async ({ center, stack }) => {
+  const { shop, customer } = await openEmptyCounter({ center, stack });
+
+  await customer.redeemedVisit(shop);
+
+  await expect(arrivals(center)).toContainText([/Redeemed at \d+:\d\d.* · Marked by the customer/]);
+});
+
 test('a reward left for two hours shows as expired', async ({ center, stack }) => {
   const shop = await stack.offeringShop();
   const customer = await stack.signedInCustomer();

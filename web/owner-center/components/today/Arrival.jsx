@@ -4,7 +4,7 @@ import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import Tag from '../../../shared/components/Tag';
 import colours from '../../../shared/components/themes/colours';
-import { formatPastTime, joinFacts } from '../../../shared/config/format';
+import { formatPastTime, formatTime, joinFacts } from '../../../shared/config/format';
 import { useHandOver } from '../../api/visits';
 import classes from './Counter.module.css';
 
@@ -34,6 +34,14 @@ export default function Arrival({ shop, visit, now }) {
         <Text size="xs" c="dimmed">
           {joinFacts(formatPastTime(visit.verifiedAt, now), whichVisit)}
         </Text>
+        {status === 'redeemed' && (
+          <Text size="xs" c="dimmed">
+            {joinFacts(
+              t('counter.redeemedAt', { time: formatTime(visit.redeemedAt) }),
+              visit.redeemedBy && t(`counter.markedBy.${visit.redeemedBy}`),
+            )}
+          </Text>
+        )}
         {isWaiting && isOtherItem && (
           <Text size="xs" fw={700} c={colours.link}>
             {visit.serviceItemName}
