@@ -16,6 +16,12 @@ const UNCOMPILED = [
   'standard-navigation',
 ];
 
+// Screens run as iOS. What one does differently on Android is tested in a *.test.android.js file.
+const TESTS = {
+  ios: ['<rootDir>/{app,device}/**/*.test.js'],
+  android: ['<rootDir>/device/**/*.test.js', '<rootDir>/app/**/*.test.android.js'],
+};
+
 const gestureHandler = path.dirname(require.resolve('react-native-gesture-handler/package.json'));
 
 module.exports = {
@@ -26,7 +32,7 @@ module.exports = {
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/{app,device}/**/*.test.js'],
+    testMatch: TESTS[platform],
     transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
     moduleNameMapper: {
       // The phone's build needs a real XMLHttpRequest, which Jest doesn't have.
