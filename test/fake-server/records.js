@@ -40,8 +40,7 @@ export class Records {
   }
 
   // Gives the token.
-  signIn(user) {
-    const token = randomUUID();
+  signIn(user, token = randomUUID()) {
     this.signIns.set(token, { user, pushToken: null });
     return token;
   }
