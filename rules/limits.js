@@ -10,6 +10,8 @@ export const MAX_PASSWORD_LENGTH = 128;
 export const MAX_NAME_LENGTH = 60;
 
 export const MAP_DEBOUNCE_MS = 300;
+// The two taps of a double tap are at most this far apart.
+export const DOUBLE_TAP_MS = 500;
 export const MAX_MAP_SHOPS = 200;
 
 export const MAX_DISTANCE_METRES = 100;

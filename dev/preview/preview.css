@@ -86,6 +86,48 @@
   text-align: left;
 }
 
+.system-alert {
+  width: 270px;
+  padding: 0;
+  border: 0;
+  border-radius: 14px;
+  background: #f2f2f2;
+  font:
+    13px/1.4 system-ui,
+    sans-serif;
+  text-align: center;
+  outline: none;
+}
+
+.system-alert::backdrop {
+  background: #00000066;
+}
+
+.system-alert h2 {
+  margin: 18px 16px 4px;
+  font-size: 17px;
+}
+
+.system-alert p {
+  margin: 0 16px 18px;
+}
+
+.system-alert button {
+  width: 50%;
+  min-height: 44px;
+  border: 0;
+  border-top: 1px solid #c4c4c4;
+  background: none;
+  color: #0060cc;
+  font-size: 16px;
+  vertical-align: top;
+  cursor: pointer;
+}
+
+.system-alert .destructive {
+  color: #c0392b;
+}
+
 /* Closes the hairline gaps between the map's tiles. */
 .pigeon-tiles img {
   scale: 1.005;

@@ -1,4 +1,5 @@
 import { camera, Scanner } from './camera';
+import { confirm } from './confirm';
 import { watchControls } from './controls';
 import { location } from './location';
 import { Map } from './map/Map';
@@ -47,6 +48,7 @@ export async function openBrowserDevice(devServices) {
     network,
     tokenStore,
     links,
+    confirm,
     haptics: { success() {} },
     photos: await openPhotos(),
     push: connectPush(devServices),

@@ -12,13 +12,22 @@ const LOOKS = {
   disabled: { fill: 'chip', border: 'chip', content: 'quiet' },
 };
 
-export default function Button({ title, icon, look = 'primary', busy = false, disabled, onPress }) {
+// A `locked` button takes no presses, like a `disabled` one, but keeps its look.
+export default function Button({
+  title,
+  icon,
+  look = 'primary',
+  busy = false,
+  disabled,
+  locked,
+  onPress,
+}) {
   const { fill, border, content } = LOOKS[disabled ? 'disabled' : look];
   return (
     <Touchable
       aria-label={title}
       aria-busy={busy}
-      disabled={disabled || busy}
+      disabled={disabled || locked || busy}
       onPress={onPress}
       style={[styles.button, { backgroundColor: colors[fill], borderColor: colors[border] }]}
     >

@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { camera, Scanner } from './camera';
+import { confirm } from './confirm';
 import { haptics } from './haptics';
 import { links } from './links';
 import { location } from './location';
@@ -21,6 +22,7 @@ export const device = {
   network,
   tokenStore,
   links,
+  confirm,
   haptics,
   photos,
   push: pushService,

@@ -6,24 +6,30 @@ import Screen from '../layout/Screen';
 import Text from '../Text';
 import { GUTTER, colors, radii } from '../themes';
 
-// Shown for as long as it is mounted.
-export default function Dialog({ title, message, onClose, children }) {
+// Holds a form, for as long as it is mounted. While `busy` it can't be cancelled, because a request
+// that has left the phone would take effect anyway.
+export default function Dialog({ title, message, busy = false, onClose, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+
+  function cancel() {
+    if (!busy) onClose();
+  }
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      onRequestClose={onClose}
+      onRequestClose={cancel}
     >
       <Screen hasForm fill="scrim">
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.backdrop, { paddingVertical: insets.top + GUTTER }]}
         >
-          <View style={styles.dialog} onAccessibilityEscape={onClose}>
+          <View style={styles.dialog} onAccessibilityEscape={cancel}>
             <Text role="heading" bold centred size="header">
               {title}
             </Text>
@@ -33,7 +39,7 @@ export default function Dialog({ title, message, onClose, children }) {
               </Text>
             )}
             {children}
-            <Button look="neutral" title={t('common.cancel')} onPress={onClose} />
+            <Button look="neutral" title={t('common.cancel')} disabled={busy} onPress={cancel} />
           </View>
         </ScrollView>
       </Screen>

@@ -48,6 +48,14 @@ export function tapAlert(shop) {
   return fromPhone('alertTapped', { shopId: shop.id });
 }
 
+// Presses a button of the system's alert.
+export function answerQuestion(label) {
+  const { confirmLabel, cancelLabel, resolve } = phone.question;
+  expect([confirmLabel, cancelLabel]).toContain(label);
+  phone.question = null;
+  return happen(() => resolve(label === confirmLabel));
+}
+
 export function scanCodeOf(shop) {
   return fire(screen.getByTestId('scanner'), 'scan', qrPayloadOf(shop));
 }

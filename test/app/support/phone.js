@@ -26,6 +26,8 @@ export class Phone extends EventEmitter {
   pushToken = 'this-phone';
   // The alert that was tapped to start the app.
   launchingAlert = null;
+  // What the system's alert is asking, if it is showing.
+  question = null;
   // The pictures that the user will pick. Both folders map a file to its picture.
   picks = [];
   cache = new Map();
@@ -64,6 +66,9 @@ export class Phone extends EventEmitter {
       openLocationSettings: jest.fn(async () => {}),
       openDirections: jest.fn(async () => {}),
     },
+    confirm: jest.fn(
+      (question) => new Promise((resolve) => (this.question = { ...question, resolve })),
+    ),
     haptics: { success: jest.fn() },
     photos: {
       pickFromGallery: jest.fn(async () => this.cachePicks()),

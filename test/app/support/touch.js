@@ -1,4 +1,5 @@
 // What the user finds on the screen and does to it. Each action waits for all that follows from it.
+import { DOUBLE_TAP_MS } from '@hanip/rules';
 import {
   fireEvent,
   getDefaultNormalizer,
@@ -7,7 +8,7 @@ import {
   within,
 } from '@testing-library/react-native';
 import { Image } from 'expo-image';
-import { settle } from './clock';
+import { passTime, settle } from './clock';
 
 const normalise = getDefaultNormalizer();
 
@@ -50,8 +51,12 @@ export async function tap(element) {
   await settle();
 }
 
-export function press(name, role = 'button') {
-  return tap(screen.getByRole(role, { name }));
+// Unlike `tap`, this waits for a button that has only just appeared to take presses.
+export async function press(name, role = 'button') {
+  const control = screen.getByRole(role, { name });
+  const { disabled, busy } = control.props.accessibilityState ?? {};
+  if (disabled && !busy) await passTime(DOUBLE_TAP_MS);
+  await tap(control);
 }
 
 export async function fill(label, text) {
