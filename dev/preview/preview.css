@@ -124,6 +124,10 @@
   cursor: pointer;
 }
 
+.system-alert .wide {
+  width: 100%;
+}
+
 .system-alert .destructive {
   color: #c0392b;
 }

@@ -1,5 +1,5 @@
 import { camera, Scanner } from './camera';
-import { confirm } from './confirm';
+import { choose, confirm } from './confirm';
 import { watchControls } from './controls';
 import { location } from './location';
 import { Map } from './map/Map';
@@ -27,7 +27,8 @@ async function openSettings() {
 const links = {
   openSettings,
   openLocationSettings: openSettings,
-  openDirections: async ({ name }) => window.alert(`A phone would open its maps app at ${name}.`),
+  findMapApps: async () => ['naver', 'kakao', 'apple'],
+  openDirections: async ({ name }) => window.alert(`A phone would open that maps app at ${name}.`),
 };
 
 // The same parts as mobile/device/index.js, for a browser.
@@ -49,6 +50,7 @@ export async function openBrowserDevice(devServices) {
     tokenStore,
     links,
     confirm,
+    choose,
     haptics: { success() {} },
     photos: await openPhotos(),
     push: connectPush(devServices),

@@ -3,12 +3,12 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import useServices from '../hooks/useServices';
 import { keys } from './keys';
 
-function detailFromPin({ photoUrl, serviceItemName, endsAt, remaining, ...shop }) {
+function detailFromPin({ photoUrl, serviceItemName, priceKrw, endsAt, remaining, ...shop }) {
   return {
     ...shop,
     photoUrls: photoUrl ? [photoUrl] : [],
     menu: [],
-    session: { status: 'active', serviceItemName, endsAt, remaining },
+    session: { status: 'active', serviceItemName, priceKrw, endsAt, remaining },
   };
 }
 

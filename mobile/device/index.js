@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { camera, Scanner } from './camera';
+import { choose } from './choose';
 import { confirm } from './confirm';
 import { haptics } from './haptics';
 import { links } from './links';
@@ -23,6 +24,7 @@ export const device = {
   tokenStore,
   links,
   confirm,
+  choose,
   haptics,
   photos,
   push: pushService,

@@ -1,21 +1,42 @@
-import { openSettings, openURL, sendIntent } from 'expo-linking';
+import { applicationId } from 'expo-application';
+import { canOpenURL, openSettings, openURL, sendIntent } from 'expo-linking';
 import { Platform } from 'react-native';
+
+// Google Maps has no walking routes in Korea, so most people use one of these. The native build
+// must declare each scheme, or the phone reports its app as missing.
+const KOREAN_MAP_APPS = ['naver', 'kakao'];
+
+const DIRECTIONS_URLS = {
+  naver: ({ name, lat, lng }) =>
+    `nmap://route/walk?dlat=${lat}&dlng=${lng}&dname=${encodeURIComponent(name)}&appname=${applicationId}`,
+  kakao: ({ lat, lng }) => `kakaomap://route?ep=${lat},${lng}&by=foot`,
+  apple: ({ lat, lng }) => `maps://?daddr=${lat},${lng}&dirflg=w`,
+
+  // A geo: address opens whichever maps app the user prefers. Its label ends at a bracket.
+  android({ name, lat, lng }) {
+    const label = encodeURIComponent(name.replace(/[()]/g, ' ').trim());
+    return `geo:${lat},${lng}?q=${lat},${lng}(${label})`;
+  },
+};
 
 export const links = {
   openSettings: () => openSettings(),
-  openDirections: (place) => openURL(directionsUrl(place)),
 
   // The switch for the whole phone is not on the app's own page. Only Android can open it.
   openLocationSettings() {
     if (Platform.OS === 'ios') return openSettings();
     return sendIntent('android.settings.LOCATION_SOURCE_SETTINGS');
   },
+
+  // The installed apps that can give directions to the place, with the phone's own last.
+  async findMapApps(place) {
+    const apps = [];
+    for (const app of KOREAN_MAP_APPS) {
+      // iOS rejects the question for a scheme that the build doesn't declare, as in Expo Go.
+      if (await canOpenURL(DIRECTIONS_URLS[app](place)).catch(() => false)) apps.push(app);
+    }
+    return [...apps, Platform.OS === 'ios' ? 'apple' : 'android'];
+  },
+
+  openDirections: (place, app) => openURL(DIRECTIONS_URLS[app](place)),
 };
-
-function directionsUrl({ name, lat, lng }) {
-  if (Platform.OS === 'ios') return `maps://?daddr=${lat},${lng}&dirflg=w`;
-
-  // A geo: address opens whichever maps app the user prefers. Its label ends at a bracket.
-  const label = encodeURIComponent(name.replace(/[()]/g, ' ').trim());
-  return `geo:${lat},${lng}?q=${lat},${lng}(${label})`;
-}

@@ -1,21 +1,22 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useShopReviews } from '../api/reviews';
 import IconButton from '../components/IconButton';
 import DarkScreen from '../components/layout/DarkScreen';
 import Header from '../components/layout/Header';
 import Row from '../components/layout/Row';
-import PhotoPager from '../components/PhotoPager';
 import useBottomInset from '../components/layout/useBottomInset';
+import PhotoGallery from '../components/review/PhotoGallery';
 
 export default function PhotosView({ route }) {
   const { shopId, reviewId, firstIndex } = route.params;
-  const paths = useShopReviews(shopId).data?.find(({ id }) => id === reviewId)?.photoUrls ?? [];
+  const reviews = useShopReviews(shopId);
+  // Read once, so that the photos don't change under the viewer if their review is edited.
+  const [paths] = useState(() => reviews.data.find(({ id }) => id === reviewId).photoUrls);
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
   const paddingBottom = useBottomInset();
-  const pagerRef = useRef(null);
+  const galleryRef = useRef(null);
   const [index, setIndex] = useState(firstIndex);
 
   return (
@@ -25,14 +26,7 @@ export default function PhotosView({ route }) {
         look="overDark"
         title={t('photos.position', { number: index + 1, total: paths.length })}
       />
-      <PhotoPager
-        ref={pagerRef}
-        paths={paths}
-        firstIndex={firstIndex}
-        contentFit="contain"
-        onIndexChange={setIndex}
-        style={{ flex: 1, width }}
-      />
+      <PhotoGallery ref={galleryRef} paths={paths} index={index} onIndexChange={setIndex} />
       <Row gap={24} style={[styles.steps, { paddingBottom }]}>
         <IconButton
           icon="chevron-left"
@@ -40,7 +34,7 @@ export default function PhotosView({ route }) {
           color="white"
           fill="ink"
           disabled={index === 0}
-          onPress={() => pagerRef.current.prev()}
+          onPress={() => galleryRef.current.setIndex(index - 1)}
         />
         <IconButton
           icon="chevron-right"
@@ -48,7 +42,7 @@ export default function PhotosView({ route }) {
           color="white"
           fill="ink"
           disabled={index === paths.length - 1}
-          onPress={() => pagerRef.current.next()}
+          onPress={() => galleryRef.current.setIndex(index + 1)}
         />
       </Row>
     </DarkScreen>

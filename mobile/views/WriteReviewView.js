@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useVisit } from '../api/visits';
+import IconButton from '../components/IconButton';
 import Header from '../components/layout/Header';
 import Screen from '../components/layout/Screen';
-import DeleteReviewButton from '../components/review/DeleteReviewButton';
 import ReviewForm from '../components/review/ReviewForm';
+import useReviewDeletion from '../components/review/useReviewDeletion';
 import QueryFallback from '../components/states/QueryFallback';
 import Skeleton from '../components/states/Skeleton';
 import SkeletonRows from '../components/states/SkeletonRows';
@@ -21,15 +22,33 @@ function FormSkeleton() {
   );
 }
 
+function DeleteButton({ visit, onDeleted }) {
+  const { t } = useTranslation();
+  const deletion = useReviewDeletion({ reviewId: visit.review.id, visitId: visit.id, onDeleted });
+  return (
+    <IconButton
+      icon="trash-can-outline"
+      label={t('reviews.delete')}
+      color="bad"
+      disabled={deletion.isPending}
+      onPress={deletion.askAndDelete}
+    />
+  );
+}
+
 export default function WriteReviewView({ navigation, route }) {
   const { t } = useTranslation();
   const query = useVisit(route.params.visitId);
   const visit = query.data;
 
-  // Uploads can be slow, so the user may have left by the time either of these is called.
+  // A request can be slow, so the user may have left this screen by the time it ends.
+  function close() {
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
   function handleSaved() {
     showToast(t('writeReview.saved'));
-    if (navigation.isFocused()) navigation.goBack();
+    close();
   }
 
   function handleFailed() {
@@ -40,11 +59,7 @@ export default function WriteReviewView({ navigation, route }) {
     <Screen hasForm>
       <Header
         title={visit?.review ? t('writeReview.editTitle') : t('writeReview.title')}
-        action={
-          visit?.review && (
-            <DeleteReviewButton visit={visit} onDeleted={() => navigation.goBack()} />
-          )
-        }
+        action={visit?.review && <DeleteButton visit={visit} onDeleted={close} />}
       />
       {visit ? (
         <ReviewForm visit={visit} onSaved={handleSaved} onFailed={handleFailed} />

@@ -85,7 +85,7 @@ describe('a draft', () => {
     leavePending(phone.device.photos.pickFromGallery);
     await fill('Your review', 'The last words typed.');
 
-    await press('Choose photos');
+    await choosePhotos();
 
     expect(await ordinaryStorage()).toContain('The last words typed.');
   });
@@ -190,6 +190,15 @@ describe('a submit', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent("You're offline.");
     expectTheDraft();
+  });
+
+  test('made offline stops saying so on reconnect', async () => {
+    await goOffline();
+    await press('Submit review');
+
+    await goOnline();
+
+    expect(screen.queryByText("You're offline.")).toBeNull();
   });
 
   test('made offline is not sent on reconnect', async () => {

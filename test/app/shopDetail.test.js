@@ -17,6 +17,7 @@ import {
   pullToRefresh,
   queryButton,
   records,
+  rows,
   screen,
   server,
   tapPin,
@@ -36,7 +37,8 @@ test('names the shop, its category, address and distance', async () => {
   await launchAtShop(records.addOfferingShop(metresNorth(250)));
 
   expect(heading('Corner Cafe')).toBeOnTheScreen();
-  expect(screen.getByText('Café · 12 Wausan-ro, Mapo-gu · 250 m')).toBeOnTheScreen();
+  expect(screen.getByText('Café · 250 m')).toBeOnTheScreen();
+  expect(screen.getByText('12 Wausan-ro, Mapo-gu')).toBeOnTheScreen();
 });
 
 test('gives a long distance in kilometres', async () => {
@@ -44,7 +46,7 @@ test('gives a long distance in kilometres', async () => {
 
   await walkTo(metresNorth(2340));
 
-  expect(screen.getByText('Café · 12 Wausan-ro, Mapo-gu · 2.3 km')).toBeOnTheScreen();
+  expect(screen.getByText('Café · 2.3 km')).toBeOnTheScreen();
 });
 
 test('leaves the distance out without a position', async () => {
@@ -52,7 +54,7 @@ test('leaves the distance out without a position', async () => {
 
   await launchAtShop(records.addOfferingShop());
 
-  expect(screen.getByText('Café · 12 Wausan-ro, Mapo-gu')).toBeOnTheScreen();
+  expect(screen.getByText('Café')).toBeOnTheScreen();
 });
 
 test("shows the shop's photos in a carousel", async () => {
@@ -94,6 +96,23 @@ test('shows the free item with its end time', async () => {
 
   expect(screen.getByText('Salt bread')).toBeOnTheScreen();
   expect(screen.getByText('Until 3:30 PM')).toBeOnTheScreen();
+});
+
+test("leads the offer with the item's photo", async () => {
+  const menu = [{ id: 'bread', name: 'Salt bread', priceKrw: 3200, photoKey: 'loaf' }];
+
+  await launchAtShop(records.addOfferingShop({ menu, photoKeys: ['front'] }));
+
+  expect(photosIn(screen.getByTestId('offer-card'))).toEqual([`${server.url}/media/loaf/thumb`]);
+});
+
+test.each([
+  [3, ['Free now', '3 left', 'Americano', '₩4,500', 'Free', 'No purchase needed', 'Until 3:30 PM']],
+  [6, ['Free now', 'Americano', '₩4,500', 'Free', 'No purchase needed', 'Until 3:30 PM · 6 left']],
+])('words an offer with %i left', async (quantity, texts) => {
+  await launchAtShop(records.addOfferingShop({ offer: { quantity } }));
+
+  expect(rows('offer-card')).toEqual([texts]);
 });
 
 test('lets a visit be verified while there is an offer', async () => {
@@ -139,24 +158,6 @@ test('reopens a reward that has not been collected', async () => {
   await press('Show my reward');
 
   expect(screen.getByLabelText('Staff code 4 8 2 1')).toBeOnTheScreen();
-});
-
-test("hands directions to the phone's maps app", async () => {
-  await launchAtShop(records.addOfferingShop(metresNorth(250)));
-
-  await press('Get directions');
-
-  const destination = { name: 'Corner Cafe', ...metresNorth(250) };
-  expect(phone.device.links.openDirections).toHaveBeenCalledWith(destination);
-});
-
-test('says so when no maps app opens', async () => {
-  phone.device.links.openDirections.mockRejectedValue(new Error('No activity found'));
-  await launchAtShop(records.addOfferingShop());
-
-  await press('Get directions');
-
-  expect(screen.getByText("We couldn't open a maps app.")).toBeOnTheScreen();
 });
 
 test('opens from the last map while offline, with the offer and directions', async () => {

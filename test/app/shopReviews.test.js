@@ -3,7 +3,6 @@ import {
   ago,
   button,
   customer,
-  heading,
   launchAtShop,
   photosIn,
   press,
@@ -14,6 +13,7 @@ import {
   scrollToEnd,
   server,
   tap,
+  traffic,
 } from './support';
 
 const FREE_ITEM_LABEL = 'Verified visit · got Americano free';
@@ -96,16 +96,6 @@ describe("a shop's reviews", () => {
     expect(photosIn(screen.getByTestId('review-card'))).toEqual([`${server.url}/media/cup/thumb`]);
   });
 
-  test('open a photo at full size on a screen of its own', async () => {
-    addReviewBy(someone(), { photoKeys: ['bread', 'cup'] });
-    await launchAtShop(shop);
-
-    await press('Open photo 2 of 2');
-
-    expect(heading('Photo 2 of 2')).toBeOnTheScreen();
-    expect(photosIn(screen.root)).toContain(`${server.url}/media/cup`);
-  });
-
   test("by others can't be edited or deleted", async () => {
     addReviewBy(someone());
 
@@ -137,6 +127,15 @@ describe('a report', () => {
     await press('Report');
 
     expect(customer.reports).toMatchObject([{ reason: 'spam' }]);
+  });
+
+  test("can't be cancelled once it is on its way", async () => {
+    traffic.hold('POST /reviews/:id/report');
+    await press('Spam or advertising', 'radio');
+
+    await press('Report');
+
+    expect(button('Cancel')).toBeDisabled();
   });
 
   test('hides that review', async () => {

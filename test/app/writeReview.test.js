@@ -2,6 +2,7 @@ import { HOUR_MS, SECOND_MS } from '@hanip/rules';
 import {
   ago,
   button,
+  chooseOption,
   choosePhotos,
   customer,
   fill,
@@ -130,8 +131,7 @@ describe('the form', () => {
   test('check 9: does not let a 4th photo be added', async () => {
     await choosePhotos('bread', 'cup', 'room');
 
-    expect(button('Choose photos')).toBeDisabled();
-    expect(button('Take photo')).toBeDisabled();
+    expect(button('Add a photo')).toBeDisabled();
   });
 
   test('asks the gallery for only as many photos as there is room for', async () => {
@@ -146,7 +146,8 @@ describe('the form', () => {
     await fillReview();
     await choosePhotos('bread', 'cup');
     phone.picks = ['room'];
-    await press('Take photo');
+    await press('Add a photo');
+    await chooseOption('Take photo');
 
     await press('Submit review');
 
@@ -166,7 +167,8 @@ describe('the form', () => {
   test('does not open the camera without permission, and says why', async () => {
     phone.cameraPermission = { granted: false, canAskAgain: false };
 
-    await press('Take photo');
+    await press('Add a photo');
+    await chooseOption('Take photo');
 
     expect(phone.device.photos.takePhoto).not.toHaveBeenCalled();
     expect(screen.getByText('Hanip needs camera access to take a photo.')).toBeOnTheScreen();

@@ -1,28 +1,48 @@
 import { links } from '@hanip/mobile/device/links';
 import { Linking, Platform } from 'react-native';
 
+jest.mock('expo-application', () => ({ applicationId: 'kr.hanip' }));
+
+const PLACE = { name: 'Moon', lat: 37.5, lng: 126.9 };
+
 beforeEach(() => jest.clearAllMocks());
 afterEach(() => jest.restoreAllMocks());
 
 test.each([
-  ['ios', 'Morning Moon', 'maps://?daddr=37.5,126.9&dirflg=w'],
+  ['apple', 'Morning Moon', 'maps://?daddr=37.5,126.9&dirflg=w'],
   ['android', 'Crumb & Co #2', 'geo:37.5,126.9?q=37.5,126.9(Crumb%20%26%20Co%20%232)'],
   ['android', 'Moon(Mapo)', 'geo:37.5,126.9?q=37.5,126.9(Moon%20Mapo)'],
   ['android', '달', 'geo:37.5,126.9?q=37.5,126.9(%EB%8B%AC)'],
-])('on %s, hands directions to %s to the maps app', async (platform, name, address) => {
-  jest.replaceProperty(Platform, 'OS', platform);
-
-  await links.openDirections({ name, lat: 37.5, lng: 126.9 });
+  ['naver', '달&', 'nmap://route/walk?dlat=37.5&dlng=126.9&dname=%EB%8B%AC%26&appname=kr.hanip'],
+  ['kakao', 'Morning Moon', 'kakaomap://route?ep=37.5,126.9&by=foot'],
+])('asks the %s maps app for directions to %s', async (app, name, address) => {
+  await links.openDirections({ ...PLACE, name }, app);
 
   expect(Linking.openURL).toHaveBeenLastCalledWith(address);
+});
+
+test.each([
+  ['ios', [], ['apple']],
+  ['ios', ['nmap', 'kakaomap'], ['naver', 'kakao', 'apple']],
+  ['android', ['kakaomap'], ['kakao', 'android']],
+])('on %s, where the schemes %j open, finds the maps apps %j', async (platform, schemes, apps) => {
+  jest.replaceProperty(Platform, 'OS', platform);
+  Linking.canOpenURL.mockImplementation(async (url) => schemes.includes(url.split(':')[0]));
+
+  expect(await links.findMapApps(PLACE)).toEqual(apps);
+});
+
+test("finds Apple Maps alone when iOS won't say what is installed", async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  Linking.canOpenURL.mockRejectedValue(new Error('Add nmap to LSApplicationQueriesSchemes'));
+
+  expect(await links.findMapApps(PLACE)).toEqual(['apple']);
 });
 
 test('rejects when the phone has no maps app', async () => {
   Linking.openURL.mockRejectedValueOnce(new Error('No app can open this'));
 
-  await expect(links.openDirections({ name: 'Moon', lat: 37.5, lng: 126.9 })).rejects.toThrow(
-    'No app can open this',
-  );
+  await expect(links.openDirections(PLACE, 'android')).rejects.toThrow('No app can open this');
 });
 
 test("opens the app's page in the system's settings", async () => {

@@ -1,16 +1,18 @@
 import { MAX_REVIEW_PHOTOS } from '@hanip/rules';
+import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Row from '../layout/Row';
 import { radii } from '../themes';
 
-// A row of squares, the same size however many of them hold a photo.
-export default function PhotoTiles({ photos, renderPhoto }) {
-  if (photos.length === 0) return null;
+// Puts each child in a square of one row. Empty squares keep a lone photo from filling the row.
+export default function PhotoTiles({ children }) {
+  const tiles = Children.toArray(children);
+  if (tiles.length === 0) return null;
   return (
     <Row gap={8}>
-      {Array.from({ length: MAX_REVIEW_PHOTOS }, (_, index) => (
+      {Array.from({ length: Math.max(tiles.length, MAX_REVIEW_PHOTOS) }, (_, index) => (
         <View key={index} style={styles.tile}>
-          {photos[index] && renderPhoto(photos[index], index)}
+          {tiles[index]}
         </View>
       ))}
     </Row>

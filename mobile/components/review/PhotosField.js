@@ -35,22 +35,6 @@ function RemovablePhoto({ photo, number, isLocked, onRemove }) {
   );
 }
 
-function SourceButton({ icon, title, disabled, onPress }) {
-  return (
-    <Touchable
-      aria-label={title}
-      disabled={disabled}
-      onPress={onPress}
-      style={[styles.source, disabled && styles.disabled]}
-    >
-      <Icon name={icon} color="quiet" />
-      <Text centred size="small">
-        {title}
-      </Text>
-    </Touchable>
-  );
-}
-
 export default function PhotosField({ photos, picker, isLocked, onRemove }) {
   const { t } = useTranslation();
   const cannotAdd = isLocked || photos.length === MAX_REVIEW_PHOTOS;
@@ -68,31 +52,25 @@ export default function PhotosField({ photos, picker, isLocked, onRemove }) {
           <ActivityIndicator aria-label={t('common.loading')} color={colors.link} />
         )}
       </Row>
-      <PhotoTiles
-        photos={photos}
-        renderPhoto={(photo, index) => (
+      <PhotoTiles>
+        {photos.map((photo, index) => (
           <RemovablePhoto
+            key={photo.name ?? photo.key}
             photo={photo}
             number={index + 1}
             isLocked={isLocked}
             onRemove={() => onRemove(photo)}
           />
-        )}
-      />
-      <Row gap={8} style={styles.sources}>
-        <SourceButton
-          icon="image-multiple-outline"
-          title={t('writeReview.fromGallery')}
+        ))}
+        <Touchable
+          aria-label={t('writeReview.addPhoto')}
           disabled={cannotAdd}
-          onPress={picker.addFromGallery}
-        />
-        <SourceButton
-          icon="camera-plus-outline"
-          title={t('writeReview.fromCamera')}
-          disabled={cannotAdd}
-          onPress={picker.addFromCamera}
-        />
-      </Row>
+          onPress={picker.add}
+          style={[styles.add, cannotAdd && styles.disabled]}
+        >
+          <Icon name="camera-plus-outline" size={30} color="quiet" />
+        </Touchable>
+      </PhotoTiles>
     </View>
   );
 }
@@ -100,17 +78,14 @@ export default function PhotosField({ photos, picker, isLocked, onRemove }) {
 const styles = StyleSheet.create({
   field: { gap: 10 },
   remove: { alignSelf: 'flex-end', alignItems: 'flex-end', padding: 5 },
-  sources: { alignItems: 'stretch' },
-  source: {
+  add: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 2,
-    padding: 10,
     borderWidth: 1.5,
     borderStyle: 'dashed',
     borderColor: colors.outline,
-    borderRadius: radii.card,
+    borderRadius: radii.photo,
   },
   disabled: { opacity: 0.4 },
 });

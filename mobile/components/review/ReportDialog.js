@@ -60,7 +60,12 @@ export default function ReportDialog({ review, onClose }) {
   });
 
   return (
-    <Dialog title={t('report.title')} message={t('report.intro')} onClose={onClose}>
+    <Dialog
+      title={t('report.title')}
+      message={t('report.intro')}
+      busy={reportReview.isPending}
+      onClose={onClose}
+    >
       <Form form={form} submit={submit}>
         <ReasonField />
         <HideAuthorField author={review.authorName} />

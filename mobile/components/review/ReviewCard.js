@@ -13,10 +13,10 @@ import Tag from '../Tag';
 import Text from '../Text';
 import { colors, radii } from '../themes';
 import Touchable from '../Touchable';
-import DeleteReviewDialog from './DeleteReviewDialog';
 import PhotoTiles from './PhotoTiles';
 import ReportDialog from './ReportDialog';
 import Stars from './Stars';
+import useReviewDeletion from './useReviewDeletion';
 
 function ReportButton({ review }) {
   const { t } = useTranslation();
@@ -40,10 +40,10 @@ function Photos({ review, shopId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <PhotoTiles
-      photos={review.thumbUrls}
-      renderPhoto={(path, index) => (
+    <PhotoTiles>
+      {review.thumbUrls.map((path, index) => (
         <Touchable
+          key={path}
           aria-label={t('photos.open', { number: index + 1, total: review.thumbUrls.length })}
           onPress={() =>
             navigation.navigate('Photos', { shopId, reviewId: review.id, firstIndex: index })
@@ -52,36 +52,31 @@ function Photos({ review, shopId }) {
         >
           <Photo path={path} style={StyleSheet.absoluteFill} />
         </Touchable>
-      )}
-    />
+      ))}
+    </PhotoTiles>
   );
 }
 
 function AuthorActions({ review }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [isAsking, setIsAsking] = useState(false);
+  const deletion = useReviewDeletion({ reviewId: review.id, visitId: review.visitId });
 
   return (
     <CardActions>
       <LinkButton
         icon="pencil-outline"
         title={t('reviews.edit')}
+        disabled={deletion.isPending}
         onPress={() => navigation.navigate('WriteReview', { visitId: review.visitId })}
       />
       <LinkButton
         icon="trash-can-outline"
-        title={t('reviews.delete')}
+        title={deletion.isPending ? t('reviews.deleting') : t('reviews.delete')}
         color="bad"
-        onPress={() => setIsAsking(true)}
+        disabled={deletion.isPending}
+        onPress={deletion.askAndDelete}
       />
-      {isAsking && (
-        <DeleteReviewDialog
-          reviewId={review.id}
-          visitId={review.visitId}
-          onClose={() => setIsAsking(false)}
-        />
-      )}
     </CardActions>
   );
 }

@@ -1,3 +1,4 @@
+import { useResetOnReconnect } from '@hanip/client';
 import { reviewFormSchema } from '@hanip/rules';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef } from 'react';
@@ -29,6 +30,7 @@ export default function ReviewForm({ visit, onSaved, onFailed }) {
   const { stars, text, photos } = draft.values;
   const picker = usePhotoPicker(photos, (allPhotos) => draft.change({ photos: allPhotos }));
   const submission = useSubmitReview(visit);
+  useResetOnReconnect(submission);
   const form = useForm({
     resolver: zodResolver(reviewFormSchema),
     values: { stars, text },

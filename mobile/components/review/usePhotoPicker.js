@@ -52,9 +52,18 @@ export default function usePhotoPicker(photos, onChange) {
     onError: showFailure,
   });
 
-  return {
-    isBusy,
-    addFromGallery: () => picking.mutate(() => device.photos.pickFromGallery(room)),
-    addFromCamera: () => picking.mutate(takePhoto),
-  };
+  async function add() {
+    const sources = [
+      { label: t('writeReview.fromCamera'), pick: takePhoto },
+      { label: t('writeReview.fromGallery'), pick: () => device.photos.pickFromGallery(room) },
+    ];
+    const index = await device.choose({
+      title: t('writeReview.addPhoto'),
+      labels: sources.map((source) => source.label),
+      cancelLabel: t('common.cancel'),
+    });
+    if (index !== null) picking.mutate(sources[index].pick);
+  }
+
+  return { isBusy, add };
 }

@@ -1,44 +1,53 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useFormat from '../../hooks/useFormat';
-import Halo from '../Halo';
+import DisplayText from '../DisplayText';
 import Row from '../layout/Row';
+import Photo from '../Photo';
 import Text from '../Text';
 import { colors, radii } from '../themes';
+import OfferBadge, { FEW_LEFT } from './OfferBadge';
+import StruckPrice from './StruckPrice';
 
-export default function OfferCard({ offer }) {
+export default function OfferCard({ offer, photoUrl }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const { remaining } = offer;
+
   return (
-    <Row accessible style={styles.card}>
-      <Halo icon="gift" size={44} fill="orange" color="ink" />
+    <Row accessible testID="offer-card" style={styles.card}>
+      <Photo path={photoUrl} fallbackIcon="gift-outline" iconSize={36} style={styles.photo} />
       <View style={styles.words}>
-        <Row gap={0} style={styles.line}>
-          <Text bold size="caption" color="link" style={styles.eyebrow}>
+        <View style={[styles.line, styles.spread]}>
+          <Text bold size="caption" color="link" style={styles.capitals}>
             {t('offer.freeNow')}
           </Text>
+          <OfferBadge offer={offer} />
+        </View>
+        <DisplayText size="tiny">{offer.serviceItemName}</DisplayText>
+        <View style={styles.line}>
+          <StruckPrice priceKrw={offer.priceKrw} />
           <Text bold size="small">
-            {t('offer.endsAt', { time: format.time(offer.endsAt) })}
+            {t('shop.free')}
           </Text>
-        </Row>
-        <Row gap={8}>
-          <Text bold size="large" style={styles.words}>
-            {offer.serviceItemName}
-          </Text>
-          {offer.remaining > 0 && (
-            <Text size="small" color="quiet">
-              {t('offer.left', { remaining: offer.remaining })}
-            </Text>
+          <Text size="caption">{t('shop.noPurchase')}</Text>
+        </View>
+        <Text size="small" color="quiet">
+          {format.facts(
+            t('offer.endsAt', { time: format.time(offer.endsAt) }),
+            remaining > FEW_LEFT && t('offer.left', { remaining }),
           )}
-        </Row>
+        </Text>
       </View>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 14, borderRadius: radii.card, backgroundColor: colors.cream },
+  card: { padding: 12, borderRadius: radii.card, backgroundColor: colors.cream },
+  photo: { width: 84, height: 84, borderRadius: radii.photo, backgroundColor: colors.white },
   words: { flex: 1 },
-  line: { flexWrap: 'wrap', justifyContent: 'space-between' },
-  eyebrow: { textTransform: 'uppercase' },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 5 },
+  spread: { alignItems: 'center', justifyContent: 'space-between' },
+  capitals: { textTransform: 'uppercase' },
 });

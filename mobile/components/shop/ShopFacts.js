@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import useDistanceTo from '../location/useDistanceTo';
+import useDevice from '../../hooks/useDevice';
 import useFormat from '../../hooks/useFormat';
-import useIsShortScreen from '../layout/useIsShortScreen';
-import useLinks from '../../hooks/useLinks';
 import Chip from '../Chip';
 import DisplayText from '../DisplayText';
 import Icon from '../Icon';
 import Row from '../layout/Row';
+import useIsShortScreen from '../layout/useIsShortScreen';
+import useDistanceTo from '../location/useDistanceTo';
 import Text from '../Text';
+import { showToast } from '../Toasts';
 
 function RatingChip({ shop, onPress }) {
   const { t } = useTranslation();
@@ -24,11 +25,34 @@ function RatingChip({ shop, onPress }) {
   );
 }
 
+function DirectionsChip({ shop: { name, lat, lng } }) {
+  const { t } = useTranslation();
+  const { links, choose } = useDevice();
+
+  async function openDirections() {
+    const place = { name, lat, lng };
+    const apps = await links.findMapApps(place);
+    const labels = apps.map((app) => t(`shop.mapApps.${app}`));
+    const question = { title: t('shop.directions'), labels, cancelLabel: t('common.cancel') };
+    const index = apps.length === 1 ? 0 : await choose(question);
+    if (index !== null) await links.openDirections(place, apps[index]);
+  }
+
+  return (
+    <Chip
+      aria-label={t('shop.directions')}
+      onPress={() => openDirections().catch(() => showToast(t('errors.DIRECTIONS_FAILED')))}
+    >
+      <Icon name="directions" size={17} />
+      <Text size="small">{t('shop.directions')}</Text>
+    </Chip>
+  );
+}
+
 export default function ShopFacts({ shop, onSeeReviews }) {
   const { t } = useTranslation();
   const format = useFormat();
   const distance = useDistanceTo(shop);
-  const { openDirections } = useLinks();
   const isShortScreen = useIsShortScreen();
 
   return (
@@ -37,14 +61,11 @@ export default function ShopFacts({ shop, onSeeReviews }) {
         {shop.name}
       </DisplayText>
       <Text centred size="small" color="quiet">
-        {format.facts(t(`categories.${shop.category}`), shop.addressText, distance)}
+        {format.facts(t(`categories.${shop.category}`), distance)}
       </Text>
       <Row gap={8} style={styles.chips}>
         {shop.ratingCount > 0 && <RatingChip shop={shop} onPress={onSeeReviews} />}
-        <Chip aria-label={t('shop.directions')} onPress={() => openDirections(shop)}>
-          <Icon name="directions" size={17} />
-          <Text size="small">{t('shop.directions')}</Text>
-        </Chip>
+        <DirectionsChip shop={shop} />
       </Row>
     </View>
   );

@@ -45,7 +45,7 @@ export default function ShopPage({ query }) {
 
   const listRef = useRef(null);
   const headerHeight = useSafeAreaInsets().top + HEADER_HEIGHT;
-  const panelTop = useCarouselHeight() - radii.panel;
+  const panelTop = useCarouselHeight(shop) - radii.panel;
   const [overviewHeight, setOverviewHeight] = useState(0);
   const [isPastPhoto, setIsPastPhoto] = useState(false);
 

@@ -56,6 +56,13 @@ export function answerQuestion(label) {
   return happen(() => resolve(label === confirmLabel));
 }
 
+export function chooseOption(label) {
+  const { labels, cancelLabel, resolve } = phone.choice;
+  expect([...labels, cancelLabel]).toContain(label);
+  phone.choice = null;
+  return happen(() => resolve(label === cancelLabel ? null : labels.indexOf(label)));
+}
+
 export function scanCodeOf(shop) {
   return fire(screen.getByTestId('scanner'), 'scan', qrPayloadOf(shop));
 }

@@ -28,6 +28,9 @@ export class Phone extends EventEmitter {
   launchingAlert = null;
   // What the system's alert is asking, if it is showing.
   question = null;
+  // What the system is offering to choose from, if anything.
+  choice = null;
+  mapApps = ['apple'];
   // The pictures that the user will pick. Both folders map a file to its picture.
   picks = [];
   cache = new Map();
@@ -64,11 +67,13 @@ export class Phone extends EventEmitter {
     links: {
       openSettings: jest.fn(async () => {}),
       openLocationSettings: jest.fn(async () => {}),
+      findMapApps: async () => this.mapApps,
       openDirections: jest.fn(async () => {}),
     },
     confirm: jest.fn(
       (question) => new Promise((resolve) => (this.question = { ...question, resolve })),
     ),
+    choose: (choice) => new Promise((resolve) => (this.choice = { ...choice, resolve })),
     haptics: { success: jest.fn() },
     photos: {
       pickFromGallery: jest.fn(async () => this.cachePicks()),

@@ -1,5 +1,6 @@
 // Steps that many tests take on the way to their own subject.
 import { screen } from '@testing-library/react-native';
+import { chooseOption } from './events';
 import { launchSignedIn } from './launch';
 import { fill, press, tap } from './touch';
 import { phone } from './world';
@@ -23,9 +24,10 @@ export async function fillReview({ stars = 4, text = 'Good coffee, and a quiet r
   await fill('Your review', text);
 }
 
-export function choosePhotos(...pictures) {
+export async function choosePhotos(...pictures) {
   phone.picks = pictures;
-  return press('Choose photos');
+  await press('Add a photo');
+  await chooseOption('Choose photos');
 }
 
 // These open the app first, signed in.

@@ -38,11 +38,11 @@ test('check 9: a review with 4 stars and 3 photos, and no fourth, shows and move
   await page.getByRole('radio', { name: '4 stars' }).click();
   await phone.fill('Your review', 'Good beans, and a quiet seat by the window.');
   const gallery = page.waitForEvent('filechooser');
+  await phone.press('Add a photo');
   await phone.press('Choose photos');
   await (await gallery).setFiles([photo, photo, photo]);
   await expect(phone.button(/^Remove photo/)).toHaveCount(3);
-  await expect(phone.button('Choose photos')).toBeDisabled();
-  await expect(phone.button('Take photo')).toBeDisabled();
+  await expect(phone.button('Add a photo')).toBeDisabled();
   await phone.press('Submit review');
 
   const newestReview = phone.part('review-card').first();
