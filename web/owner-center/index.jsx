@@ -1,6 +1,3 @@
-import '@fontsource/kanit/600.css';
-import '@mantine/core/styles.layer.css';
-import '../shared/components/themes/global.css';
 import { StrictMode } from 'react';
 import { createRoot } from 'react-dom/client';
 import App from '../shared/App';

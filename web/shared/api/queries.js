@@ -2,7 +2,7 @@
 import { useRefetchOnEvent, useSocket } from '@hanip/client';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { showErrorToast, showToast } from '../components/Toast';
+import { showErrorToast, showToast } from '../components/toasts';
 import { useStore } from '../config/store';
 import { api } from './client';
 

@@ -2,7 +2,7 @@ import { Group } from '@mantine/core';
 import { mdiPencilOutline, mdiTrashCanOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import IconButton from './IconButton';
-import { askToConfirm } from './modals/Confirmation';
+import askToConfirm from './modals/askToConfirm';
 
 export default function EditAndRemove({ name, question, isRemoving, onEdit, onRemove }) {
   const { t } = useTranslation();

@@ -12,7 +12,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { NavLink as RouterLink } from 'react-router';
 import Icon from '../../../shared/components/Icon';
-import { askToConfirm } from '../../../shared/components/modals/Confirmation';
+import askToConfirm from '../../../shared/components/modals/askToConfirm';
 import { useStore } from '../../../shared/config/store';
 import { useSignOut } from '../../api/accounts';
 import classes from './Navigation.module.css';

@@ -1,6 +1,6 @@
 import { Button, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
-import { askToConfirm } from '../../../shared/components/modals/Confirmation';
+import askToConfirm from '../../../shared/components/modals/askToConfirm';
 import Section from '../../../shared/components/Section';
 import { formatDate } from '../../../shared/config/format';
 import { useRotateQr } from '../../api/qr';

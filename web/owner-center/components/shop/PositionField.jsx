@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import Field from '../../../shared/components/forms/Field';
 import Icon from '../../../shared/components/Icon';
 import Notice from '../../../shared/components/Notice';
-import { showToast } from '../../../shared/components/Toast';
+import { showToast } from '../../../shared/components/toasts';
 import { errorMessage } from '../../../shared/config/errorMessages';
 import { formatPosition, needsApprovalAgain, typedPosition } from './position';
 import useLocate from './useLocate';

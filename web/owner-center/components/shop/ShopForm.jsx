@@ -6,7 +6,7 @@ import ChipsField from '../../../shared/components/forms/ChipsField';
 import Field from '../../../shared/components/forms/Field';
 import Form from '../../../shared/components/forms/Form';
 import useWebForm from '../../../shared/components/forms/useWebForm';
-import { askToConfirm } from '../../../shared/components/modals/Confirmation';
+import askToConfirm from '../../../shared/components/modals/askToConfirm';
 import { useIsUploading } from '../../api/photos';
 import PhotosField from '../forms/PhotosField';
 import { formatPosition, needsApprovalAgain, typedPosition } from './position';

@@ -5,7 +5,7 @@ import { Link } from 'react-router';
 import Field from '../forms/Field';
 import Form from '../forms/Form';
 import PageTitle from '../PageTitle';
-import { showErrorToast, showToast } from '../Toast';
+import { showErrorToast, showToast } from '../toasts';
 import EmailField from './EmailField';
 
 // Draws a flow made by useCodeFlow. The children are the fields that go with the code.

@@ -1,4 +1,5 @@
 import { alpha, colorsTuple, createTheme, darken } from '@mantine/core';
+import i18n from '../../config/i18n';
 import colours from './colours';
 import classes from './theme.module.css';
 
@@ -37,7 +38,25 @@ export const theme = createTheme({
       defaultProps: { inputWrapperOrder: ['label', 'input', 'error', 'description'] },
       classNames: { label: classes.label, description: classes.note, error: classes.note },
     },
+    Modal: {
+      defaultProps: {
+        centered: true,
+        radius: 'lg',
+        xOffset: 12,
+        transitionProps: { exitDuration: 0 },
+        closeButtonProps: { 'aria-label': i18n.t('common.close') },
+      },
+    },
+    // Mantine's <header> would be a second banner landmark on the page.
+    ModalHeader: { defaultProps: { component: 'div', py: 'xs', pr: 6 } },
+    ModalTitle: { defaultProps: { ff: 'heading', fz: 22, fw: 600, lh: 1.25 } },
     NativeSelect: field,
+    Notification: {
+      defaultProps: { role: 'status', color: 'ink', radius: 'lg', withCloseButton: false },
+      classNames: { root: classes.toast, icon: classes.toastIcon, description: classes.toastText },
+    },
+    // A toast never takes a press that was meant for the button under it.
+    Notifications: { styles: { root: { pointerEvents: 'none' } } },
     Paper: { defaultProps: { radius: 'md', shadow: 'xs' } },
     PasswordInput: field,
     Skeleton: { classNames: { root: classes.skeleton } },

@@ -68,3 +68,19 @@
   font-size: var(--mantine-font-size-sm);
   font-weight: 700;
 }
+
+.toast {
+  width: fit-content;
+  margin-inline: auto;
+  padding-left: 0.75rem;
+  background: var(--notification-color);
+}
+
+.toastIcon {
+  margin-right: 0.5rem;
+}
+
+.toastText {
+  color: white;
+  font-weight: 600;
+}
