@@ -4,7 +4,7 @@ import { shopPath } from './shops';
 
 // With no item's id, it adds a new one.
 export function useSaveMenuItem(shopId, itemId) {
-  return useWrite('news.itemSaved', (form) =>
+  return useWrite('toasts.itemSaved', (form) =>
     itemId
       ? api.patch(shopPath(shopId, `/menu/${itemId}`), form)
       : api.post(shopPath(shopId, '/menu'), form),
@@ -12,5 +12,5 @@ export function useSaveMenuItem(shopId, itemId) {
 }
 
 export function useRemoveMenuItem({ shopId, id }) {
-  return useWrite('news.itemRemoved', () => api.delete(shopPath(shopId, `/menu/${id}`)));
+  return useWrite('toasts.itemRemoved', () => api.delete(shopPath(shopId, `/menu/${id}`)));
 }

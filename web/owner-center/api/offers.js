@@ -3,15 +3,15 @@ import { useWrite } from '../../shared/api/queries';
 import { shopPath } from './shops';
 
 export function useStartOffer(shopId) {
-  return useWrite('news.offerStarted', (offer) => api.post(shopPath(shopId, '/session'), offer));
+  return useWrite('toasts.offerStarted', (offer) => api.post(shopPath(shopId, '/session'), offer));
 }
 
 export function useExtendOffer(shopId) {
-  return useWrite('news.offerExtended', (endsAt) =>
+  return useWrite('toasts.offerExtended', (endsAt) =>
     api.patch(shopPath(shopId, '/session'), { endsAt }),
   );
 }
 
 export function useEndOffer(shopId) {
-  return useWrite('news.offerEnded', () => api.delete(shopPath(shopId, '/session')));
+  return useWrite('toasts.offerEnded', () => api.delete(shopPath(shopId, '/session')));
 }

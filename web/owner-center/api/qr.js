@@ -12,7 +12,7 @@ export function useRotateQr(shopId) {
   const queryClient = useQueryClient();
   const path = shopPath(shopId, '/qr');
 
-  return useWrite('news.qrRotated', async () => {
+  return useWrite('toasts.qrRotated', async () => {
     queryClient.setQueryData([path], await api.post(`${path}/rotate`));
   });
 }

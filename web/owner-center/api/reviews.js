@@ -8,7 +8,7 @@ export function useReviews(shopId) {
 }
 
 export function useReply(shopId, reviewId) {
-  return useWrite('news.replyPosted', (form) =>
+  return useWrite('toasts.replyPosted', (form) =>
     api.put(shopPath(shopId, `/reviews/${reviewId}/reply`), form),
   );
 }

@@ -11,7 +11,7 @@ export function useSlots(shopId) {
 export function useChangeSlots(shopId) {
   const path = shopPath(shopId, '/schedule');
 
-  return useWrite('news.quietHoursSaved', async (change) => {
+  return useWrite('toasts.quietHoursSaved', async (change) => {
     const { slots } = await api.get(path);
     return api.put(path, { slots: change(slots) });
   });

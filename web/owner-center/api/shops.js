@@ -18,9 +18,9 @@ export function useShop(shopId) {
 }
 
 export function useRegisterShop() {
-  return useWrite('news.shopRegistered', (form) => api.post(SHOPS_PATH, form));
+  return useWrite('toasts.shopRegistered', (form) => api.post(SHOPS_PATH, form));
 }
 
 export function useEditShop(shopId) {
-  return useWrite('news.shopSaved', (form) => api.patch(shopPath(shopId), form));
+  return useWrite('toasts.shopSaved', (form) => api.patch(shopPath(shopId), form));
 }

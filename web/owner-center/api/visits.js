@@ -21,7 +21,7 @@ export function useArrivals(shopId, now) {
 }
 
 export function useHandOver(shopId, visitId) {
-  return useWrite('news.handedOver', () =>
+  return useWrite('toasts.handedOver', () =>
     api.patch(shopPath(shopId, `/visits/${visitId}/redeem`)),
   );
 }

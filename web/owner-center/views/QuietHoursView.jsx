@@ -6,9 +6,9 @@ import Page from '../../shared/components/Page';
 import QueryState from '../../shared/components/QueryState';
 import { useSlots } from '../api/schedule';
 import useCurrentShop from '../components/frame/useCurrentShop';
-import RoutineForm from '../components/quiet-hours/RoutineForm';
-import RoutineList from '../components/quiet-hours/RoutineList';
-import ObstacleNotice from '../components/shop/ObstacleNotice';
+import SlotGroupForm from '../components/quiet-hours/SlotGroupForm';
+import SlotGroupList from '../components/quiet-hours/SlotGroupList';
+import CannotOfferNotice from '../components/shop/CannotOfferNotice';
 
 export default function QuietHoursView() {
   const { t } = useTranslation();
@@ -23,16 +23,16 @@ export default function QuietHoursView() {
       intro={t('quietHours.intro')}
       action={hasMenu && <AddButton onClick={editor.add}>{t('quietHours.add')}</AddButton>}
     >
-      <ObstacleNotice shop={shop} />
+      <CannotOfferNotice shop={shop} />
       <QueryState query={slotsQuery} skeletonHeights={[140, 140]}>
-        {(slots) => <RoutineList shop={shop} slots={slots} onEdit={editor.edit} />}
+        {(slots) => <SlotGroupList shop={shop} slots={slots} onEdit={editor.edit} />}
       </QueryState>
       <Dialog
         opened={editor.isOpen}
         title={t(editor.subject ? 'quietHours.edit' : 'quietHours.add')}
         onClose={editor.close}
       >
-        <RoutineForm shop={shop} routine={editor.subject} onSaved={editor.close} />
+        <SlotGroupForm shop={shop} group={editor.subject} onSaved={editor.close} />
       </Dialog>
     </Page>
   );

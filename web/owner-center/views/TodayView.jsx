@@ -6,10 +6,9 @@ import Columns from '../../shared/components/Columns';
 import PageTitle from '../../shared/components/PageTitle';
 import { useArrivals } from '../api/visits';
 import useCurrentShop from '../components/frame/useCurrentShop';
-import ObstacleNotice from '../components/shop/ObstacleNotice';
-import { findObstacle, isSettingUp } from '../components/shop/standing';
-import Checklist from '../components/today/Checklist';
-import Counter from '../components/today/Counter';
+import CannotOfferNotice, { whyShopCannotOffer } from '../components/shop/CannotOfferNotice';
+import Arrivals from '../components/today/Arrivals';
+import Checklist, { isSettingUp } from '../components/today/Checklist';
 import LiveOffer from '../components/today/LiveOffer';
 import OfferChoices from '../components/today/OfferChoices';
 
@@ -20,25 +19,25 @@ export default function TodayView() {
   const arrivalsQuery = useArrivals(shop.id, now);
 
   const isOffering = isOfferActive(shop.session, now);
-  const canStart = !isOffering && !findObstacle(shop);
+  const canStart = !isOffering && !whyShopCannotOffer(shop);
 
-  // Whoever takes the last item ends the offer, and mustn't drop below the form for the next one.
+  // The customer who takes the last item ends the offer. Their code must stay at the top of the page.
   const hasRecentArrival = arrivalsQuery.data?.some((visit) => rewardExpiresAt(visit) > now);
-  const isCounterFirst = isOffering || hasRecentArrival;
-  const counter = !isSettingUp(shop) && <Counter shop={shop} query={arrivalsQuery} now={now} />;
+  const areArrivalsFirst = isOffering || hasRecentArrival;
+  const arrivals = !isSettingUp(shop) && <Arrivals shop={shop} query={arrivalsQuery} now={now} />;
 
   return (
     <Stack gap="sm">
       <VisuallyHidden component="div">
         <PageTitle>{t('today.title')}</PageTitle>
       </VisuallyHidden>
-      <ObstacleNotice shop={shop} />
+      <CannotOfferNotice shop={shop} />
       <Columns>
         {isSettingUp(shop) && <Checklist shop={shop} />}
         {isOffering && <LiveOffer offer={shop.session} />}
-        {isCounterFirst && counter}
+        {areArrivalsFirst && arrivals}
         {canStart && <OfferChoices shop={shop} now={now} />}
-        {!isCounterFirst && counter}
+        {!areArrivalsFirst && arrivals}
       </Columns>
     </Stack>
   );

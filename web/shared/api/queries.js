@@ -17,9 +17,9 @@ export function useRead(path, { params, ...options } = {}) {
   });
 }
 
-// A write stays pending until the screen shows its result, and is then announced.
-// A screen reads only a few things, so all of them are fetched again.
-export function useWrite(announcementKey, request) {
+// A mutation that refetches every query on the screen, which are few, and then shows a toast.
+// It stays pending until the refetch is done.
+export function useWrite(toastKey, request) {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
 
@@ -27,15 +27,15 @@ export function useWrite(announcementKey, request) {
     mutationFn: request,
     async onSuccess() {
       await queryClient.invalidateQueries();
-      showToast(t(announcementKey));
+      showToast(t(toastKey));
     },
-    // A refusal often means that the screen is behind, and a lost reply may hide a success.
+    // After a refusal the screen is often out of date, and after a lost reply the change may be saved.
     onError() {
       queryClient.invalidateQueries();
     },
   });
 
-  // A form shows its own refusal. A lone button has no place for one.
+  // Forms call `send` and show its error themselves. A button outside a form calls this.
   const sendOrToast = (values) => send(values).catch(showErrorToast);
   return { isPending, send, sendOrToast };
 }

@@ -59,18 +59,18 @@ export const SCREENS = {
   },
   async 'closed region'({ center, stack, text }) {
     await center.openShop(await shopInClosedRegion(stack));
-    return center.announced(text.obstacles.regionClosed.title);
+    return center.announced(text.cannotOffer.regionClosed.title);
   },
   async 'offer form'({ center, stack, text }) {
     const shop = await stack.offeringShop({ name: LONG_NAME, menuItem: { name: LONG_ITEM } });
     await shop.endOffer();
     await center.openShop(shop);
     await center.choose(text.offer.chooseEnd);
-    return center.page.getByText(text.counter.emptyTitle);
+    return center.page.getByText(text.arrivals.emptyTitle);
   },
   async 'live offer'({ center, stack, text }) {
     await center.openShop(await busyShop(stack));
-    return center.button(text.counter.handOver);
+    return center.button(text.arrivals.handOver);
   },
   async 'shop switcher'({ center, stack }) {
     await center.openShop(await newShop(stack), '/menu');

@@ -12,7 +12,7 @@ export default function FreeItemField({ menu }) {
   const { setValue } = useFormContext();
   const chosenId = useWatch({ name: 'menuItemId' });
 
-  // Once the chosen item has left the menu the list shows its first, so the form must hold that.
+  // If the chosen item is removed from the menu, the select shows the first item. Send that one.
   useEffect(() => {
     if (!menu.some(({ id }) => id === chosenId)) setValue('menuItemId', menu[0].id);
   }, [menu, chosenId, setValue]);

@@ -1,6 +1,6 @@
 const FEWEST_HOURS = 7;
 
-// Leaves out the empty hours at either end of a day that has visits, but keeps enough for a chart.
+// Trims the hours with no visits from both ends of the day, but keeps at least FEWEST_HOURS.
 export default function busyHours(byHour) {
   const first = byHour.findIndex(({ visits }) => visits > 0);
   const last = byHour.findLastIndex(({ visits }) => visits > 0);

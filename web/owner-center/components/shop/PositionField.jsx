@@ -22,7 +22,7 @@ export default function PositionField({ shop }) {
 
   const locate = useLocate((here) => {
     setValue('position', formatPosition(here), { shouldValidate: true });
-    showToast(t('news.located'));
+    showToast(t('toasts.located'));
   });
 
   const locateButton = (

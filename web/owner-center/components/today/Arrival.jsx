@@ -6,7 +6,7 @@ import Tag from '../../../shared/components/Tag';
 import colours from '../../../shared/components/themes/colours';
 import { formatPastTime, formatTime, joinFacts } from '../../../shared/config/format';
 import { useHandOver } from '../../api/visits';
-import classes from './Counter.module.css';
+import classes from './Arrivals.module.css';
 
 export default function Arrival({ shop, visit, now }) {
   const { t } = useTranslation();
@@ -19,8 +19,8 @@ export default function Arrival({ shop, visit, now }) {
   const isOtherItem = visit.serviceItemName !== shop.session?.serviceItemName;
   const whichVisit =
     visit.visitNumber === 1
-      ? t('counter.firstVisit')
-      : t('counter.visit', { count: visit.visitNumber, ordinal: true });
+      ? t('arrivals.firstVisit')
+      : t('arrivals.visit', { count: visit.visitNumber, ordinal: true });
 
   return (
     <li className={classes.arrival}>
@@ -28,7 +28,7 @@ export default function Arrival({ shop, visit, now }) {
         {visit.code}
       </span>
       <Text size="sm" fw={700} className={classes.name}>
-        {visit.displayName ?? t('counter.formerCustomer')}
+        {visit.displayName ?? t('arrivals.formerCustomer')}
       </Text>
       <div className={classes.facts}>
         <Text size="xs" c="dimmed">
@@ -56,11 +56,11 @@ export default function Arrival({ shop, visit, now }) {
           loading={handOver.isPending}
           onClick={() => handOver.sendOrToast()}
         >
-          {t('counter.handOver')}
+          {t('arrivals.handOver')}
         </Button>
       ) : (
         <div className={classes.status}>
-          <Tag tone={status === 'redeemed' ? 'good' : 'quiet'}>{t(`counter.${status}`)}</Tag>
+          <Tag tone={status === 'redeemed' ? 'good' : 'quiet'}>{t(`arrivals.${status}`)}</Tag>
         </div>
       )}
     </li>

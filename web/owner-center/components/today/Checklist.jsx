@@ -7,6 +7,11 @@ import Section from '../../../shared/components/Section';
 import { useStore } from '../../../shared/config/store';
 import classes from './Checklist.module.css';
 
+// A shop is being set up until its first offer.
+export function isSettingUp(shop) {
+  return shop.lastSession === null;
+}
+
 // Leads a new shop to its first offer, and goes once that has started.
 export default function Checklist({ shop }) {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { mdiArrowLeft } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import Icon from '../../../shared/components/Icon';
-import { isSettingUp } from '../shop/standing';
+import { isSettingUp } from './Checklist';
 
 // The way back from the pages that the checklist leads to.
 export default function ChecklistLink({ shop }) {

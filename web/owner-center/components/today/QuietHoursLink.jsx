@@ -6,7 +6,7 @@ import Icon from '../../../shared/components/Icon';
 import colours from '../../../shared/components/themes/colours';
 import { formatTimeRange, formatWeekday } from '../../../shared/config/format';
 import { useSlots } from '../../api/schedule';
-import { nextRun } from '../quiet-hours/routines';
+import { nextRun } from '../quiet-hours/slotGroups';
 
 export default function QuietHoursLink({ shop, now }) {
   const { t } = useTranslation();

@@ -40,7 +40,7 @@ function CodeStep({ flow, submitLabel, children }) {
   const { email, codeForm, sendCode, changeEmail } = flow;
 
   function resend() {
-    const onSuccess = () => showToast(t('news.codeResent'));
+    const onSuccess = () => showToast(t('toasts.codeResent'));
     sendCode.mutate({ email }, { onSuccess, onError: showErrorToast });
   }
 

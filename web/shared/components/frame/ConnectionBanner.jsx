@@ -1,11 +1,26 @@
 import { useIsOnline } from '@hanip/client';
 import { Button, Group, Text } from '@mantine/core';
 import { mdiSyncAlert, mdiWifiOff } from '@mdi/js';
-import { useQueryClient } from '@tanstack/react-query';
+import { notifyManager, useQueryClient } from '@tanstack/react-query';
+import { useCallback, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import Icon from '../Icon';
 import colours from '../themes/colours';
-import useHasFailedRefresh from './useHasFailedRefresh';
+
+const SHOWN_BUT_FAILED = {
+  type: 'active',
+  predicate: ({ state }) => state.status === 'error' && state.data !== undefined,
+};
+
+// Whether anything on the screen is old data whose refetch failed.
+function useHasFailedRefresh() {
+  const cache = useQueryClient().getQueryCache();
+  const subscribe = useCallback(
+    (onChange) => cache.subscribe(notifyManager.batchCalls(onChange)),
+    [cache],
+  );
+  return useSyncExternalStore(subscribe, () => cache.findAll(SHOWN_BUT_FAILED).length > 0);
+}
 
 export default function ConnectionBanner() {
   const { t } = useTranslation();

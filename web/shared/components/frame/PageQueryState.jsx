@@ -2,7 +2,7 @@ import { VisuallyHidden } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import QueryState from '../QueryState';
 
-// A QueryState that holds back a whole page, and so stands in for its heading meanwhile.
+// A QueryState for a whole page. Until the page is drawn, it gives screen readers a heading.
 export default function PageQueryState({ query, children }) {
   const { t } = useTranslation();
 

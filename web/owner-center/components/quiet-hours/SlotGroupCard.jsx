@@ -4,21 +4,21 @@ import { useTranslation } from 'react-i18next';
 import EditAndRemove from '../../../shared/components/EditAndRemove';
 import { formatTimeRange, joinFacts } from '../../../shared/config/format';
 import { useChangeSlots } from '../../api/schedule';
-import classes from './RoutineCard.module.css';
-import { slotsWithout, toSlots, WEEKDAYS } from './routines';
+import classes from './SlotGroupCard.module.css';
+import { slotsWithout, toSlots, WEEKDAYS } from './slotGroups';
 
-export default function RoutineCard({ shop, routine, onEdit }) {
+export default function SlotGroupCard({ shop, group, onEdit }) {
   const { t } = useTranslation();
   const changeSlots = useChangeSlots(shop.id);
-  const { weekdays, quantity } = routine;
+  const { weekdays, quantity } = group;
 
-  const item = shop.menu.find(({ id }) => id === routine.menuItemId);
-  const times = formatTimeRange(comingRun(toSlots(routine)[0]));
+  const item = shop.menu.find(({ id }) => id === group.menuItemId);
+  const times = formatTimeRange(comingRun(toSlots(group)[0]));
   const days = WEEKDAYS.filter((day) => weekdays.includes(day)).map((day) => t(`weekdays.${day}`));
   const name = `${days.join(', ')} ${times}`;
 
   function remove() {
-    changeSlots.sendOrToast((slots) => slotsWithout(routine, slots));
+    changeSlots.sendOrToast((slots) => slotsWithout(group, slots));
   }
 
   return (

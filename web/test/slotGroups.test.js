@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
 import {
   nextRun,
-  routineSchema,
+  slotGroupSchema,
   slotsWithout,
-  toRoutines,
+  toSlotGroups,
   toSlots,
-} from '../owner-center/components/quiet-hours/routines';
+} from '../owner-center/components/quiet-hours/slotGroups';
 
 const coffee = '6f1c1c0e-5d55-4a0b-9a53-0c2f6a1b7e11';
 const cookie = '0b8e9f52-7c1d-4c7e-8a34-5d9e2f6b1a22';
@@ -16,31 +16,31 @@ function slot(weekday, changes) {
 
 function submit(changes) {
   const form = { weekdays: ['1'], start: '15:00', end: '17:00', menuItemId: coffee, quantity: '' };
-  return routineSchema.safeParse({ ...form, ...changes });
+  return slotGroupSchema.safeParse({ ...form, ...changes });
 }
 
-test('slots that differ only in their day are one routine', () => {
-  expect(toRoutines([slot(1), slot(3)])).toMatchObject([{ weekdays: [1, 3] }]);
+test('slots that differ only in their day are one group', () => {
+  expect(toSlotGroups([slot(1), slot(3)])).toMatchObject([{ weekdays: [1, 3] }]);
 });
 
 test.each([{ start: '14:00' }, { end: '18:00' }, { menuItemId: cookie }, { quantity: 5 }])(
-  'a slot with %o is a routine of its own',
+  'a slot with %o is a group of its own',
   (difference) => {
-    expect(toRoutines([slot(1), slot(3, difference)])).toHaveLength(2);
+    expect(toSlotGroups([slot(1), slot(3, difference)])).toHaveLength(2);
   },
 );
 
-test('taking a routine away leaves the other slots', () => {
+test('taking a group away leaves the other slots', () => {
   const slots = [slot(1), slot(1, { start: '20:00', end: '21:00' }), slot(2)];
-  const [afternoons] = toRoutines(slots);
+  const [afternoons] = toSlotGroups(slots);
 
   expect(slotsWithout(afternoons, slots)).toEqual([slots[1]]);
 });
 
 test('the form gives a slot for each chosen day', () => {
-  const { data: routine } = submit({ weekdays: ['1', '0'] });
+  const { data: group } = submit({ weekdays: ['1', '0'] });
 
-  expect(toSlots(routine)).toEqual([slot(1), slot(0)]);
+  expect(toSlots(group)).toEqual([slot(1), slot(0)]);
 });
 
 test.each([

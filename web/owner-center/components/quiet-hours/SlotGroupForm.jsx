@@ -6,26 +6,26 @@ import useWebForm from '../../../shared/components/forms/useWebForm';
 import { useChangeSlots } from '../../api/schedule';
 import FreeItemField from '../forms/FreeItemField';
 import QuantityField from '../forms/QuantityField';
-import classes from './RoutineForm.module.css';
-import { routineSchema, slotsWith, slotsWithout, WEEKDAYS } from './routines';
+import classes from './SlotGroupForm.module.css';
+import { slotGroupSchema, slotsWith, slotsWithout, WEEKDAYS } from './slotGroups';
 
-const AFTERNOON_LULL = { weekdays: [], start: '15:00', end: '17:00', quantity: null };
+const NEW_GROUP = { weekdays: [], start: '15:00', end: '17:00', quantity: null };
 
 function valuesOf({ weekdays, start, end, menuItemId, quantity }) {
   return { weekdays: weekdays.map(String), start, end, menuItemId, quantity: `${quantity ?? ''}` };
 }
 
-// With no routine, it adds a new one.
-export default function RoutineForm({ shop, routine, onSaved }) {
+// With no group, it adds a new one.
+export default function SlotGroupForm({ shop, group, onSaved }) {
   const { t } = useTranslation();
   const changeSlots = useChangeSlots(shop.id);
   const days = WEEKDAYS.map((day) => ({ value: String(day), label: t(`weekdays.${day}`) }));
 
   const form = useWebForm({
-    schema: routineSchema,
-    defaultValues: valuesOf(routine ?? { ...AFTERNOON_LULL, menuItemId: shop.menu[0].id }),
-    draftKey: `quietHours/${shop.id}/${routine?.id ?? 'new'}`,
-    send: (edited) => changeSlots.send((slots) => slotsWith(edited, slotsWithout(routine, slots))),
+    schema: slotGroupSchema,
+    defaultValues: valuesOf(group ?? { ...NEW_GROUP, menuItemId: shop.menu[0].id }),
+    draftKey: `quietHours/${shop.id}/${group?.id ?? 'new'}`,
+    send: (edited) => changeSlots.send((slots) => slotsWith(edited, slotsWithout(group, slots))),
     onSent: onSaved,
   });
 

@@ -8,24 +8,24 @@ import MoreButton from '../../../shared/components/MoreButton';
 import QueryState from '../../../shared/components/QueryState';
 import Section from '../../../shared/components/Section';
 import Arrival from './Arrival';
-import classes from './Counter.module.css';
+import classes from './Arrivals.module.css';
 
 const LATEST_SHOWN = 4;
 
-export default function Counter({ shop, query, now }) {
+export default function Arrivals({ shop, query, now }) {
   const { t } = useTranslation();
 
   return (
-    <Section title={t('counter.title')}>
+    <Section title={t('arrivals.title')}>
       <QueryState query={query} skeletonHeights={[52, 52, 52]}>
-        {() => <Arrivals shop={shop} query={query} now={now} />}
+        {() => <ArrivalList shop={shop} query={query} now={now} />}
       </QueryState>
     </Section>
   );
 }
 
 // The latest few, and everyone who is still owed an item, until the owner asks for more.
-function Arrivals({ shop, query, now }) {
+function ArrivalList({ shop, query, now }) {
   const { t } = useTranslation();
   const [showsAll, setShowsAll] = useState(false);
 
@@ -44,13 +44,13 @@ function Arrivals({ shop, query, now }) {
   return (
     <>
       <VisuallyHidden role="status">
-        {waiting.length > 0 && t('counter.announcement', { code: waiting[0].code })}
+        {waiting.length > 0 && t('arrivals.announcement', { code: waiting[0].code })}
       </VisuallyHidden>
       {visits.length === 0 && (
         <EmptyState
           icon={mdiRoomServiceOutline}
-          title={t('counter.emptyTitle')}
-          message={t('counter.empty')}
+          title={t('arrivals.emptyTitle')}
+          message={t('arrivals.empty')}
         />
       )}
       <ul className={classes.list}>

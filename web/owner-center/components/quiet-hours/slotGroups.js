@@ -1,4 +1,5 @@
-// The server keeps one slot a day. Owners think of a routine: the same offer on several weekdays.
+// The server keeps one slot per weekday. The owner center shows and edits slots that differ only in
+// their weekday as one group.
 import { comingRun, slotSchema } from '@hanip/rules';
 import * as z from 'zod';
 import typedQuantity from '../forms/typedQuantity';
@@ -6,38 +7,38 @@ import typedQuantity from '../forms/typedQuantity';
 // Monday first.
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
 
-function routineIdOf({ start, end, menuItemId, quantity }) {
+function groupIdOf({ start, end, menuItemId, quantity }) {
   return [start, end, menuItemId, quantity].join('/');
 }
 
-export function toRoutines(slots) {
-  const routines = new Map();
+export function toSlotGroups(slots) {
+  const groups = new Map();
   for (const { weekday, ...offer } of slots) {
-    const id = routineIdOf(offer);
-    if (!routines.has(id)) routines.set(id, { id, ...offer, weekdays: [] });
-    routines.get(id).weekdays.push(weekday);
+    const id = groupIdOf(offer);
+    if (!groups.has(id)) groups.set(id, { id, ...offer, weekdays: [] });
+    groups.get(id).weekdays.push(weekday);
   }
-  return [...routines.values()].sort((one, other) => one.start.localeCompare(other.start));
+  return [...groups.values()].sort((one, other) => one.start.localeCompare(other.start));
 }
 
 export function toSlots({ weekdays, start, end, menuItemId, quantity }) {
   return weekdays.map((weekday) => ({ weekday, start, end, menuItemId, quantity }));
 }
 
-export function slotsWithout(routine, slots) {
-  return slots.filter((slot) => routineIdOf(slot) !== routine?.id);
+export function slotsWithout(group, slots) {
+  return slots.filter((slot) => groupIdOf(slot) !== group?.id);
 }
 
-// After a save whose reply was lost, the routine is there already, and would overlap itself.
-export function slotsWith(routine, slots) {
+// After a save whose reply was lost, the group is there already, and would overlap itself.
+export function slotsWith(group, slots) {
   const savedDays = slots
-    .filter((slot) => routineIdOf(slot) === routineIdOf(routine))
+    .filter((slot) => groupIdOf(slot) === groupIdOf(group))
     .map((slot) => slot.weekday);
-  return [...slots, ...toSlots(routine).filter((slot) => !savedDays.includes(slot.weekday))];
+  return [...slots, ...toSlots(group).filter((slot) => !savedDays.includes(slot.weekday))];
 }
 
 // A slot's rules, with several days in place of one. The server checks the week for overlaps.
-export const routineSchema = slotSchema.safeExtend({
+export const slotGroupSchema = slotSchema.safeExtend({
   weekday: slotSchema.shape.weekday.optional(),
   weekdays: z.array(z.coerce.number()).min(1, 'daysRequired'),
   quantity: typedQuantity,

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import Columns from '../../../shared/components/Columns';
 import EmptyState from '../../../shared/components/EmptyState';
 import MenuNeeded from '../menu/MenuNeeded';
-import RoutineCard from './RoutineCard';
-import { toRoutines } from './routines';
+import SlotGroupCard from './SlotGroupCard';
+import { toSlotGroups } from './slotGroups';
 
-export default function RoutineList({ shop, slots, onEdit }) {
+export default function SlotGroupList({ shop, slots, onEdit }) {
   const { t } = useTranslation();
 
   if (shop.menu.length === 0) return <MenuNeeded shop={shop} />;
@@ -25,13 +25,8 @@ export default function RoutineList({ shop, slots, onEdit }) {
 
   return (
     <Columns>
-      {toRoutines(slots).map((routine) => (
-        <RoutineCard
-          key={routine.id}
-          shop={shop}
-          routine={routine}
-          onEdit={() => onEdit(routine)}
-        />
+      {toSlotGroups(slots).map((group) => (
+        <SlotGroupCard key={group.id} shop={shop} group={group} onEdit={() => onEdit(group)} />
       ))}
     </Columns>
   );
