@@ -132,6 +132,26 @@ test.describe('offline', () => {
     await expect(center.card('Americano')).toBeVisible();
   });
 
+  for (const [place, openShop, button] of [
+    ['in a form', (stack) => stack.approvedShop(), 'Start free service'],
+    ['in a toast', (stack) => stack.offeringShop(), 'End now'],
+  ]) {
+    test(`the message ${place} goes on reconnecting`, async ({ center, context, stack }) => {
+      const message = center.announced("You're offline, so nothing was sent.");
+      await center.openShop(await openShop(stack));
+      await expect(center.button(button)).toBeVisible();
+      await context.setOffline(true);
+      await expect(center.announced("You're offline.")).toBeVisible();
+      await center.button(button).click();
+      await expect(message).toBeVisible();
+
+      await context.setOffline(false);
+
+      // Sooner than the 8 s after which a toast goes anyway.
+      await expect(message).toBeHidden({ timeout: 5000 });
+    });
+  }
+
   test('an offer is refused, and is not sent on reconnecting', async ({
     center,
     context,

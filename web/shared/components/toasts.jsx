@@ -1,3 +1,4 @@
+import { useResetOnReconnect } from '@hanip/client';
 import { SECOND_MS } from '@hanip/rules';
 import { notifications } from '@mantine/notifications';
 import { mdiAlertCircle, mdiCheckCircle } from '@mdi/js';
@@ -12,9 +13,14 @@ export function showToast(message, options) {
 }
 
 export function showErrorToast(error) {
-  showToast(errorMessage(error), {
+  showToast(<ErrorMessage error={error} />, {
     icon: <Icon path={mdiAlertCircle} />,
     color: colours.bad,
     autoClose: 8 * SECOND_MS,
   });
+}
+
+function ErrorMessage({ error }) {
+  useResetOnReconnect({ error, reset: notifications.clean });
+  return errorMessage(error);
 }

@@ -1,3 +1,4 @@
+import { useResetOnReconnect } from '@hanip/client';
 import { FileButton, Group, Image, Loader, UnstyledButton } from '@mantine/core';
 import { mdiCameraPlusOutline, mdiCloseCircle } from '@mdi/js';
 import { useRef } from 'react';
@@ -18,6 +19,7 @@ export default function PhotosField({ label, description, max }) {
   const { value: keys, onChange } = field;
   const upload = useUploadPhotos((key) => onChange([...getValues('photoKeys'), key]));
   const resetPicker = useRef(null);
+  useResetOnReconnect(upload);
 
   function add(files) {
     // Otherwise choosing the same file again, after a failure, would do nothing.
