@@ -119,6 +119,8 @@ test('"End now" takes the shop off the map', async ({ center, stack }) => {
 test('an offer leaves the screen by itself at its end', async ({ center, page, stack }) => {
   await center.openShop(await stack.offeringShop());
   await expect(center.card('On the map now')).toBeVisible();
+  // A reply would set the page's clock back to the server's.
+  await page.route('**/owner/**', () => {});
 
   await page.clock.setSystemTime(Date.now() + HOUR_MS);
 
