@@ -5,7 +5,7 @@ function arrivals(center) {
   return center.card('At the counter').getByRole('listitem');
 }
 
-async function openEmptyCounter({ center, stack }, changes) {
+async function openWithNoArrivals({ center, stack }, changes) {
   const shop = await stack.offeringShop(changes);
   await center.openShop(shop);
   await expect(center.card('At the counter')).toContainText('No visitors yet');
@@ -17,7 +17,7 @@ test('the socket brings a first visitor to the screen, with their code', async (
   stack,
 }) => {
   await center.stopPolling();
-  const { shop, customer } = await openEmptyCounter({ center, stack });
+  const { shop, customer } = await openWithNoArrivals({ center, stack });
 
   const visit = await customer.visit(shop);
 
@@ -26,7 +26,7 @@ test('the socket brings a first visitor to the screen, with their code', async (
 
 test('a visitor still appears when the socket never connects', async ({ center, stack }) => {
   await center.cutSocket();
-  const { shop, customer } = await openEmptyCounter({ center, stack });
+  const { shop, customer } = await openWithNoArrivals({ center, stack });
 
   const visit = await customer.visit(shop);
 
@@ -34,7 +34,7 @@ test('a visitor still appears when the socket never connects', async ({ center, 
 });
 
 test('an arrival is announced to screen readers', async ({ center, stack }) => {
-  const { shop, customer } = await openEmptyCounter({ center, stack });
+  const { shop, customer } = await openWithNoArrivals({ center, stack });
 
   const { code } = await customer.visit(shop);
 
@@ -42,7 +42,10 @@ test('an arrival is announced to screen readers', async ({ center, stack }) => {
 });
 
 test('an arrival counts against the quantity', async ({ center, stack }) => {
-  const { shop, customer } = await openEmptyCounter({ center, stack }, { offer: { quantity: 10 } });
+  const { shop, customer } = await openWithNoArrivals(
+    { center, stack },
+    { offer: { quantity: 10 } },
+  );
 
   await customer.visit(shop);
 
@@ -53,7 +56,10 @@ test('whoever takes the last item stays in view, with the item they are owed', a
   center,
   stack,
 }) => {
-  const { shop, customer } = await openEmptyCounter({ center, stack }, { offer: { quantity: 1 } });
+  const { shop, customer } = await openWithNoArrivals(
+    { center, stack },
+    { offer: { quantity: 1 } },
+  );
 
   await customer.visit(shop);
 
@@ -62,7 +68,7 @@ test('whoever takes the last item stays in view, with the item they are owed', a
 });
 
 test('"Handed over" redeems the visit for the customer too', async ({ center, stack }) => {
-  const { shop, customer } = await openEmptyCounter({ center, stack });
+  const { shop, customer } = await openWithNoArrivals({ center, stack });
   const visit = await customer.visit(shop);
 
   await center.button('Handed over').click();
@@ -91,7 +97,7 @@ test('a reward left for two hours shows as expired', async ({ center, stack }) =
 });
 
 test('a returning customer shows which visit this is', async ({ center, stack }) => {
-  const { shop, customer } = await openEmptyCounter({ center, stack });
+  const { shop, customer } = await openWithNoArrivals({ center, stack });
   await stack.age.visit(await customer.redeemedVisit(shop), 7 * HOUR_MS);
 
   await customer.visit(shop);

@@ -105,6 +105,11 @@ export const SCREENS = {
     await center.button(text.poster.replace).click();
     return center.button(text.common.cancel);
   },
+  async toast({ center, stack, text }) {
+    await center.openShop(await stack.offeringShop());
+    await center.button(text.offer.end).click();
+    return center.announced(text.toasts.offerEnded);
+  },
   async reviews({ center, stack, text }) {
     await center.openShop(await busyShop(stack), '/reviews');
     return center.button(text.reviews.editReply);
