@@ -12,6 +12,6 @@ openStore('hanip.owner');
 
 createRoot(document.getElementById('root')).render(
   <StrictMode>
-    <App />
+    <App router={router} />
   </StrictMode>,
 );

@@ -11,7 +11,8 @@ export class OwnerCenter {
 
   // Leaves the browser as the sign-in form would.
   async openAs({ id, email, token }, path) {
-    const value = JSON.stringify({ version: 1, state: { token, owner: { id, email } } });
+    const state = { token, owner: { id, email }, lastShopId: null, printedPosters: {}, drafts: {} };
+    const value = JSON.stringify({ version: 1, state });
     const site = { origin: this.origin, localStorage: [{ name: 'hanip.owner', value }] };
     await this.page.context().setStorageState({ cookies: [], origins: [site] });
     await this.open(path);
