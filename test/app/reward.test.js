@@ -13,6 +13,7 @@ import {
   queryButton,
   records,
   screen,
+  tap,
   traffic,
 } from './support';
 
@@ -100,6 +101,12 @@ describe('Mark received', () => {
     expect(screen.getByText('Code 0482 · Marked by the customer')).toBeOnTheScreen();
     expect(screen.queryByTestId('staff-code')).toBeNull();
     expect(queryButton('Mark received')).toBeNull();
+  });
+
+  test('ignores a tap that was meant for the screen before', async () => {
+    await tap(button('Mark received'));
+
+    expect(visit.status).toBe('verified');
   });
 
   test('ends the refetching', async () => {

@@ -1,21 +1,22 @@
 import { useResetOnReconnect } from '@hanip/client';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRedeemVisit } from '../../api/visits';
-import useBottomInset from '../layout/useBottomInset';
 import useDevice from '../../hooks/useDevice';
 import useErrorMessage from '../../hooks/useErrorMessage';
-import useOpenReview from '../review/useOpenReview';
-import useVisitStatus from './useVisitStatus';
 import Button from '../Button';
 import ErrorText from '../form/ErrorText';
+import IrreversibleButton from '../IrreversibleButton';
 import ActionBar from '../layout/ActionBar';
+import useBottomInset from '../layout/useBottomInset';
+import useVisitStatus from './useVisitStatus';
 
 export default function RewardActions({ visit, docked }) {
   const { t } = useTranslation();
   const { haptics } = useDevice();
   const messageFor = useErrorMessage();
-  const openReview = useOpenReview();
+  const navigation = useNavigation();
   const redeem = useRedeemVisit();
   useResetOnReconnect(redeem);
   const { isOpen, canReview } = useVisitStatus(visit);
@@ -27,7 +28,7 @@ export default function RewardActions({ visit, docked }) {
     <>
       {isOpen && redeem.error && <ErrorText centred message={messageFor(redeem.error)} />}
       {isOpen && (
-        <Button
+        <IrreversibleButton
           title={t('reward.markReceived')}
           busy={redeem.isPending}
           onPress={() => redeem.mutate(visit.id, { onSuccess: () => haptics.success() })}
@@ -37,7 +38,7 @@ export default function RewardActions({ visit, docked }) {
         <Button
           title={visit.review ? t('reviews.edit') : t('reviews.write')}
           look={isOpen ? 'secondary' : 'primary'}
-          onPress={() => openReview(visit.id)}
+          onPress={() => navigation.navigate('WriteReview', { visitId: visit.id })}
         />
       )}
     </>
