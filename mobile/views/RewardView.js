@@ -1,15 +1,26 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReward } from '../api/visits';
 import Card from '../components/Card';
 import Header from '../components/layout/Header';
 import Screen from '../components/layout/Screen';
+import useIsShortScreen from '../components/layout/useIsShortScreen';
 import RewardActions from '../components/reward/RewardActions';
 import RewardDetails from '../components/reward/RewardDetails';
-import RewardSkeleton from '../components/reward/RewardSkeleton';
 import QueryFallback from '../components/states/QueryFallback';
+import Skeleton from '../components/states/Skeleton';
 import { gradients, radii, shadows } from '../components/themes';
-import useIsShortScreen from '../components/layout/useIsShortScreen';
+
+function RewardSkeleton() {
+  return (
+    <View style={styles.skeleton}>
+      <Skeleton width={48} height={48} radius={radii.round} />
+      <Skeleton width="60%" height={34} />
+      <Skeleton width="80%" height={16} />
+      <Skeleton height={176} radius={radii.card} />
+    </View>
+  );
+}
 
 // Only the card scrolls, so its buttons stay in view however long the names are.
 export default function RewardView({ route }) {
@@ -47,4 +58,5 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
   },
   compact: { gap: 8, marginTop: 0, padding: 12 },
+  skeleton: { alignItems: 'center', gap: 16 },
 });

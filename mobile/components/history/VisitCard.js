@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useFormat from '../../hooks/useFormat';
-import useOpenReview from '../review/useOpenReview';
 import useOpenShop from '../shop/useOpenShop';
 import useVisitStatus from '../reward/useVisitStatus';
 import Card, { CardActions } from '../Card';
@@ -19,7 +18,6 @@ export default function VisitCard({ visit }) {
   const navigation = useNavigation();
   const format = useFormat();
   const openShop = useOpenShop();
-  const openReview = useOpenReview();
   const { status, isOpen, canReview } = useVisitStatus(visit);
   // History's total adds up the redeemed visits only.
   const isInTotal = status === 'redeemed';
@@ -54,7 +52,7 @@ export default function VisitCard({ visit }) {
             <LinkButton
               icon={visit.review ? 'pencil-outline' : 'star-outline'}
               title={visit.review ? t('reviews.edit') : t('history.review')}
-              onPress={() => openReview(visit.id)}
+              onPress={() => navigation.navigate('WriteReview', { visitId: visit.id })}
             />
           )}
         </CardActions>

@@ -1,6 +1,0 @@
-import { useNavigation } from '@react-navigation/native';
-
-export default function useOpenReview() {
-  const navigation = useNavigation();
-  return (visitId) => navigation.navigate('WriteReview', { visitId });
-}
