@@ -27,7 +27,7 @@ export default function useFormat() {
 
   // Fits after "at", "until" or "by". A time on another day than today names that day.
   function timeInSentence(time) {
-    const today = dayjs();
+    const today = dayjs(serverNow());
     const parts = { time: timeOfDay(time), day: day(time) };
     if (today.isSame(time, 'day')) return parts.time;
     if (today.add(1, 'day').isSame(time, 'day')) return t('formats.timeTomorrow', parts);
