@@ -22,10 +22,22 @@ export default function TabBar({ state, navigation }) {
   const offset = (state.index + 0.5) * tabWidth - INDICATOR_WIDTH / 2;
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: withSpring(offset) }] }));
 
-  const tabFor = (name) => ({
-    isSelected: state.routes[state.index].name === name,
-    onPress: () => navigation.navigate(name),
-  });
+  function tabFor(name) {
+    const route = state.routes.find((other) => other.name === name);
+    const isSelected = route === state.routes[state.index];
+
+    function onPress() {
+      // The selected tab's list hears this, and scrolls to its top.
+      const event = navigation.emit({
+        type: 'tabPress',
+        target: route.key,
+        canPreventDefault: true,
+      });
+      if (!isSelected && !event.defaultPrevented) navigation.navigate(name);
+    }
+
+    return { isSelected, onPress };
+  }
 
   return (
     <>

@@ -1,3 +1,5 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import useLoadMore from './useLoadMore';
 import usePullToRefresh from './usePullToRefresh';
@@ -16,9 +18,12 @@ export default function QueryList({ query, headerQuery, header, empty, renderIte
   const loadMore = useLoadMore(query);
   useRefetchOnReturn(query);
   useRefetchOnReturn(headerQuery);
+  const list = useRef(null);
+  useScrollToTop(list);
 
   return (
     <FlatList
+      ref={list}
       data={query.data}
       renderItem={(row) => <View style={styles.spaced}>{renderItem(row)}</View>}
       ListHeaderComponent={

@@ -56,7 +56,10 @@ export class Phone extends EventEmitter {
         return this.follow('position', report, this.position);
       },
     },
-    network: { subscribe: (handler) => this.follow('network', handler, this.isOnline) },
+    network: {
+      subscribe: (handler) => this.follow('network', handler, this.isOnline),
+      canReach: jest.fn(async () => this.isOnline),
+    },
     tokenStore: {
       read: jest.fn(async () => this.token),
       write: async (token) => (this.token = token),
@@ -84,6 +87,8 @@ export class Phone extends EventEmitter {
       discard: async (name) => this.documents.delete(name),
     },
     push: {
+      requestPermission: jest.fn(async () => {}),
+      dismissAll: jest.fn(async () => {}),
       register: jest.fn(async () => this.pushToken),
       onReceive: (handler) => this.follow('alertReceived', handler),
       onOpen: (handler) => {
