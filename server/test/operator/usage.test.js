@@ -4,7 +4,7 @@ import { createStack } from '../support/stack.js';
 
 // No server ever runs here, as when an operator first sets Hanip up.
 const { operator, prepare, stop } = createStack();
-beforeAll(prepare);
+beforeAll(() => prepare());
 afterAll(stop);
 
 function withoutSettings(commandLine) {

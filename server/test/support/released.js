@@ -1,10 +1,8 @@
 // What version 1.0 of the server left behind, as if it had stopped a moment ago.
 import { cp, readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { timeAfter } from '@hanip/rules';
 
 const FOLDER = path.join(import.meta.dirname, '../../../test/fixtures/1.0');
-const ISO_TIME = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
 
 const TIME_COLUMNS_SQL = `
   SELECT attrelid::regclass AS "table", quote_ident(attname) AS "column"
@@ -18,33 +16,29 @@ function read(name) {
 
 // Its secret, and the accounts, shops and photos that it was told of.
 export const released = JSON.parse(await read('server.json'));
+// What it answered just before it stopped: [{ subject, caller, path, body }].
+export const releasedReplies = JSON.parse(await read('replies.json'));
 export const RELEASED_PHOTOS = path.join(FOLDER, 'photos');
 
-// Every stored time moves on by this much, or the sign-ins, offers and jobs would have run out.
-const ELAPSED_MS = Date.now() - new Date(released.stoppedAt);
-
-// Gives [{ subject, caller, path, body }]: what it answered just before it stopped.
-export async function releasedReplies() {
-  return JSON.parse(await read('replies.json'), (_key, value) =>
-    ISO_TIME.test(value) ? timeAfter(new Date(value), ELAPSED_MS).toISOString() : value,
-  );
-}
-
-async function restoreDatabase({ database, age }) {
+// Every stored time moves on, or the sign-ins, offers and jobs would have run out long ago.
+async function restoreDatabase({ database, age }, elapsedMs) {
   // A dump changes the settings of its connection, which goes back to the pool.
   await database.query(`${await read('database.sql')} RESET ALL`);
 
   for (const { table, column } of await database.query(TIME_COLUMNS_SQL)) {
     const update = `UPDATE ${table} SET ${column} = ${column} + $1::interval`;
-    await database.query(update, [`${ELAPSED_MS} milliseconds`]);
+    await database.query(update, [`${elapsedMs} milliseconds`]);
   }
-  await age.rateLimits(-ELAPSED_MS);
+  await age.rateLimits(-elapsedMs);
 }
 
 // In place of stack.start(): today's server starts on 1.0's database, photo folder and secret.
+// Gives the milliseconds by which the stored times were moved on.
 export async function startOnReleasedData(stack) {
+  const elapsedMs = Date.now() - new Date(released.stoppedAt);
   await stack.prepare();
-  await restoreDatabase(stack);
+  await restoreDatabase(stack, elapsedMs);
   await cp(RELEASED_PHOTOS, stack.mediaFolder, { recursive: true });
   await stack.server.start(stack.settingsWith({ APP_SECRET: released.appSecret }));
+  return elapsedMs;
 }

@@ -53,8 +53,8 @@ export function createStack(extraSettings, checkout) {
     await Promise.all([inbox.start(), relay.start(), mkdir(scratchFolder)]);
   }
 
-  async function start() {
-    await prepare();
+  async function start(template) {
+    await prepare(template);
     await server.start(settingsWith());
     await shops.region(MAINLAND);
   }

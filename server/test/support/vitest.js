@@ -1,5 +1,5 @@
-// The only file of support/ that knows Vitest, so that other runners can use the rest.
-import { afterAll, beforeAll, expect, onTestFinished } from 'vitest';
+// The only file of support/ that imports Vitest, so that other runners can use the rest.
+import { afterAll, beforeAll, expect, inject, onTestFinished } from 'vitest';
 import { createStack } from './stack.js';
 
 expect.extend({
@@ -19,7 +19,7 @@ expect.extend({
 // A stack that runs for the length of the test file. A server that a test adds ends with that test.
 export function stackForThisFile(extraSettings) {
   const stack = createStack(extraSettings);
-  beforeAll(stack.start);
+  beforeAll(() => stack.start(inject('templateDatabase')));
   afterAll(stack.stop);
 
   async function startAnotherServer(changes) {

@@ -5,11 +5,11 @@ import { bodyOf } from '../support/client.js';
 import { released, RELEASED_PHOTOS, releasedReplies } from '../support/released.js';
 import { upgradedStack } from './support.js';
 
-const { as, guest, operator } = upgradedStack();
+const { as, guest, operator, withTimesMovedOn } = upgradedStack();
 const { photos, shops } = released;
 
-test.each(await releasedReplies())('$subject reads as it did', async ({ caller, path, body }) => {
-  expect(await bodyOf(as(caller).get(path))).toMatchObject(body);
+test.each(releasedReplies)('$subject reads as it did', async ({ caller, path, body }) => {
+  expect(await bodyOf(as(caller).get(path))).toMatchObject(withTimesMovedOn(body));
 });
 
 test("a shop's results count its visits, a deleted account's too", async () => {
