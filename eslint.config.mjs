@@ -31,6 +31,7 @@ export default defineConfig([
     languageOptions: { ecmaVersion: 'latest' },
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-extraneous-dependencies': 'error',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
       'import/no-restricted-paths': [
