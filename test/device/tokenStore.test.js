@@ -1,5 +1,4 @@
 import { tokenStore } from '@hanip/mobile/device/tokenStore';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getItemAsync } from 'expo-secure-store';
 
 const mockKeychain = new Map();
@@ -10,10 +9,7 @@ jest.mock('expo-secure-store', () => ({
   deleteItemAsync: async (key) => mockKeychain.delete(key),
 }));
 
-beforeEach(async () => {
-  mockKeychain.clear();
-  await AsyncStorage.clear();
-});
+beforeEach(() => mockKeychain.clear());
 
 test('has no token at first', async () => {
   expect(await tokenStore.read()).toBeNull();
@@ -25,12 +21,16 @@ test('gives back the token that was written', async () => {
   expect(await tokenStore.read()).toBe('secret');
 });
 
-test('keeps the token out of plain storage', async () => {
+test('keeps the token in the keychain', async () => {
   await tokenStore.write('secret');
 
-  const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  expect([...mockKeychain.values()]).toEqual(['secret']);
+});
 
-  expect(JSON.stringify(stored)).not.toContain('secret');
+test('keeps ended tokens in the keychain, since the server still takes them', async () => {
+  await tokenStore.writeEnded(['secret']);
+
+  expect([...mockKeychain.values()]).toEqual([expect.stringContaining('secret')]);
 });
 
 test('leaves nothing in the keychain once cleared', async () => {

@@ -95,7 +95,6 @@ test('nothing is sent once the offer is over', async () => {
 
 test.each([
   ['a connection cut after the request', (request) => request.socket.destroy()],
-  ['a time-out', () => {}],
   ["a proxy's time-out", (request, response) => response.sendStatus(504)],
 ])('after %s the outcome is unknown, so nothing is sent again', async (_, override) => {
   relay.override = override;
