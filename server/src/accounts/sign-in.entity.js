@@ -9,4 +9,11 @@ export const SignIn = new EntitySchema({
     tokenHash: { type: 'text', unique: true },
     expiresAt: { type: 'timestamptz' },
   },
+  relations: {
+    user: { type: 'many-to-one', target: 'User', onDelete: 'CASCADE' },
+  },
+  indices: [
+    { name: 'sign_ins_by_user', columns: ['userId'] },
+    { name: 'sign_ins_by_expiry', columns: ['expiresAt'] },
+  ],
 });

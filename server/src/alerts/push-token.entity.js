@@ -11,4 +11,13 @@ export const PushToken = new EntitySchema({
     language: { type: 'text' },
     updatedAt: { type: 'timestamptz', updateDate: true },
   },
+  relations: {
+    user: { type: 'many-to-one', target: 'User', onDelete: 'CASCADE' },
+    signIn: { type: 'many-to-one', target: 'SignIn', onDelete: 'CASCADE' },
+  },
+  indices: [
+    { name: 'push_tokens_by_user', columns: ['userId'] },
+    { name: 'push_tokens_by_sign_in', columns: ['signInId'] },
+  ],
+  checks: [{ name: 'push_tokens_platform_check', expression: `platform IN ('ios', 'android')` }],
 });

@@ -9,4 +9,13 @@ export const Bookmark = new EntitySchema({
     shopId: { type: 'uuid' },
     createdAt: { type: 'timestamptz', createDate: true },
   },
+  relations: {
+    user: { type: 'many-to-one', target: 'User', onDelete: 'CASCADE' },
+    shop: { type: 'many-to-one', target: 'Shop' },
+  },
+  uniques: [{ columns: ['userId', 'shopId'] }],
+  indices: [
+    // (shopId, id) INCLUDE (userId)
+    { name: 'bookmarks_by_shop', synchronize: false },
+  ],
 });

@@ -6,7 +6,15 @@ export const Photo = new EntitySchema({
   columns: {
     key: { type: 'uuid', primary: true, generated: 'uuid' },
     uploaderId: { type: 'uuid' },
+    // The shop, menu item or review that the photo is attached to.
     holderId: { type: 'uuid', nullable: true },
     createdAt: { type: 'timestamptz', createDate: true },
   },
+  relations: {
+    uploader: { type: 'many-to-one', target: 'User' },
+  },
+  indices: [
+    { name: 'photos_by_uploader', columns: ['uploaderId'] },
+    { name: 'photos_by_holder', columns: ['holderId'] },
+  ],
 });

@@ -4,6 +4,7 @@ import { EntitySchema } from 'typeorm';
 export const OFFERING_NOW = `offer.status = 'active' AND offer.ends_at > (SELECT now())`;
 
 // A stretch of time in which a shop gives one menu item away. The API calls it a session.
+// It copies its item's name, price and photo and its shop's position, which keeps the map quick.
 export const Offer = new EntitySchema({
   name: 'Offer',
   tableName: 'service_sessions',
@@ -19,11 +20,34 @@ export const Offer = new EntitySchema({
     status: { type: 'text' },
     startedAt: { type: 'timestamptz' },
     endsAt: { type: 'timestamptz' },
+    // The end of the quiet-hours slot that started this offer, if one did.
     scheduledUntil: { type: 'timestamptz', nullable: true },
     lat: { type: 'double precision' },
     lng: { type: 'double precision' },
   },
   relations: {
-    shop: { type: 'many-to-one', target: 'Shop', joinColumn: { name: 'shop_id' } },
+    shop: { type: 'many-to-one', target: 'Shop' },
+    menuItem: { type: 'many-to-one', target: 'MenuItem', onDelete: 'SET NULL' },
   },
+  indices: [
+    {
+      name: 'service_sessions_one_active',
+      columns: ['shopId'],
+      unique: true,
+      where: `status = 'active'`,
+    },
+    {
+      name: 'service_sessions_scheduled',
+      columns: ['shopId', 'scheduledUntil'],
+      where: 'scheduled_until IS NOT NULL',
+    },
+    { name: 'service_sessions_by_shop', columns: ['shopId', 'startedAt'] },
+    { name: 'service_sessions_by_menu_item', columns: ['menuItemId'] },
+    // GiST over the positions of the active offers.
+    { name: 'service_sessions_on_map', synchronize: false },
+  ],
+  checks: [
+    { name: 'service_sessions_remaining_check', expression: 'remaining >= 0' },
+    { name: 'service_sessions_status_check', expression: `status IN ('active', 'ended')` },
+  ],
 });

@@ -12,6 +12,17 @@ export const Slot = new EntitySchema({
     start: { type: 'text', name: 'start_time' },
     end: { type: 'text', name: 'end_time' },
     quantity: { type: 'integer', nullable: true },
+    // The start of the slot's next run that hasn't had its offer yet.
     dueAt: { type: 'timestamptz' },
   },
+  relations: {
+    shop: { type: 'many-to-one', target: 'Shop' },
+    menuItem: { type: 'many-to-one', target: 'MenuItem' },
+  },
+  indices: [
+    { name: 'slots_by_shop', columns: ['shopId'] },
+    { name: 'slots_by_menu_item', columns: ['menuItemId'] },
+    { name: 'slots_by_due_time', columns: ['dueAt'] },
+  ],
+  checks: [{ name: 'slots_weekday_check', expression: 'weekday BETWEEN 0 AND 6' }],
 });

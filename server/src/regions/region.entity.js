@@ -13,4 +13,8 @@ export const Region = new EntitySchema({
     east: { type: 'double precision' },
     north: { type: 'double precision' },
   },
+  indices: [
+    // GiST over the bounding box.
+    { name: 'regions_by_bounds', synchronize: false },
+  ],
 });

@@ -9,4 +9,9 @@ export const ReviewReport = new EntitySchema({
     reason: { type: 'text' },
     settled: { type: 'boolean', default: false },
   },
+  relations: {
+    review: { type: 'many-to-one', target: 'Review', onDelete: 'CASCADE' },
+    reporter: { type: 'many-to-one', target: 'User', onDelete: 'CASCADE' },
+  },
+  indices: [{ name: 'review_reports_by_reporter', columns: ['reporterId'] }],
 });

@@ -12,4 +12,8 @@ export const MenuItem = new EntitySchema({
     requestId: { type: 'uuid', nullable: true },
     createdAt: { type: 'timestamptz', createDate: true },
   },
+  relations: {
+    shop: { type: 'many-to-one', target: 'Shop' },
+  },
+  indices: [{ name: 'menu_items_by_shop', columns: ['shopId'] }],
 });

@@ -8,4 +8,7 @@ export const ShopQr = new EntitySchema({
     secret: { type: 'text' },
     rotatedAt: { type: 'timestamptz', default: () => 'now()' },
   },
+  relations: {
+    shop: { type: 'one-to-one', target: 'Shop', joinColumn: true },
+  },
 });

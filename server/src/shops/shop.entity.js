@@ -20,4 +20,12 @@ export const Shop = new EntitySchema({
     requestId: { type: 'uuid', nullable: true },
     createdAt: { type: 'timestamptz', createDate: true },
   },
+  relations: {
+    owner: { type: 'many-to-one', target: 'User' },
+    region: { type: 'many-to-one', target: 'Region' },
+  },
+  indices: [{ name: 'shops_by_owner', columns: ['ownerId'] }],
+  checks: [
+    { name: 'shops_status_check', expression: `status IN ('pending', 'approved', 'suspended')` },
+  ],
 });

@@ -62,7 +62,7 @@ export class VerificationService {
     const visit = await manager.save(Visit, {
       userId,
       shopId: shop.id,
-      sessionId: offer.id,
+      offerId: offer.id,
       serviceItemName: offer.serviceItemName,
       priceKrw: offer.priceKrw,
       code: await chooseStaffCode(manager, shop.id),

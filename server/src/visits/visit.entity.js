@@ -5,9 +5,10 @@ export const Visit = new EntitySchema({
   tableName: 'visits',
   columns: {
     id: { type: 'uuid', primary: true, generated: 'uuid' },
+    // Null, as are lat and lng, once the customer's account is deleted.
     userId: { type: 'uuid', nullable: true },
     shopId: { type: 'uuid' },
-    sessionId: { type: 'uuid' },
+    offerId: { type: 'uuid', name: 'session_id' },
     serviceItemName: { type: 'text' },
     priceKrw: { type: 'integer' },
     code: { type: 'text' },
@@ -20,4 +21,22 @@ export const Visit = new EntitySchema({
     lat: { type: 'double precision', nullable: true, select: false },
     lng: { type: 'double precision', nullable: true, select: false },
   },
+  relations: {
+    user: { type: 'many-to-one', target: 'User' },
+    shop: { type: 'many-to-one', target: 'Shop' },
+    offer: { type: 'many-to-one', target: 'Offer', joinColumn: { name: 'session_id' } },
+    review: { type: 'one-to-one', target: 'Review', inverseSide: 'visit' },
+  },
+  indices: [
+    { name: 'visits_by_user', columns: ['userId', 'verifiedAt', 'id'] },
+    { name: 'visits_open', columns: ['shopId'], where: `status = 'verified'` },
+    // (userId, shopId, verifiedAt) INCLUDE (status, priceKrw)
+    { name: 'visits_by_user_and_shop', synchronize: false },
+    // (shopId, verifiedAt, id) INCLUDE (status, priceKrw, visitNumber)
+    { name: 'visits_by_shop', synchronize: false },
+  ],
+  checks: [
+    { name: 'visits_status_check', expression: `status IN ('verified', 'redeemed', 'expired')` },
+    { name: 'visits_redeemed_by_check', expression: `redeemed_by IN ('customer', 'shop')` },
+  ],
 });
