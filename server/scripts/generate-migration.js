@@ -2,7 +2,7 @@
 // TypeORM's own command needs a database that is up to date, and writes JSDoc types.
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import * as prettier from 'prettier';
+import prettier from 'prettier';
 import { AppError, exitWith } from '../src/common/errors.js';
 import { connect } from '../src/database/migrate.js';
 

@@ -1,40 +1,48 @@
 import { Module } from '@nestjs/common';
-import { AccountDeletionModule } from './account-deletion/account-deletion.module.js';
+import { APP_GUARD } from '@nestjs/core';
 import { AccountsModule } from './accounts/accounts.module.js';
+import { AuthGuard } from './accounts/auth.guard.js';
 import { AlertsModule } from './alerts/alerts.module.js';
 import { BookmarksModule } from './bookmarks/bookmarks.module.js';
+import { CommonModule } from './common/common.module.js';
 import { DatabaseModule } from './database/database.module.js';
-import { DiscoveryModule } from './discovery/discovery.module.js';
 import { JobsModule } from './jobs/jobs.module.js';
 import { LiveModule } from './live/live.module.js';
+import { MailModule } from './mail/mail.module.js';
+import { MeModule } from './me/me.module.js';
 import { MediaModule } from './media/media.module.js';
 import { OffersModule } from './offers/offers.module.js';
 import { RegionsModule } from './regions/regions.module.js';
 import { ReviewsModule } from './reviews/reviews.module.js';
 import { SettingsModule } from './settings/settings.module.js';
-import { ShopAdminModule } from './shop-admin/shop-admin.module.js';
+import { ShopGuard } from './shops/shop.guard.js';
 import { ShopsModule } from './shops/shops.module.js';
 import { VisitsModule } from './visits/visits.module.js';
 
-// Each module may use only those listed before it.
+// A module may call only the services of those listed before it.
 @Module({
   imports: [
     SettingsModule,
     DatabaseModule,
     JobsModule,
+    CommonModule,
+    MailModule,
     AccountsModule,
     LiveModule,
     MediaModule,
     RegionsModule,
+    OffersModule,
     ShopsModule,
     BookmarksModule,
-    OffersModule,
     VisitsModule,
     ReviewsModule,
     AlertsModule,
-    DiscoveryModule,
-    ShopAdminModule,
-    AccountDeletionModule,
+    MeModule,
+  ],
+  // Every call passes both guards, in this order.
+  providers: [
+    { provide: APP_GUARD, useClass: AuthGuard },
+    { provide: APP_GUARD, useClass: ShopGuard },
   ],
 })
 export class AppModule {}

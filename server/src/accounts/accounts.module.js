@@ -1,34 +1,30 @@
 import { Module } from '@nestjs/common';
-import { APP_GUARD } from '@nestjs/core';
-import { AccountController } from './account.controller.js';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { MailModule } from '../mail/mail.module.js';
 import { AccountsSweeper } from './accounts-sweeper.js';
 import { AuthController } from './auth.controller.js';
-import { AuthGuard } from './auth.guard.js';
 import { CodesService } from './codes.service.js';
 import { EmailAuthService } from './email-auth.service.js';
-import { KeyedHasher } from './keyed-hasher.js';
-import { Mailer } from './mailer.js';
+import { OneTimeCode } from './one-time-code.entity.js';
 import { PhoneAuthService } from './phone-auth.service.js';
-import { RateLimitsService } from './rate-limits.service.js';
 import { SignInsService } from './sign-ins.service.js';
+import { SignUpBlock } from './sign-up-block.entity.js';
 import { SignUpBlocksService } from './sign-up-blocks.service.js';
+import { User } from './user.entity.js';
 import { UsersService } from './users.service.js';
 
 @Module({
-  controllers: [AuthController, AccountController],
+  imports: [TypeOrmModule.forFeature([OneTimeCode, SignUpBlock, User]), MailModule],
+  controllers: [AuthController],
   providers: [
-    { provide: APP_GUARD, useClass: AuthGuard },
     AccountsSweeper,
     CodesService,
     EmailAuthService,
-    KeyedHasher,
-    Mailer,
     PhoneAuthService,
-    RateLimitsService,
     SignInsService,
     SignUpBlocksService,
     UsersService,
   ],
-  exports: [RateLimitsService, SignInsService, SignUpBlocksService, UsersService],
+  exports: [SignInsService, SignUpBlocksService, UsersService],
 })
 export class AccountsModule {}

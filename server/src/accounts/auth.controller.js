@@ -8,17 +8,19 @@ import {
 } from '@hanip/rules';
 import { Bind, Body, Controller, Dependencies, HttpCode, Ip, Post } from '@nestjs/common';
 import { Allow } from '../common/access.js';
-import { Language } from '../common/parameters.js';
+import { CurrentSignIn, Language } from '../common/parameters.js';
 import { EmailAuthService } from './email-auth.service.js';
 import { PhoneAuthService } from './phone-auth.service.js';
+import { SignInsService } from './sign-ins.service.js';
 
 @Controller('auth')
 @Allow('anyone')
-@Dependencies(EmailAuthService, PhoneAuthService)
+@Dependencies(EmailAuthService, PhoneAuthService, SignInsService)
 export class AuthController {
-  constructor(emailAuth, phoneAuth) {
+  constructor(emailAuth, phoneAuth, signIns) {
     this.emailAuth = emailAuth;
     this.phoneAuth = phoneAuth;
+    this.signIns = signIns;
   }
 
   @Post('signup/start')
@@ -67,5 +69,13 @@ export class AuthController {
   @Bind(Body({ schema: phoneVerifySchema }), Language())
   finishPhoneSignIn(form, language) {
     return this.phoneAuth.finish(form, language);
+  }
+
+  @Post('logout')
+  @Allow('customer', 'owner')
+  @HttpCode(204)
+  @Bind(CurrentSignIn())
+  logOut(signIn) {
+    return this.signIns.end({ id: signIn.id });
   }
 }

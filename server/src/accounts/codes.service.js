@@ -1,22 +1,23 @@
 import { CODE_DIGITS, CODE_LIFETIME_MINUTES, MINUTE_MS, timeAfter } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { DataSource, LessThan, MoreThan } from 'typeorm';
+import { getRepositoryToken } from '@nestjs/typeorm';
+import { LessThan, MoreThan } from 'typeorm';
 import { unauthorized } from '../common/errors.js';
+import { KeyedHasher } from '../common/keyed-hasher.js';
 import { randomDigits } from '../common/random.js';
-import { KeyedHasher } from './keyed-hasher.js';
-import { codeMail, noAccountMail } from './mail-texts.js';
-import { Mailer } from './mailer.js';
+import { RateLimitsService } from '../common/rate-limits.service.js';
+import { codeMail, noAccountMail } from '../mail/mail-texts.js';
+import { Mailer } from '../mail/mailer.js';
 import { OneTimeCode } from './one-time-code.entity.js';
-import { RateLimitsService } from './rate-limits.service.js';
 
 const MAX_TRIES = 5;
 
 // The one-time codes of sign-up, password reset and phone sign-in.
 @Injectable()
-@Dependencies(DataSource, KeyedHasher, Mailer, RateLimitsService)
+@Dependencies(getRepositoryToken(OneTimeCode), KeyedHasher, Mailer, RateLimitsService)
 export class CodesService {
-  constructor(database, hasher, mailer, rateLimits) {
-    this.codes = database.getRepository(OneTimeCode);
+  constructor(codes, hasher, mailer, rateLimits) {
+    this.codes = codes;
     this.hasher = hasher;
     this.mailer = mailer;
     this.rateLimits = rateLimits;
@@ -25,7 +26,7 @@ export class CodesService {
   // A request is { identity, recipient, ip, language }.
   async send(purpose, request) {
     const code = randomDigits(CODE_DIGITS);
-    // Mailed first, so that a code which never left can't replace one that did.
+    // The code is stored only once it is mailed, so a failed mail leaves the previous code working.
     await this.deliver(request, codeMail(request.language, purpose, code));
 
     const expiresAt = timeAfter(new Date(), CODE_LIFETIME_MINUTES * MINUTE_MS);
@@ -33,7 +34,8 @@ export class CodesService {
     await this.codes.upsert({ ...hashes, tries: 0, expiresAt }, ['subjectHash']);
   }
 
-  // Takes as long as sending a code and fails in the same ways, so it gives no account away.
+  // Takes as long as sending a code and fails in the same ways, so the caller can't tell whether
+  // the address has an account.
   sendNoAccountNotice(request) {
     return this.deliver(request, noAccountMail(request.language));
   }
@@ -56,12 +58,12 @@ export class CodesService {
   }
 
   async deliver({ identity, recipient, ip }, mail) {
-    const charges = { codesPerIp: ip, codesPerAddress: identity.address };
-    await this.rateLimits.spend(charges);
+    const limits = { codesPerIp: ip, codesPerAddress: identity.address };
+    await this.rateLimits.consume(limits);
     try {
       await this.mailer.send(recipient, mail);
     } catch (error) {
-      await this.rateLimits.refund(charges);
+      await this.rateLimits.refund(limits);
       throw error;
     }
   }

@@ -1,17 +1,23 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import argon2 from '@node-rs/argon2';
 import { DataSource } from 'typeorm';
+import validator from 'validator';
 import { unauthorized } from '../common/errors.js';
 import { randomSecret } from '../common/random.js';
+import { RateLimitsService } from '../common/rate-limits.service.js';
+import { lockUser } from '../database/locks.js';
 import { CodesService } from './codes.service.js';
-import { emailIdentity } from './identity.js';
-import { RateLimitsService } from './rate-limits.service.js';
 import { SignInsService } from './sign-ins.service.js';
 import { User } from './user.entity.js';
 import { UsersService } from './users.service.js';
 
 // Checked when there is no account, so that the refusal takes as long as for a wrong password.
 const DECOY_HASH = argon2.hashSync(randomSecret(32));
+
+// One mailbox is one account, however its address is spelled.
+function emailIdentity({ role, email }) {
+  return { role, address: validator.normalizeEmail(email) || email };
+}
 
 function wrongPassword() {
   return unauthorized('Wrong email or password.');
@@ -41,33 +47,34 @@ export class EmailAuthService {
     const fields = { ...identity, email: form.email, displayName: form.displayName, passwordHash };
     return this.database.transaction(async (manager) => {
       const user = await this.users.create(manager, fields);
-      return this.signIns.begin(manager, user);
+      return this.signIns.create(manager, user);
     });
   }
 
   async logIn(form, ip) {
     const identity = emailIdentity(form);
-    // Spent first and refunded if the password is right, so parallel guesses get no extra tries.
-    const charges = { wrongPasswordsPerIp: ip, wrongPasswordsPerAccount: identity };
-    await this.rateLimits.spend(charges);
+    // The try is counted first and refunded if it was right, so parallel guesses get no extra tries.
+    const limits = { wrongPasswordsPerIp: ip, wrongPasswordsPerAccount: identity };
+    await this.rateLimits.consume(limits);
 
-    const user = await this.users.find(identity);
+    const user = await this.users.findByIdentity(identity);
     const isRight = await argon2.verify(user?.passwordHash ?? DECOY_HASH, form.password);
     if (!isRight) throw wrongPassword();
-    await this.rateLimits.refund(charges);
+    await this.rateLimits.refund(limits);
 
     return this.database.transaction(async (manager) => {
-      const { passwordHash } = await this.users.lock(manager, user.id);
+      const { passwordHash } = await lockUser(manager, user.id);
       const wasResetMeanwhile = passwordHash !== user.passwordHash;
       if (wasResetMeanwhile) throw wrongPassword();
-      return this.signIns.begin(manager, user);
+      return this.signIns.create(manager, user);
     });
   }
 
   async startReset(form, caller) {
     const identity = emailIdentity(form);
-    const user = await this.users.find(identity);
-    // To the spelling that the account proved, since a look-alike may be someone else's mailbox.
+    const user = await this.users.findByIdentity(identity);
+    // The code goes to the address that the account confirmed. The typed one only normalises to the
+    // same, and may be someone else's mailbox.
     const request = { ...caller, identity, recipient: { email: user?.email ?? form.email } };
 
     if (!user) return this.codes.sendNoAccountNotice(request);
@@ -77,14 +84,14 @@ export class EmailAuthService {
   async finishReset(form) {
     const identity = emailIdentity(form);
     await this.codes.consume('reset', identity, form.code);
-    const user = await this.users.find(identity);
+    const user = await this.users.findByIdentity(identity);
     if (!user) throw unauthorized('This account has been deleted.');
 
     const passwordHash = await argon2.hash(form.password);
-    await this.rateLimits.forgive('wrongPasswordsPerAccount', identity);
+    await this.rateLimits.reset('wrongPasswordsPerAccount', identity);
     return this.signIns.changeAccountAndSignOut(user.id, async (manager) => {
       await manager.update(User, user.id, { passwordHash });
-      return this.signIns.begin(manager, user);
+      return this.signIns.create(manager, user);
     });
   }
 }

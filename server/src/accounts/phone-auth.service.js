@@ -1,10 +1,21 @@
+import { randomInt } from 'node:crypto';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { CodesService } from './codes.service.js';
-import { friendlyName } from './friendly-name.js';
-import { phoneIdentity } from './identity.js';
 import { SignInsService } from './sign-ins.service.js';
 import { UsersService } from './users.service.js';
+
+// A customer who signs in by phone starts with a name such as "Sunny Mandu".
+const NAME_WORDS = {
+  en: {
+    moods: ['Sunny', 'Cosy', 'Cheerful', 'Curious', 'Gentle', 'Lucky', 'Breezy', 'Merry'],
+    treats: ['Mandu', 'Latte', 'Hotteok', 'Bagel', 'Bingsu', 'Waffle', 'Peach', 'Noodle'],
+  },
+  ko: {
+    moods: ['포근한', '명랑한', '느긋한', '다정한', '달콤한', '씩씩한', '상큼한', '든든한'],
+    treats: ['만두', '라떼', '호떡', '베이글', '빙수', '와플', '복숭아', '국수'],
+  },
+};
 
 @Injectable()
 @Dependencies(DataSource, UsersService, SignInsService, CodesService)
@@ -24,12 +35,21 @@ export class PhoneAuthService {
   async finish({ phone, code }, language) {
     const identity = phoneIdentity(phone);
     await this.codes.consume('phone', identity, code);
-    const knownUser = await this.users.find(identity);
+    const knownUser = await this.users.findByIdentity(identity);
 
-    const newcomer = { ...identity, phone, displayName: friendlyName(language) };
+    const fields = { ...identity, phone, displayName: randomDisplayName(language) };
     return this.database.transaction(async (manager) => {
-      const user = knownUser ?? (await this.users.create(manager, newcomer));
-      return this.signIns.begin(manager, user);
+      const user = knownUser ?? (await this.users.create(manager, fields));
+      return this.signIns.create(manager, user);
     });
   }
+}
+
+function phoneIdentity(phone) {
+  return { role: 'customer', address: phone };
+}
+
+function randomDisplayName(language) {
+  const { moods, treats } = NAME_WORDS[language];
+  return `${moods[randomInt(moods.length)]} ${treats[randomInt(treats.length)]}`;
 }

@@ -5,10 +5,10 @@ import { Subject } from 'rxjs';
 import { DataSource, LessThan } from 'typeorm';
 import { randomSecret } from '../common/random.js';
 import { deleteReturning } from '../database/delete-returning.js';
+import { lockUser } from '../database/locks.js';
 import { poolOf } from '../database/pool.js';
-import { presentUser } from './present-user.js';
 import { SignIn } from './sign-in.entity.js';
-import { UsersService } from './users.service.js';
+import { presentUser } from './users.service.js';
 
 const SIGN_IN_LIFETIME_MS = 90 * DAY_MS;
 
@@ -17,17 +17,16 @@ function hashToken(token) {
 }
 
 @Injectable()
-@Dependencies(DataSource, UsersService)
+@Dependencies(DataSource)
 export class SignInsService {
   // Emits the id of each sign-in that ends.
   ended = new Subject();
 
-  constructor(database, users) {
+  constructor(database) {
     this.database = database;
-    this.users = users;
   }
 
-  async begin(manager, user) {
+  async create(manager, user) {
     const token = randomSecret(32);
     await manager.insert(SignIn, {
       userId: user.id,
@@ -37,7 +36,7 @@ export class SignInsService {
     return { token, user: presentUser(user) };
   }
 
-  // Every call starts with this, so it is a prepared statement.
+  // Every call starts with this, so it is a prepared statement, which TypeORM can't make.
   async findByToken(token) {
     const { rows } = await poolOf(this.database).query({
       name: 'find-sign-in',
@@ -54,9 +53,10 @@ export class SignInsService {
     this.announceEnded(await deleteReturning(this.database.manager, SignIn, where, 'id'));
   }
 
+  // Ends all of an account's sign-ins and runs change(manager, user), in one transaction.
   async changeAccountAndSignOut(userId, change) {
     const { endedIds, result } = await this.database.transaction(async (manager) => {
-      const user = await this.users.lock(manager, userId);
+      const user = await lockUser(manager, userId);
       const endedIds = await deleteReturning(manager, SignIn, { userId }, 'id');
       return { endedIds, result: await change(manager, user) };
     });

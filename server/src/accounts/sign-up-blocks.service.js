@@ -1,16 +1,17 @@
 import { secondsUntil } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { DataSource, LessThan, MoreThan } from 'typeorm';
+import { getRepositoryToken } from '@nestjs/typeorm';
+import { LessThan, MoreThan } from 'typeorm';
 import { AppError } from '../common/errors.js';
-import { KeyedHasher } from './keyed-hasher.js';
+import { KeyedHasher } from '../common/keyed-hasher.js';
 import { SignUpBlock } from './sign-up-block.entity.js';
 
 // Stops a customer from resetting the 6-hour rule by deleting the account and signing up again.
 @Injectable()
-@Dependencies(DataSource, KeyedHasher)
+@Dependencies(getRepositoryToken(SignUpBlock), KeyedHasher)
 export class SignUpBlocksService {
-  constructor(database, hasher) {
-    this.database = database;
+  constructor(blocks, hasher) {
+    this.blocks = blocks;
     this.hasher = hasher;
   }
 
@@ -32,7 +33,7 @@ export class SignUpBlocksService {
   }
 
   async deleteExpired() {
-    await this.database.manager.delete(SignUpBlock, { expiresAt: LessThan(new Date()) });
+    await this.blocks.delete({ expiresAt: LessThan(new Date()) });
   }
 
   hash({ role, address }) {

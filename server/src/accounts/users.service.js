@@ -1,29 +1,24 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { getRepositoryToken } from '@nestjs/typeorm';
 import { DataSource } from 'typeorm';
 import { AppError, unauthorized } from '../common/errors.js';
 import { isUniqueViolation } from '../database/database-errors.js';
-import { ROW_LOCK } from '../database/row-lock.js';
-import { presentUser } from './present-user.js';
+import { lockUser } from '../database/locks.js';
 import { SignUpBlocksService } from './sign-up-blocks.service.js';
 import { User } from './user.entity.js';
 
 @Injectable()
-@Dependencies(DataSource, SignUpBlocksService)
+@Dependencies(DataSource, getRepositoryToken(User), SignUpBlocksService)
 export class UsersService {
-  constructor(database, signUpBlocks) {
+  constructor(database, users, signUpBlocks) {
     this.database = database;
+    this.users = users;
     this.signUpBlocks = signUpBlocks;
   }
 
-  find(where) {
-    return this.database.manager.findOneBy(User, where);
-  }
-
-  // Makes one account's writes take turns, across servers too.
-  async lock(manager, id) {
-    const user = await manager.findOne(User, { where: { id }, lock: ROW_LOCK });
-    if (!user) throw unauthorized();
-    return user;
+  // An identity is a role with a normalised email or a phone number. It names one account.
+  findByIdentity({ role, address }) {
+    return this.users.findOneBy({ role, address });
   }
 
   async create(manager, fields) {
@@ -36,16 +31,25 @@ export class UsersService {
     return user;
   }
 
-  async profile(id) {
-    const user = await this.find({ id });
+  // The account's bookmarks, push tokens, reports and sent alerts are deleted by cascade.
+  async remove(manager, id) {
+    await manager.delete(User, id);
+  }
+
+  async findProfile(id) {
+    const user = await this.users.findOneBy({ id });
     if (!user) throw unauthorized();
     return presentUser(user);
   }
 
   updateProfile(id, changes) {
     return this.database.transaction(async (manager) => {
-      const user = await this.lock(manager, id);
+      const user = await lockUser(manager, id);
       return presentUser(await manager.save(User, { ...user, ...changes }));
     });
   }
+}
+
+export function presentUser({ id, role, displayName, email, phone, notifyEnabled, createdAt }) {
+  return { id, role, displayName, email, phone, notifyEnabled, createdAt };
 }

@@ -24,15 +24,15 @@ export class BookmarksController {
 
   @Get()
   @Bind(CurrentUserId())
-  list(userId) {
-    return this.bookmarks.list(userId);
+  findAll(userId) {
+    return this.bookmarks.findAll(userId);
   }
 
   @Post()
   @HttpCode(204)
   @Bind(CurrentUserId(), Body({ schema: bookmarkSchema }))
-  add(userId, { shopId }) {
-    return this.bookmarks.add(userId, shopId);
+  create(userId, { shopId }) {
+    return this.bookmarks.create(userId, shopId);
   }
 
   @Delete()

@@ -1,13 +1,13 @@
 import { Module } from '@nestjs/common';
-import { AccountsModule } from '../accounts/accounts.module.js';
+import { TypeOrmModule } from '@nestjs/typeorm';
 import { ShopsModule } from '../shops/shops.module.js';
+import { Bookmark } from './bookmark.entity.js';
 import { BookmarksController } from './bookmarks.controller.js';
 import { BookmarksService } from './bookmarks.service.js';
 
 @Module({
-  imports: [AccountsModule, ShopsModule],
+  imports: [TypeOrmModule.forFeature([Bookmark]), ShopsModule],
   controllers: [BookmarksController],
   providers: [BookmarksService],
-  exports: [BookmarksService],
 })
 export class BookmarksModule {}

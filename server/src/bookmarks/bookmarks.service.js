@@ -1,24 +1,25 @@
 import { MAX_BOOKMARKS } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
+import { getRepositoryToken } from '@nestjs/typeorm';
 import { DataSource } from 'typeorm';
-import { UsersService } from '../accounts/users.service.js';
 import { limitReached } from '../common/errors.js';
+import { lockUser } from '../database/locks.js';
 import { OFFERING_NOW } from '../offers/offer.entity.js';
 import { SHOP_CARD_COLUMNS } from '../shops/shop-card.sql.js';
 import { ShopsService } from '../shops/shops.service.js';
 import { Bookmark } from './bookmark.entity.js';
 
 @Injectable()
-@Dependencies(DataSource, UsersService, ShopsService)
+@Dependencies(DataSource, getRepositoryToken(Bookmark), ShopsService)
 export class BookmarksService {
-  constructor(database, users, shops) {
+  constructor(database, bookmarks, shops) {
     this.database = database;
-    this.users = users;
+    this.bookmarks = bookmarks;
     this.shops = shops;
   }
 
   // In SQL, so that this list and the map share one definition of a shop's card.
-  list(userId) {
+  findAll(userId) {
     return this.database.query(
       `SELECT ${SHOP_CARD_COLUMNS}
        FROM bookmarks
@@ -30,10 +31,10 @@ export class BookmarksService {
     );
   }
 
-  async add(userId, shopId) {
-    await this.shops.getForCustomer(shopId);
+  async create(userId, shopId) {
+    await this.shops.findPublic(shopId);
     await this.database.transaction(async (manager) => {
-      await this.users.lock(manager, userId);
+      await lockUser(manager, userId);
       if (await manager.existsBy(Bookmark, { userId, shopId })) return;
 
       const bookmarkCount = await manager.countBy(Bookmark, { userId });
@@ -43,14 +44,6 @@ export class BookmarksService {
   }
 
   async remove(userId, shopId) {
-    await this.database.manager.delete(Bookmark, { userId, shopId });
-  }
-
-  has(userId, shopId) {
-    return this.database.manager.existsBy(Bookmark, { userId, shopId });
-  }
-
-  countFor(shopId) {
-    return this.database.manager.countBy(Bookmark, { shopId });
+    await this.bookmarks.delete({ userId, shopId });
   }
 }

@@ -7,7 +7,7 @@ function fromRequest(read) {
   return createParamDecorator((name, context) => read(context.switchToHttp().getRequest(), name));
 }
 
-function readId(request, name) {
+export function readId(request, name) {
   const { data: id } = idField.safeParse(request.params[name]);
   if (!id) throw notFound();
   return id;
@@ -16,12 +16,7 @@ function readId(request, name) {
 export const IdParam = fromRequest(readId);
 export const CurrentSignIn = fromRequest((request) => request.signIn);
 export const CurrentUserId = fromRequest((request) => request.signIn.userId);
-
-// The condition that finds the route's shop only if it is the caller's.
-export const OwnShop = fromRequest((request) => ({
-  id: readId(request, 'id'),
-  ownerId: request.signIn.userId,
-}));
+export const CurrentShop = fromRequest((request) => request.shop);
 
 export const Language = fromRequest(
   (request) => request.acceptsLanguages(LANGUAGES) || DEFAULT_LANGUAGE,

@@ -7,7 +7,3 @@ export function randomDigits(length) {
 export function randomSecret(bytes) {
   return randomBytes(bytes).toString('base64url');
 }
-
-export function randomItem(items) {
-  return items[randomInt(items.length)];
-}

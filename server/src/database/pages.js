@@ -13,6 +13,7 @@ const lastRow = z
 
 export const cursorSchema = z.preprocess((cursor) => cursor || undefined, lastRow.optional());
 
+// Takes a query builder, because find() with both `take` and `relations` costs a second query.
 export async function readPage(query, { newestBy, cursor, present }) {
   const time = `${query.alias}.${newestBy}`;
   const id = `${query.alias}.id`;
@@ -26,7 +27,7 @@ export async function readPage(query, { newestBy, cursor, present }) {
   const items = rows.slice(0, PAGE_SIZE);
   const last = items.at(-1);
   return {
-    items: items.map(present),
+    items: items.map((item) => present(item)),
     nextCursor: rows.length > PAGE_SIZE ? `${last[newestBy].getTime()}_${last.id}` : null,
   };
 }

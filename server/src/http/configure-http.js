@@ -1,9 +1,12 @@
+import { StandardSchemaValidationPipe } from '@nestjs/common';
 import compression from 'compression';
 import helmet from 'helmet';
+import { invalid } from '../common/errors.js';
 import { ErrorFilter } from './error.filter.js';
 import { logRequests } from './log-requests.js';
 import { ownerCenter } from './owner-center.js';
-import { validationPipe } from './validation.pipe.js';
+
+const MAX_ISSUES_NAMED = 20;
 
 export function configureHttp(app, settings) {
   app.set('trust proxy', settings.TRUST_PROXY);
@@ -12,7 +15,7 @@ export function configureHttp(app, settings) {
   app.enableCors({ origin: settings.CORS_ORIGINS, exposedHeaders: ['Date', 'Retry-After'] });
   app.use('/owner-center', ownerCenter);
   app.useBodyParser('json', { limit: '100kb' });
-  app.useGlobalPipes(validationPipe);
+  app.useGlobalPipes(new StandardSchemaValidationPipe({ exceptionFactory: toInvalidError }));
   app.useGlobalFilters(new ErrorFilter());
 }
 
@@ -20,4 +23,12 @@ export function configureHttp(app, settings) {
 function forbidCaching(request, response, next) {
   response.set('Cache-Control', 'no-store');
   next();
+}
+
+function toInvalidError(issues) {
+  const fields = {};
+  for (const { path, message } of issues.slice(0, MAX_ISSUES_NAMED)) {
+    fields[path.join('.') || 'request'] ??= message;
+  }
+  return invalid(fields);
 }

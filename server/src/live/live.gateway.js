@@ -1,31 +1,42 @@
 import { boxCentre, mapWatchSchema } from '@hanip/rules';
 import { Dependencies, Logger } from '@nestjs/common';
+import { getRepositoryToken } from '@nestjs/typeorm';
 import { SubscribeMessage, WebSocketGateway } from '@nestjs/websockets';
 import { SignInsService } from '../accounts/sign-ins.service.js';
 import { Allow } from '../common/access.js';
-import { cellRoom, cellRoomsAround, signInRoom, userRoom } from './rooms.js';
+import { Shop, whereManagedBy } from '../shops/shop.entity.js';
 
-// Events carry no data: they only tell a screen what to fetch again. Send them after the commit.
+// The map is divided into cells of about 2.2 by 2.8 km in Korea, each with a room.
+const CELL_DEGREES = 0.025;
+const NEIGHBOURS = [-1, 0, 1];
+
+const signInRoom = (id) => `sign-in:${id}`;
+const userRoom = (id) => `user:${id}`;
+const shopRoom = (id) => `shop:${id}`;
+
+// An event only tells a screen what to fetch again, so send it after the change has committed.
 @WebSocketGateway({ transports: ['websocket'], serveClient: false, maxHttpBufferSize: 10_000 })
-@Dependencies(SignInsService)
+@Dependencies(getRepositoryToken(Shop), SignInsService)
 export class LiveGateway {
   logger = new Logger('Live');
 
-  constructor(signIns) {
+  constructor(shops, signIns) {
+    this.shops = shops;
     this.signIns = signIns;
   }
 
   afterInit(server) {
     this.server = server;
-    server.use((socket, next) => this.admit(socket, next));
+    server.use((socket, next) => this.authenticate(socket, next));
     this.signIns.ended.subscribe((id) => server.in(signInRoom(id)).disconnectSockets(true));
   }
 
-  async admit(socket, next) {
+  async authenticate(socket, next) {
     try {
       const { token } = socket.handshake.auth;
-      socket.data.signIn = typeof token === 'string' && (await this.signIns.findByToken(token));
-      next(socket.data.signIn ? undefined : new Error('UNAUTHORIZED'));
+      const signIn = typeof token === 'string' && (await this.signIns.findByToken(token));
+      if (signIn) socket.data = { signIn, rooms: await this.roomsOf(signIn), cellRooms: [] };
+      next(signIn ? undefined : new Error('UNAUTHORIZED'));
     } catch (error) {
       this.logger.error(error.stack);
       // A client reconnects by itself after a dropped connection, but not after a refusal.
@@ -33,41 +44,61 @@ export class LiveGateway {
     }
   }
 
-  handleConnection(socket) {
-    const { id, userId } = socket.data.signIn;
-    socket.data.cellRooms = [];
-    socket.join([signInRoom(id), userRoom(userId)]);
+  async roomsOf(signIn) {
+    const rooms = [signInRoom(signIn.id), userRoom(signIn.userId)];
+    if (signIn.role === 'customer') return rooms;
+
+    const shops = await this.shops.findBy(whereManagedBy(signIn));
+    return [...rooms, ...shops.map((shop) => shopRoom(shop.id))];
   }
 
-  // The guard has nothing to check here, since admit() saw the socket's token.
+  handleConnection(socket) {
+    socket.join(socket.data.rooms);
+  }
+
+  // AuthGuard reads only HTTP headers. The socket's token was checked when it connected.
   @Allow('anyone')
   @SubscribeMessage('map:watch')
   watchMap(socket, message) {
     if (socket.data.signIn.role !== 'customer') return { ok: false, code: 'FORBIDDEN' };
-    const { data: view } = mapWatchSchema.safeParse(message);
-    if (!view) return { ok: false, code: 'INVALID' };
+    const { data: viewport } = mapWatchSchema.safeParse(message);
+    if (!viewport) return { ok: false, code: 'INVALID' };
 
     for (const room of socket.data.cellRooms) socket.leave(room);
-    socket.data.cellRooms = cellRoomsAround(boxCentre(view.bbox));
+    socket.data.cellRooms = cellRoomsAround(boxCentre(viewport.bbox));
     socket.join(socket.data.cellRooms);
     return { ok: true };
   }
 
-  shopChanged(shop) {
-    this.server.to(userRoom(shop.ownerId)).emit('shop:changed', { shopId: shop.id });
+  shopCreated(shop) {
+    this.server.in(userRoom(shop.ownerId)).socketsJoin(shopRoom(shop.id));
   }
 
-  pinChanged(position) {
-    this.server.to(cellRoom(position)).emit('offers:changed');
+  shopChanged(shopId) {
+    this.server.to(shopRoom(shopId)).emit('shop:changed', { shopId });
+  }
+
+  pinChanged(shop) {
+    this.server.to(cellRoom(shop)).emit('offers:changed');
   }
 
   offerChanged(shop) {
     this.pinChanged(shop);
-    this.shopChanged(shop);
+    this.shopChanged(shop.id);
   }
 
-  visitChanged(visit, shop) {
+  visitChanged(visit) {
     this.server.to(userRoom(visit.userId)).emit('visits:changed');
-    this.shopChanged(shop);
+    this.shopChanged(visit.shopId);
   }
+}
+
+function cellRoom({ lat, lng }, rowsNorth = 0, columnsEast = 0) {
+  const row = Math.floor(lat / CELL_DEGREES) + rowsNorth;
+  const column = Math.floor(lng / CELL_DEGREES) + columnsEast;
+  return `cell:${row}:${column}`;
+}
+
+function cellRoomsAround(point) {
+  return NEIGHBOURS.flatMap((north) => NEIGHBOURS.map((east) => cellRoom(point, north, east)));
 }

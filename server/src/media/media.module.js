@@ -1,11 +1,12 @@
 import { Module } from '@nestjs/common';
-import { AccountsModule } from '../accounts/accounts.module.js';
+import { TypeOrmModule } from '@nestjs/typeorm';
 import { MediaController } from './media.controller.js';
 import { PhotoFiles } from './photo-files.js';
+import { Photo } from './photo.entity.js';
 import { PhotosService } from './photos.service.js';
 
 @Module({
-  imports: [AccountsModule],
+  imports: [TypeOrmModule.forFeature([Photo])],
   controllers: [MediaController],
   providers: [PhotoFiles, PhotosService],
   exports: [PhotosService],

@@ -1,10 +1,11 @@
 import { HOUR_MS, timeAfter } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
+import { getRepositoryToken } from '@nestjs/typeorm';
 import { DataSource, Equal, In, IsNull, LessThan, Not, Or } from 'typeorm';
-import { RateLimitsService } from '../accounts/rate-limits.service.js';
-import { UsersService } from '../accounts/users.service.js';
 import { invalid, notFound } from '../common/errors.js';
+import { RateLimitsService } from '../common/rate-limits.service.js';
 import { deleteReturning } from '../database/delete-returning.js';
+import { lockUser } from '../database/locks.js';
 import { JobRunner } from '../jobs/job-runner.js';
 import { JobSender } from '../jobs/job-sender.js';
 import { QUEUES } from '../jobs/queues.js';
@@ -15,27 +16,37 @@ import { Photo } from './photo.entity.js';
 const UNATTACHED_LIFETIME_MS = HOUR_MS;
 
 @Injectable()
-@Dependencies(DataSource, PhotoFiles, UsersService, RateLimitsService, JobSender, JobRunner)
+@Dependencies(
+  DataSource,
+  getRepositoryToken(Photo),
+  PhotoFiles,
+  RateLimitsService,
+  JobSender,
+  JobRunner,
+)
 export class PhotosService {
-  constructor(database, files, users, rateLimits, jobs, jobRunner) {
+  constructor(database, photos, files, rateLimits, jobs, jobRunner) {
     this.database = database;
+    this.photos = photos;
     this.files = files;
-    this.users = users;
     this.rateLimits = rateLimits;
     this.jobs = jobs;
+    this.jobRunner = jobRunner;
+  }
 
-    jobRunner.onJob(QUEUES.removePhotoFiles, ({ keys }) => files.remove(keys));
-    jobRunner.everyMinute(QUEUES.sweepPhotos, () => this.discardOrphans());
+  onModuleInit() {
+    this.jobRunner.onJob(QUEUES.removePhotoFiles, ({ keys }) => this.files.remove(keys));
+    this.jobRunner.everyMinute(QUEUES.sweepPhotos, () => this.discardOrphans());
   }
 
   async upload(uploaderId, file) {
     if (!file) throw invalid({ file: 'required' });
-    await this.rateLimits.spend({ uploadsPerAccount: uploaderId });
+    await this.rateLimits.consume({ uploadsPerAccount: uploaderId });
     const images = await encodePhoto(file.buffer);
 
-    // The row comes first, so that no crash can leave a file that the sweep doesn't know of.
+    // The row is stored before the files, so discardOrphans() can find whatever a crash leaves.
     const { key } = await this.database.transaction(async (manager) => {
-      await this.users.lock(manager, uploaderId);
+      await lockUser(manager, uploaderId);
       return manager.save(Photo, { uploaderId });
     });
     try {
@@ -46,17 +57,13 @@ export class PhotosService {
       throw error;
     }
 
-    const wasAccountDeletedMeanwhile = !(await this.exists(key));
+    const wasAccountDeletedMeanwhile = !(await this.photos.existsBy({ key }));
     if (wasAccountDeletedMeanwhile) await this.files.remove([key]);
     return { key };
   }
 
-  exists(key) {
-    return this.database.manager.existsBy(Photo, { key });
-  }
-
   async read(key, size) {
-    if (!(await this.exists(key))) throw notFound();
+    if (!(await this.photos.existsBy({ key }))) throw notFound();
     return this.files.read(key, size);
   }
 

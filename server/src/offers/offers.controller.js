@@ -10,7 +10,7 @@ import {
   Post,
 } from '@nestjs/common';
 import { Allow } from '../common/access.js';
-import { OwnShop } from '../common/parameters.js';
+import { CurrentShop } from '../common/parameters.js';
 import { OffersService } from './offers.service.js';
 
 @Controller('owner/shops/:id/session')
@@ -22,21 +22,21 @@ export class OffersController {
   }
 
   @Post()
-  @Bind(OwnShop(), Body({ schema: newOfferSchema }))
-  start(ownShop, form) {
-    return this.offers.start(ownShop, form);
+  @Bind(CurrentShop(), Body({ schema: newOfferSchema }))
+  start(shop, form) {
+    return this.offers.start(shop.id, form);
   }
 
   @Patch()
-  @Bind(OwnShop(), Body({ schema: offerChangesSchema }))
-  extend(ownShop, changes) {
-    return this.offers.extend(ownShop, changes);
+  @Bind(CurrentShop(), Body({ schema: offerChangesSchema }))
+  update(shop, changes) {
+    return this.offers.update(shop.id, changes);
   }
 
   @Delete()
   @HttpCode(204)
-  @Bind(OwnShop())
-  end(ownShop) {
-    return this.offers.end(ownShop);
+  @Bind(CurrentShop())
+  end(shop) {
+    return this.offers.end(shop);
   }
 }

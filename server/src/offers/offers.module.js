@@ -1,18 +1,21 @@
 import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
 import { LiveModule } from '../live/live.module.js';
 import { RegionsModule } from '../regions/regions.module.js';
-import { ShopsModule } from '../shops/shops.module.js';
-import { OfferSweeper } from './offer-sweeper.js';
+import { Shop } from '../shops/shop.entity.js';
+import { CoverageService } from './coverage.service.js';
+import { Offer } from './offer.entity.js';
 import { OffersController } from './offers.controller.js';
 import { OffersService } from './offers.service.js';
 import { QuietHoursStarter } from './quiet-hours-starter.js';
 import { ScheduleController } from './schedule.controller.js';
 import { ScheduleService } from './schedule.service.js';
+import { Slot } from './slot.entity.js';
 
 @Module({
-  imports: [LiveModule, RegionsModule, ShopsModule],
+  imports: [TypeOrmModule.forFeature([Offer, Shop, Slot]), LiveModule, RegionsModule],
   controllers: [OffersController, ScheduleController],
-  providers: [OffersService, OfferSweeper, QuietHoursStarter, ScheduleService],
+  providers: [CoverageService, OffersService, QuietHoursStarter, ScheduleService],
   exports: [OffersService],
 })
 export class OffersModule {}

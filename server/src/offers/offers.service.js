@@ -1,63 +1,89 @@
-import { findEndProblem } from '@hanip/rules';
+import { findEndProblem, isOfferActive } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { Any, DataSource, MoreThan } from 'typeorm';
-import { AppError, invalid } from '../common/errors.js';
-import { ROW_LOCK } from '../database/row-lock.js';
+import { getRepositoryToken } from '@nestjs/typeorm';
+import { Any, DataSource, LessThanOrEqual } from 'typeorm';
+import { AppError, invalid, notFound } from '../common/errors.js';
+import { lockShop, ROW_LOCK } from '../database/locks.js';
+import { JobRunner } from '../jobs/job-runner.js';
 import { JobSender } from '../jobs/job-sender.js';
 import { QUEUES } from '../jobs/queues.js';
 import { LiveGateway } from '../live/live.gateway.js';
 import { RegionsService } from '../regions/regions.service.js';
-import { MenuService } from '../shops/menu.service.js';
+import { MenuItem } from '../shops/menu-item.entity.js';
 import { Shop } from '../shops/shop.entity.js';
-import { ShopsService } from '../shops/shops.service.js';
-import { presentOffer } from './present-offer.js';
 import { Offer } from './offer.entity.js';
+import { presentOffer } from './present-offer.js';
 
 @Injectable()
-@Dependencies(DataSource, ShopsService, MenuService, RegionsService, LiveGateway, JobSender)
+@Dependencies(
+  DataSource,
+  getRepositoryToken(Offer),
+  getRepositoryToken(Shop),
+  RegionsService,
+  LiveGateway,
+  JobSender,
+  JobRunner,
+)
 export class OffersService {
-  constructor(database, shops, menu, regions, live, jobs) {
+  constructor(database, offers, shops, regions, live, jobs, jobRunner) {
     this.database = database;
+    this.offers = offers;
     this.shops = shops;
-    this.menu = menu;
     this.regions = regions;
     this.live = live;
     this.jobs = jobs;
+    this.jobRunner = jobRunner;
   }
 
-  async current(shopId) {
-    return presentOffer(await this.database.manager.findOneBy(Offer, activeAt(shopId)));
+  onModuleInit() {
+    this.jobRunner.everyMinute(QUEUES.endOffers, () => this.endOverdue());
+    this.jobRunner.onJob(QUEUES.announceShops, ({ shopIds }) => this.announce(shopIds));
   }
 
-  async latest(shopId, manager = this.database.manager) {
-    const options = { where: { shopId }, order: { startedAt: 'DESC' } };
-    return presentOffer(await manager.findOne(Offer, options));
+  async findActive(shopId) {
+    const offer = await this.offers.findOneBy({ shopId, status: 'active' });
+    return isOfferActive(offer) ? offer : null;
   }
 
-  lockActive(manager, shopId) {
-    return manager.findOne(Offer, { where: activeAt(shopId), lock: ROW_LOCK });
+  findLatest(shopId, manager = this.offers.manager) {
+    return manager.findOne(Offer, { where: { shopId }, order: { startedAt: 'DESC' } });
   }
 
-  start(ownShop, form) {
-    return this.changeOffer(ownShop, (manager, shop) => this.create(manager, shop, form));
+  // An offer that is stored as ended never changes again, so it needs no lock.
+  async lockLatest(manager, shopId) {
+    return (await lockUnended(manager, shopId)) ?? this.findLatest(shopId, manager);
   }
 
-  extend(ownShop, { endsAt }) {
-    return this.changeOffer(ownShop, async (manager, shop) => {
-      const offer = await this.lockActive(manager, shop.id);
-      if (!offer) throw new AppError('SESSION_ENDED', 'Service ended.');
+  start(shopId, form) {
+    return this.changeAndAnnounce(shopId, (manager, shop) => this.create(manager, shop, form));
+  }
+
+  update(shopId, { endsAt }) {
+    return this.changeAndAnnounce(shopId, async (manager) => {
+      const offer = await lockUnended(manager, shopId);
+      if (!isOfferActive(offer)) throw new AppError('SESSION_ENDED', 'Service ended.');
       checkEnd({ startedAt: offer.startedAt, endsAt });
-      return manager.save(Offer, { ...offer, endsAt });
+      await manager.update(Offer, offer.id, { endsAt });
+      return { ...offer, endsAt };
     });
   }
 
-  // Leaves endsAt as planned, so that repeating the last offer repeats its whole length.
-  async end(ownShop) {
-    await this.changeOffer(ownShop, (manager, shop) => this.endWhere(manager, { shopId: shop.id }));
+  async end(shop) {
+    await this.endWhere(this.offers.manager, { shopId: shop.id });
+    this.live.offerChanged(shop);
   }
 
+  // Leaves endsAt as planned, so that an owner who repeats the last offer gets its whole length.
   async endWhere(manager, where) {
     await manager.update(Offer, { ...where, status: 'active' }, { status: 'ended' });
+  }
+
+  // These offers already read as ended. This stores that, and tells the screens that show them.
+  async endOverdue() {
+    const overdue = { status: 'active', endsAt: LessThanOrEqual(new Date()) };
+    const offers = await this.offers.findBy(overdue);
+    await this.endWhere(this.offers.manager, overdue);
+    await this.announce(offers.map((offer) => offer.shopId));
   }
 
   async takeOneItem(manager, offer) {
@@ -67,33 +93,43 @@ export class OffersService {
     await manager.update(Offer, offer.id, { remaining, status });
   }
 
-  // Runs a change with the shop locked, then tells the owner and the maps nearby.
-  async changeOffer(whichShop, change) {
+  async setItemPhoto(manager, item, itemPhotoKey) {
+    const where = { shopId: item.shopId, menuItemId: item.id, status: 'active' };
+    await manager.update(Offer, where, { itemPhotoKey });
+  }
+
+  // Runs a change with the shop locked, then tells the shop's screens and the maps nearby.
+  async changeAndAnnounce(shopId, change) {
     const [shop, offer] = await this.database.transaction(async (manager) => {
-      const lockedShop = await this.shops.lock(manager, whichShop);
+      const lockedShop = await lockShop(manager, shopId);
       return [lockedShop, await change(manager, lockedShop)];
     });
     this.live.offerChanged(shop);
     return presentOffer(offer);
   }
 
+  // The operator's commands run in a process with no sockets, so a server announces their changes.
+  queueAnnouncement(manager, shopIds) {
+    return this.jobs.send(manager, QUEUES.announceShops, { shopIds });
+  }
+
   async announce(shopIds) {
-    const shops = await this.database.manager.findBy(Shop, { id: Any(shopIds) });
-    for (const shop of shops) this.live.offerChanged(shop);
+    for (const shop of await this.shops.findBy({ id: Any(shopIds) })) this.live.offerChanged(shop);
   }
 
   async create(manager, shop, { menuItemId, endsAt, quantity, scheduledUntil }) {
     const startedAt = new Date();
     checkEnd({ startedAt, endsAt });
-    const item = await this.menu.getItem(manager, shop, menuItemId);
+    const item = await manager.findOneBy(MenuItem, { id: menuItemId, shopId: shop.id });
+    if (!item) throw notFound();
     if (shop.status !== 'approved') throw new AppError('NOT_APPROVED', "The shop isn't approved.");
     await this.regions.requireOpenAt(manager, shop);
 
-    if (await this.lockActive(manager, shop.id)) {
+    const previous = await lockUnended(manager, shop.id);
+    if (isOfferActive(previous)) {
       throw new AppError('ALREADY_OFFERING', 'The shop is already offering service.');
     }
-    // An offer past its end may not have been flipped yet.
-    await this.endWhere(manager, { shopId: shop.id });
+    if (previous) await this.endWhere(manager, { id: previous.id });
 
     const offer = await manager.save(Offer, {
       shopId: shop.id,
@@ -115,8 +151,9 @@ export class OffersService {
   }
 }
 
-function activeAt(shopId) {
-  return { shopId, status: 'active', endsAt: MoreThan(new Date()) };
+// The one offer of the shop that isn't stored as ended, if any. It may be past its endsAt.
+function lockUnended(manager, shopId) {
+  return manager.findOne(Offer, { where: { shopId, status: 'active' }, lock: ROW_LOCK });
 }
 
 function checkEnd(times) {

@@ -1,37 +1,42 @@
 import { comingRun } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { DataSource, LessThanOrEqual, MoreThan } from 'typeorm';
+import { getRepositoryToken } from '@nestjs/typeorm';
+import { LessThanOrEqual, MoreThan } from 'typeorm';
 import { AppError } from '../common/errors.js';
 import { JobRunner } from '../jobs/job-runner.js';
 import { QUEUES } from '../jobs/queues.js';
-import { OffersService } from './offers.service.js';
 import { Offer } from './offer.entity.js';
+import { OffersService } from './offers.service.js';
 import { Slot } from './slot.entity.js';
 
 // Starts the offers of the weekly quiet hours.
 @Injectable()
-@Dependencies(DataSource, OffersService, JobRunner)
+@Dependencies(getRepositoryToken(Slot), OffersService, JobRunner)
 export class QuietHoursStarter {
-  constructor(database, offers, jobRunner) {
-    this.slots = database.getRepository(Slot);
+  constructor(slots, offers, jobRunner) {
+    this.slots = slots;
     this.offers = offers;
+    this.jobRunner = jobRunner;
+  }
 
-    jobRunner.everyMinute(QUEUES.startQuietHours, () => this.startDueSlots());
+  onModuleInit() {
+    this.jobRunner.everyMinute(QUEUES.startQuietHours, () => this.startDueSlots());
   }
 
   async startDueSlots() {
     const dueSlots = await this.slots.findBy({ dueAt: LessThanOrEqual(new Date()) });
     for (const slot of dueSlots) {
       const run = comingRun(slot);
-      const isRunSettled = run.startsAt <= new Date() && (await this.tryToStart(slot, run));
-      const nextRun = isRunSettled ? comingRun(slot, run.endsAt) : run;
+      const isHandled = run.startsAt <= new Date() && (await this.tryToStart(slot, run));
+      const nextRun = isHandled ? comingRun(slot, run.endsAt) : run;
       await this.slots.update(slot.id, { dueAt: nextRun.startsAt });
     }
   }
 
+  // A run is one week's occurrence of a slot. Gives false if it should be tried again.
   async tryToStart(slot, run) {
     try {
-      await this.offers.changeOffer({ id: slot.shopId }, async (manager, shop) => {
+      await this.offers.changeAndAnnounce(slot.shopId, async (manager, shop) => {
         if (!(await needsOffer(manager, slot, run))) return;
         const { menuItemId, quantity } = slot;
         const offer = { menuItemId, quantity, endsAt: run.endsAt, scheduledUntil: run.endsAt };
@@ -39,7 +44,7 @@ export class QuietHoursStarter {
       });
       return true;
     } catch (error) {
-      // The shop can't start one now, perhaps because another is on. The slot stays due.
+      // The shop can't start an offer now, perhaps because another is on.
       if (error instanceof AppError) return false;
       throw error;
     }

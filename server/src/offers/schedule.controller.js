@@ -1,7 +1,7 @@
 import { scheduleSchema } from '@hanip/rules';
 import { Bind, Body, Controller, Dependencies, Get, Put } from '@nestjs/common';
 import { Allow } from '../common/access.js';
-import { OwnShop } from '../common/parameters.js';
+import { CurrentShop } from '../common/parameters.js';
 import { ScheduleService } from './schedule.service.js';
 
 @Controller('owner/shops/:id/schedule')
@@ -13,14 +13,14 @@ export class ScheduleController {
   }
 
   @Get()
-  @Bind(OwnShop())
-  get(ownShop) {
-    return this.schedule.get(ownShop);
+  @Bind(CurrentShop())
+  findOne(shop) {
+    return this.schedule.findOne(shop.id);
   }
 
   @Put()
-  @Bind(OwnShop(), Body({ schema: scheduleSchema }))
-  replace(ownShop, { slots }) {
-    return this.schedule.replace(ownShop, slots);
+  @Bind(CurrentShop(), Body({ schema: scheduleSchema }))
+  replace(shop, { slots }) {
+    return this.schedule.replace(shop.id, slots);
   }
 }

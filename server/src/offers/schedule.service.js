@@ -1,50 +1,44 @@
 import { comingRun } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { DataSource } from 'typeorm';
+import { getRepositoryToken } from '@nestjs/typeorm';
+import { Any, DataSource } from 'typeorm';
+import { notFound } from '../common/errors.js';
+import { lockShop } from '../database/locks.js';
 import { JobSender } from '../jobs/job-sender.js';
 import { QUEUES } from '../jobs/queues.js';
-import { MenuService } from '../shops/menu.service.js';
-import { ShopsService } from '../shops/shops.service.js';
+import { MenuItem } from '../shops/menu-item.entity.js';
 import { Slot } from './slot.entity.js';
 
 @Injectable()
-@Dependencies(DataSource, ShopsService, MenuService, JobSender)
+@Dependencies(DataSource, getRepositoryToken(Slot), JobSender)
 export class ScheduleService {
-  constructor(database, shops, menu, jobs) {
+  constructor(database, slots, jobs) {
     this.database = database;
-    this.shops = shops;
-    this.menu = menu;
+    this.slots = slots;
     this.jobs = jobs;
   }
 
-  async get(ownShop) {
-    const shop = await this.shops.get(ownShop);
-    const slots = await this.database.manager.find(Slot, {
-      where: { shopId: shop.id },
-      order: { weekday: 'ASC', start: 'ASC' },
-    });
+  async findOne(shopId) {
+    const order = { weekday: 'ASC', start: 'ASC' };
+    const slots = await this.slots.find({ where: { shopId }, order });
     return { slots: slots.map(presentSlot) };
   }
 
-  async replace(ownShop, slots) {
+  async replace(shopId, slots) {
     await this.database.transaction(async (manager) => {
-      const shop = await this.shops.lock(manager, ownShop);
-      for (const itemId of new Set(slots.map((slot) => slot.menuItemId))) {
-        await this.menu.getItem(manager, shop, itemId);
-      }
+      await lockShop(manager, shopId);
+      const itemIds = [...new Set(slots.map((slot) => slot.menuItemId))];
+      const countOnMenu = await manager.countBy(MenuItem, { id: Any(itemIds), shopId });
+      if (countOnMenu < itemIds.length) throw notFound();
 
-      const rows = slots.map((slot) => ({
-        ...slot,
-        shopId: shop.id,
-        dueAt: comingRun(slot).startsAt,
-      }));
-      await manager.delete(Slot, { shopId: shop.id });
+      const rows = slots.map((slot) => ({ ...slot, shopId, dueAt: comingRun(slot).startsAt }));
+      await manager.delete(Slot, { shopId });
       await manager.insert(Slot, rows);
 
       const hasSlotUnderWay = rows.some((row) => row.dueAt <= new Date());
       if (hasSlotUnderWay) await this.jobs.send(manager, QUEUES.startQuietHours);
     });
-    return this.get(ownShop);
+    return this.findOne(shopId);
   }
 }
 

@@ -1,7 +1,7 @@
 import { Command } from 'commander';
 import { readRegionFile } from '../regions/region-file.js';
 import { RegionsService } from '../regions/regions.service.js';
-import { CoverageService } from '../shop-admin/coverage.service.js';
+import { CoverageService } from '../offers/coverage.service.js';
 import { printLine, printTable } from './terminal.js';
 import { withService } from './with-service.js';
 
@@ -28,7 +28,7 @@ regionsCommand
   .command('list')
   .description('show every region and whether it is open')
   .action(async () => {
-    const regions = await withService(RegionsService, (service) => service.list());
+    const regions = await withService(RegionsService, (service) => service.findAll());
     const rows = regions.map(({ name, enabled }) => [name, enabled ? 'open' : 'closed']);
     printTable(['Region', 'State'], rows, 'No regions yet. Add some with "regions import".');
   });

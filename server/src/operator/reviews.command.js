@@ -13,16 +13,14 @@ reviewsCommand
   .command('reported')
   .description('show the reviews that wait for a decision')
   .action(async () => {
-    const reviews = await withService(ModerationService, (moderation) =>
-      moderation.listUnsettled(),
-    );
+    const reviews = await withService(ModerationService, (moderation) => moderation.findReported());
     const rows = reviews.map((review) => [
-      [review.shopName, '★'.repeat(review.stars), review.id],
+      [review.shop.name, '★'.repeat(review.stars), review.id],
       [
         ...wrap(review.text, TEXT_COLUMNS, { hard: true }).split('\n'),
         ...review.photoKeys.map(photoUrl),
       ],
-      [review.reports, ...review.reasons],
+      [review.reports.length, ...new Set(review.reports.map((report) => report.reason))],
     ]);
     printTable(['Review', 'Text and photos', 'Reports'], rows, 'No reviews are reported.');
   });

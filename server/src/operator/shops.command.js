@@ -1,5 +1,5 @@
 import { Command } from 'commander';
-import { ApprovalsService } from '../shop-admin/approvals.service.js';
+import { ApprovalsService } from '../shops/approvals.service.js';
 import { printLine, printTable, readIds } from './terminal.js';
 import { withService } from './with-service.js';
 
@@ -9,7 +9,7 @@ shopsCommand
   .command('pending')
   .description('show the shops that wait for approval')
   .action(async () => {
-    const shops = await withService(ApprovalsService, (approvals) => approvals.listPending());
+    const shops = await withService(ApprovalsService, (approvals) => approvals.findPending());
     printShops(shops, 'No shops are waiting for approval.');
   });
 

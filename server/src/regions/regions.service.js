@@ -1,21 +1,22 @@
 import { tidyLine } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
+import { getRepositoryToken } from '@nestjs/typeorm';
 import { bbox } from '@turf/bbox';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
-import { DataSource, In } from 'typeorm';
+import { In } from 'typeorm';
 import { AppError, notFound } from '../common/errors.js';
-import { ROW_LOCK } from '../database/row-lock.js';
+import { ROW_LOCK } from '../database/locks.js';
 import { Region } from './region.entity.js';
 
 @Injectable()
-@Dependencies(DataSource)
+@Dependencies(getRepositoryToken(Region))
 export class RegionsService {
-  constructor(database) {
-    this.database = database;
+  constructor(regions) {
+    this.regions = regions;
   }
 
   async check(point) {
-    const candidates = await regionsAround(this.database.manager, point).getMany();
+    const candidates = await regionsAround(this.regions.manager, point).getMany();
     const region = firstContaining(candidates, point);
     return { enabled: region?.enabled ?? false, name: region?.name ?? null };
   }
@@ -38,14 +39,14 @@ export class RegionsService {
     return manager.find(Region, { select, order: { name: 'ASC' }, lock: ROW_LOCK });
   }
 
-  async filterUnserved(manager, points) {
+  async filterOutsideOpenRegions(manager, points) {
     const openRegions = await manager.findBy(Region, { enabled: true });
     return points.filter((point) => !firstContaining(openRegions, point));
   }
 
-  list() {
+  findAll() {
     const select = { id: true, name: true, enabled: true };
-    return this.database.manager.find(Region, { select, order: { name: 'ASC' } });
+    return this.regions.find({ select, order: { name: 'ASC' } });
   }
 
   // A new region starts closed. A known one keeps its state and takes the new shape.

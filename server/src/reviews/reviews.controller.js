@@ -13,43 +13,43 @@ import {
 import { Allow } from '../common/access.js';
 import { CurrentUserId, IdParam } from '../common/parameters.js';
 import { DiscardRefusedPhotos } from './discard-refused-photos.interceptor.js';
-import { ReportsService } from './reports.service.js';
+import { ModerationService } from './moderation.service.js';
 import { ReviewsService } from './reviews.service.js';
 
 @Controller('reviews')
 @Allow('customer')
-@Dependencies(ReviewsService, ReportsService)
+@Dependencies(ReviewsService, ModerationService)
 export class ReviewsController {
-  constructor(reviews, reports) {
+  constructor(reviews, moderation) {
     this.reviews = reviews;
-    this.reports = reports;
+    this.moderation = moderation;
   }
 
   @Post()
   @UseInterceptors(DiscardRefusedPhotos)
   @Bind(CurrentUserId(), Body({ schema: newReviewSchema }))
-  write(userId, form) {
-    return this.reviews.write(userId, form);
+  create(userId, form) {
+    return this.reviews.create(userId, form);
   }
 
   @Patch(':id')
   @UseInterceptors(DiscardRefusedPhotos)
   @Bind(CurrentUserId(), IdParam('id'), Body({ schema: reviewChangesSchema }))
-  edit(userId, id, changes) {
-    return this.reviews.edit(userId, id, changes);
+  update(userId, id, changes) {
+    return this.reviews.update(userId, id, changes);
   }
 
   @Delete(':id')
   @HttpCode(204)
   @Bind(CurrentUserId(), IdParam('id'))
-  delete(userId, id) {
-    return this.reviews.deleteOwn(userId, id);
+  remove(userId, id) {
+    return this.reviews.remove(userId, id);
   }
 
   @Post(':id/report')
   @HttpCode(204)
   @Bind(CurrentUserId(), IdParam('id'), Body({ schema: reportSchema }))
   report(userId, id, report) {
-    return this.reports.report(userId, id, report);
+    return this.moderation.report(userId, id, report);
   }
 }

@@ -1,53 +1,51 @@
 import { isReviewable } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Any, DataSource } from 'typeorm';
-import { UsersService } from '../accounts/users.service.js';
 import { AppError, notFound } from '../common/errors.js';
+import { lockShop, lockShops, lockUser } from '../database/locks.js';
 import { PhotosService } from '../media/photos.service.js';
 import { ShopsService } from '../shops/shops.service.js';
 import { Visit } from '../visits/visit.entity.js';
 import { presentReview } from './present-review.js';
-import { recomputeRatings } from './ratings.js';
 import { Review } from './review.entity.js';
 
 // Writes, edits and deletes reviews, and keeps each shop's rating in step.
 @Injectable()
-@Dependencies(DataSource, UsersService, ShopsService, PhotosService)
+@Dependencies(DataSource, ShopsService, PhotosService)
 export class ReviewsService {
-  constructor(database, users, shops, photos) {
+  constructor(database, shops, photos) {
     this.database = database;
-    this.users = users;
     this.shops = shops;
     this.photos = photos;
   }
 
-  write(userId, form) {
+  create(userId, form) {
     return this.database.transaction(async (manager) => {
-      const author = await this.users.lock(manager, userId);
+      const author = await lockUser(manager, userId);
       const { shopId, serviceItemName } = await getReviewableVisit(manager, userId, form.visitId);
 
-      await this.shops.lock(manager, { id: shopId });
+      await lockShop(manager, shopId);
       const review = await manager.save(Review, { ...form, userId, shopId, serviceItemName });
-      return this.publish(manager, review, author);
+      return this.afterSave(manager, review, author);
     });
   }
 
-  edit(userId, id, changes) {
+  update(userId, id, changes) {
     return this.database.transaction(async (manager) => {
-      const author = await this.users.lock(manager, userId);
+      const author = await lockUser(manager, userId);
       const review = await manager.findOneBy(Review, { id, userId });
       if (!review) throw notFound();
 
-      await this.shops.lock(manager, { id: review.shopId });
+      await lockShop(manager, review.shopId);
       const edits = { ...changes, updatedAt: new Date() };
       const { affected } = await manager.update(Review, id, edits);
       // The operator may have removed it while we waited for the lock.
       if (affected === 0) throw notFound();
-      return this.publish(manager, { ...review, ...edits }, author);
+      return this.afterSave(manager, { ...review, ...edits }, author);
     });
   }
 
-  deleteOwn(userId, id) {
+  remove(userId, id) {
     return this.database.transaction(async (manager) => {
       const deleted = await this.deleteWhere(manager, { id, userId });
       if (deleted.length === 0) throw notFound();
@@ -60,20 +58,20 @@ export class ReviewsService {
     const ids = reviews.map((review) => review.id);
     const shopIds = reviews.map((review) => review.shopId);
 
-    await this.shops.lockAll(manager, { id: Any(shopIds) });
+    await lockShops(manager, shopIds);
     await manager.delete(Review, { id: Any(ids) });
     await this.photos.discard(manager, { holderId: Any(ids) });
-    await recomputeRatings(manager, shopIds);
+    await this.shops.recomputeRatings(manager, shopIds);
     return reviews;
   }
 
-  async publish(manager, review, author) {
+  async afterSave(manager, review, author) {
     await this.photos.attach(manager, {
       holderId: review.id,
       uploaderId: author.id,
       keys: review.photoKeys,
     });
-    await recomputeRatings(manager, [review.shopId]);
+    await this.shops.recomputeRatings(manager, [review.shopId]);
     return presentReview({ ...review, author }, author.id);
   }
 }

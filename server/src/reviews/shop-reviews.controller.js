@@ -1,7 +1,7 @@
 import { replySchema } from '@hanip/rules';
 import { Bind, Body, Controller, Dependencies, Get, Put } from '@nestjs/common';
 import { Allow } from '../common/access.js';
-import { CurrentUserId, Cursor, IdParam, OwnShop } from '../common/parameters.js';
+import { CurrentShop, CurrentUserId, Cursor, IdParam } from '../common/parameters.js';
 import { ShopReviewsService } from './shop-reviews.service.js';
 
 @Controller()
@@ -14,21 +14,21 @@ export class ShopReviewsController {
   @Get('shops/:id/reviews')
   @Allow('customer')
   @Bind(CurrentUserId(), IdParam('id'), Cursor())
-  listForCustomer(userId, shopId, cursor) {
-    return this.shopReviews.listForCustomer(userId, shopId, cursor);
+  findPageForCustomer(userId, shopId, cursor) {
+    return this.shopReviews.findPageForCustomer(userId, shopId, cursor);
   }
 
   @Get('owner/shops/:id/reviews')
   @Allow('owner')
-  @Bind(OwnShop(), Cursor())
-  listForOwner(ownShop, cursor) {
-    return this.shopReviews.listForOwner(ownShop, cursor);
+  @Bind(CurrentShop(), Cursor())
+  findPageForOwner(shop, cursor) {
+    return this.shopReviews.findPageForOwner(shop.id, cursor);
   }
 
   @Put('owner/shops/:id/reviews/:reviewId/reply')
   @Allow('owner')
-  @Bind(OwnShop(), IdParam('reviewId'), Body({ schema: replySchema }))
-  reply(ownShop, reviewId, { text }) {
-    return this.shopReviews.reply(ownShop, reviewId, text);
+  @Bind(CurrentShop(), IdParam('reviewId'), Body({ schema: replySchema }))
+  reply(shop, reviewId, { text }) {
+    return this.shopReviews.reply(shop.id, reviewId, text);
   }
 }

@@ -1,5 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { DataSource } from 'typeorm';
+import { getRepositoryToken } from '@nestjs/typeorm';
 import { notFound } from '../common/errors.js';
 import { readPage } from '../database/pages.js';
 import { ShopsService } from '../shops/shops.service.js';
@@ -12,43 +12,36 @@ const NOT_HIDDEN_BY_READER = `
 
 // A shop's reviews, as its customers read them and its owner answers them.
 @Injectable()
-@Dependencies(DataSource, ShopsService)
+@Dependencies(getRepositoryToken(Review), ShopsService)
 export class ShopReviewsService {
-  constructor(database, shops) {
-    this.database = database;
+  constructor(reviews, shops) {
+    this.reviews = reviews;
     this.shops = shops;
   }
 
-  async listForCustomer(readerId, shopId, cursor) {
-    await this.shops.getForCustomer(shopId);
-    const reviews = this.reviewsWhere({ shopId }).andWhere(NOT_HIDDEN_BY_READER, { readerId });
-    return readReviews(reviews, readerId, cursor);
+  async findPageForCustomer(readerId, shopId, cursor) {
+    await this.shops.findPublic(shopId);
+    const query = this.withAuthor({ shopId }).andWhere(NOT_HIDDEN_BY_READER, { readerId });
+    const present = (review) => presentReview(review, readerId);
+    return readPage(query, { newestBy: 'createdAt', cursor, present });
   }
 
-  async listForOwner(ownShop, cursor) {
-    const shop = await this.shops.get(ownShop);
-    return readReviews(this.reviewsWhere({ shopId: shop.id }), shop.ownerId, cursor);
+  findPageForOwner(shopId, cursor) {
+    const query = this.withAuthor({ shopId });
+    return readPage(query, { newestBy: 'createdAt', cursor, present: presentReview });
   }
 
-  async reply(ownShop, reviewId, text) {
-    const shop = await this.shops.get(ownShop);
-    const whichReview = { id: reviewId, shopId: shop.id };
-    await this.database.manager.update(Review, whichReview, { reply: text });
-
-    const review = await this.reviewsWhere(whichReview).getOne();
+  async reply(shopId, id, text) {
+    await this.reviews.update({ id, shopId }, { reply: text });
+    const review = await this.withAuthor({ id, shopId }).getOne();
     if (!review) throw notFound();
-    return presentReview(review, shop.ownerId);
+    return presentReview(review);
   }
 
-  reviewsWhere(where) {
-    return this.database
-      .createQueryBuilder(Review, 'review')
-      .innerJoinAndMapOne('review.author', 'User', 'author', 'author.id = review.userId')
+  withAuthor(where) {
+    return this.reviews
+      .createQueryBuilder('review')
+      .innerJoinAndSelect('review.author', 'author')
       .where(where);
   }
-}
-
-function readReviews(reviews, readerId, cursor) {
-  const present = (review) => presentReview(review, readerId);
-  return readPage(reviews, { newestBy: 'createdAt', cursor, present });
 }

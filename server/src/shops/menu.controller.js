@@ -10,7 +10,7 @@ import {
   Post,
 } from '@nestjs/common';
 import { Allow } from '../common/access.js';
-import { IdParam, OwnShop } from '../common/parameters.js';
+import { CurrentShop, IdParam } from '../common/parameters.js';
 import { MenuService } from './menu.service.js';
 
 @Controller('owner/shops/:id/menu')
@@ -22,21 +22,21 @@ export class MenuController {
   }
 
   @Post()
-  @Bind(OwnShop(), Body({ schema: newMenuItemSchema }))
-  add(ownShop, form) {
-    return this.menu.add(ownShop, form);
+  @Bind(CurrentShop(), Body({ schema: newMenuItemSchema }))
+  create(shop, form) {
+    return this.menu.create(shop.id, form);
   }
 
   @Patch(':itemId')
-  @Bind(OwnShop(), IdParam('itemId'), Body({ schema: menuItemChangesSchema }))
-  edit(ownShop, itemId, changes) {
-    return this.menu.edit(ownShop, itemId, changes);
+  @Bind(CurrentShop(), IdParam('itemId'), Body({ schema: menuItemChangesSchema }))
+  update(shop, itemId, changes) {
+    return this.menu.update(shop.id, itemId, changes);
   }
 
   @Delete(':itemId')
   @HttpCode(204)
-  @Bind(OwnShop(), IdParam('itemId'))
-  remove(ownShop, itemId) {
-    return this.menu.remove(ownShop, itemId);
+  @Bind(CurrentShop(), IdParam('itemId'))
+  remove(shop, itemId) {
+    return this.menu.remove(shop.id, itemId);
   }
 }

@@ -1,84 +1,82 @@
 import { MAX_MENU_ITEMS } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
+import { getRepositoryToken } from '@nestjs/typeorm';
 import { DataSource } from 'typeorm';
 import { AppError, limitReached, notFound } from '../common/errors.js';
 import { isForeignKeyViolation } from '../database/database-errors.js';
+import { lockShop } from '../database/locks.js';
 import { PhotosService } from '../media/photos.service.js';
-import { Offer } from '../offers/offer.entity.js';
+import { OffersService } from '../offers/offers.service.js';
 import { MenuItem } from './menu-item.entity.js';
 import { presentOwnMenuItem } from './present-shop.js';
-import { ShopsService } from './shops.service.js';
 
 @Injectable()
-@Dependencies(DataSource, ShopsService, PhotosService)
+@Dependencies(DataSource, getRepositoryToken(MenuItem), PhotosService, OffersService)
 export class MenuService {
-  constructor(database, shops, photos) {
+  constructor(database, items, photos, offers) {
     this.database = database;
-    this.shops = shops;
+    this.items = items;
     this.photos = photos;
+    this.offers = offers;
   }
 
-  list(shopId) {
-    return this.database.manager.find(MenuItem, {
-      where: { shopId },
-      order: { createdAt: 'ASC', id: 'ASC' },
-    });
+  findAll(shopId) {
+    return this.items.find({ where: { shopId }, order: { createdAt: 'ASC', id: 'ASC' } });
   }
 
-  async getItem(manager, shop, id) {
-    const item = await manager.findOneBy(MenuItem, { id, shopId: shop.id });
-    if (!item) throw notFound();
-    return item;
-  }
-
-  add(ownShop, form) {
+  create(shopId, form) {
     return this.database.transaction(async (manager) => {
-      const shop = await this.shops.lock(manager, ownShop);
+      const shop = await lockShop(manager, shopId);
       const { requestId } = form;
-      const earlier =
-        requestId && (await manager.findOneBy(MenuItem, { shopId: shop.id, requestId }));
-      if (earlier) return this.save(manager, shop, { ...earlier, ...form });
+      const earlier = requestId && (await manager.findOneBy(MenuItem, { shopId, requestId }));
+      if (earlier) return this.applyChanges(manager, shop, earlier, form);
 
-      const itemCount = await manager.countBy(MenuItem, { shopId: shop.id });
+      const itemCount = await manager.countBy(MenuItem, { shopId });
       if (itemCount >= MAX_MENU_ITEMS) throw limitReached(MAX_MENU_ITEMS, 'menu items');
-      return this.save(manager, shop, { ...form, shopId: shop.id });
+      return this.save(manager, shop, { ...form, shopId });
     });
   }
 
-  edit(ownShop, itemId, changes) {
+  update(shopId, id, changes) {
     return this.database.transaction(async (manager) => {
-      const shop = await this.shops.lock(manager, ownShop);
-      const item = await this.getItem(manager, shop, itemId);
-      return this.save(manager, shop, { ...item, ...changes });
+      const shop = await lockShop(manager, shopId);
+      return this.applyChanges(manager, shop, await findItem(manager, shopId, id), changes);
     });
   }
 
-  remove(ownShop, itemId) {
+  remove(shopId, id) {
     return this.database.transaction(async (manager) => {
-      const shop = await this.shops.lock(manager, ownShop);
-      const item = await this.getItem(manager, shop, itemId);
-      await setOfferPhoto(manager, { ...item, photoKey: null });
-      await manager.delete(MenuItem, item.id).catch((error) => {
+      await lockShop(manager, shopId);
+      const item = await findItem(manager, shopId, id);
+      if (item.photoKey) {
+        await this.offers.setItemPhoto(manager, item, null);
+        await this.photos.discard(manager, { holderId: id });
+      }
+      await manager.delete(MenuItem, id).catch((error) => {
         if (!isForeignKeyViolation(error)) throw error;
         throw new AppError('ITEM_IN_USE', 'The weekly quiet hours give this item away.');
       });
-      await this.photos.discard(manager, { holderId: item.id });
     });
+  }
+
+  async applyChanges(manager, shop, item, changes) {
+    const edited = { ...item, ...changes };
+    if (edited.photoKey !== item.photoKey) {
+      await this.offers.setItemPhoto(manager, item, edited.photoKey);
+    }
+    return this.save(manager, shop, edited);
   }
 
   async save(manager, shop, fields) {
     const item = await manager.save(MenuItem, fields);
     const keys = item.photoKey ? [item.photoKey] : [];
     await this.photos.attach(manager, { holderId: item.id, uploaderId: shop.ownerId, keys });
-    await setOfferPhoto(manager, item);
     return presentOwnMenuItem(item);
   }
 }
 
-function setOfferPhoto(manager, { id, shopId, photoKey }) {
-  return manager.update(
-    Offer,
-    { shopId, menuItemId: id, status: 'active' },
-    { itemPhotoKey: photoKey },
-  );
+async function findItem(manager, shopId, id) {
+  const item = await manager.findOneBy(MenuItem, { id, shopId });
+  if (!item) throw notFound();
+  return item;
 }

@@ -1,26 +1,25 @@
 import { formatQrPayload } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { DataSource } from 'typeorm';
-import { newQr } from './new-qr.js';
+import { getRepositoryToken } from '@nestjs/typeorm';
+import { randomSecret } from '../common/random.js';
 import { ShopQr } from './shop-qr.entity.js';
-import { ShopsService } from './shops.service.js';
 
 @Injectable()
-@Dependencies(DataSource, ShopsService)
+@Dependencies(getRepositoryToken(ShopQr))
 export class QrService {
-  constructor(database, shops) {
-    this.qrs = database.getRepository(ShopQr);
-    this.shops = shops;
+  constructor(qrs) {
+    this.qrs = qrs;
   }
 
-  async get(ownShop) {
-    const shop = await this.shops.get(ownShop);
-    return presentQr(await this.qrs.findOneBy({ shopId: shop.id }));
+  async findOne(shopId) {
+    return presentQr(await this.qrs.findOneBy({ shopId }));
   }
 
-  async rotate(ownShop) {
-    const shop = await this.shops.get(ownShop);
-    return presentQr(await this.qrs.save(newQr(shop)));
+  // Gives the shop a new code, in place of any that it had.
+  async rotate(shopId, manager = this.qrs.manager) {
+    const qr = { shopId, secret: randomSecret(16), rotatedAt: new Date() };
+    await manager.upsert(ShopQr, qr, ['shopId']);
+    return presentQr(qr);
   }
 }
 

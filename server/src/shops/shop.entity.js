@@ -1,5 +1,10 @@
 import { EntitySchema } from 'typeorm';
 
+// Finds the shops that a sign-in may call /owner/shops/:id for, and hears the live events of.
+export function whereManagedBy(signIn) {
+  return { ownerId: signIn.userId };
+}
+
 export const Shop = new EntitySchema({
   name: 'Shop',
   tableName: 'shops',

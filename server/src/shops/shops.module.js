@@ -1,17 +1,41 @@
 import { Module } from '@nestjs/common';
-import { AccountsModule } from '../accounts/accounts.module.js';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { Bookmark } from '../bookmarks/bookmark.entity.js';
+import { LiveModule } from '../live/live.module.js';
 import { MediaModule } from '../media/media.module.js';
+import { OffersModule } from '../offers/offers.module.js';
 import { RegionsModule } from '../regions/regions.module.js';
+import { Visit } from '../visits/visit.entity.js';
+import { ApprovalsService } from './approvals.service.js';
+import { MapService } from './map.service.js';
+import { MenuItem } from './menu-item.entity.js';
 import { MenuController } from './menu.controller.js';
 import { MenuService } from './menu.service.js';
-import { QrController } from './qr.controller.js';
+import { OwnerShopsController } from './owner-shops.controller.js';
+import { OwnerShopsService } from './owner-shops.service.js';
 import { QrService } from './qr.service.js';
+import { ShopQr } from './shop-qr.entity.js';
+import { Shop } from './shop.entity.js';
+import { ShopsController } from './shops.controller.js';
 import { ShopsService } from './shops.service.js';
 
 @Module({
-  imports: [AccountsModule, MediaModule, RegionsModule],
-  controllers: [MenuController, QrController],
-  providers: [MenuService, QrService, ShopsService],
-  exports: [MenuService, ShopsService],
+  imports: [
+    TypeOrmModule.forFeature([Bookmark, MenuItem, Shop, ShopQr, Visit]),
+    LiveModule,
+    MediaModule,
+    RegionsModule,
+    OffersModule,
+  ],
+  controllers: [MenuController, OwnerShopsController, ShopsController],
+  providers: [
+    ApprovalsService,
+    MapService,
+    MenuService,
+    OwnerShopsService,
+    QrService,
+    ShopsService,
+  ],
+  exports: [ShopsService],
 })
 export class ShopsModule {}

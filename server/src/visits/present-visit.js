@@ -1,30 +1,23 @@
 import { rewardExpiresAt, visitStatus } from '@hanip/rules';
 import { thumbUrl } from '../media/photo-urls.js';
+import { presentReviewContent } from '../reviews/present-review.js';
 
 function presentReward(visit) {
   const { id, serviceItemName, code, verifiedAt, redeemedAt, redeemedBy } = visit;
+  const status = visitStatus(visit);
   const expiresAt = rewardExpiresAt(visit);
-  return {
-    id,
-    serviceItemName,
-    code,
-    status: visitStatus(visit),
-    verifiedAt,
-    expiresAt,
-    redeemedAt,
-    redeemedBy,
-  };
+  return { id, serviceItemName, code, status, verifiedAt, expiresAt, redeemedAt, redeemedBy };
 }
 
 // A visit as its customer sees it.
-export function presentVisit(visit, shop, review = null) {
+export function presentVisit(visit) {
   return {
     ...presentReward(visit),
-    shopId: shop.id,
-    shopName: shop.name,
-    photoUrl: thumbUrl(shop.photoKeys[0]),
+    shopId: visit.shopId,
+    shopName: visit.shop.name,
+    photoUrl: thumbUrl(visit.shop.photoKeys[0]),
     priceKrw: visit.priceKrw,
-    review,
+    review: visit.review ? presentReviewContent(visit.review) : null,
     reviewRemoved: visit.reviewRemoved,
   };
 }

@@ -1,8 +1,8 @@
 import { SHOP_TIME_ZONE } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
-import { ShopsService } from '../shops/shops.service.js';
 
+// In SQL, so that every total comes from one pass over the shop's visits.
 // $1 is the shop, $2 the number of days up to and including today, and $3 the time zone.
 const RESULTS_SQL = `
   WITH period AS (
@@ -39,16 +39,14 @@ const RESULTS_SQL = `
   FROM hourly`;
 
 @Injectable()
-@Dependencies(DataSource, ShopsService)
+@Dependencies(DataSource)
 export class ResultsService {
-  constructor(database, shops) {
+  constructor(database) {
     this.database = database;
-    this.shops = shops;
   }
 
-  async get(ownShop, days) {
-    const shop = await this.shops.get(ownShop);
-    const [results] = await this.database.query(RESULTS_SQL, [shop.id, days, SHOP_TIME_ZONE]);
+  async summarise(shopId, days) {
+    const [results] = await this.database.query(RESULTS_SQL, [shopId, days, SHOP_TIME_ZONE]);
     return results;
   }
 }

@@ -1,4 +1,5 @@
-import { EntitySchema } from 'typeorm';
+import { REWARD_LIFETIME_MS, timeAfter } from '@hanip/rules';
+import { EntitySchema, LessThanOrEqual, MoreThan } from 'typeorm';
 
 export const Visit = new EntitySchema({
   name: 'Visit',
@@ -40,3 +41,24 @@ export const Visit = new EntitySchema({
     { name: 'visits_redeemed_by_check', expression: `redeemed_by IN ('customer', 'shop')` },
   ],
 });
+
+// The conditions below are visitStatus() and isReviewable() of rules/, for use in a query.
+
+export function whereRewardIsOpen() {
+  return { status: 'verified', verifiedAt: MoreThan(expiryCutoff()) };
+}
+
+export function whereRewardIsOverdue() {
+  return { status: 'verified', verifiedAt: LessThanOrEqual(expiryCutoff()) };
+}
+
+export function whereReviewable() {
+  return [
+    { reviewRemoved: false, status: 'redeemed' },
+    { reviewRemoved: false, ...whereRewardIsOpen() },
+  ];
+}
+
+function expiryCutoff() {
+  return timeAfter(new Date(), -REWARD_LIFETIME_MS);
+}

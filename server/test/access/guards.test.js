@@ -94,3 +94,19 @@ test("an owner can't reach another shop's item, visit or review through their ow
 
   expect(open).toEqual([]);
 });
+
+test.each(['signup/start', 'signup/verify', 'login', 'reset/start', 'reset/verify'])(
+  "/auth/%s can't ask for any role but customer or owner",
+  async (call) => {
+    const form = {
+      email: 'a@example.com',
+      password: 'long enough',
+      code: '123456',
+      displayName: 'A',
+    };
+
+    const reply = await guest.post(`/auth/${call}`, { ...form, role: 'operator' });
+
+    expect(reply).toBeRefused(400, 'INVALID', { fields: { role: expect.any(String) } });
+  },
+);

@@ -3,12 +3,12 @@ import { AccountsModule } from '../accounts/accounts.module.js';
 import { MediaModule } from '../media/media.module.js';
 import { ReviewsModule } from '../reviews/reviews.module.js';
 import { VisitsModule } from '../visits/visits.module.js';
-import { AccountDeletionController } from './account-deletion.controller.js';
 import { AccountDeletionService } from './account-deletion.service.js';
+import { MeController } from './me.controller.js';
 
 @Module({
   imports: [AccountsModule, MediaModule, VisitsModule, ReviewsModule],
-  controllers: [AccountDeletionController],
+  controllers: [MeController],
   providers: [AccountDeletionService],
 })
-export class AccountDeletionModule {}
+export class MeModule {}

@@ -2,7 +2,7 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { DataSource } from 'typeorm';
-import { AppError } from '../common/errors.js';
+import { AppError } from './errors.js';
 import { KeyedHasher } from './keyed-hasher.js';
 
 @Injectable()
@@ -34,34 +34,35 @@ export class RateLimitsService {
     });
   }
 
-  // Takes { limit: subject }, such as { codesPerIp: '203.0.113.7' }, and spends a point of each.
+  // Takes { limit: subject }, such as { codesPerIp: '203.0.113.7' }, and uses a point of each.
   // A refused call costs nothing, so one person's retries can't use up their IP address's points.
-  async spend(charges) {
-    const spent = {};
+  async consume(limits) {
+    const consumed = {};
     try {
-      for (const [limit, subject] of Object.entries(charges)) {
-        spent[limit] = subject;
+      for (const [limit, subject] of Object.entries(limits)) {
+        consumed[limit] = subject;
         await this.limiters[limit].consume(this.hasher.hash(limit, subject));
       }
     } catch (error) {
       if (!(error instanceof RateLimiterRes)) throw error;
-      await this.refund(spent);
+      await this.refund(consumed);
       throw new AppError('RATE_LIMITED', 'Too many tries. Wait a while and try again.', {
         retryAfterSeconds: Math.max(1, Math.ceil(error.msBeforeNext / SECOND_MS)),
       });
     }
   }
 
-  async refund(charges) {
-    for (const [limit, subject] of Object.entries(charges)) {
+  async refund(limits) {
+    for (const [limit, subject] of Object.entries(limits)) {
       await this.limiters[limit].reward(this.hasher.hash(limit, subject));
     }
   }
 
-  async forgive(limit, subject) {
+  async reset(limit, subject) {
     await this.limiters[limit].delete(this.hasher.hash(limit, subject));
   }
 
+  // The table is rate-limiter-flexible's, so it has no entity.
   async deleteExpired() {
     await this.database.query('DELETE FROM rate_limits WHERE expire < $1', [Date.now()]);
   }

@@ -36,7 +36,7 @@ export class Mailer {
     try {
       await this.transport.sendMail({ to: { address }, subject, text });
     } catch (error) {
-      // Not its message: a mail server's refusal repeats the recipient's address.
+      // The error's message isn't logged, because it may repeat the recipient's address.
       this.logger.error(`SMTP failed at ${error.command}: ${error.responseCode ?? error.code}`);
       throw unavailable("The code couldn't be sent.");
     }

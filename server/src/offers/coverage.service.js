@@ -1,26 +1,24 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Any, DataSource } from 'typeorm';
-import { OffersService } from '../offers/offers.service.js';
-import { Offer } from '../offers/offer.entity.js';
 import { RegionsService } from '../regions/regions.service.js';
-import { ShopAnnouncer } from './shop-announcer.js';
+import { Offer } from './offer.entity.js';
+import { OffersService } from './offers.service.js';
 
-// Changes where Hanip is available, and ends the offers that this leaves outside.
+// Imports, opens and closes regions, and ends the offers that are no longer in an open one.
 @Injectable()
-@Dependencies(DataSource, RegionsService, OffersService, ShopAnnouncer)
+@Dependencies(DataSource, RegionsService, OffersService)
 export class CoverageService {
-  constructor(database, regions, offers, announcer) {
+  constructor(database, regions, offers) {
     this.database = database;
     this.regions = regions;
     this.offers = offers;
-    this.announcer = announcer;
   }
 
   importRegions(regions) {
     return this.database.transaction(async (manager) => {
       const known = await this.regions.lockAll(manager);
       for (const region of regions) await this.regions.save(manager, region);
-      await this.endUnservedOffers(manager);
+      await this.endOffersOutsideOpenRegions(manager);
 
       const knownNames = new Set(known.map(({ name }) => name));
       const reshaped = regions.filter(({ name }) => knownNames.has(name)).length;
@@ -35,17 +33,17 @@ export class CoverageService {
   close(names) {
     return this.database.transaction(async (manager) => {
       const regions = await this.regions.setEnabled(manager, names, false);
-      await this.endUnservedOffers(manager);
+      await this.endOffersOutsideOpenRegions(manager);
       return regions;
     });
   }
 
-  async endUnservedOffers(manager) {
+  async endOffersOutsideOpenRegions(manager) {
     const activeOffers = await manager.findBy(Offer, { status: 'active' });
-    const unserved = await this.regions.filterUnserved(manager, activeOffers);
-    const shopIds = unserved.map((offer) => offer.shopId);
+    const outside = await this.regions.filterOutsideOpenRegions(manager, activeOffers);
+    const shopIds = outside.map((offer) => offer.shopId);
 
     await this.offers.endWhere(manager, { shopId: Any(shopIds) });
-    await this.announcer.queue(manager, shopIds);
+    await this.offers.queueAnnouncement(manager, shopIds);
   }
 }

@@ -1,3 +1,0 @@
-export function presentUser({ id, role, displayName, email, phone, notifyEnabled, createdAt }) {
-  return { id, role, displayName, email, phone, notifyEnabled, createdAt };
-}

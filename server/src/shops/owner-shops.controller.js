@@ -1,0 +1,53 @@
+import { newShopSchema, shopChangesSchema } from '@hanip/rules';
+import { Bind, Body, Controller, Dependencies, Get, HttpCode, Patch, Post } from '@nestjs/common';
+import { Allow } from '../common/access.js';
+import { CurrentShop, CurrentUserId } from '../common/parameters.js';
+import { OwnerShopsService } from './owner-shops.service.js';
+import { QrService } from './qr.service.js';
+
+@Controller('owner/shops')
+@Allow('owner')
+@Dependencies(OwnerShopsService, QrService)
+export class OwnerShopsController {
+  constructor(ownerShops, qr) {
+    this.ownerShops = ownerShops;
+    this.qr = qr;
+  }
+
+  @Get()
+  @Bind(CurrentUserId())
+  findAll(ownerId) {
+    return this.ownerShops.findAll(ownerId);
+  }
+
+  @Post()
+  @Bind(CurrentUserId(), Body({ schema: newShopSchema }))
+  create(ownerId, form) {
+    return this.ownerShops.create(ownerId, form);
+  }
+
+  @Get(':id')
+  @Bind(CurrentShop())
+  findOne(shop) {
+    return this.ownerShops.present(shop);
+  }
+
+  @Patch(':id')
+  @Bind(CurrentShop(), Body({ schema: shopChangesSchema }))
+  update(shop, changes) {
+    return this.ownerShops.update(shop.id, changes);
+  }
+
+  @Get(':id/qr')
+  @Bind(CurrentShop())
+  findQr(shop) {
+    return this.qr.findOne(shop.id);
+  }
+
+  @Post(':id/qr/rotate')
+  @HttpCode(200)
+  @Bind(CurrentShop())
+  rotateQr(shop) {
+    return this.qr.rotate(shop.id);
+  }
+}

@@ -1,0 +1,113 @@
+import { MAX_SHOPS_PER_OWNER } from '@hanip/rules';
+import { Dependencies, Injectable } from '@nestjs/common';
+import { getRepositoryToken } from '@nestjs/typeorm';
+import { DataSource } from 'typeorm';
+import { Bookmark } from '../bookmarks/bookmark.entity.js';
+import { limitReached } from '../common/errors.js';
+import { lockShop, lockUser } from '../database/locks.js';
+import { LiveGateway } from '../live/live.gateway.js';
+import { PhotosService } from '../media/photos.service.js';
+import { OffersService } from '../offers/offers.service.js';
+import { presentOffer } from '../offers/present-offer.js';
+import { RegionsService } from '../regions/regions.service.js';
+import { MenuService } from './menu.service.js';
+import { presentOwnMenuItem, presentShop } from './present-shop.js';
+import { QrService } from './qr.service.js';
+import { Shop } from './shop.entity.js';
+
+// Shops as their owners register, edit and see them.
+@Injectable()
+@Dependencies(
+  DataSource,
+  getRepositoryToken(Shop),
+  getRepositoryToken(Bookmark),
+  MenuService,
+  QrService,
+  PhotosService,
+  RegionsService,
+  OffersService,
+  LiveGateway,
+)
+export class OwnerShopsService {
+  constructor(database, shops, bookmarks, menu, qr, photos, regions, offers, live) {
+    this.database = database;
+    this.shops = shops;
+    this.bookmarks = bookmarks;
+    this.menu = menu;
+    this.qr = qr;
+    this.photos = photos;
+    this.regions = regions;
+    this.offers = offers;
+    this.live = live;
+  }
+
+  async findAll(ownerId) {
+    const shops = await this.shops.find({ where: { ownerId }, order: { createdAt: 'ASC' } });
+    return Promise.all(shops.map((shop) => this.present(shop)));
+  }
+
+  async create(ownerId, form) {
+    const { shop, isRepeat } = await this.database.transaction(async (manager) => {
+      await lockUser(manager, ownerId);
+      const shops = await manager.findBy(Shop, { ownerId });
+      const earlier = shops.find(({ requestId }) => requestId === form.requestId);
+      if (earlier) return { shop: earlier, isRepeat: true };
+      if (shops.length >= MAX_SHOPS_PER_OWNER) throw limitReached(MAX_SHOPS_PER_OWNER, 'shops');
+
+      const region = await this.regions.requireOpenAt(manager, form);
+      const created = await this.save(manager, { ...form, ownerId, regionId: region.id });
+      await this.qr.rotate(created.id, manager);
+      return { shop: created, isRepeat: false };
+    });
+
+    this.live.shopCreated(shop);
+    // The owner may have changed the form before sending it again after a lost reply.
+    return isRepeat ? this.update(shop.id, form) : this.present(shop);
+  }
+
+  async update(id, changes) {
+    const [before, after] = await this.database.transaction(async (manager) => {
+      const shop = await lockShop(manager, id);
+      const edited = { ...shop, ...changes };
+      const hasMoved = edited.lat !== shop.lat || edited.lng !== shop.lng;
+      const fields = hasMoved ? await this.move(manager, edited) : edited;
+      return [shop, await this.save(manager, fields)];
+    });
+
+    // If the shop moved, the maps that showed its pin are those around its old position.
+    this.live.offerChanged(before);
+    return this.present(after);
+  }
+
+  // The operator approved the old position, so the new one waits for approval too.
+  async move(manager, shop) {
+    const region = await this.regions.requireOpenAt(manager, shop);
+    await this.offers.endWhere(manager, { shopId: shop.id });
+    const status = shop.status === 'suspended' ? 'suspended' : 'pending';
+    return { ...shop, regionId: region.id, status };
+  }
+
+  async save(manager, fields) {
+    const shop = await manager.save(Shop, fields);
+    const keys = shop.photoKeys;
+    await this.photos.attach(manager, { holderId: shop.id, uploaderId: shop.ownerId, keys });
+    return shop;
+  }
+
+  async present(shop) {
+    const region = await this.regions.check(shop);
+    const menu = await this.menu.findAll(shop.id);
+    const offer = await this.offers.findActive(shop.id);
+    return {
+      ...presentShop(shop),
+      status: shop.status,
+      regionOpen: region.enabled,
+      photoKeys: shop.photoKeys,
+      requestId: shop.requestId,
+      menu: menu.map(presentOwnMenuItem),
+      session: presentOffer(offer),
+      lastSession: presentOffer(offer ?? (await this.offers.findLatest(shop.id))),
+      bookmarkCount: await this.bookmarks.countBy({ shopId: shop.id }),
+    };
+  }
+}
