@@ -29,6 +29,9 @@ import WriteReviewView from './views/WriteReviewView';
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
 
+// From iOS 26 a swipe anywhere goes back, also over a shop's photos. This keeps it to the edge.
+const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 function Tabs() {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
@@ -59,7 +62,7 @@ export default function Navigation({ onReady }) {
   return (
     <PositionProvider isEnabled={stage === 'ready'}>
       <NavigationContainer theme={navigationTheme} onReady={handleReady}>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenOptions={STACK_OPTIONS}>
           {stage === 'signedOut' && (
             <>
               <Stack.Screen name="SignIn" component={SignInView} />

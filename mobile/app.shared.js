@@ -15,6 +15,9 @@ const UNUSED_ANDROID_PERMISSIONS = [
   'android.permission.USE_FINGERPRINT',
 ];
 
+// Naver Map and Kakao Map. A phone says whether an app is installed only if the build names it.
+const MAP_APP_SCHEMES = ['nmap', 'kakaomap'];
+
 // The Expo config of every build. `assets` is the way to mobile/assets from the project's folder.
 function describeApp({ id, assets }) {
   const buildNumber = process.env.BUILD_NUMBER ?? '1';
@@ -27,12 +30,15 @@ function describeApp({ id, assets }) {
     orientation: 'portrait',
     userInterfaceStyle: 'light',
     icon: `${assets}/icon.png`,
-    locales: { en: { ios: systemTexts.en.ios }, ko: { ios: systemTexts.ko.ios } },
+    locales: {
+      en: { ios: systemTexts.en.ios },
+      ko: { ios: systemTexts.ko.ios, android: systemTexts.ko.android },
+    },
     ios: {
       bundleIdentifier: id,
       buildNumber,
       config: { usesNonExemptEncryption: false },
-      infoPlist: { ...systemTexts.en.ios },
+      infoPlist: { ...systemTexts.en.ios, LSApplicationQueriesSchemes: MAP_APP_SCHEMES },
     },
     android: {
       package: id,
@@ -46,6 +52,18 @@ function describeApp({ id, assets }) {
       },
     },
     plugins: [
+      [
+        'expo-build-properties',
+        {
+          // Built with Xcode 27, an app without the scene life cycle crashes at launch.
+          ios: { enableSceneSupport: true },
+          android: {
+            manifestQueries: {
+              intent: MAP_APP_SCHEMES.map((scheme) => ({ action: 'VIEW', data: { scheme } })),
+            },
+          },
+        },
+      ],
       ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
       ['expo-image-picker', { microphonePermission: false }],
       ['expo-localization', { supportedLocales: Object.keys(systemTexts) }],
@@ -54,7 +72,8 @@ function describeApp({ id, assets }) {
         {
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
+          // The library always links Core Motion, so the App Store wants a reason for it.
+          motionUsagePermission: systemTexts.en.ios.NSMotionUsageDescription,
         },
       ],
       ['expo-notifications', { icon: `${assets}/notification-icon.png`, color: ORANGE }],

@@ -60,6 +60,7 @@ describe('a build', () => {
       // Expo adds this for debug builds, with a build step that removes it from a release.
       'NSLocalNetworkUsageDescription',
       'NSLocationWhenInUseUsageDescription',
+      'NSMotionUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);
   });
@@ -84,6 +85,7 @@ describe('a build', () => {
   describe.each([
     'NSCameraUsageDescription',
     'NSLocationWhenInUseUsageDescription',
+    'NSMotionUsageDescription',
     'NSPhotoLibraryUsageDescription',
   ])('explains %s', (key) => {
     test('in English', () => {
