@@ -2,7 +2,7 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
@@ -18,9 +18,10 @@ SplashScreen.preventAutoHideAsync();
 
 export default function App({ apiUrl, device }) {
   const [services] = useState(() => createServices({ apiUrl, device }));
-  const { i18n, store, storePersistor, queryClient, persistOptions, session } = services;
+  const { i18n, store, storePersistor, queryClient, persistOptions, account } = services;
   const [areFontsLoaded, fontError] = useFonts(fontFiles);
   useDeviceEvents(services);
+  useEffect(() => account.keepRecovering(), [account]);
 
   // The splash screen stays up until the fonts are in and the last sign-in is restored.
   if (!areFontsLoaded && !fontError) return null;
@@ -33,7 +34,7 @@ export default function App({ apiUrl, device }) {
             <Provider store={store}>
               <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
                 <StatusBar style="dark" />
-                <PersistGate persistor={storePersistor} onBeforeLift={session.restore}>
+                <PersistGate persistor={storePersistor} onBeforeLift={account.restore}>
                   <Navigation onReady={SplashScreen.hide} />
                 </PersistGate>
                 <Toasts />

@@ -9,7 +9,7 @@ import { openPhotos } from './photos';
 import { connectPush } from './push';
 import { SafeAreaProvider } from './SafeAreaProvider';
 
-const TOKEN_KEY = 'dev.sessionToken';
+const TOKEN_KEY = 'dev.token';
 const ENDED_KEY = 'dev.endedTokens';
 
 const tokenStore = {

@@ -41,6 +41,10 @@ export function createFakePush({ devServices, network }) {
       return token;
     },
 
+    // It needs no permission, and puts nothing in the phone's tray.
+    async requestPermission() {},
+    async dismissAll() {},
+
     onReceive(handler) {
       receivers.add(handler);
       return () => receivers.delete(handler);

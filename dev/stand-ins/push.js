@@ -13,6 +13,7 @@ export function connectPush(devServices) {
   return {
     ...service,
     register: async () => (getControls().notifications === 'denied' ? null : service.register()),
+    dismissAll: async () => setControl('shownAlert', null),
   };
 }
 

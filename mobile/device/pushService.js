@@ -19,6 +19,9 @@ export const pushService = {
     return token.data;
   },
 
+  // Takes this app's alerts out of the phone's tray.
+  dismissAll: () => Notifications.dismissAllNotificationsAsync(),
+
   // The system shows nothing while the app is open, so showing the alert is up to the handler.
   onReceive(handler) {
     const subscription = Notifications.addNotificationReceivedListener((notification) => {

@@ -1,5 +1,6 @@
 import * as SecureStore from 'expo-secure-store';
 
+// Installed apps hold their tokens under these names.
 const TOKEN_KEY = 'sessionToken';
 const ENDED_TOKENS_KEY = 'endedTokens';
 

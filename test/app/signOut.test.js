@@ -1,11 +1,14 @@
 import { MINUTE_MS } from '@hanip/rules';
 import {
   GANGNAM,
+  answerQuestion,
   button,
   customer,
+  fillReview,
   goOffline,
   goOnline,
   launch,
+  launchAtReviewForm,
   launchAtSettings,
   launchAtTab,
   launchSignedIn,
@@ -21,6 +24,7 @@ import {
   restart,
   screen,
   signInAs,
+  signedInUser,
   traffic,
 } from './support';
 
@@ -33,6 +37,14 @@ describe('signing out', () => {
     expect(button('Sign in')).toBeOnTheScreen();
     expect(phone.token).toBeNull();
     expect(records.signIns.size).toBe(0);
+  });
+
+  test("clears the account's alerts from the tray", async () => {
+    await launchAtSettings();
+
+    await press('Sign out');
+
+    expect(phone.device.push.dismissAll).toHaveBeenCalledTimes(1);
   });
 
   test('does not wait for a slow server', async () => {
@@ -110,6 +122,30 @@ describe('signing out', () => {
     await press('Settings');
 
     expect(screen.getByText(/Fan$/)).toHaveTextContent('Waffle Fan');
+  });
+});
+
+describe('signing out with a draft', () => {
+  beforeEach(async () => {
+    records.addVisit(customer, records.addShop());
+    await launchAtReviewForm();
+    await fillReview();
+    await press('Back');
+    await press('Settings');
+    await press('Sign out');
+  });
+
+  test('leaves one warning waiting after a double tap', async () => {
+    await press('Sign out');
+
+    expect(phone.device.confirm).toHaveBeenCalledTimes(1);
+    expect(signedInUser()).toBe(customer);
+  });
+
+  test('can be called off', async () => {
+    await answerQuestion('Cancel');
+
+    expect(signedInUser()).toBe(customer);
   });
 });
 

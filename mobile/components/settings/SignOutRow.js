@@ -1,33 +1,28 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { useSignOut } from '../../api/accounts';
-import useDialog from '../modals/useDialog';
+import useErrorToast from '../../hooks/useErrorToast';
+import useServices from '../../hooks/useServices';
 import { selectHasDrafts } from '../../redux/slices/drafts.slice';
-import ConfirmDialog from '../modals/ConfirmDialog';
+import useConfirm from '../modals/useConfirm';
 import SettingsRow from './SettingsRow';
 
-// It asks first only when there are drafts to lose.
 export default function SignOutRow() {
   const { t } = useTranslation();
+  const { account } = useServices();
+  const confirm = useConfirm();
+  const showError = useErrorToast();
   const hasDrafts = useSelector(selectHasDrafts);
-  const signOut = useSignOut();
-  const warning = useDialog();
 
-  return (
-    <>
-      <SettingsRow
-        icon="logout"
-        title={t('settings.signOut')}
-        onPress={() => (hasDrafts ? warning.open() : signOut.mutate())}
-      />
-      {warning.isOpen && (
-        <ConfirmDialog
-          title={t('settings.signOutTitle')}
-          message={t('settings.signOutWarning')}
-          confirm={{ title: t('settings.signOutAnyway'), onPress: () => signOut.mutate() }}
-          onClose={warning.close}
-        />
-      )}
-    </>
-  );
+  async function signOut() {
+    const warning = {
+      title: t('settings.signOutTitle'),
+      message: t('settings.signOutWarning'),
+      confirmLabel: t('settings.signOutAnyway'),
+      destructive: true,
+    };
+    if (hasDrafts && !(await confirm(warning))) return;
+    await account.signOut().catch(showError);
+  }
+
+  return <SettingsRow icon="logout" title={t('settings.signOut')} onPress={signOut} />;
 }
