@@ -1,27 +1,24 @@
-import { AppError } from '@hanip/client';
-import { MINUTE_MS } from '@hanip/rules';
-import { useQuery } from '@tanstack/react-query';
-import useDevice from '../hooks/useDevice';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import useServices from '../hooks/useServices';
 import { keys } from './keys';
 
-// Registers this phone for alerts. Its data is 'registered', or 'refused' if the user said no.
-export function usePushRegistration(options) {
-  const { api } = useServices();
-  const { push, platform } = useDevice();
-
+// The phone's push token, or null while it refuses notifications. As a query, it is read again
+// whenever the app returns from the phone's settings.
+export function usePushToken() {
+  const { device } = useServices();
   return useQuery({
-    queryKey: keys.pushRegistration,
-    async queryFn() {
-      const token = await push.register().catch((cause) => {
-        throw new AppError('PUSH_UNAVAILABLE', { cause });
-      });
-      if (!token) return 'refused';
-      await api.put('/push-token', { token, platform });
-      return 'registered';
-    },
-    // A refusal is not tried again unasked, because Android would show its prompt again.
-    staleTime: (query) => (query.state.data === 'refused' ? Infinity : MINUTE_MS),
-    ...options,
+    queryKey: keys.pushToken,
+    queryFn: () => device.push.register(),
+    networkMode: 'always',
+    refetchOnReconnect: true,
+    retry: false,
+  });
+}
+
+export function useSavePushToken() {
+  const { api, device } = useServices();
+  return useMutation({
+    mutationFn: (token) => api.put('/push-token', { token, platform: device.platform }),
+    retry: 3,
   });
 }

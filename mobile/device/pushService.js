@@ -6,11 +6,19 @@ import { Platform } from 'react-native';
 import systemTexts from './systemTexts.json';
 
 export const pushService = {
-  // Gives the platform's own token, or null when the user refuses alerts.
-  async register() {
+  // Call it only when the user asks for alerts: Android takes a second refusal as final.
+  async requestPermission() {
     // Android asks for permission only once the app has a channel.
     if (Platform.OS === 'android') await createChannel();
-    if (!(await obtainPermission())) return null;
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
+  },
+
+  // Gives the platform's own token, or null while the phone refuses alerts. It never prompts.
+  async register() {
+    const { granted } = await Notifications.getPermissionsAsync();
+    if (!granted) return null;
+    if (Platform.OS === 'android') await createChannel();
 
     // With no network, the platform never answers.
     const token = await pTimeout(Notifications.getDevicePushTokenAsync(), {
@@ -53,12 +61,4 @@ function createChannel() {
     name: texts.alertChannel,
     importance: Notifications.AndroidImportance.HIGH,
   });
-}
-
-async function obtainPermission() {
-  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-  if (granted || !canAskAgain) return granted;
-
-  const answer = await Notifications.requestPermissionsAsync();
-  return answer.granted;
 }

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { usePushRegistration } from '../api/push';
 import AuthScreen from '../components/auth/AuthScreen';
 import NearbyPicture from '../components/auth/NearbyPicture';
 import Button from '../components/Button';
 import Explanation from '../components/Explanation';
 import Text from '../components/Text';
 import { useLocationPermission } from '../hooks/permissions';
+import useDevice from '../hooks/useDevice';
+import useErrorToast from '../hooks/useErrorToast';
 import { permissionsSeen } from '../redux/slices/session.slice';
 
 const HEIGHT_WITH_PICTURE = 800;
@@ -18,10 +19,11 @@ export default function PermissionsView() {
   const dispatch = useDispatch();
   const { height } = useWindowDimensions();
   const location = useLocationPermission();
-  const pushRegistration = usePushRegistration({ enabled: false, networkMode: 'always' });
+  const { push } = useDevice();
+  const showError = useErrorToast();
 
   async function askForAlerts() {
-    await pushRegistration.refetch();
+    await push.requestPermission().catch(showError);
     dispatch(permissionsSeen());
   }
 

@@ -63,6 +63,28 @@ describe("the phone's push token", () => {
     expect(registeredPushToken()).toMatchObject({ token: 'this-phone' });
   });
 
+  test("is registered on return from allowing notifications in the phone's settings", async () => {
+    phone.pushToken = null;
+    await launchSignedIn();
+    await leaveApp();
+    phone.pushToken = 'this-phone';
+
+    await returnToApp();
+
+    expect(registeredPushToken()).toMatchObject({ token: 'this-phone' });
+  });
+
+  test('is registered on the next return, if the server was down', async () => {
+    traffic.fail('PUT /push-token');
+    await launchSignedIn();
+    await leaveApp();
+    traffic.mend('PUT /push-token');
+
+    await returnToApp();
+
+    expect(registeredPushToken()).toMatchObject({ token: 'this-phone' });
+  });
+
   test('is registered once connected, after a launch offline', async () => {
     phone.isOnline = false;
     await launchSignedIn();
@@ -147,73 +169,5 @@ describe('a tap that started the app', () => {
     await press('Continue');
 
     expect(heading('Oven Door')).toBeOnTheScreen();
-  });
-});
-
-describe('the toggle in Settings', () => {
-  function toggle() {
-    return screen.getByRole('switch', { name: 'Bookmark alerts' });
-  }
-
-  test.each([true, false])('turns alerts from %s to the opposite', async (wasOn) => {
-    customer.notifyEnabled = wasOn;
-    await launchAtSettings();
-
-    await tap(screen.getByRole('switch', { checked: wasOn }));
-
-    expect(customer.notifyEnabled).toBe(!wasOn);
-    expect(screen.getByRole('switch', { checked: !wasOn })).toBeOnTheScreen();
-  });
-
-  test('rolls back when the change cannot be saved', async () => {
-    traffic.fail('PATCH /me');
-    await launchAtSettings();
-
-    await tap(toggle());
-
-    expect(toggle()).toBeChecked();
-    expect(screen.getByText(/^Hanip is unavailable/)).toBeOnTheScreen();
-  });
-
-  test('shows off when registration is refused', async () => {
-    phone.pushToken = null;
-
-    await launchAtSettings();
-
-    expect(toggle()).not.toBeChecked();
-  });
-
-  test("then leads to the phone's settings", async () => {
-    phone.pushToken = null;
-    await launchAtSettings();
-
-    await tap(toggle());
-    await press('Open settings');
-
-    expect(phone.device.links.openSettings).toHaveBeenCalledTimes(1);
-  });
-
-  test('shows on after notifications are allowed there', async () => {
-    phone.pushToken = null;
-    await launchAtSettings();
-    await tap(toggle());
-    await press('Open settings');
-    await leaveApp();
-    phone.pushToken = 'this-phone';
-
-    await returnToApp();
-
-    expect(toggle()).toBeChecked();
-    expect(registeredPushToken()).toMatchObject({ token: 'this-phone' });
-  });
-
-  test('stays off in a build without push, and says why', async () => {
-    phone.device.push.register.mockRejectedValue(new Error('No push in this build'));
-    await launchAtSettings();
-
-    await tap(toggle());
-
-    expect(toggle()).not.toBeChecked();
-    expect(screen.getByText("Alerts can't be set up on this phone right now.")).toBeOnTheScreen();
   });
 });

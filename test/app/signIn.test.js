@@ -206,17 +206,17 @@ describe('the permissions step', () => {
   test('explains before the phone asks anything', () => {
     expect(heading('Before you start')).toBeOnTheScreen();
     expect(phone.device.location.requestAccess).not.toHaveBeenCalled();
-    expect(phone.device.push.register).not.toHaveBeenCalled();
+    expect(phone.device.push.requestPermission).not.toHaveBeenCalled();
   });
 
   test('asks for notifications only once location has been answered', async () => {
     const answerLocation = leavePending(phone.device.location.requestAccess);
 
     await press('Continue');
-    expect(phone.device.push.register).not.toHaveBeenCalled();
+    expect(phone.device.push.requestPermission).not.toHaveBeenCalled();
 
     await answerLocation({ status: 'precise', canAskAgain: true });
-    expect(phone.device.push.register).toHaveBeenCalledTimes(1);
+    expect(phone.device.push.requestPermission).toHaveBeenCalledTimes(1);
   });
 
   test('leads to the map though both are refused', async () => {
@@ -235,6 +235,6 @@ describe('the permissions step', () => {
     await leaveApp();
     await returnToApp();
 
-    expect(phone.device.push.register).toHaveBeenCalledTimes(1);
+    expect(phone.device.push.requestPermission).toHaveBeenCalledTimes(1);
   });
 });

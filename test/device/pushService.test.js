@@ -22,8 +22,7 @@ beforeEach(() => {
   jest.resetAllMocks();
   phone.reset();
   getLocales.mockReturnValue([{ languageCode: 'en' }]);
-  getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
-  requestPermissionsAsync.mockResolvedValue({ granted: true });
+  getPermissionsAsync.mockResolvedValue({ granted: true, canAskAgain: true });
   getDevicePushTokenAsync.mockResolvedValue({ type: Platform.OS, data: 'phone-token' });
 });
 
@@ -32,15 +31,15 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
-describe('register', () => {
-  test('gives the token once the user allows alerts', async () => {
-    expect(await pushService.register()).toBe('phone-token');
+describe('requestPermission', () => {
+  beforeEach(() => {
+    getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
   });
 
-  test('gives null when the user refuses', async () => {
-    requestPermissionsAsync.mockResolvedValue({ granted: false });
+  test("shows the phone's prompt", async () => {
+    await pushService.requestPermission();
 
-    expect(await pushService.register()).toBeNull();
+    expect(requestPermissionsAsync).toHaveBeenCalledTimes(1);
   });
 
   test.each([
@@ -49,7 +48,7 @@ describe('register', () => {
   ])('does not ask a user who %s', async (_, permission) => {
     getPermissionsAsync.mockResolvedValue(permission);
 
-    await pushService.register();
+    await pushService.requestPermission();
 
     expect(requestPermissionsAsync).not.toHaveBeenCalled();
   });
@@ -63,9 +62,22 @@ describe('register', () => {
       return { granted: true };
     });
 
-    await pushService.register();
+    await pushService.requestPermission();
 
     expect(steps).toEqual(['channel', 'permission']);
+  });
+});
+
+describe('register', () => {
+  test('gives the token once the user allows alerts', async () => {
+    expect(await pushService.register()).toBe('phone-token');
+  });
+
+  test('gives null after a refusal, without asking again', async () => {
+    getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
+
+    expect(await pushService.register()).toBeNull();
+    expect(requestPermissionsAsync).not.toHaveBeenCalled();
   });
 
   test.each([

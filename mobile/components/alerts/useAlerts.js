@@ -1,8 +1,9 @@
+import { useIsOnline } from '@hanip/client';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { affectedBy, refresh } from '../../api/keys';
-import { usePushRegistration } from '../../api/push';
+import { usePushToken, useSavePushToken } from '../../api/push';
 import { showToast } from '../Toasts';
 import useDevice from '../../hooks/useDevice';
 import useOpenShop from '../shop/useOpenShop';
@@ -13,8 +14,14 @@ export default function useAlerts() {
   const { push } = useDevice();
   const queryClient = useQueryClient();
   const openShop = useOpenShop();
+  const isOnline = useIsOnline();
+  const { data: pushToken, dataUpdatedAt: readAt } = usePushToken();
+  const { mutate: savePushToken } = useSavePushToken();
 
-  usePushRegistration();
+  // The token is saved after every read, so a save that failed is made good on the next return.
+  useEffect(() => {
+    if (pushToken && isOnline) savePushToken(pushToken);
+  }, [pushToken, readAt, isOnline, savePushToken]);
 
   useEffect(() => push.onOpen(({ shopId }) => openShop(shopId)), [push, openShop]);
 

@@ -1,38 +1,71 @@
 import { useTranslation } from 'react-i18next';
-import useAlertsSetting from './useAlertsSetting';
-import useDialog from '../modals/useDialog';
-import ConfirmDialog from '../modals/ConfirmDialog';
+import { Switch, View } from 'react-native';
+import { useUpdateMe } from '../../api/accounts';
+import { usePushToken } from '../../api/push';
+import useDevice from '../../hooks/useDevice';
+import useErrorToast from '../../hooks/useErrorToast';
+import useLinks from '../../hooks/useLinks';
+import useConfirm from '../modals/useConfirm';
+import { colors } from '../themes';
+import { showToast } from '../Toasts';
 import SettingsRow from './SettingsRow';
-import Toggle from './Toggle';
 
+// Shows the customer's consent to alerts, unless the phone refuses them.
 export default function AlertsRow({ user }) {
   const { t } = useTranslation();
-  const refusal = useDialog();
-  const { isOn, setIsOn, openPhoneSettings } = useAlertsSetting(user, { onRefused: refusal.open });
+  const { push } = useDevice();
+  const { openSettings } = useLinks();
+  const confirm = useConfirm();
+  const showError = useErrorToast();
+  const updateMe = useUpdateMe();
+  const pushToken = usePushToken();
 
-  function leaveForSettings() {
-    refusal.close();
-    openPhoneSettings();
+  const { notifyEnabled } = updateMe.isPending ? updateMe.variables : user;
+  // A time-out is only a poor connection: the token that the server has still works.
+  const hasNoPush = pushToken.isLoadingError && pushToken.error.name !== 'TimeoutError';
+  const isOn = notifyEnabled && pushToken.data !== null && !hasNoPush;
+
+  async function toggle() {
+    try {
+      await updateMe.mutateAsync({ notifyEnabled: !isOn });
+      if (!isOn) await askPhoneForAlerts();
+    } catch (error) {
+      showError(error);
+    }
   }
 
+  async function askPhoneForAlerts() {
+    await push.requestPermission();
+    const { data: token, isError } = await pushToken.refetch();
+    if (token) return;
+    if (isError) return showToast(t('errors.PUSH_UNAVAILABLE'));
+
+    const wantsSettings = await confirm({
+      title: t('settings.alertsRefusedTitle'),
+      message: t('settings.alertsRefused'),
+      confirmLabel: t('common.openSettings'),
+    });
+    if (wantsSettings) openSettings();
+  }
+
+  // The whole row works as the switch too, and is the one that a screen reader finds.
   return (
-    <>
-      <SettingsRow
-        role="switch"
-        aria-checked={isOn}
-        icon="bell-outline"
-        title={t('settings.alerts')}
-        accessory={<Toggle isOn={isOn} />}
-        onPress={() => setIsOn(!isOn)}
-      />
-      {refusal.isOpen && (
-        <ConfirmDialog
-          title={t('settings.alertsRefusedTitle')}
-          message={t('settings.alertsRefused')}
-          confirm={{ title: t('common.openSettings'), onPress: leaveForSettings }}
-          onClose={refusal.close}
-        />
-      )}
-    </>
+    <SettingsRow
+      role="switch"
+      aria-checked={isOn}
+      icon="bell-outline"
+      title={t('settings.alerts')}
+      onPress={toggle}
+      accessory={
+        <View aria-hidden>
+          <Switch
+            value={isOn}
+            onValueChange={toggle}
+            trackColor={{ false: colors.outline, true: colors.orange }}
+            thumbColor={colors.white}
+          />
+        </View>
+      }
+    />
   );
 }

@@ -1,0 +1,114 @@
+import { Switch } from 'react-native';
+import {
+  answerQuestion,
+  customer,
+  fire,
+  launchAtSettings,
+  leaveApp,
+  phone,
+  records,
+  returnToApp,
+  screen,
+  tap,
+  traffic,
+} from './support';
+
+function toggle() {
+  return screen.getByRole('switch', { name: 'Bookmark alerts' });
+}
+
+test.each([true, false])('turns alerts from %s to the opposite', async (wasOn) => {
+  customer.notifyEnabled = wasOn;
+  await launchAtSettings();
+
+  await tap(screen.getByRole('switch', { checked: wasOn }));
+
+  expect(customer.notifyEnabled).toBe(!wasOn);
+  expect(screen.getByRole('switch', { checked: !wasOn })).toBeOnTheScreen();
+});
+
+test('rolls back when the change cannot be saved', async () => {
+  traffic.fail('PATCH /me');
+  await launchAtSettings();
+
+  await tap(toggle());
+
+  expect(toggle()).toBeChecked();
+  expect(screen.getByText(/^Hanip is unavailable/)).toBeOnTheScreen();
+});
+
+test('shows off when registration is refused', async () => {
+  phone.pushToken = null;
+
+  await launchAtSettings();
+
+  expect(toggle()).not.toBeChecked();
+});
+
+test("then leads to the phone's settings", async () => {
+  phone.pushToken = null;
+  await launchAtSettings();
+
+  await tap(toggle());
+  await answerQuestion('Open settings');
+
+  expect(phone.device.links.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('shows on after notifications are allowed there', async () => {
+  phone.pushToken = null;
+  await launchAtSettings();
+  await tap(toggle());
+  await answerQuestion('Open settings');
+  await leaveApp();
+  phone.pushToken = 'this-phone';
+
+  await returnToApp();
+
+  expect(toggle()).toBeChecked();
+  expect(records.signIns.get(phone.token).pushToken).toMatchObject({ token: 'this-phone' });
+});
+
+test('stays off in a build without push, and says why', async () => {
+  phone.device.push.register.mockRejectedValue(new Error('No push in this build'));
+  await launchAtSettings();
+
+  await tap(toggle());
+
+  expect(toggle()).not.toBeChecked();
+  expect(screen.getByText("Alerts can't be set up on this phone right now.")).toBeOnTheScreen();
+});
+
+test("follows a drag of the system's switch", async () => {
+  await launchAtSettings();
+
+  await fire(screen.UNSAFE_getByType(Switch), 'valueChange', false);
+
+  expect(customer.notifyEnabled).toBe(false);
+});
+
+test("brings up the phone's prompt only when it is turned on", async () => {
+  phone.pushToken = null;
+  await launchAtSettings();
+  expect(phone.device.push.requestPermission).not.toHaveBeenCalled();
+
+  await tap(toggle());
+
+  expect(phone.device.push.requestPermission).toHaveBeenCalledTimes(1);
+});
+
+test('stays on when the token cannot be saved', async () => {
+  traffic.fail('PUT /push-token');
+
+  await launchAtSettings();
+
+  expect(toggle()).toBeChecked();
+});
+
+test('stays on when the phone is slow to give its token', async () => {
+  phone.device.push.register.mockRejectedValue({ name: 'TimeoutError' });
+
+  await launchAtSettings();
+
+  expect(toggle()).toBeChecked();
+});
