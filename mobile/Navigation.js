@@ -3,7 +3,6 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { useCheckDeletion, useSendSignOuts } from './api/accounts';
 import TabBar from './components/layout/TabBar';
 import { navigationTheme } from './components/themes';
 import useLiveEvents from './config/useLiveEvents';
@@ -12,6 +11,7 @@ import { PositionProvider } from './components/location/usePosition';
 import { selectStage } from './redux/slices/session.slice';
 import BookmarksView from './views/BookmarksView';
 import CreateAccountView from './views/CreateAccountView';
+import DeleteAccountView from './views/DeleteAccountView';
 import HistoryView from './views/HistoryView';
 import MapView from './views/MapView';
 import MenuView from './views/MenuView';
@@ -51,8 +51,6 @@ function LiveUpdates() {
 export default function Navigation({ onReady }) {
   const stage = useSelector(selectStage);
   const [canNavigate, setCanNavigate] = useState(false);
-  useSendSignOuts();
-  useCheckDeletion();
 
   function handleReady() {
     setCanNavigate(true);
@@ -81,6 +79,7 @@ export default function Navigation({ onReady }) {
               <Stack.Screen name="WriteReview" component={WriteReviewView} />
               <Stack.Screen name="Settings" component={SettingsView} />
               <Stack.Screen name="Privacy" component={PrivacyView} />
+              <Stack.Screen name="DeleteAccount" component={DeleteAccountView} />
               <Stack.Group screenOptions={{ animation: 'fade', gestureEnabled: false }}>
                 <Stack.Screen name="VerifyVisit" component={VerifyVisitView} />
                 <Stack.Screen name="Reward" component={RewardView} />

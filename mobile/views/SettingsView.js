@@ -7,7 +7,6 @@ import Header from '../components/layout/Header';
 import Screen from '../components/layout/Screen';
 import ScrollingBody from '../components/layout/ScrollingBody';
 import AlertsRow from '../components/settings/AlertsRow';
-import DeleteAccountRow from '../components/settings/DeleteAccountRow';
 import Profile from '../components/settings/Profile';
 import SettingsRow from '../components/settings/SettingsRow';
 import SignOutRow from '../components/settings/SignOutRow';
@@ -45,7 +44,12 @@ export default function SettingsView({ navigation }) {
         </Card>
         <Card style={styles.group}>
           <SignOutRow />
-          <DeleteAccountRow />
+          <SettingsRow
+            icon="trash-can-outline"
+            title={t('settings.deleteAccount')}
+            color="bad"
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
         </Card>
         <Text centred size="caption" color="quiet" style={styles.version}>
           {t('settings.version', { version })}

@@ -13,6 +13,7 @@ import {
   press,
   quit,
   records,
+  releaseReplies,
   restart,
   screen,
   signedInUser,
@@ -29,6 +30,11 @@ async function draftOnPhone() {
   return { hasText: stored.includes(TEXT), pictures: [...phone.documents.values()] };
 }
 
+async function confirmDeletion() {
+  await press('I understand, and want to delete my account', 'checkbox');
+  await press('Delete');
+}
+
 beforeEach(async () => {
   records.addVisit(customer, records.addShop());
   await launchAtReviewForm();
@@ -40,15 +46,36 @@ beforeEach(async () => {
 });
 
 describe('deleting the account', () => {
-  test('can be called off', async () => {
-    await press('Cancel');
+  test('names the wait before signing up again', () => {
+    expect(screen.getByText(/only once 6 hours have passed since that visit/)).toBeOnTheScreen();
+  });
 
-    expect(screen.queryByText('Delete your account?')).toBeNull();
+  test('waits for the box to be ticked', async () => {
+    await press('Delete');
+
     expect(signedInUser()).toBe(customer);
   });
 
+  test('can be called off', async () => {
+    await press('Back');
+
+    expect(screen.queryByRole('checkbox')).toBeNull();
+    expect(signedInUser()).toBe(customer);
+  });
+
+  test('cannot be left while its request is on the way', async () => {
+    traffic.hold('GET /me');
+    await confirmDeletion();
+
+    await press('Back');
+    expect(button('Delete')).toBeBusy();
+
+    await releaseReplies();
+    expect(screen.getByText(DELETED)).toBeOnTheScreen();
+  });
+
   test('goes ahead once confirmed, and says so on the sign-in screen', async () => {
-    await press('Delete');
+    await confirmDeletion();
 
     expect(records.users).toEqual([]);
     expect(button('Sign in')).toBeOnTheScreen();
@@ -56,14 +83,14 @@ describe('deleting the account', () => {
   });
 
   test('takes its drafts off the phone, photos and all', async () => {
-    await press('Delete');
+    await confirmDeletion();
 
     expect(await draftOnPhone()).toEqual(NO_DRAFT);
   });
 
   test('says so though the socket is dropped before the reply comes', async () => {
     traffic.hold('DELETE /me');
-    await press('Delete');
+    await confirmDeletion();
 
     await happen(() => live.dismissAll());
 
@@ -73,7 +100,7 @@ describe('deleting the account', () => {
   test('is blocked offline', async () => {
     await goOffline();
 
-    await press('Delete');
+    await confirmDeletion();
 
     expect(screen.getByRole('alert')).toHaveTextContent("You're offline.");
   });
@@ -81,7 +108,7 @@ describe('deleting the account', () => {
   test('is not claimed when the sign-in had already ended', async () => {
     records.endSignInsOf(customer);
 
-    await press('Delete');
+    await confirmDeletion();
 
     expect(screen.getByText("You've been signed out. Please sign in again.")).toBeOnTheScreen();
   });
@@ -91,6 +118,20 @@ describe('a deletion whose reply is lost', () => {
   test('still says that the account is deleted', async () => {
     traffic.drop('DELETE /me');
 
+    await confirmDeletion();
+
+    expect(screen.getByText(DELETED)).toBeOnTheScreen();
+  });
+
+  test('counts as done when a second try meets a 401', async () => {
+    traffic.hold('GET /me');
+    traffic.fail('DELETE /me');
+    await confirmDeletion();
+    traffic.fail('GET /me');
+    await releaseReplies();
+    records.endSignInsOf(customer);
+    traffic.mend('GET /me');
+
     await press('Delete');
 
     expect(screen.getByText(DELETED)).toBeOnTheScreen();
@@ -99,14 +140,14 @@ describe('a deletion whose reply is lost', () => {
   test('still takes the drafts off the phone', async () => {
     traffic.drop('DELETE /me');
 
-    await press('Delete');
+    await confirmDeletion();
 
     expect(await draftOnPhone()).toEqual(NO_DRAFT);
   });
 
   test('takes them at the next launch, if the app was closed while it waited', async () => {
     traffic.hold('DELETE /me');
-    await press('Delete');
+    await confirmDeletion();
     await quit();
     expect(await draftOnPhone()).toEqual(WHOLE_DRAFT);
 
@@ -119,7 +160,7 @@ describe('a deletion whose reply is lost', () => {
 describe('a deletion that fails', () => {
   beforeEach(async () => {
     traffic.fail('DELETE /me');
-    await press('Delete');
+    await confirmDeletion();
   });
 
   test('leaves the user signed in, with the reason', () => {

@@ -1,4 +1,15 @@
-import { customer, fill, heading, launchAtSettings, press, screen, traffic } from './support';
+import { Modal } from 'react-native';
+import {
+  button,
+  customer,
+  fill,
+  fire,
+  heading,
+  launchAtSettings,
+  press,
+  screen,
+  traffic,
+} from './support';
 
 test('shows who is signed in', async () => {
   await launchAtSettings();
@@ -34,6 +45,18 @@ describe('changing the name', () => {
     await rename(' ');
 
     expect(screen.getByRole('alert')).toHaveTextContent('This is required.');
+  });
+
+  test.each([
+    ['Cancel', () => press('Cancel')],
+    ["Android's back button", () => fire(screen.UNSAFE_getByType(Modal), 'requestClose')],
+  ])('is not closed by %s while the name is being saved', async (_way, cancel) => {
+    traffic.hold('PATCH /me');
+    await rename('Waffle Fan');
+
+    await cancel();
+
+    expect(button('Save')).toBeBusy();
   });
 
   test('keeps what was typed when the save fails', async () => {

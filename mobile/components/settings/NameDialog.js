@@ -17,7 +17,7 @@ export default function NameDialog({ displayName, onClose }) {
   });
 
   return (
-    <Dialog title={t('settings.changeName')} onClose={onClose}>
+    <Dialog title={t('settings.changeName')} busy={updateMe.isPending} onClose={onClose}>
       <Form form={form} submit={submit}>
         <NameField autoFocus />
         <SubmitButton title={t('common.save')} />
