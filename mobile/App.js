@@ -7,6 +7,7 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
+import CrashBoundary from './components/layout/CrashBoundary';
 import { fontFiles } from './components/themes';
 import Toasts from './components/Toasts';
 import createServices from './config/services';
@@ -35,7 +36,9 @@ export default function App({ apiUrl, device }) {
               <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
                 <StatusBar style="dark" />
                 <PersistGate persistor={storePersistor} onBeforeLift={account.restore}>
-                  <Navigation onReady={SplashScreen.hide} />
+                  <CrashBoundary>
+                    <Navigation onReady={SplashScreen.hide} />
+                  </CrashBoundary>
                 </PersistGate>
                 <Toasts />
               </PersistQueryClientProvider>
