@@ -1,9 +1,7 @@
 // Query and mutation keys. Invalidating one also reaches every key that starts with it.
 export const keys = {
   me: ['me'],
-  signOuts: (userId) => ['signOuts', userId],
-  deletion: ['deletion'],
-  pushRegistration: ['pushRegistration'],
+  pushToken: ['pushToken'],
   lastMap: ['lastMap'],
   areas: ['areas'],
   area: (bbox, category) => ['areas', bbox, category],

@@ -7,9 +7,9 @@ import { selectBbox } from '../redux/slices/map.slice';
 
 // Follows the user's visits, and the offers in the map's area, while the app is in the foreground.
 export default function useLiveEvents() {
-  const { apiUrl, session } = useServices();
+  const { apiUrl, account } = useServices();
   const bbox = useSelector(selectBbox);
-  const socket = useSocket({ url: apiUrl, token: session.getToken(), enabled: useIsForeground() });
+  const socket = useSocket({ url: apiUrl, token: account.getToken(), enabled: useIsForeground() });
 
   useRefetchOnEvent(socket, 'offers:changed', affectedBy.offers);
   useRefetchOnEvent(socket, 'visits:changed', affectedBy.visits);

@@ -1,4 +1,5 @@
 import {
+  answerQuestion,
   choosePhotos,
   customer,
   fill,
@@ -122,15 +123,21 @@ describe('a draft', () => {
 
     await press('Sign out');
 
-    expect(screen.getByText(/^Review drafts you haven't submitted/)).toBeOnTheScreen();
+    expect(phone.question.message).toMatch(/^Review drafts you haven't submitted/);
     expect(signedInUser()).toBe(customer);
   });
 
+  async function signOutAnyway() {
+    await openSettings();
+    await press('Sign out');
+    await answerQuestion('Sign out anyway');
+  }
+
   test.each([
-    ['it is submitted', ['Submit review']],
-    ['its author signs out', ['Back', 'Settings', 'Sign out', 'Sign out anyway']],
-  ])('leaves the phone, photos and all, when %s', async (_case, buttonNames) => {
-    for (const name of buttonNames) await press(name);
+    ['it is submitted', () => press('Submit review')],
+    ['its author signs out', signOutAnyway],
+  ])('leaves the phone, photos and all, when %s', async (_case, act) => {
+    await act();
 
     expect(await ordinaryStorage()).not.toContain(TEXT);
     expect(phone.documents.size).toBe(0);
