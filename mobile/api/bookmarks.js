@@ -1,7 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useMutationState, useQuery, useQueryClient } from '@tanstack/react-query';
 import useErrorToast from '../hooks/useErrorToast';
 import useServices from '../hooks/useServices';
 import { keys, refresh } from './keys';
+import { OFFERS_REFETCH_MS } from './shops';
 
 // Changes still on their way are laid over the server's data. So a toggle answers at once, and
 // one that fails rolls back by itself.
@@ -20,9 +22,11 @@ export function useIsBookmarked(shop) {
 export function useBookmarks() {
   const { api } = useServices();
   const pending = usePendingChanges();
+  const isFocused = useIsFocused();
   return useQuery({
     queryKey: keys.bookmarks,
     queryFn: ({ signal }) => api.get('/bookmarks', { signal }),
+    refetchInterval: isFocused && OFFERS_REFETCH_MS,
     select: (shops) => shops.filter((shop) => pending.get(shop.id) !== false),
   });
 }

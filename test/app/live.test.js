@@ -5,6 +5,7 @@ import {
   launchAtReward,
   launchAtScanner,
   launchAtShop,
+  launchAtTab,
   launchSignedIn,
   leaveApp,
   live,
@@ -137,6 +138,39 @@ test('Reward turns to received when the staff mark it', async () => {
   await announce('visits:changed');
 
   expect(screen.getByText('Redeemed')).toBeOnTheScreen();
+});
+
+// The server announces only the offers in the map's area, so these tests announce nothing.
+describe('for a shop that the map has left behind', () => {
+  test('Shop Detail shows within 30 s that its offer has ended', async () => {
+    await launchAtShop(shop);
+    records.endOffer(shop);
+
+    await passTime(30 * SECOND_MS);
+
+    expect(screen.getByText('Not offering service now')).toBeOnTheScreen();
+  });
+
+  test('Bookmarks shows within 30 s that its offer has ended', async () => {
+    customer.bookmarks.add(shop);
+    await launchAtTab('Bookmarks');
+    expect(screen.getByTestId('bookmark-row')).toHaveTextContent(/offering now/i);
+    records.endOffer(shop);
+
+    await passTime(30 * SECOND_MS);
+
+    expect(screen.getByTestId('bookmark-row')).not.toHaveTextContent(/offering now/i);
+  });
+
+  test('Bookmarks does not refetch behind another tab', async () => {
+    await launchAtTab('Bookmarks');
+    await openTab('History');
+    traffic.forget();
+
+    await passTime(MINUTE_MS);
+
+    expect(traffic.to('GET /bookmarks')).toEqual([]);
+  });
 });
 
 describe('without the socket', () => {
