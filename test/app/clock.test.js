@@ -1,0 +1,56 @@
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@hanip/rules';
+import {
+  ago,
+  customer,
+  fromNow,
+  goOffline,
+  launchAtReward,
+  launchAtTab,
+  launchSignedIn,
+  passTime,
+  pins,
+  records,
+  screen,
+  server,
+} from './support';
+
+// The phone's own clock reads 2:30 PM.
+describe.each([
+  ['5 minutes fast', 5 * MINUTE_MS, /^Live 2:25:0\d PM$/],
+  ['2 hours fast', 2 * HOUR_MS, /^Live 12:30:0\d PM$/],
+  ['2 hours slow', -2 * HOUR_MS, /^Live 4:30:0\d PM$/],
+])('on a phone that is %s', (_clock, aheadMs, serverTime) => {
+  beforeEach(() => {
+    server.clockBehindMs = aheadMs;
+  });
+
+  test("a pin goes at its offer's end by the server's clock", async () => {
+    records.addOfferingShop({ offer: { endsAt: fromNow(10 * SECOND_MS) } });
+    await launchSignedIn();
+    await goOffline();
+
+    await passTime(8 * SECOND_MS);
+    expect(pins()).toHaveLength(1);
+
+    await passTime(4 * SECOND_MS);
+    expect(pins()).toEqual([]);
+  });
+
+  test("a fresh reward shows its code and the server's time", async () => {
+    records.addVisit(customer, records.addOfferingShop());
+
+    await launchAtReward();
+
+    expect(screen.getByLabelText(/^Staff code/)).toBeOnTheScreen();
+    expect(screen.getByText(serverTime)).toBeOnTheScreen();
+  });
+});
+
+test("a phone whose clock is on tomorrow still calls today's visit today's", async () => {
+  server.clockBehindMs = 12 * HOUR_MS;
+  records.addRedeemedVisit(customer, records.addOfferingShop(), { verifiedAt: ago(HOUR_MS) });
+
+  await launchAtTab('History');
+
+  expect(screen.getByText(/Today/)).toBeOnTheScreen();
+});
