@@ -1,3 +1,4 @@
+import { useResetOnReconnect } from '@hanip/client';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import Toast from 'react-native-toast-message';
@@ -11,11 +12,12 @@ const ACTING_MS = 8000;
 const NO_MOTION = { type: 'timing', duration: 0 };
 
 // An action is { title, onPress }. With `onAnyTap`, a tap on the message takes it too.
-export function showToast(message, action) {
+// `error` is the failure that the message reports, if any.
+export function showToast(message, action, error) {
   AccessibilityInfo.announceForAccessibility(message);
   Toast.show({
     text1: message,
-    props: { action },
+    props: { action, error },
     visibilityTime: action ? ACTING_MS : READING_MS,
   });
 }
@@ -24,7 +26,9 @@ export function hideToast() {
   Toast.hide();
 }
 
-function renderNotice({ isVisible, text1: message, props: { action } }) {
+function Notice({ isVisible, text1: message, props: { action, error } }) {
+  useResetOnReconnect({ error, reset: hideToast });
+
   // The library only slides a toast away, where a screen reader would still find it.
   if (!isVisible) return null;
 
@@ -54,7 +58,7 @@ export default function Toasts() {
   return (
     <Toast
       type="notice"
-      config={{ notice: renderNotice }}
+      config={{ notice: (toast) => <Notice {...toast} /> }}
       position="bottom"
       bottomOffset={clearance}
       animationConfig={isMotionReduced ? NO_MOTION : undefined}

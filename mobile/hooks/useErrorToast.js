@@ -4,5 +4,5 @@ import useErrorMessage from './useErrorMessage';
 // For failures that have no place of their own on the screen.
 export default function useErrorToast() {
   const messageFor = useErrorMessage();
-  return (error) => showToast(messageFor(error));
+  return (error) => showToast(messageFor(error), null, error);
 }
