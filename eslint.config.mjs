@@ -6,6 +6,18 @@ import globals from 'globals';
 const PRODUCTS = ['mobile', 'server/src', 'web'];
 const TOOLING = ['dev', 'test', 'bench', 'server/test'];
 
+// Files in `target` may not import from `from`.
+const FORBIDDEN_IMPORTS = [
+  ...[...PRODUCTS, 'client', 'rules'].map((target) => ({
+    target,
+    from: [...PRODUCTS, ...TOOLING].filter((folder) => folder !== target),
+  })),
+  { target: ['rules', 'server/src'], from: 'client' },
+  { target: 'web/shared', from: 'web', except: ['./shared'] },
+  { target: 'mobile/components', from: 'mobile/views' },
+  { target: 'mobile/api', from: ['mobile/views', 'mobile/components'] },
+];
+
 const NATIVE_MODULES = [
   '@react-native-community/netinfo',
   'expo-camera',
@@ -36,13 +48,7 @@ export default defineConfig([
       'import/no-named-as-default-member': 'off',
       'import/no-restricted-paths': [
         'error',
-        {
-          basePath: import.meta.dirname,
-          zones: [...PRODUCTS, 'rules'].map((target) => ({
-            target,
-            from: [...PRODUCTS, ...TOOLING].filter((folder) => folder !== target),
-          })),
-        },
+        { basePath: import.meta.dirname, zones: FORBIDDEN_IMPORTS },
       ],
       'no-nested-ternary': 'error',
       'prefer-const': 'error',
