@@ -8,7 +8,7 @@ import { navigationTheme } from './components/themes';
 import useLiveEvents from './config/useLiveEvents';
 import useAlerts from './components/alerts/useAlerts';
 import { PositionProvider } from './components/location/usePosition';
-import { selectStage } from './redux/slices/session.slice';
+import { selectStage } from './redux/slices/account.slice';
 import BookmarksView from './views/BookmarksView';
 import CreateAccountView from './views/CreateAccountView';
 import DeleteAccountView from './views/DeleteAccountView';

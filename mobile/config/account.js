@@ -11,7 +11,7 @@ import {
   selectUserId,
   signedIn,
   signedOut,
-} from '../redux/slices/session.slice';
+} from '../redux/slices/account.slice';
 import { discardAllDrafts } from '../redux/slices/drafts.slice';
 
 const RECOVER_EVERY_MS = 30 * SECOND_MS;

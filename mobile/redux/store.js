@@ -1,16 +1,27 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
-import { FLUSH, PERSIST, REHYDRATE, persistReducer } from 'redux-persist';
+import { FLUSH, PERSIST, REHYDRATE, createMigrate, persistReducer } from 'redux-persist';
+import { accountSlice } from './slices/account.slice';
 import { draftsSlice } from './slices/drafts.slice';
 import { mapSlice } from './slices/map.slice';
-import { sessionSlice } from './slices/session.slice';
+
+// Each takes what the version before it stored.
+const MIGRATIONS = {
+  2: ({ session, ...stored }) => ({ ...stored, account: session }),
+};
 
 // With a timeout, a slow read would start the app empty and then overwrite the saved drafts.
-const PERSISTENCE = { key: 'hanip', version: 1, storage: AsyncStorage, timeout: 0 };
+const PERSISTENCE = {
+  key: 'hanip',
+  version: 2,
+  migrate: createMigrate(MIGRATIONS),
+  storage: AsyncStorage,
+  timeout: 0,
+};
 
 export default function createStore(device) {
   return configureStore({
-    reducer: persistReducer(PERSISTENCE, combineSlices(sessionSlice, mapSlice, draftsSlice)),
+    reducer: persistReducer(PERSISTENCE, combineSlices(accountSlice, mapSlice, draftsSlice)),
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: device },

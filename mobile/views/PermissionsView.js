@@ -9,7 +9,7 @@ import Text from '../components/Text';
 import { useLocationPermission } from '../hooks/permissions';
 import useDevice from '../hooks/useDevice';
 import useErrorToast from '../hooks/useErrorToast';
-import { permissionsSeen } from '../redux/slices/session.slice';
+import { permissionsSeen } from '../redux/slices/account.slice';
 
 const HEIGHT_WITH_PICTURE = 800;
 

@@ -1,7 +1,7 @@
 import { useDispatch, useSelector } from 'react-redux';
 import useDevice from '../../hooks/useDevice';
 import { draftChanged, selectDraft } from '../../redux/slices/drafts.slice';
-import { selectUserId } from '../../redux/slices/session.slice';
+import { selectUserId } from '../../redux/slices/account.slice';
 
 function valuesOf(review) {
   if (!review) return { stars: null, text: '', photos: [] };

@@ -1,6 +1,6 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import useDialog from '../modals/useDialog';
 import Avatar from '../Avatar';
 import IconButton from '../IconButton';
 import Row from '../layout/Row';
@@ -9,7 +9,7 @@ import Text from '../Text';
 
 export default function Profile({ user }) {
   const { t } = useTranslation();
-  const dialog = useDialog();
+  const [isRenaming, setIsRenaming] = useState(false);
 
   return (
     <>
@@ -28,11 +28,13 @@ export default function Profile({ user }) {
           label={t('settings.changeName')}
           color="quiet"
           fill="white"
-          onPress={dialog.open}
+          onPress={() => setIsRenaming(true)}
           style={styles.edit}
         />
       </Row>
-      {dialog.isOpen && <NameDialog displayName={user.displayName} onClose={dialog.close} />}
+      {isRenaming && (
+        <NameDialog displayName={user.displayName} onClose={() => setIsRenaming(false)} />
+      )}
     </>
   );
 }

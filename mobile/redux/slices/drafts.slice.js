@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { selectUserId } from './session.slice';
+import { selectUserId } from './account.slice';
 
 // Review drafts, by author and then by visit. A draft is { stars, text, photos }, where a photo is
 // { name } while it is a file on this phone, or { key, thumbUrl } if the review already has it.

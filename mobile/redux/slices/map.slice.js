@@ -1,7 +1,7 @@
 import { DEFAULT_CENTRE, formatBbox } from '@hanip/rules';
 import { createSlice } from '@reduxjs/toolkit';
 import { boxOf, regionAround } from '../../config/mapRegions';
-import { signedOut } from './session.slice';
+import { signedOut } from './account.slice';
 
 const DEFAULT_REGION = regionAround(DEFAULT_CENTRE);
 const initialState = { lastRegion: null };

@@ -1,6 +1,6 @@
 import App from '@hanip/mobile/App';
 import createStore from '@hanip/mobile/redux/store';
-import { permissionsSeen, signedIn } from '@hanip/mobile/redux/slices/session.slice';
+import { permissionsSeen, signedIn } from '@hanip/mobile/redux/slices/account.slice';
 import { SECOND_MS } from '@hanip/rules';
 import { render, screen } from '@testing-library/react-native';
 import { persistStore } from 'redux-persist';
