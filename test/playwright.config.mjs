@@ -1,9 +1,10 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './e2e/support/find-chromium.js';
 
 export default defineConfig({
   fullyParallel: true,
-  workers: 2,
+  workers: Math.min(4, availableParallelism()),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 180_000,
@@ -13,7 +14,11 @@ export default defineConfig({
     locale: 'en-US',
     timezoneId: 'Asia/Seoul',
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: ['--disable-background-networking'] },
+    launchOptions: {
+      executablePath: findChromium(),
+      // Without --disable-gpu, a machine that has none spends its time emulating one.
+      args: ['--disable-background-networking', '--disable-gpu'],
+    },
   },
   projects: [
     { name: 'export', testDir: 'e2e/app/support', testMatch: 'export.setup.js', timeout: 900_000 },

@@ -1,6 +1,14 @@
 import which from 'which';
 
-const USUAL_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
+// The headless shell comes first, since it opens a page with half the work of the whole browser.
+const USUAL_NAMES = [
+  'chromium-headless-shell',
+  'chrome-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  'chrome',
+];
 
 export function findChromium() {
   const names = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : USUAL_NAMES;
