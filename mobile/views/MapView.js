@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Screen from '../components/layout/Screen';
 import CategoryBar from '../components/map/CategoryBar';
 import LocateButton from '../components/map/LocateButton';
@@ -9,17 +10,20 @@ import RegionBanner from '../components/map/RegionBanner';
 import ShopMap from '../components/map/ShopMap';
 import ShopSheet from '../components/map/ShopSheet';
 import StaleBanner from '../components/states/StaleBanner';
-import { GUTTER } from '../components/themes';
+import { GUTTER, HEADER_HEIGHT } from '../components/themes';
 import useMapCamera from '../components/map/useMapCamera';
-import useMapPadding from '../components/map/useMapPadding';
 import useOfferingShops from '../components/map/useOfferingShops';
+
+const SHEET_SHARE = 0.42;
 
 export default function MapView() {
   const mapRef = useRef(null);
   const camera = useMapCamera(mapRef);
-  const padding = useMapPadding();
+  const top = useSafeAreaInsets().top + HEADER_HEIGHT;
+  const bottom = Math.round(useWindowDimensions().height * SHEET_SHARE);
+  const padding = { top, bottom, left: 0, right: 0 };
   const [category, setCategory] = useState(null);
-  const { query, shops, isCapped } = useOfferingShops(category);
+  const { query, centre, shops, isCapped } = useOfferingShops(category);
   const hasSomethingToShow = shops.length > 0 || query.data !== undefined;
 
   return (
@@ -29,11 +33,12 @@ export default function MapView() {
       <LocateButton above={padding.bottom} onLocate={camera.centreOn} />
       <View style={styles.banners}>
         {hasSomethingToShow && <StaleBanner query={query} />}
-        <RegionBanner onGoTo={camera.centreOn} />
-        <LocationBanner openedOnLastRegion={camera.openedOnLastRegion} />
+        <RegionBanner centre={centre} onGoTo={camera.centreOn} />
+        <LocationBanner openedOnLastViewport={camera.openedOnLastViewport} />
       </View>
       <ShopSheet
         shops={shops}
+        centre={centre}
         isCapped={isCapped}
         empty={
           <NoShops query={query} isFiltered={category !== null} sheetHeight={padding.bottom} />

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useLocationPermission } from '../../hooks/permissions';
 import Banner from '../states/Banner';
 
-export default function LocationBanner({ openedOnLastRegion }) {
+export default function LocationBanner({ openedOnLastViewport }) {
   const { t } = useTranslation();
   const location = useLocationPermission();
   if (!location.isKnown || location.granted) return null;
@@ -17,7 +17,7 @@ export default function LocationBanner({ openedOnLastRegion }) {
   return (
     <Banner
       icon="map-marker-off-outline"
-      message={openedOnLastRegion ? t('map.locationOffLastArea') : t('map.locationOffDefaultArea')}
+      message={openedOnLastViewport ? t('map.locationOffLastArea') : t('map.locationOffDefaultArea')}
       action={location.status === 'undetermined' ? allow : settings}
     />
   );

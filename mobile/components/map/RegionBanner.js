@@ -1,12 +1,11 @@
 import { DEFAULT_CENTRE } from '@hanip/rules';
 import { useTranslation } from 'react-i18next';
 import { useIsRegionClosed } from '../../api/map';
-import useMapCentre from './useMapCentre';
 import Banner from '../states/Banner';
 
-export default function RegionBanner({ onGoTo }) {
+export default function RegionBanner({ centre, onGoTo }) {
   const { t } = useTranslation();
-  const isClosed = useIsRegionClosed(useMapCentre());
+  const isClosed = useIsRegionClosed(centre);
   if (!isClosed) return null;
 
   return (

@@ -22,7 +22,7 @@ export default function ShopMap({ ref, camera, shops, padding }) {
         ref={ref}
         initialRegion={camera.initialRegion}
         onMapReady={camera.handleReady}
-        onRegionChangeComplete={camera.handleRegionChange}
+        onRegionChangeComplete={camera.handleMove}
         showsUserLocation={location.granted}
         mapPadding={padding}
         style={StyleSheet.absoluteFill}

@@ -1,7 +1,6 @@
 import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { metresBetween } from '@hanip/rules';
 import { StyleSheet, View } from 'react-native';
-import useMapCentre from './useMapCentre';
 import useOpenShop from '../shop/useOpenShop';
 import usePosition from '../location/usePosition';
 import useTabBarLayout from '../layout/useTabBarLayout';
@@ -21,9 +20,8 @@ function Background({ style }) {
   return <View style={[style, styles.background]} />;
 }
 
-export default function ShopSheet({ shops, isCapped, empty, top, restingHeight }) {
+export default function ShopSheet({ shops, centre, isCapped, empty, top, restingHeight }) {
   const position = usePosition();
-  const centre = useMapCentre();
   const openShop = useOpenShop();
   const { clearance } = useTabBarLayout();
 

@@ -2,8 +2,8 @@ import { MAP_DEBOUNCE_MS } from '@hanip/rules';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useDispatch, useStore } from 'react-redux';
 import { useDebouncedCallback } from 'use-debounce';
-import { regionAround } from '../../config/mapRegions';
-import { regionViewed, selectHasLastRegion, selectRegion } from '../../redux/slices/map.slice';
+import { viewportAround } from '../../config/viewports';
+import { viewportChanged, selectHasLastViewport, selectViewport } from '../../redux/slices/map.slice';
 import usePosition from '../location/usePosition';
 
 // Opens the map where it was left, moves it to the user once, and stores where it comes to rest.
@@ -15,19 +15,19 @@ export default function useMapCamera(mapRef) {
   const [isMapReady, setIsMapReady] = useState(false);
   const mayCentre = useRef(true);
 
-  const handleRegionChange = useDebouncedCallback(
-    (region) => dispatch(regionViewed(region)),
+  const handleMove = useDebouncedCallback(
+    (viewport) => dispatch(viewportChanged(viewport)),
     MAP_DEBOUNCE_MS,
   );
 
   const centreOn = useCallback(
     (point) => {
-      const region = regionAround(point);
+      const viewport = viewportAround(point);
       // The map does not always report a move. When it does, its report replaces this one.
-      handleRegionChange(region);
-      mapRef.current.animateToRegion(region);
+      handleMove(viewport);
+      mapRef.current.animateToRegion(viewport);
     },
-    [mapRef, handleRegionChange],
+    [mapRef, handleMove],
   );
 
   useEffect(() => {
@@ -42,11 +42,11 @@ export default function useMapCamera(mapRef) {
   }
 
   return {
-    initialRegion: selectRegion(stateAtOpening),
-    openedOnLastRegion: selectHasLastRegion(stateAtOpening),
+    initialRegion: selectViewport(stateAtOpening),
+    openedOnLastViewport: selectHasLastViewport(stateAtOpening),
     centreOn,
     handleReady: () => setIsMapReady(true),
-    handleRegionChange,
+    handleMove,
     handleTouch,
   };
 }

@@ -1,25 +1,25 @@
 import { DEFAULT_CENTRE, formatBbox } from '@hanip/rules';
 import { createSlice } from '@reduxjs/toolkit';
-import { boxOf, regionAround } from '../../config/mapRegions';
+import { boxOf, viewportAround } from '../../config/viewports';
 import { signedOut } from './account.slice';
 
-const DEFAULT_REGION = regionAround(DEFAULT_CENTRE);
-const initialState = { lastRegion: null };
+const DEFAULT_VIEWPORT = viewportAround(DEFAULT_CENTRE);
+const initialState = { lastViewport: null };
 
 export const mapSlice = createSlice({
   name: 'map',
   initialState,
   reducers: {
-    regionViewed(map, { payload: region }) {
-      map.lastRegion = region;
+    viewportChanged(map, { payload: viewport }) {
+      map.lastViewport = viewport;
     },
   },
   // Where someone last looked is often where they live, so the next account must not see it.
   extraReducers: (builder) => builder.addCase(signedOut, () => initialState),
 });
 
-export const { regionViewed } = mapSlice.actions;
+export const { viewportChanged } = mapSlice.actions;
 
-export const selectHasLastRegion = (state) => state.map.lastRegion !== null;
-export const selectRegion = (state) => state.map.lastRegion ?? DEFAULT_REGION;
-export const selectBbox = (state) => formatBbox(boxOf(selectRegion(state)));
+export const selectHasLastViewport = (state) => state.map.lastViewport !== null;
+export const selectViewport = (state) => state.map.lastViewport ?? DEFAULT_VIEWPORT;
+export const selectBbox = (state) => formatBbox(boxOf(selectViewport(state)));

@@ -1,11 +1,11 @@
-// A region is how the map view describes an area: its centre, and its span in degrees.
+// A viewport is how the map view describes an area: its centre, and its span in degrees.
 const WALKING_SPAN = 0.009;
 
 function clamp(degrees, limit) {
   return Math.max(-limit, Math.min(limit, degrees));
 }
 
-export function regionAround({ lat, lng }) {
+export function viewportAround({ lat, lng }) {
   return {
     latitude: lat,
     longitude: lng,
@@ -15,7 +15,7 @@ export function regionAround({ lat, lng }) {
 }
 
 export function boxOf({ latitude, longitude, latitudeDelta, longitudeDelta }) {
-  // Android gives a negative span for a region that crosses the date line.
+  // Android gives a negative span for a viewport that crosses the date line.
   const width = longitudeDelta < 0 ? longitudeDelta + 360 : longitudeDelta;
   return {
     west: clamp(longitude - width / 2, 180),
