@@ -20,7 +20,7 @@ export function Map(props) {
 
 // Android draws a marker's children into a picture, and tracking redraws it again and again. So it
 // stops after layout, and a marker whose children change needs a new key.
-export function Marker({ coordinate, size, anchor, onPress, accessibilityLabel, children }) {
+export function Marker({ size, anchor, children, ...props }) {
   const [isLaidOut, setIsLaidOut] = useState(false);
 
   // Apple's map ignores the anchor, and takes an offset from the marker's middle instead.
@@ -28,12 +28,10 @@ export function Marker({ coordinate, size, anchor, onPress, accessibilityLabel, 
 
   return (
     <MapMarker
-      coordinate={coordinate}
       anchor={anchor}
       centerOffset={centerOffset}
       tracksViewChanges={!isLaidOut}
-      accessibilityLabel={accessibilityLabel}
-      onPress={onPress}
+      {...props}
     >
       <View collapsable={false} style={size} onLayout={() => setIsLaidOut(true)}>
         {children}

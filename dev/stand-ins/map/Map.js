@@ -2,7 +2,7 @@ import { Map as PigeonMap } from 'pigeon-maps';
 import { useImperativeHandle, useState } from 'react';
 import { View } from 'react-native';
 import { MarkerLayer, UserDot } from './Marker';
-import { frameOf, regionOf, viewOf } from './regions';
+import { frameOf, viewportOf, cameraOf } from './viewports';
 import { streetTile } from './streets';
 
 export function Map({ style, ...props }) {
@@ -31,21 +31,23 @@ function MeasuredMap({
   children,
 }) {
   const frame = frameOf(size, mapPadding);
-  const [view, setView] = useState(() => viewOf(initialRegion, frame));
+  const [camera, setCamera] = useState(() => cameraOf(initialRegion, frame));
 
-  useImperativeHandle(ref, () => ({ animateToRegion: (region) => setView(viewOf(region, frame)) }));
+  useImperativeHandle(ref, () => ({
+    animateToRegion: (viewport) => setCamera(cameraOf(viewport, frame)),
+  }));
 
   function settle({ center, zoom, initial }) {
     if (initial) onMapReady?.();
-    else setView({ center, zoom });
+    else setCamera({ center, zoom });
     // The bench starts its clock at this mark.
     performance.mark('map-stopped');
-    onRegionChangeComplete(regionOf({ center, zoom }, frame));
+    onRegionChangeComplete(viewportOf({ center, zoom }, frame));
   }
 
   return (
     <PigeonMap
-      {...view}
+      {...camera}
       width={size.width}
       height={size.height}
       provider={streetTile}

@@ -10,7 +10,15 @@ export function MarkerLayer({ latLngToPixel, children }) {
   return <Projection value={{ latLngToPixel }}>{children}</Projection>;
 }
 
-export function Marker({ coordinate, size, anchor, onPress, accessibilityLabel, children }) {
+export function Marker({
+  coordinate,
+  size,
+  anchor,
+  zIndex,
+  onPress,
+  accessibilityLabel,
+  children,
+}) {
   const [x, y] = use(Projection).latLngToPixel([coordinate.latitude, coordinate.longitude]);
   const corner = { left: x - size.width * anchor.x, top: y - size.height * anchor.y };
 
@@ -21,7 +29,7 @@ export function Marker({ coordinate, size, anchor, onPress, accessibilityLabel, 
         aria-label={accessibilityLabel}
         testID="pin"
         onPress={onPress}
-        style={[styles.marker, size, corner]}
+        style={[styles.marker, size, corner, { zIndex }]}
       >
         {children}
       </Pressable>

@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 import { useLocationPermission } from '../../hooks/permissions';
 import usePosition from '../location/usePosition';
 import IconButton from '../IconButton';
-import { GUTTER, shadows } from '../themes';
+import { shadows } from '../themes';
 import { showToast } from '../Toasts';
 
-export default function LocateButton({ above, onLocate }) {
+export default function LocateButton({ onLocate }) {
   const { t } = useTranslation();
   const position = usePosition();
   const location = useLocationPermission();
@@ -24,11 +24,11 @@ export default function LocateButton({ above, onLocate }) {
       label={t('map.locate')}
       fill="white"
       onPress={locate}
-      style={[styles.button, { bottom: above + GUTTER }]}
+      style={styles.button}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  button: { position: 'absolute', right: GUTTER, boxShadow: shadows.floating },
+  button: { boxShadow: shadows.floating },
 });

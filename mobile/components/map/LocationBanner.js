@@ -17,7 +17,9 @@ export default function LocationBanner({ openedOnLastViewport }) {
   return (
     <Banner
       icon="map-marker-off-outline"
-      message={openedOnLastViewport ? t('map.locationOffLastArea') : t('map.locationOffDefaultArea')}
+      message={
+        openedOnLastViewport ? t('map.locationOffLastArea') : t('map.locationOffDefaultArea')
+      }
       action={location.status === 'undetermined' ? allow : settings}
     />
   );

@@ -5,6 +5,8 @@ import useFormat from '../../hooks/useFormat';
 import Icon from '../Icon';
 import Row from '../layout/Row';
 import Photo from '../Photo';
+import OfferBadge, { FEW_LEFT } from '../shop/OfferBadge';
+import StruckPrice from '../shop/StruckPrice';
 import Text from '../Text';
 import { categoryIcons, radii } from '../themes';
 import Touchable from '../Touchable';
@@ -24,13 +26,13 @@ function ShopRow({ shop, metres, onOpen }) {
     hasDistance && format.distance(metres),
     isWalkable && t('map.walk', { minutes }),
     t('offer.until', { time: format.time(shop.endsAt) }),
-    shop.remaining && t('offer.left', { remaining: shop.remaining }),
+    shop.remaining > FEW_LEFT && t('offer.left', { remaining: shop.remaining }),
   );
 
   return (
     <Touchable testID="shop-row" onPress={() => onOpen(shop.id)} style={styles.row}>
       <Photo
-        path={shop.photoUrl}
+        path={shop.itemPhotoUrl ?? shop.photoUrl}
         fallbackIcon={categoryIcons[shop.category]}
         style={styles.photo}
       />
@@ -41,15 +43,21 @@ function ShopRow({ shop, metres, onOpen }) {
           </Text>
           <RatingTag shop={shop} />
         </Row>
-        <Text bold size="small" color="link" numberOfLines={2}>
-          {t('offer.free', { item: shop.serviceItemName })}
-        </Text>
-        <Row gap={2} style={styles.facts}>
-          {isWalkable && <Icon name="walk" size={15} color="quiet" />}
-          <Text size="caption" color="quiet" style={styles.wide}>
-            {facts}
+        <View style={styles.line}>
+          <Text bold size="small" color="link" numberOfLines={2} style={styles.shrinking}>
+            {t('offer.free', { item: shop.serviceItemName })}
           </Text>
-        </Row>
+          <StruckPrice priceKrw={shop.priceKrw} size="caption" />
+        </View>
+        <View style={styles.line}>
+          <OfferBadge offer={shop} />
+          <Row gap={2} style={styles.facts}>
+            {isWalkable && <Icon name="walk" size={15} color="quiet" />}
+            <Text size="caption" color="quiet" style={styles.shrinking}>
+              {facts}
+            </Text>
+          </Row>
+        </View>
       </View>
     </Touchable>
   );
@@ -61,6 +69,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 8 },
   photo: { width: 72, height: 72, borderRadius: radii.photo },
   words: { flex: 1, gap: 2 },
-  facts: { alignItems: 'flex-start' },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 5, rowGap: 2 },
+  facts: { flexShrink: 1, alignItems: 'flex-start' },
+  shrinking: { flexShrink: 1 },
   wide: { flex: 1 },
 });

@@ -1,52 +1,82 @@
-import { MAP_DEBOUNCE_MS } from '@hanip/rules';
+import { useIsForeground } from '@hanip/client';
+import { DEFAULT_CENTRE, MAP_DEBOUNCE_MS } from '@hanip/rules';
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { useDispatch, useStore } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { useDebouncedCallback } from 'use-debounce';
-import { viewportAround } from '../../config/viewports';
-import { viewportChanged, selectHasLastViewport, selectViewport } from '../../redux/slices/map.slice';
+import { isInView, viewportAround, withPositiveSpan } from '../../config/viewports';
+import useDevice from '../../hooks/useDevice';
+import { selectLastViewport, viewportChanged } from '../../redux/slices/map.slice';
 import usePosition from '../location/usePosition';
 
-// Opens the map where it was left, moves it to the user once, and stores where it comes to rest.
-export default function useMapCamera(mapRef) {
+// Opens the map where it was left, and moves it to the user. `viewport` is where the map last
+// stopped, and `settledViewport` where it has stayed for long enough to fetch its shops.
+export default function useMapCamera(mapRef, aspectRatio) {
   const dispatch = useDispatch();
-  const store = useStore();
+  const { platform } = useDevice();
   const position = usePosition();
-  const [stateAtOpening] = useState(store.getState);
-  const [isMapReady, setIsMapReady] = useState(false);
-  const mayCentre = useRef(true);
+  const isForeground = useIsForeground();
+  const lastViewport = useSelector(selectLastViewport);
+  const [openedOnLastViewport] = useState(lastViewport !== null);
+  const [defaultViewport] = useState(() => viewportAround(DEFAULT_CENTRE, aspectRatio));
+  const settledViewport = lastViewport ?? defaultViewport;
+  const [viewport, setViewport] = useState(settledViewport);
 
-  const handleMove = useDebouncedCallback(
-    (viewport) => dispatch(viewportChanged(viewport)),
-    MAP_DEBOUNCE_MS,
+  // Covered by another screen, Android's map leaks its renderer and can drop every later marker
+  // (react-native-maps#5178).
+  const isMapMounted = useIsFocused() || platform !== 'android';
+  const [isMapReady, setIsMapReady] = useState(false);
+  if (isMapReady && !isMapMounted) setIsMapReady(false);
+
+  const awaitsFirstPosition = useRef(true);
+  const wasInViewOnLeaving = useRef(false);
+
+  const settle = useDebouncedCallback((area) => dispatch(viewportChanged(area)), MAP_DEBOUNCE_MS);
+
+  const handleMove = useCallback(
+    (reported) => {
+      const area = withPositiveSpan(reported);
+      setViewport(area);
+      settle(area);
+    },
+    [settle],
   );
+
+  // A position that comes late must not pull the map from where the user has put it.
+  const stopFollowing = useCallback(() => {
+    awaitsFirstPosition.current = false;
+    wasInViewOnLeaving.current = false;
+  }, []);
 
   const centreOn = useCallback(
     (point) => {
-      const viewport = viewportAround(point);
+      const area = viewportAround(point, aspectRatio);
+      stopFollowing();
       // The map does not always report a move. When it does, its report replaces this one.
-      handleMove(viewport);
-      mapRef.current.animateToRegion(viewport);
+      handleMove(area);
+      mapRef.current.animateToRegion(area);
     },
-    [mapRef, handleMove],
+    [mapRef, aspectRatio, handleMove, stopFollowing],
   );
 
   useEffect(() => {
-    if (!isMapReady || !position || !mayCentre.current) return;
-    mayCentre.current = false;
-    centreOn(position);
-  }, [isMapReady, position, centreOn]);
+    if (!isForeground && position) wasInViewOnLeaving.current = isInView(position, viewport);
+  }, [isForeground, position, viewport]);
 
-  // A position that comes late must not pull the map from under the user's finger.
-  function handleTouch() {
-    mayCentre.current = false;
-  }
+  useEffect(() => {
+    if (!isMapReady || !position) return;
+    const hasTravelled = wasInViewOnLeaving.current && !isInView(position, viewport);
+    if (awaitsFirstPosition.current || hasTravelled) centreOn(position);
+  }, [isMapReady, position, viewport, centreOn]);
 
   return {
-    initialRegion: selectViewport(stateAtOpening),
-    openedOnLastViewport: selectHasLastViewport(stateAtOpening),
+    viewport,
+    settledViewport,
+    openedOnLastViewport,
+    isMapMounted,
     centreOn,
     handleReady: () => setIsMapReady(true),
     handleMove,
-    handleTouch,
+    handleTouch: stopFollowing,
   };
 }

@@ -20,6 +20,5 @@ export const mapSlice = createSlice({
 
 export const { viewportChanged } = mapSlice.actions;
 
-export const selectHasLastViewport = (state) => state.map.lastViewport !== null;
-export const selectViewport = (state) => state.map.lastViewport ?? DEFAULT_VIEWPORT;
-export const selectBbox = (state) => formatBbox(boxOf(selectViewport(state)));
+export const selectLastViewport = (state) => state.map.lastViewport;
+export const selectBbox = (state) => formatBbox(boxOf(state.map.lastViewport ?? DEFAULT_VIEWPORT));

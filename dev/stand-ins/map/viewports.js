@@ -1,7 +1,7 @@
 import { TILE_SIZE } from './streets';
 
-// react-native-maps speaks of a region: the centre and spans of the map inside its padding.
-// pigeon-maps speaks of a view: the centre and zoom of the whole map. `frame` relates the two.
+// react-native-maps takes a viewport: the centre and spans of the map inside its padding.
+// pigeon-maps takes a camera: the centre and zoom of the whole map. `frame` relates the two.
 export function frameOf({ width, height }, { top = 0, right = 0, bottom = 0, left = 0 } = {}) {
   return {
     width: width - left - right,
@@ -11,7 +11,7 @@ export function frameOf({ width, height }, { top = 0, right = 0, bottom = 0, lef
   };
 }
 
-export function viewOf({ latitude, longitude, latitudeDelta, longitudeDelta }, frame) {
+export function cameraOf({ latitude, longitude, latitudeDelta, longitudeDelta }, frame) {
   const widest = degreesPerPixel(0, latitude);
   const zoom = Math.log2(
     Math.min(
@@ -26,7 +26,7 @@ export function viewOf({ latitude, longitude, latitudeDelta, longitudeDelta }, f
   };
 }
 
-export function regionOf({ center: [lat, lng], zoom }, frame) {
+export function viewportOf({ center: [lat, lng], zoom }, frame) {
   const pixel = degreesPerPixel(zoom, lat);
   return {
     latitude: lat + frame.shiftNorth * pixel.lat,
