@@ -1,7 +1,7 @@
 import { DEFAULT_CENTRE } from '@hanip/rules';
 import { signIn } from './accounts.mjs';
 import { NEIGHBOURS, TEST_CUSTOMER, TEST_OWNER } from './data/people.mjs';
-import { NEARBY_SHOP, SHOPS } from './data/shops.mjs';
+import { CROWDED_BLOCK, NEARBY_SHOP, SHOPS } from './data/shops.mjs';
 import { addCustomerHistory, addShopHistory } from './history.mjs';
 import { renewOffers } from './offers.mjs';
 import { openRegionAround } from './regions.mjs';
@@ -9,20 +9,25 @@ import { backdateReviews } from './reviews.mjs';
 import { seedOnce } from './seed-once.mjs';
 import { approveShops, placeShop, registerShop } from './shops.mjs';
 
+// A demo gains a new part at its next start. The names are stored, so never change one.
+const PARTS = [
+  { name: 'neighbourhood', seed: seedNeighbourhood },
+  { name: 'crowded block', seed: seedCrowdedBlock },
+];
+
 // Throughout this folder, `demo` is { settings, database }.
 export async function prepareDemo(demo, { shopAt, reset }) {
-  await seedOnce(demo, { reset }, () => seed(demo));
+  await seedOnce(demo, { reset }, PARTS);
 
   // This restores a test login that was deleted or given another password.
   await Promise.all([signIn(demo, TEST_CUSTOMER), signIn(demo, TEST_OWNER)]);
 
   const nearbyShop = shopAt && (await placeShop(demo, NEARBY_SHOP, shopAt));
-  await renewOffers(demo, [...SHOPS, NEARBY_SHOP]);
+  await renewOffers(demo, [...SHOPS, ...CROWDED_BLOCK, NEARBY_SHOP]);
   return { nearbyShop };
 }
 
-async function seed(demo) {
-  console.log(`Seeding the demo with ${SHOPS.length} shops. Later starts skip this.`);
+async function seedNeighbourhood(demo) {
   const [customer, neighbours] = await Promise.all([
     signIn(demo, TEST_CUSTOMER),
     Promise.all(NEIGHBOURS.map((neighbour) => signIn(demo, neighbour))),
@@ -36,5 +41,15 @@ async function seed(demo) {
 
   for (const shop of shops) await addShopHistory(demo, shop, neighbours);
   await addCustomerHistory(demo, customer, shops);
-  await backdateReviews(demo);
+  await backdateReviews(demo, shops);
+}
+
+async function seedCrowdedBlock(demo) {
+  const shops = [];
+  for (const plan of CROWDED_BLOCK) shops.push(await registerShop(demo, plan));
+  await approveShops(demo, shops);
+
+  const regulars = await Promise.all(NEIGHBOURS.slice(0, 10).map((person) => signIn(demo, person)));
+  for (const shop of shops) await addShopHistory(demo, shop, regulars);
+  await backdateReviews(demo, shops);
 }

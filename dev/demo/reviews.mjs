@@ -13,9 +13,11 @@ export async function writeReview(shop, visit, { stars, text, photos = 0, reply 
   await shop.owner.api.put(`/owner/shops/${shop.id}/reviews/${review.id}/reply`, { text: reply });
 }
 
-export function backdateReviews({ database }) {
-  return database.query(`
-    UPDATE reviews
-    SET created_at = verified_at + interval '1 hour', updated_at = verified_at + interval '1 hour'
-    FROM visits WHERE visits.id = reviews.visit_id`);
+export function backdateReviews({ database }, shops) {
+  return database.query(
+    `UPDATE reviews
+     SET created_at = verified_at + interval '1 hour', updated_at = verified_at + interval '1 hour'
+     FROM visits WHERE visits.id = reviews.visit_id AND reviews.shop_id = ANY($1)`,
+    [shops.map(({ id }) => id)],
+  );
 }

@@ -1,7 +1,7 @@
 import { rm } from 'node:fs/promises';
 import { SetupError } from '../runner/setup-error.mjs';
 
-// The table demo_seed marks a database as the demo's, and gets its one row when the seed is whole.
+// The table demo_seed marks a database as the demo's, and has a row for each finished part.
 
 // The test logins are public, so they must never enter a database that real people use.
 export async function refuseRealData(database) {
@@ -13,16 +13,40 @@ export async function refuseRealData(database) {
   }
 }
 
-export async function seedOnce({ settings, database }, { reset }, seed) {
+// `parts` are { name, seed }, in order. The first starts from an empty database. The others may meet
+// one that is in use, so each must add only its own rows, and be safe to repeat after a Ctrl-C.
+export async function seedOnce(demo, { reset }, parts) {
+  const { settings, database } = demo;
+  const finished = await readFinishedParts(database);
+  const isFresh = reset || finished.length === 0;
+
+  if (isFresh) {
+    await database.query('TRUNCATE demo_seed, users CASCADE');
+    await rm(settings.server.MEDIA_DIR, { recursive: true, force: true });
+  }
+
+  for (const { name, seed } of parts.filter((part) => isFresh || !finished.includes(part.name))) {
+    console.log(`Seeding the demo's ${name}. Later starts skip this.`);
+    try {
+      await seed(demo);
+    } catch (error) {
+      if (isFresh) throw error;
+      // The user may have closed the region, for one. The demo that they have should still start.
+      console.warn(`The ${name} must wait for another start. ${error.message}`);
+      return;
+    }
+    await database.query('INSERT INTO demo_seed (finished_at, part) VALUES (now(), $1)', [name]);
+  }
+}
+
+async function readFinishedParts(database) {
   await database.query('CREATE TABLE IF NOT EXISTS demo_seed (finished_at timestamptz NOT NULL)');
-  if (!reset && (await hasRows(database, 'demo_seed'))) return;
-
-  // Whatever a seed that was cut short left behind goes first.
-  await database.query('TRUNCATE demo_seed, users CASCADE');
-  await rm(settings.server.MEDIA_DIR, { recursive: true, force: true });
-
-  await seed();
-  await database.query('INSERT INTO demo_seed VALUES (now())');
+  // Version 1.0 seeded only the neighbourhood, and its row has no name.
+  await database.query(
+    "ALTER TABLE demo_seed ADD IF NOT EXISTS part text NOT NULL DEFAULT 'neighbourhood'",
+  );
+  const rows = await database.query('SELECT part FROM demo_seed');
+  return rows.map(({ part }) => part);
 }
 
 async function hasTable(database, table) {

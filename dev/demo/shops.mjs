@@ -7,6 +7,7 @@ import { openRegionAround } from './regions.mjs';
 const PHOTOS_PER_SHOP = 3;
 
 // A plan is a shop as data/shops.mjs describes it. Gives the shop, with its plan and its owner.
+// A registration that was cut short is taken up where it stopped.
 export async function registerShop(demo, plan) {
   const owner = await signIn(demo, ownerOf(plan));
   const [photoKeys, menuPhotoKeys] = await Promise.all([
@@ -16,11 +17,12 @@ export async function registerShop(demo, plan) {
 
   const { name, category, addressText, lat, lng } = plan;
   const form = { name, category, addressText, lat, lng, photoKeys };
-  const shop = await owner.api.post('/owner/shops', form);
+  const shop = (await shopNamed(owner, name)) ?? (await owner.api.post('/owner/shops', form));
 
-  const menu = [];
-  for (const [index, item] of plan.menu.entries()) {
-    const itemForm = { name: item.name, priceKrw: item.priceKrw, photoKey: menuPhotoKeys[index] };
+  const menu = [...shop.menu];
+  for (const item of plan.menu.slice(menu.length)) {
+    const photoKey = menuPhotoKeys[menu.length];
+    const itemForm = { name: item.name, priceKrw: item.priceKrw, photoKey };
     menu.push(await owner.api.post(`/owner/shops/${shop.id}/menu`, itemForm));
   }
 
@@ -34,9 +36,13 @@ export async function registerShop(demo, plan) {
 // Gives nothing for a shop that was never registered, or has been renamed since.
 export async function findShop(demo, plan) {
   const owner = await signIn(demo, ownerOf(plan));
-  const shops = await owner.api.get('/owner/shops');
-  const shop = shops.find(({ name }) => name === plan.name);
+  const shop = await shopNamed(owner, plan.name);
   return shop && { ...shop, plan, owner };
+}
+
+async function shopNamed(owner, name) {
+  const shops = await owner.api.get('/owner/shops');
+  return shops.find((shop) => shop.name === name);
 }
 
 export function approveShops({ settings }, shops) {

@@ -1,7 +1,7 @@
 import * as menus from './menus.mjs';
 
-// The streets are Hongdae's, and the shops are invented. They stand about 300 m apart, so that
-// their labels clear each other at the map's first zoom.
+// The streets are Hongdae's, and the shops are invented. Outside the crowded block they stand
+// about 300 m apart, so that each has room for its label at the map's first zoom.
 
 const WEEKDAY_AFTERNOONS = [1, 2, 3, 4, 5].map((weekday) => ({
   weekday,
@@ -62,6 +62,43 @@ const OTHER_SHOPS = [
 export const SHOPS = [
   ...TEST_OWNERS_SHOPS.map((plan) => ({ ...plan, belongsToTestOwner: true })),
   ...OTHER_SHOPS,
+];
+
+// A short pan north of the opening view, packed like a real street. Four buildings hold several.
+export const CROWDED_BLOCK = [
+  shop('Third Floor Tea', 'cafe', menus.TEA, '51 Yeonnam-ro', 37.5632, 126.924, offer(4, 3)),
+  shop('Basement Bread', 'bakery', menus.PASTRY, '51 Yeonnam-ro', 37.5632, 126.924, offer(5)),
+  shop('Stairwell Sushi', 'asian', menus.SUSHI, '51 Yeonnam-ro', 37.5632, 126.924, offer(6)),
+  shop('Top Shelf', 'bar', menus.WINE, '51 Yeonnam-ro', 37.5632, 126.924, offer(7, 15)),
+  shop('Twin Kettle', 'cafe', menus.COFFEE, '54 Yeonnam-ro', 37.5635, 126.9247, offer(8)),
+  shop('Upstairs Mandu', 'korean', menus.MANDU, '54 Yeonnam-ro', 37.5635, 126.9247, offer(9)),
+  shop('Cellar Scoop', 'dessert', menus.ICES, '54 Yeonnam-ro', 37.5635, 126.9247, offer(4)),
+  shop('Alley Cat Coffee', 'cafe', menus.ROASTERY, '46 Yeonnam-ro', 37.5628, 126.9234, offer(5)),
+  shop('One More Slice', 'western', menus.PIZZA, '46 Yeonnam-ro', 37.5628, 126.9234, offer(6)),
+  shop('Pocket Toast', 'snack', menus.STREET_FOOD, '59 Yeonnam-ro', 37.5627, 126.9246, offer(7, 4)),
+  shop('Pearl Room', 'cafe', menus.MILK_TEA, '59 Yeonnam-ro', 37.5627, 126.9246, offer(8, 15)),
+  shop('Railside Bagels', 'bakery', menus.BAGELS, '42 Yeonnam-ro', 37.5626, 126.9231, offer(9)),
+  shop('Tiny Wok', 'asian', menus.WOK, '44 Yeonnam-ro', 37.5626, 126.9239, offer(4)),
+  shop('Jam Jar', 'dessert', menus.CAKES, '47 Yeonnam-ro', 37.5632, 126.9231, offer(5)),
+  shop('Night Ferry', 'bar', menus.BEER, '48 Yeonnam-ro', 37.5635, 126.9233, offer(6)),
+  shop('Warm Stone', 'korean', menus.STEWS, '49 Yeonnam-ro', 37.5638, 126.9231, offer(7)),
+  shop('Ginkgo Grill', 'korean', menus.GRILL, '50 Yeonnam-ro', 37.5637, 126.9239, offer(8)),
+  shop('Hole in One', 'bakery', menus.DOUGHNUTS, '52 Yeonnam-ro', 37.5629, 126.9241, offer(9, 15)),
+  shop('Spicy Recess', 'snack', menus.TTEOKBOKKI, '55 Yeonnam-ro', 37.5639, 126.9244, offer(4)),
+  shop('Slurp Stop', 'asian', menus.RAMEN, '56 Yeonnam-ro', 37.5638, 126.9251, offer(5)),
+  shop('Cookie Window', 'dessert', menus.COOKIES, '57 Yeonnam-ro', 37.5631, 126.9248, offer(6)),
+  shop('Bun Voyage', 'western', menus.BURGERS, '58 Yeonnam-ro', 37.5633, 126.9253, offer(7)),
+  shop('Long Noodle', 'korean', menus.NOODLES, '61 Yeonnam-ro', 37.5629, 126.9253, offer(8)),
+  shop('Sunny Side', 'western', menus.BRUNCH, '62 Yeonnam-ro', 37.5625, 126.9251, offer(9)),
+  shop(
+    'The Little Roastery at the End of the Forest Path',
+    'cafe',
+    menus.ROASTERY,
+    '53 Yeonnam-ro',
+    37.564,
+    126.9236,
+    offer(4, 15),
+  ),
 ];
 
 // It exists only once --shop-at has given it a position.

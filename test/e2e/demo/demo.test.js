@@ -1,6 +1,7 @@
 import { DAY_MS, DEFAULT_CENTRE } from '@hanip/rules';
 import { expect, test } from '@playwright/test';
 import { TEST_CUSTOMER, TEST_OWNER } from '../../../dev/demo/data/people.mjs';
+import { CROWDED_BLOCK } from '../../../dev/demo/data/shops.mjs';
 import { prepareDemo } from '../../../dev/demo/prepare-demo.mjs';
 import { bodyOf } from '../../../server/test/support/client.js';
 import { createStack } from '../../../server/test/support/stack.js';
@@ -60,6 +61,17 @@ test('a second start renews an offer that has run out', async () => {
   await startDemo();
 
   expect((await customer.detailOf(shop)).session).toMatchObject({ status: 'active' });
+});
+
+test('the crowded block has its 25 offers once, though its seed was cut short', async () => {
+  await stack.database.query("DELETE FROM demo_seed WHERE part = 'crowded block'");
+
+  await startDemo();
+
+  const customer = await signIn(TEST_CUSTOMER);
+  const pins = await bodyOf(customer.get('/shops?bbox=126.9225,37.5622,126.9258,37.5642'));
+  const namesOf = (shops) => shops.map(({ name }) => name).sort();
+  expect(namesOf(pins)).toEqual(namesOf(CROWDED_BLOCK));
 });
 
 test('a shop placed on the other side of the world can be visited', async () => {

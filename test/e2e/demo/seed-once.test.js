@@ -18,22 +18,54 @@ function addUser(name) {
   return database.query('INSERT INTO users VALUES ($1)', [name]);
 }
 
-test('a seed that was cut short starts again from nothing', async () => {
-  const cutShort = seedOnce(demo, { reset: false }, async () => {
-    await addUser('first try');
+function part(name) {
+  return { name, seed: () => addUser(name) };
+}
+
+function failingPart(name) {
+  async function seed() {
+    await addUser(name);
     throw new Error('Ctrl-C');
-  });
+  }
+  return { name, seed };
+}
+
+test('a demo that version 1.0 seeded gains only the later parts, and keeps what it has', async () => {
+  await database.query('CREATE TABLE demo_seed (finished_at timestamptz NOT NULL)');
+  await database.query('INSERT INTO demo_seed VALUES (now())');
+  await addUser('signed up since');
+
+  await seedOnce(demo, { reset: false }, [part('neighbourhood'), part('block')]);
+
+  expect(await database.query('SELECT name FROM users')).toEqual([
+    { name: 'signed up since' },
+    { name: 'block' },
+  ]);
+});
+
+test('a new part that fails lets the demo start, and is tried again at the next start', async () => {
+  await seedOnce(demo, { reset: false }, [part('first')]);
+  await seedOnce(demo, { reset: false }, [part('first'), failingPart('later')]);
+
+  await seedOnce(demo, { reset: false }, [part('first'), part('later')]);
+
+  const users = await database.query('SELECT name FROM users');
+  expect(users.map(({ name }) => name)).toEqual(['first', 'later', 'later']);
+});
+
+test('a seed that was cut short starts again from nothing', async () => {
+  const cutShort = seedOnce(demo, { reset: false }, [failingPart('first try')]);
   await expect(cutShort).rejects.toThrow('Ctrl-C');
 
-  await seedOnce(demo, { reset: false }, () => addUser('second try'));
+  await seedOnce(demo, { reset: false }, [part('second try')]);
 
   expect(await database.query('SELECT name FROM users')).toEqual([{ name: 'second try' }]);
 });
 
 test('a reset replaces a finished seed', async () => {
-  await seedOnce(demo, { reset: false }, () => addUser('old'));
+  await seedOnce(demo, { reset: false }, [part('old')]);
 
-  await seedOnce(demo, { reset: true }, () => addUser('new'));
+  await seedOnce(demo, { reset: true }, [part('new')]);
 
   expect(await database.query('SELECT name FROM users')).toEqual([{ name: 'new' }]);
 });
