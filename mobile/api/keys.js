@@ -5,7 +5,8 @@ export const keys = {
   lastMap: ['lastMap'],
   areas: ['areas'],
   area: (bbox, category) => ['areas', bbox, category],
-  regionCheck: (point) => ['regionCheck', point],
+  regionChecks: ['regionChecks'],
+  regionCheck: (point) => ['regionChecks', point],
   shops: ['shops'],
   shop: (shopId) => ['shops', shopId],
   reviews: ['reviews'],
@@ -20,7 +21,7 @@ export const keys = {
 
 // What must be fetched again after each kind of change.
 export const affectedBy = {
-  offers: [keys.areas, keys.shops, keys.bookmarks],
+  offers: [keys.areas, keys.regionChecks, keys.shops, keys.bookmarks],
   visits: [keys.visits, keys.shops],
   reviews: [keys.reviews, keys.shops, keys.visits, keys.areas],
 };

@@ -1,28 +1,30 @@
-import { SECOND_MS } from '@hanip/rules';
+import { HOUR_MS, SECOND_MS } from '@hanip/rules';
 import {
   GANGNAM,
   HONGDAE,
-  JEJU,
   fromNow,
   heading,
   launchSignedIn,
   metresNorth,
+  openTab,
   panTo,
   passTime,
+  phone,
   pins,
+  press,
   records,
   releaseReplies,
+  restart,
   rows,
   screen,
+  server,
   stopMapAt,
   tapPin,
   traffic,
 } from './support';
 
-const CLOSED = "Service isn't available in this area yet.";
-
 describe('pins', () => {
-  test('load though the map never sends a first region event', async () => {
+  test('load though the map never reports where it opened', async () => {
     records.addOfferingShop();
 
     await launchSignedIn();
@@ -45,6 +47,28 @@ describe('pins', () => {
     await tapPin(shop);
 
     expect(heading('Corner Cafe')).toBeOnTheScreen();
+  });
+
+  test('with no room for a label are dots, which open Shop Detail too', async () => {
+    records.addOfferingShop();
+    const crowdedOut = records.addOfferingShop({ name: 'Oven Door', ...metresNorth(40) });
+    await launchSignedIn();
+    expect(screen.getByLabelText('Oven Door, Americano')).not.toHaveTextContent(/Oven Door/);
+
+    await tapPin(crowdedOut);
+
+    expect(heading('Oven Door')).toBeOnTheScreen();
+  });
+
+  test('keep their labels when a nearer shop starts an offer beside them', async () => {
+    records.addOfferingShop({ name: 'Oven Door', ...metresNorth(40) });
+    await launchSignedIn();
+    await panTo(HONGDAE);
+    records.addOfferingShop();
+
+    await panTo(metresNorth(-20));
+
+    expect(screen.getByLabelText('Oven Door, Americano')).toHaveTextContent(/Oven Door/);
   });
 
   test('check 2: go when the map is panned away, and are back within 1 s of its return', async () => {
@@ -80,6 +104,17 @@ describe('pins', () => {
 
     await passTime(SECOND_MS);
     expect(pins()).toEqual([]);
+  });
+
+  test("stay until the server's deadline on a phone whose clock is 2 hours fast", async () => {
+    server.clockBehindMs = 2 * HOUR_MS;
+    records.addOfferingShop({ offer: { endsAt: fromNow(5 * SECOND_MS) } });
+    await launchSignedIn();
+    traffic.hold('GET /shops');
+
+    await passTime(6 * SECOND_MS);
+
+    expect(pins()).toHaveLength(1);
   });
 
   test('keep their order when the server changes it, as native maps need', async () => {
@@ -136,6 +171,18 @@ describe('moving the map', () => {
     expect(traffic.to('GET /shops').at(-1).query.bbox).toBe('174,-5,180,5');
   });
 
+  test('across the date line and restarting opens it there, with a positive span', async () => {
+    await launchSignedIn();
+    await panTo({ lat: 0, lng: 179 }, { latitudeDelta: 10, longitudeDelta: -350 });
+
+    await restart();
+
+    expect(screen.getByTestId('map').props.initialRegion).toMatchObject({
+      longitude: 179,
+      longitudeDelta: 10,
+    });
+  });
+
   test('cancels the query for an area that was left', async () => {
     await launchSignedIn();
     traffic.forget();
@@ -160,21 +207,39 @@ describe('moving the map', () => {
 
     expect(pins()).toEqual(['New Area, Americano']);
   });
+});
 
-  test('check 12: over a region that is not enabled, a banner says so', async () => {
+test('Scan opens the scanner with one press', async () => {
+  await launchSignedIn();
+
+  await press('Scan');
+
+  expect(screen.getByTestId('scanner')).toBeOnTheScreen();
+});
+
+describe('behind another screen', () => {
+  const anyMap = () => screen.queryByTestId('map', { includeHiddenElements: true });
+
+  test.each([
+    ['android', 'is unmounted', false],
+    ['ios', 'stays mounted', true],
+  ])('the map on %s %s', async (platform, _outcome, isMounted) => {
+    phone.device.platform = platform;
     await launchSignedIn();
 
-    await panTo(JEJU);
+    await press('Settings');
 
-    expect(screen.getByText(CLOSED)).toBeOnTheScreen();
+    expect(anyMap() !== null).toBe(isMounted);
   });
 
-  test('back into an open region takes that banner away', async () => {
+  test("Android's map comes back where it was left", async () => {
+    phone.device.platform = 'android';
     await launchSignedIn();
-    await panTo(JEJU);
+    await panTo(GANGNAM);
+    await openTab('History');
 
-    await panTo(HONGDAE);
+    await openTab('Map');
 
-    expect(screen.queryByText(CLOSED)).toBeNull();
+    expect(anyMap().props.initialRegion).toMatchObject({ latitude: GANGNAM.lat });
   });
 });

@@ -1,14 +1,19 @@
-import { MAX_MAP_SHOPS } from '@hanip/rules';
+import { MAX_MAP_SHOPS, MINUTE_MS } from '@hanip/rules';
+import { FlatList } from 'react-native';
 import {
   GANGNAM,
   HONGDAE,
+  fromNow,
   goOffline,
   goOnline,
   heading,
   launchSignedIn,
   metresNorth,
+  openTab,
   panTo,
+  passTime,
   phone,
+  photosIn,
   pins,
   press,
   records,
@@ -31,8 +36,8 @@ describe('the list', () => {
     await walkTo(metresNorth(400));
 
     expect(rows('shop-row')).toEqual([
-      ['Northern', 'New', 'Americano · free', '100 m · 1 min · until 3:30 PM'],
-      ['Central', 'New', 'Americano · free', '400 m · 6 min · until 3:30 PM'],
+      ['Northern', 'New', 'Americano · free', '₩4,500', '100 m · 1 min · until 3:30 PM'],
+      ['Central', 'New', 'Americano · free', '₩4,500', '400 m · 6 min · until 3:30 PM'],
     ]);
   });
 
@@ -45,9 +50,48 @@ describe('the list', () => {
     await panTo(metresNorth(250));
 
     expect(rows('shop-row')).toEqual([
-      ['Northern', 'New', 'Americano · free', 'until 3:30 PM'],
-      ['Central', 'New', 'Americano · free', 'until 3:30 PM'],
+      ['Northern', 'New', 'Americano · free', '₩4,500', 'until 3:30 PM'],
+      ['Central', 'New', 'Americano · free', '₩4,500', 'until 3:30 PM'],
     ]);
+  });
+
+  test("shows the free item's photo rather than the shop's", async () => {
+    const shop = records.addOfferingShop({ photoKeys: ['front'] });
+    shop.menu[0].photoKey = 'americano';
+
+    await launchSignedIn();
+
+    expect(photosIn(screen.getByTestId('shop-row'))).toEqual([
+      expect.stringContaining('americano'),
+    ]);
+  });
+
+  test('has a badge for the last five items', async () => {
+    records.addOfferingShop({ offer: { quantity: 5 } });
+
+    await launchSignedIn();
+
+    expect(rows('shop-row')[0].slice(-2)).toEqual(['5 left', '10 m · 1 min · until 3:30 PM']);
+  });
+
+  test('gains a badge as an offer enters its last 30 minutes', async () => {
+    records.addOfferingShop({ offer: { endsAt: fromNow(30.1 * MINUTE_MS) } });
+    await launchSignedIn();
+    expect(screen.queryByText(/^Ends in/)).toBeNull();
+
+    await passTime(0.2 * MINUTE_MS);
+
+    expect(screen.getByText('Ends in 30 min')).toBeOnTheScreen();
+  });
+
+  test('scrolls to its top at a second tap on the Map tab', async () => {
+    const scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset');
+    await launchSignedIn();
+
+    await openTab('Map');
+    await passTime(100);
+
+    expect(scrollToOffset).toHaveBeenCalledWith({ offset: 0, animated: true });
   });
 
   test("shows a shop's rating", async () => {
@@ -72,6 +116,7 @@ describe('the list', () => {
 
     await launchSignedIn();
 
+    expect(pins()).toHaveLength(MAX_MAP_SHOPS);
     expect(screen.getByText('Showing the nearest 200. Zoom in to see the rest.')).toBeOnTheScreen();
   });
 
@@ -110,6 +155,24 @@ describe('category chips', () => {
     await press('Bakery', 'radio');
 
     await press('All', 'radio');
+
+    expect(pins()).toHaveLength(2);
+  });
+
+  test('show every kind again with All when offline', async () => {
+    await press('Bakery', 'radio');
+    await goOffline();
+
+    await press('All', 'radio');
+
+    expect(pins()).toHaveLength(2);
+  });
+
+  test('leave the last map whole for a restart, after a kind with no shops', async () => {
+    await press('Bar', 'radio');
+    await goOffline();
+
+    await restart();
 
     expect(pins()).toHaveLength(2);
   });

@@ -1,7 +1,9 @@
 import { MAP_DEBOUNCE_MS } from '@hanip/rules';
+import { Dimensions } from 'react-native';
 import {
   GANGNAM,
   HONGDAE,
+  JEJU,
   fire,
   launchSignedIn,
   leaveApp,
@@ -90,6 +92,29 @@ describe('with location allowed', () => {
     expect(screen.getByText('Still looking for your location.')).toBeOnTheScreen();
   });
 
+  test('the map follows a user who travelled while the app was in the background', async () => {
+    await launchSignedIn();
+    await readyMap();
+    await leaveApp();
+    await walkTo(HONGDAE);
+
+    await returnToApp();
+
+    expect(phone.animateToRegion).toHaveBeenLastCalledWith(centredOn(HONGDAE));
+  });
+
+  test('the map does not follow them if they had panned away', async () => {
+    await launchSignedIn();
+    await readyMap();
+    await panTo(JEJU);
+    await leaveApp();
+    await walkTo(HONGDAE);
+
+    await returnToApp();
+
+    expect(phone.animateToRegion.mock.calls).toEqual([[centredOn(GANGNAM)]]);
+  });
+
   test('the position is not followed in the background', async () => {
     await launchSignedIn();
     expect(phone.listenerCount('position')).toBe(1);
@@ -97,6 +122,22 @@ describe('with location allowed', () => {
     await leaveApp();
 
     expect(phone.listenerCount('position')).toBe(0);
+  });
+});
+
+describe('on a short phone, whose map is wider than it is tall', () => {
+  const usualWindow = Dimensions.get('window');
+  beforeAll(() => Dimensions.set({ window: { ...usualWindow, width: 375, height: 667 } }));
+  afterAll(() => Dimensions.set({ window: usualWindow }));
+
+  test('the locate button keeps the shops at its sides, though the map reports no move', async () => {
+    records.addOfferingShop({ lng: HONGDAE.lng + 0.006 });
+    await launchSignedIn();
+
+    await press('Go to my location');
+    await passTime(MAP_DEBOUNCE_MS);
+
+    expect(pins()).toEqual(['Corner Cafe, Americano']);
   });
 });
 

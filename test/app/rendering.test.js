@@ -30,7 +30,9 @@ describe('with 200 shops on the map', () => {
   async function redrawnBy(change) {
     const elements = await renderedAgain(pinsAndRows, change);
     return elements.map((element) => {
-      const name = within(element).getByText(/^Shop \d+$/).props.children;
+      const name =
+        element.props.accessibilityLabel?.split(',')[0] ??
+        within(element).getByText(/^Shop \d+$/).props.children;
       return `${element.props.testID} of ${name}`;
     });
   }
