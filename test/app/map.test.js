@@ -112,7 +112,7 @@ describe('pins', () => {
     await launchSignedIn();
     traffic.hold('GET /shops');
 
-    await passTime(6 * SECOND_MS);
+    await passTime(3 * SECOND_MS);
 
     expect(pins()).toHaveLength(1);
   });

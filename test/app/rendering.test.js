@@ -53,8 +53,8 @@ describe('with 200 shops on the map', () => {
     expect(redrawn).toEqual(['pin of Shop 3', 'shop-row of Shop 3']);
   });
 
-  test('a refetch that removes the nearest renders only the row that comes into view', async () => {
-    records.endOffer(shops[0]);
+  test('a refetch that removes a dot renders only the row that comes into view', async () => {
+    records.endOffer(shops[5]);
 
     const redrawn = await redrawnBy(() => announce('offers:changed'));
 

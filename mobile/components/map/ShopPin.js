@@ -20,7 +20,7 @@ const DOT = { size: { width: 24, height: 24 }, anchor: { x: 0.5, y: 0.5 }, zInde
 function characterWidth(character) {
   if (/[ iljI.,'!]/.test(character)) return 4;
   if (/[frt-]/.test(character)) return 5;
-  if (/[a-ln-vx-z\d]/.test(character)) return 7.5;
+  if (/[a-ln-vx-z\d]/.test(character)) return 7.2;
   if (/[A-LN-VX-Z&]/.test(character)) return 9;
   return 12;
 }

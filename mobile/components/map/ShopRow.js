@@ -1,3 +1,5 @@
+import { useIsBefore } from '@hanip/client';
+import { MINUTE_MS, timeAfter } from '@hanip/rules';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -5,7 +7,7 @@ import useFormat from '../../hooks/useFormat';
 import Icon from '../Icon';
 import Row from '../layout/Row';
 import Photo from '../Photo';
-import OfferBadge, { FEW_LEFT } from '../shop/OfferBadge';
+import OfferBadge, { FEW_LEFT, LAST_MINUTES } from '../shop/OfferBadge';
 import StruckPrice from '../shop/StruckPrice';
 import Text from '../Text';
 import { categoryIcons, radii } from '../themes';
@@ -21,11 +23,14 @@ function ShopRow({ shop, metres, onOpen }) {
   const hasDistance = metres !== null;
   const minutes = Math.max(1, Math.round(metres / WALKING_METRES_A_MINUTE));
   const isWalkable = hasDistance && minutes < 60;
+  const hasTime = useIsBefore(timeAfter(shop.endsAt, -LAST_MINUTES * MINUTE_MS));
+  const hasFewLeft = shop.remaining > 0 && shop.remaining <= FEW_LEFT;
 
+  // What the badge says is not said again.
   const facts = format.facts(
     hasDistance && format.distance(metres),
     isWalkable && t('map.walk', { minutes }),
-    t('offer.until', { time: format.time(shop.endsAt) }),
+    (hasTime || hasFewLeft) && t('offer.until', { time: format.time(shop.endsAt) }),
     shop.remaining > FEW_LEFT && t('offer.left', { remaining: shop.remaining }),
   );
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import Tag from '../Tag';
 
 export const FEW_LEFT = 5;
-const LAST_MINUTES = 30;
+export const LAST_MINUTES = 30;
 
 // Warns that an offer is nearly gone, in items or in time. Draws nothing otherwise.
 export default function OfferBadge({ offer: { remaining, endsAt } }) {
