@@ -1,4 +1,4 @@
-import { MAX_MAP_SHOPS, SECOND_MS } from '@hanip/rules';
+import { MAX_MAP_SHOPS } from '@hanip/rules';
 import {
   keepPreviousData,
   replaceEqualDeep,
@@ -9,8 +9,8 @@ import {
 import { useEffect } from 'react';
 import useServices from '../hooks/useServices';
 import { keys } from './keys';
+import { OFFERS_REFETCH_MS } from './shops';
 
-const REFETCH_MS = 30 * SECOND_MS;
 const NO_SHOPS = [];
 
 // TanStack matches by index, so one new shop would re-render every row after it.
@@ -37,7 +37,7 @@ export function useShopsInArea({ bbox, category, isVisible }) {
       api.get('/shops', { params: { bbox, limit: MAX_MAP_SHOPS, category }, signal }),
     structuralSharing: keepUnchangedShops,
     enabled: isVisible,
-    refetchInterval: REFETCH_MS,
+    refetchInterval: OFFERS_REFETCH_MS,
     gcTime: 0,
   });
   const { data: lastMap = NO_SHOPS } = useQuery({
@@ -66,7 +66,7 @@ export function useIsServed(point, { enabled }) {
     // The last point's answer bridges the wait, so that a notice doesn't blink with every pan.
     placeholderData: keepPreviousData,
     enabled,
-    refetchInterval: REFETCH_MS,
+    refetchInterval: OFFERS_REFETCH_MS,
     gcTime: 0,
   });
   return check.isPlaceholderData && check.isPaused ? undefined : check.data?.enabled;
