@@ -59,6 +59,13 @@ describe('visits', () => {
   });
 });
 
+test("an offer that was on shows its item's photo on the map", async () => {
+  const pins = await as('regular').pinsAround(shops.cafe);
+
+  const pin = pins.find(({ id }) => id === shops.cafe.id);
+  expect(pin.itemPhotoUrl).toBe(`/media/${photos.menuItem}/thumb`);
+});
+
 test('a photo that was uploaded can be attached', async () => {
   const photoKeys = [photos.unattached];
 
