@@ -39,6 +39,6 @@ export const test = base.extend({
   phone: async ({ context, page, previewUrl }, provide) => {
     // A development build looks for Metro's sockets, and an export has no Metro behind it.
     await context.routeWebSocket(/\/(hot|message)$/, () => {});
-    await provide(new Phone({ page, controls: await context.newPage(), previewUrl }));
+    await provide(new Phone({ page, previewUrl }));
   },
 });
