@@ -21,7 +21,7 @@ export default function TodayView() {
   const isOffering = isOfferActive(shop.session, now);
   const canStart = !isOffering && !whyShopCannotOffer(shop);
 
-  // The customer who takes the last item ends the offer. Their code must stay at the top of the page.
+  // The customer who takes the last item ends the offer, and their code must stay on top.
   const hasRecentArrival = arrivalsQuery.data?.some((visit) => rewardExpiresAt(visit) > now);
   const areArrivalsFirst = isOffering || hasRecentArrival;
   const arrivals = !isSettingUp(shop) && <Arrivals shop={shop} query={arrivalsQuery} now={now} />;

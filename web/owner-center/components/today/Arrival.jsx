@@ -37,8 +37,8 @@ export default function Arrival({ shop, visit, now }) {
         {status === 'redeemed' && (
           <Text size="xs" c="dimmed">
             {joinFacts(
-              t('counter.redeemedAt', { time: formatTime(visit.redeemedAt) }),
-              visit.redeemedBy && t(`counter.markedBy.${visit.redeemedBy}`),
+              t('arrivals.redeemedAt', { time: formatTime(visit.redeemedAt) }),
+              visit.redeemedBy && t(`arrivals.markedBy.${visit.redeemedBy}`),
             )}
           </Text>
         )}
