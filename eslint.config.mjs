@@ -16,6 +16,7 @@ const FORBIDDEN_IMPORTS = [
   { target: 'web/shared', from: 'web', except: ['./shared'] },
   { target: 'mobile/components', from: 'mobile/views' },
   { target: 'mobile/api', from: ['mobile/views', 'mobile/components'] },
+  { target: 'mobile/hooks', from: ['mobile/views', 'mobile/components', 'mobile/api'] },
 ];
 
 const NATIVE_MODULES = [

@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useMutationState, useQuery, useQueryClient } from '@tanstack/react-query';
-import useErrorToast from '../hooks/useErrorToast';
 import useServices from '../hooks/useServices';
 import { keys, refresh } from './keys';
 import { OFFERS_REFETCH_MS } from './shops';
@@ -31,10 +30,9 @@ export function useBookmarks() {
   });
 }
 
-export function useSetBookmark() {
+export function useSetBookmark({ onError }) {
   const { api } = useServices();
   const queryClient = useQueryClient();
-  const showError = useErrorToast();
 
   return useMutation({
     mutationKey: keys.bookmarks,
@@ -52,7 +50,7 @@ export function useSetBookmark() {
         );
       }
     },
-    onError: showError,
+    onError,
     onSettled: () => refresh(queryClient, [keys.bookmarks, keys.shops]),
   });
 }

@@ -2,6 +2,7 @@ import { useResetOnReconnect } from '@hanip/client';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import Toast from 'react-native-toast-message';
+import useErrorMessage from '../hooks/useErrorMessage';
 import useTabBarLayout from './layout/useTabBarLayout';
 import LinkButton from './LinkButton';
 import Text from './Text';
@@ -20,6 +21,12 @@ export function showToast(message, action, error) {
     props: { action, error },
     visibilityTime: action ? ACTING_MS : READING_MS,
   });
+}
+
+// For failures that have no place of their own on the screen.
+export function useErrorToast() {
+  const messageFor = useErrorMessage();
+  return (error) => showToast(messageFor(error), null, error);
 }
 
 export function hideToast() {

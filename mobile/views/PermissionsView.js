@@ -5,10 +5,10 @@ import AuthScreen from '../components/auth/AuthScreen';
 import NearbyPicture from '../components/auth/NearbyPicture';
 import Button from '../components/Button';
 import Explanation from '../components/Explanation';
+import { useLocationPermission } from '../components/permissions';
 import Text from '../components/Text';
-import { useLocationPermission } from '../hooks/permissions';
+import { useErrorToast } from '../components/Toasts';
 import useDevice from '../hooks/useDevice';
-import useErrorToast from '../hooks/useErrorToast';
 import { permissionsSeen } from '../redux/slices/account.slice';
 
 const HEIGHT_WITH_PICTURE = 800;

@@ -7,13 +7,13 @@ import IconButton from '../components/IconButton';
 import DarkScreen from '../components/layout/DarkScreen';
 import Header from '../components/layout/Header';
 import { colors } from '../components/themes';
+import useLinks from '../components/useLinks';
 import CooldownPanel from '../components/verify/CooldownPanel';
 import ProblemPanel from '../components/verify/ProblemPanel';
 import ScanHints from '../components/verify/ScanHints';
 import useVerification from '../components/verify/useVerification';
 import Viewfinder from '../components/verify/Viewfinder';
 import useDevice from '../hooks/useDevice';
-import useLinks from '../hooks/useLinks';
 
 // Shop Detail opens this screen for its own shop. The map opens it with none, for any shop's code.
 export default function VerifyVisitView({ navigation, route }) {

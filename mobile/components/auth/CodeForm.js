@@ -5,13 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useSendCode, useVerifyCode } from '../../api/accounts';
 import useAnnouncement from '../../hooks/useAnnouncement';
-import useErrorToast from '../../hooks/useErrorToast';
 import Form from '../form/Form';
 import SubmitButton from '../form/SubmitButton';
 import Row from '../layout/Row';
 import LinkButton from '../LinkButton';
 import Text from '../Text';
-import { showToast } from '../Toasts';
+import { showToast, useErrorToast } from '../Toasts';
 
 function SentNotice({ address }) {
   const { t } = useTranslation();

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { useIsBookmarked, useSetBookmark } from '../../api/bookmarks';
 import IconButton from '../IconButton';
+import { useErrorToast } from '../Toasts';
 
 export default function BookmarkButton({ shop, fill }) {
   const { t } = useTranslation();
   const isBookmarked = useIsBookmarked(shop);
-  const setBookmark = useSetBookmark();
+  const setBookmark = useSetBookmark({ onError: useErrorToast() });
 
   return (
     <IconButton

@@ -1,8 +1,8 @@
 import { useIsForeground } from '@hanip/client';
 import { isAccurate, metresBetween } from '@hanip/rules';
 import { createContext, useContext, useEffect, useRef, useState } from 'react';
-import { useLocationPermission } from '../../hooks/permissions';
 import useDevice from '../../hooks/useDevice';
+import { useLocationPermission } from '../permissions';
 
 // Smaller moves are mostly noise, and each would redraw every distance on the screen.
 const STEP_METRES = 10;

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useLocationPermission } from '../../hooks/permissions';
-import usePosition from '../location/usePosition';
 import IconButton from '../IconButton';
+import usePosition from '../location/usePosition';
+import { useLocationPermission } from '../permissions';
 import { shadows } from '../themes';
 import { showToast } from '../Toasts';
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useLocationPermission } from '../../hooks/permissions';
+import { useLocationPermission } from '../permissions';
 import Banner from '../states/Banner';
 
 export default function LocationBanner({ openedOnLastViewport }) {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { useLocationPermission } from '../../hooks/permissions';
 import useDevice from '../../hooks/useDevice';
+import { useLocationPermission } from '../permissions';
 import useOpenShop from '../shop/useOpenShop';
 import layOutLabels from './layOutLabels';
 import ShopPin, { labelWidth } from './ShopPin';

@@ -1,10 +1,10 @@
 import { MAX_REVIEW_PHOTOS } from '@hanip/rules';
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../Toasts';
 import useDevice from '../../hooks/useDevice';
-import useLinks from '../../hooks/useLinks';
 import useServices from '../../hooks/useServices';
+import { showToast } from '../Toasts';
+import useLinks from '../useLinks';
 
 const mutationKey = ['addPhotos'];
 

@@ -3,11 +3,10 @@ import { Switch, View } from 'react-native';
 import { useUpdateMe } from '../../api/accounts';
 import { usePushToken } from '../../api/push';
 import useDevice from '../../hooks/useDevice';
-import useErrorToast from '../../hooks/useErrorToast';
-import useLinks from '../../hooks/useLinks';
 import useConfirm from '../modals/useConfirm';
 import { colors } from '../themes';
-import { showToast } from '../Toasts';
+import { showToast, useErrorToast } from '../Toasts';
+import useLinks from '../useLinks';
 import SettingsRow from './SettingsRow';
 
 // Shows the customer's consent to alerts, unless the phone refuses them.

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import useErrorToast from '../../hooks/useErrorToast';
 import useServices from '../../hooks/useServices';
 import { selectHasDrafts } from '../../redux/slices/drafts.slice';
 import useConfirm from '../modals/useConfirm';
+import { useErrorToast } from '../Toasts';
 import SettingsRow from './SettingsRow';
 
 export default function SignOutRow() {

@@ -1,15 +1,24 @@
-import { useScrollToTop } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useFocusEffect, useScrollToTop } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import useLoadMore from './useLoadMore';
-import usePullToRefresh from './usePullToRefresh';
-import useRefetchOnReturn from './useRefetchOnReturn';
 import useTabBarLayout from '../layout/useTabBarLayout';
 import { GUTTER } from '../themes';
 import NextPage from './NextPage';
 import QueryFallback from './QueryFallback';
 import SkeletonRows from './SkeletonRows';
 import StaleBanner from './StaleBanner';
+import useLoadMore from './useLoadMore';
+import usePullToRefresh from './usePullToRefresh';
+
+// A tab stays mounted while the user is elsewhere, so nothing else would bring it up to date.
+function useRefetchOnReturn(query) {
+  const refetch = query?.refetch;
+  useFocusEffect(
+    useCallback(() => {
+      refetch?.({ cancelRefetch: false });
+    }, [refetch]),
+  );
+}
 
 // A tab's list of cards, in all its states. A header's own query is refreshed along with it.
 export default function QueryList({ query, headerQuery, header, empty, renderItem }) {

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useCameraPermission, useLocationPermission } from '../../hooks/permissions';
+import { useCameraPermission, useLocationPermission } from '../permissions';
 
 const LOCATION_PROBLEMS = {
   undetermined: 'LOCATION_DENIED',

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../components/Toasts';
-import useDevice from './useDevice';
+import useDevice from '../hooks/useDevice';
+import { showToast } from './Toasts';
 
 // Opens the phone's settings, and says so when they won't open.
 export default function useLinks() {

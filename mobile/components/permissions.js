@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@hanip/rules';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import useDevice from './useDevice';
-import useErrorToast from './useErrorToast';
+import useDevice from '../hooks/useDevice';
+import { useErrorToast } from './Toasts';
 import useLinks from './useLinks';
 
 // A query, so that it is read again whenever the app returns from the phone's settings.
