@@ -19,6 +19,14 @@ import {
 
 let shop;
 
+// The tab bar and Shop Detail fetch visits ahead, so a screen has to wait only if that failed.
+async function withoutVisitsFetched(approach) {
+  const calls = ['GET /visits', 'GET /visits/:id'];
+  calls.forEach((call) => traffic.fail(call));
+  await approach();
+  calls.forEach((call) => traffic.mend(call));
+}
+
 // `approach` stops one step short of the screen, and `open` takes that step.
 const SCREENS = [
   {
@@ -31,14 +39,14 @@ const SCREENS = [
   {
     name: 'Reward',
     call: 'GET /visits/:id',
-    approach: () => launchAtShop(shop),
+    approach: () => withoutVisitsFetched(() => launchAtShop(shop)),
     open: () => press('Show my reward'),
     content: 'Show this code to the staff',
   },
   {
     name: 'Write Review',
     call: 'GET /visits/:id',
-    approach: () => launchAtShop(shop),
+    approach: () => withoutVisitsFetched(() => launchAtShop(shop)),
     open: () => press('Edit review'),
     content: 'How was it?',
   },
@@ -52,9 +60,9 @@ const SCREENS = [
   {
     name: 'History',
     call: 'GET /visits',
-    approach: launchSignedIn,
+    approach: () => withoutVisitsFetched(launchSignedIn),
     open: () => openTab('History'),
-    content: 'Americano · Today',
+    content: 'Americano · Today, 2:30 PM',
   },
   {
     name: 'Settings',

@@ -14,7 +14,9 @@ export default function ShopActions({ shop }) {
   const format = useFormat();
   const offer = useActiveOffer(shop);
   const isCoolingDown = useIsBefore(shop.cooldownEndsAt);
-  const hasReward = useIsBefore(useVisit(shop.openVisitId).data?.expiresAt);
+  const reward = useVisit(shop.openVisitId).data;
+  const isRewardValid = useIsBefore(reward?.expiresAt);
+  const hasReward = reward ? isRewardValid : Boolean(shop.openVisitId);
 
   return (
     <ActionBar>
