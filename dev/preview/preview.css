@@ -97,6 +97,7 @@
     sans-serif;
   text-align: center;
   outline: none;
+  user-select: none;
 }
 
 .system-alert::backdrop {
@@ -130,6 +131,11 @@
 
 .system-alert .destructive {
   color: #c0392b;
+}
+
+/* react-native-web ignores thumbColor while a switch is on, and paints the thumb teal. */
+div:has(+ input[role='switch']) {
+  background-color: #ffffff !important;
 }
 
 /* Closes the hairline gaps between the map's tiles. */

@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
 import { network } from '@hanip/mobile/device/network';
 import { DeviceEventEmitter, NativeModules } from 'react-native';
 
@@ -56,4 +58,18 @@ test('calls no outside address to test the connection', async () => {
   changeConnection(true);
 
   expect(fetch).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['answers can be reached', (response) => response.end(), true],
+  ['answers with an error can be reached', (response) => response.writeHead(503).end(), true],
+  ['gives no reply cannot be reached', (response) => response.destroy(), false],
+])('a server that %s', async (_, reply, expected) => {
+  const server = createServer((_request, response) => reply(response)).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+
+  const canReach = await network.canReach(`http://127.0.0.1:${server.address().port}/health`);
+  server.close();
+
+  expect(canReach).toBe(expected);
 });

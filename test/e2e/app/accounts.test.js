@@ -80,3 +80,31 @@ test('a sign-out made offline takes the phone off the alerts once it is connecte
 
   await expect.poll(pushTokens).toEqual([]);
 });
+
+test('a double tap on Delete account leaves its warning waiting', async ({
+  stack,
+  phone,
+  page,
+}) => {
+  const customer = await stack.signedInCustomer();
+  await phone.openAs(customer, { at: await stack.offeringShop() });
+  await phone.press('Settings');
+
+  await phone.button('Delete account').dblclick({ delay: 100 });
+
+  await expect(page.getByRole('checkbox')).not.toBeChecked();
+  await expect(phone.button('Delete')).toBeDisabled();
+});
+
+test('an account is deleted once the box is ticked', async ({ stack, phone, page }) => {
+  const customer = await stack.signedInCustomer();
+  await phone.openAs(customer, { at: await stack.offeringShop() });
+  await phone.press('Settings');
+  await phone.press('Delete account');
+
+  await page.getByRole('checkbox').click();
+  await phone.press('Delete');
+
+  await expect(phone.text('Your account is deleted.')).toBeVisible();
+  expect((await stack.logIn(customer)).status).toBe(401);
+});
