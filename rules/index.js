@@ -3,6 +3,7 @@ export * from './geo.js';
 export * from './languages.js';
 export * from './limits.js';
 export * from './offers.js';
+export * from './ratings.js';
 export * from './slots.js';
 export * from './text.js';
 export * from './time.js';

@@ -35,6 +35,7 @@ export class Records {
       notifyEnabled: true,
       bookmarks: new Set(),
       reports: [],
+      hiddenAuthors: new Set(),
       ...changes,
     });
   }
@@ -135,6 +136,7 @@ export class Records {
       text: 'Warm room, kind staff, good coffee.',
       photoKeys: [],
       reply: null,
+      edited: false,
       updatedAt: new Date(),
       ...changes,
     });

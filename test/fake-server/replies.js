@@ -48,23 +48,24 @@ export function shopReply(records, shop, user) {
   };
 }
 
-function reviewBasics({ id, stars, text, photoKeys }) {
+function reviewBasics({ id, stars, text, photoKeys, updatedAt }) {
   const photoUrls = photoKeys.map(photoUrl);
-  return { id, stars, text, photoKeys, photoUrls, thumbUrls: photoKeys.map(thumbUrl) };
+  return { id, stars, text, photoKeys, photoUrls, thumbUrls: photoKeys.map(thumbUrl), updatedAt };
 }
 
 export function reviewReply(review, reader) {
-  const { visit, reply, createdAt, updatedAt } = review;
+  const { visit, reply, edited, createdAt } = review;
   const mine = visit.user === reader;
   return {
     ...reviewBasics(review),
     authorName: visit.user.displayName,
     serviceItemName: visit.serviceItemName,
+    redeemed: visit.status === 'redeemed',
+    edited,
     reply,
     mine,
     visitId: mine ? visit.id : null,
     createdAt,
-    updatedAt,
   };
 }
 

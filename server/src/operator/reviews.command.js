@@ -20,7 +20,7 @@ reviewsCommand
         ...wrap(review.text, TEXT_COLUMNS, { hard: true }).split('\n'),
         ...review.photoKeys.map(photoUrl),
       ],
-      [review.reports.length, ...new Set(review.reports.map((report) => report.reason))],
+      [review.visit.reports.length, ...new Set(review.visit.reports.map(({ reason }) => reason))],
     ]);
     printTable(['Review', 'Text and photos', 'Reports'], rows, 'No reviews are reported.');
   });

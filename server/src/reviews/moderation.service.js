@@ -32,21 +32,23 @@ export class ModerationService {
       if (!review) throw notFound();
       if (review.userId === reporterId) throw invalid({ id: 'ownReview' });
 
-      await insertIfNew(manager, ReviewReport, { reviewId, reporterId, reason });
+      await insertIfNew(manager, ReviewReport, { visitId: review.visitId, reporterId, reason });
       if (hideAuthor) {
         await insertIfNew(manager, HiddenAuthor, { readerId: reporterId, authorId: review.userId });
       }
     });
   }
 
-  // The reviews that wait for a decision, each with its unsettled reports, most reported first.
+  // The reviews that wait for a decision, most reported first. Each has its visit's open reports.
   async findReported() {
     const reviews = await this.reviews.find({
-      where: { reports: { settled: false } },
-      relations: { shop: true, reports: true },
-      order: { createdAt: 'ASC', reports: { reason: 'ASC' } },
+      where: { visit: { reports: { settled: false } } },
+      relations: { shop: true, visit: { reports: true } },
+      order: { createdAt: 'ASC', visit: { reports: { reason: 'ASC' } } },
     });
-    return reviews.toSorted((first, second) => second.reports.length - first.reports.length);
+    return reviews.toSorted(
+      (first, second) => second.visit.reports.length - first.visit.reports.length,
+    );
   }
 
   removeReviews(ids) {
@@ -57,13 +59,16 @@ export class ModerationService {
       // Otherwise the author could simply post the same review again.
       const visitIds = removed.map((review) => review.visitId);
       await this.visits.markReviewsRemoved(manager, visitIds);
+      await manager.update(ReviewReport, { visitId: Any(visitIds) }, { settled: true });
     });
   }
 
   // The reports stay, so each review remains hidden from those who reported it.
   async keepReviews(ids) {
-    requireAllFound('review', ids, await this.reviews.findBy({ id: Any(ids) }));
-    await this.reports.update({ reviewId: Any(ids) }, { settled: true });
+    const reviews = await this.reviews.findBy({ id: Any(ids) });
+    requireAllFound('review', ids, reviews);
+    const visitIds = reviews.map((review) => review.visitId);
+    await this.reports.update({ visitId: Any(visitIds) }, { settled: true });
   }
 }
 

@@ -1,9 +1,9 @@
 import { photoUrl, thumbUrl } from '../media/photo-urls.js';
 
 // What its author wrote, as it appears inside their visit.
-export function presentReviewContent({ id, stars, text, photoKeys }) {
+export function presentReviewContent({ id, stars, text, photoKeys, updatedAt }) {
   const photoUrls = photoKeys.map(photoUrl);
-  return { id, stars, text, photoKeys, photoUrls, thumbUrls: photoKeys.map(thumbUrl) };
+  return { id, stars, text, photoKeys, photoUrls, thumbUrls: photoKeys.map(thumbUrl), updatedAt };
 }
 
 export function presentReview(review, readerId) {
@@ -12,10 +12,11 @@ export function presentReview(review, readerId) {
     ...presentReviewContent(review),
     authorName: review.author.displayName,
     serviceItemName: review.serviceItemName,
+    redeemed: review.visit.status === 'redeemed',
+    edited: review.updatedAt.getTime() !== review.createdAt.getTime(),
     reply: review.reply,
     mine,
     visitId: mine ? review.visitId : null,
     createdAt: review.createdAt,
-    updatedAt: review.updatedAt,
   };
 }

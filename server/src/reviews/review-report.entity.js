@@ -1,16 +1,18 @@
 import { EntitySchema } from 'typeorm';
 
+// A report belongs to the reviewed visit, so deleting the review and posting again doesn't shed it.
 export const ReviewReport = new EntitySchema({
   name: 'ReviewReport',
   tableName: 'review_reports',
   columns: {
-    reviewId: { type: 'uuid', primary: true },
+    visitId: { type: 'uuid', primary: true },
     reporterId: { type: 'uuid', primary: true },
     reason: { type: 'text' },
+    // True from the operator's decision until the review is next edited or posted again.
     settled: { type: 'boolean', default: false },
   },
   relations: {
-    review: { type: 'many-to-one', target: 'Review', onDelete: 'CASCADE' },
+    visit: { type: 'many-to-one', target: 'Visit', onDelete: 'CASCADE' },
     reporter: { type: 'many-to-one', target: 'User', onDelete: 'CASCADE' },
   },
   indices: [{ name: 'review_reports_by_reporter', columns: ['reporterId'] }],

@@ -3,6 +3,9 @@ import { TypeOrmModule } from '@nestjs/typeorm';
 import { MediaModule } from '../media/media.module.js';
 import { ShopsModule } from '../shops/shops.module.js';
 import { VisitsModule } from '../visits/visits.module.js';
+import { HiddenAuthor } from './hidden-author.entity.js';
+import { HiddenAuthorsController } from './hidden-authors.controller.js';
+import { HiddenAuthorsService } from './hidden-authors.service.js';
 import { ModerationService } from './moderation.service.js';
 import { ReviewReport } from './review-report.entity.js';
 import { Review } from './review.entity.js';
@@ -13,13 +16,13 @@ import { ShopReviewsService } from './shop-reviews.service.js';
 
 @Module({
   imports: [
-    TypeOrmModule.forFeature([Review, ReviewReport]),
+    TypeOrmModule.forFeature([HiddenAuthor, Review, ReviewReport]),
     MediaModule,
     ShopsModule,
     VisitsModule,
   ],
-  controllers: [ReviewsController, ShopReviewsController],
-  providers: [ModerationService, ReviewsService, ShopReviewsService],
+  controllers: [HiddenAuthorsController, ReviewsController, ShopReviewsController],
+  providers: [HiddenAuthorsService, ModerationService, ReviewsService, ShopReviewsService],
   exports: [ReviewsService],
 })
 export class ReviewsModule {}

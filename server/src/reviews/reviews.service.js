@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { isReviewable } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Any, DataSource } from 'typeorm';
@@ -7,6 +8,7 @@ import { PhotosService } from '../media/photos.service.js';
 import { ShopsService } from '../shops/shops.service.js';
 import { Visit } from '../visits/visit.entity.js';
 import { presentReview } from './present-review.js';
+import { ReviewReport } from './review-report.entity.js';
 import { Review } from './review.entity.js';
 
 // Writes, edits and deletes reviews, and keeps each shop's rating in step.
@@ -22,26 +24,34 @@ export class ReviewsService {
   create(userId, form) {
     return this.database.transaction(async (manager) => {
       const author = await lockUser(manager, userId);
-      const { shopId, serviceItemName } = await getReviewableVisit(manager, userId, form.visitId);
+      const visit = await getReviewableVisit(manager, userId, form.visitId);
+      const { shopId, serviceItemName } = visit;
 
       await lockShop(manager, shopId);
       const review = await manager.save(Review, { ...form, userId, shopId, serviceItemName });
-      return this.afterSave(manager, review, author);
+      return this.afterSave(manager, { ...review, author, visit });
     });
   }
 
   update(userId, id, changes) {
     return this.database.transaction(async (manager) => {
       const author = await lockUser(manager, userId);
-      const review = await manager.findOneBy(Review, { id, userId });
+      const review = await manager.findOne(Review, {
+        where: { id, userId },
+        relations: { visit: true },
+      });
       if (!review) throw notFound();
+      // A repeated request must not mark the review as edited, or reopen its reports.
+      if (isDeepStrictEqual({ ...review, ...changes }, { ...review })) {
+        return presentReview({ ...review, author }, userId);
+      }
 
       await lockShop(manager, review.shopId);
       const edits = { ...changes, updatedAt: new Date() };
       const { affected } = await manager.update(Review, id, edits);
       // The operator may have removed it while we waited for the lock.
       if (affected === 0) throw notFound();
-      return this.afterSave(manager, { ...review, ...edits }, author);
+      return this.afterSave(manager, { ...review, ...edits, author });
     });
   }
 
@@ -65,14 +75,16 @@ export class ReviewsService {
     return reviews;
   }
 
-  async afterSave(manager, review, author) {
+  async afterSave(manager, review) {
     await this.photos.attach(manager, {
       holderId: review.id,
-      uploaderId: author.id,
+      uploaderId: review.userId,
       keys: review.photoKeys,
     });
     await this.shops.recomputeRatings(manager, [review.shopId]);
-    return presentReview({ ...review, author }, author.id);
+    // The operator's earlier decision, if any, was about other words.
+    await manager.update(ReviewReport, { visitId: review.visitId }, { settled: false });
+    return presentReview(review, review.userId);
   }
 }
 

@@ -27,6 +27,7 @@ export const Visit = new EntitySchema({
     shop: { type: 'many-to-one', target: 'Shop' },
     offer: { type: 'many-to-one', target: 'Offer', joinColumn: { name: 'session_id' } },
     review: { type: 'one-to-one', target: 'Review', inverseSide: 'visit' },
+    reports: { type: 'one-to-many', target: 'ReviewReport', inverseSide: 'visit' },
   },
   indices: [
     { name: 'visits_by_user', columns: ['userId', 'verifiedAt', 'id'] },

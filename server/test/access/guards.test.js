@@ -19,7 +19,12 @@ const PUBLIC = [
   'POST /auth/signup/verify',
 ];
 const FOR_EITHER_ROLE = ['GET /me', 'PATCH /me', 'POST /auth/logout', 'POST /media'];
-const FOR_ANYONES_ID = ['GET /shops/:id', 'GET /shops/:id/reviews', 'POST /reviews/:id/report'];
+const FOR_ANYONES_ID = [
+  'DELETE /hidden-authors/:id',
+  'GET /shops/:id',
+  'GET /shops/:id/reviews',
+  'POST /reviews/:id/report',
+];
 
 function privateRoutes() {
   return routesOf(server).filter((route) => !PUBLIC.includes(route));

@@ -25,13 +25,18 @@ export async function createScene({ offeringShop, signedInCustomer }) {
 }
 
 // Calls a route with the scene's ids, and with input that passes validation where it takes an id.
-export function callRoute(client, route, { shop, visit, review, menuItem = shop.menuItem }) {
+export function callRoute(
+  client,
+  route,
+  { shop, customer, visit, review, menuItem = shop.menuItem },
+) {
   const [method, pattern] = route.split(' ');
   const path = pattern
     .replace(/(?<=shops\/):\w+/, shop.id)
     .replace(/(?<=menu\/):\w+/, menuItem.id)
     .replace(/(?<=visits\/):\w+/, visit.id)
     .replace(/(?<=reviews\/):\w+/, review.id)
+    .replace(/(?<=hidden-authors\/):\w+/, customer?.id)
     .replace(/(?<=media\/):\w+/, review.photoKeys[0]);
   if (path.includes(':')) throw new Error(`callRoute has no id for ${route}.`);
 

@@ -98,3 +98,34 @@ test('a kept review leaves the list until someone else reports it', async () => 
 
   expect(await reportedList()).toContain(review.id);
 });
+
+test('a review that is deleted and posted again is still on the list', async () => {
+  const { author, review } = await reportedReview();
+  await author.delete(`/reviews/${review.id}`).expect(204);
+
+  const { body: reposted } = await author.submitReview({ id: review.visitId });
+
+  expect(await reportedList()).toContain(reposted.id);
+});
+
+describe('a kept review that is saved again', () => {
+  async function keptAndSaved(text) {
+    const reported = await reportedReview();
+    await operator('reviews', 'keep', reported.review.id);
+    await reported.author.patch(`/reviews/${reported.review.id}`, { text }).expect(200);
+    return reported;
+  }
+
+  test('with new words returns to the list, still hidden from its reporter', async () => {
+    const { shop, reporter, review } = await keptAndSaved('Even cheaper watches here');
+
+    expect(await reportedList()).toContain(review.id);
+    expect(await reporter.reviewsOf(shop)).toEqual([]);
+  });
+
+  test('unchanged stays off the list', async () => {
+    const { review } = await keptAndSaved('Cheap watches here');
+
+    expect(await reportedList()).not.toContain(review.id);
+  });
+});

@@ -63,3 +63,13 @@ test('a review that is gone is not found', async () => {
 
   expect(await customer.report({ id: randomUUID() })).toBeRefused(404, 'NOT_FOUND');
 });
+
+test('an author whom one reader unhides stays hidden from another', async () => {
+  const { author, reporter, review } = await reportedReview({ hideAuthor: true });
+  const otherReader = await signedInCustomer();
+  await otherReader.report(review, { hideAuthor: true });
+
+  await otherReader.delete(`/hidden-authors/${author.id}`).expect(204);
+
+  expect((await reporter.get('/hidden-authors')).body).toMatchObject([{ id: author.id }]);
+});

@@ -120,7 +120,9 @@ describe('its author', () => {
     await author.patch(`/reviews/${review.id}`, change).expect(200);
 
     const updatedAt = expect.not.stringContaining(review.updatedAt);
-    expect(await author.reviewsOf(shop)).toEqual([{ ...review, ...change, updatedAt }]);
+    expect(await author.reviewsOf(shop)).toEqual([
+      { ...review, ...change, edited: true, updatedAt },
+    ]);
   });
 
   test('can delete it', async () => {

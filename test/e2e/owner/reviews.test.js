@@ -22,7 +22,27 @@ test('a review shows its stars, text, photo and free item', async ({ center, sta
   await expect(review.getByRole('img', { name: 'Rated 4 out of 5' })).toBeVisible();
   await expect(review).toContainText('Quiet at three, good beans.');
   await expect(review.getByRole('link', { name: 'Open photo 1' })).toBeVisible();
-  await expect(review).toContainText('got Americano free');
+  await expect(review).toContainText('was offered Americano free');
+});
+
+test('a review says that its item was collected', async ({ center, stack, page }) => {
+  const { shop, customer } = await openOneReview({ center, stack });
+  const [review] = await customer.reviewsOf(shop);
+
+  await customer.patch(`/visits/${review.visitId}/redeem`);
+  await page.reload();
+
+  await expect(center.card('Latte fan')).toContainText('got Americano free');
+});
+
+test('an edited review says so', async ({ center, stack, page }) => {
+  const { shop, customer } = await openOneReview({ center, stack });
+  const [review] = await customer.reviewsOf(shop);
+
+  await customer.patch(`/reviews/${review.id}`, { stars: 5 });
+  await page.reload();
+
+  await expect(center.card('Latte fan')).toContainText('Edited');
 });
 
 test('a reply reaches customers', async ({ center, stack }) => {

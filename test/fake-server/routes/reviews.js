@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import {
   MAX_PHOTO_BYTES,
   isReviewable,
@@ -13,11 +14,9 @@ import { reviewReply } from '../replies.js';
 
 const JPEG_OR_PNG_START = /^(ffd8ff|89504e47)/;
 
-function isHiddenFrom(user, review) {
-  return user.reports.some(
-    (report) =>
-      report.review === review ||
-      (report.hideAuthor && report.review.visit.user === review.visit.user),
+function isHiddenFrom(user, { visit }) {
+  return (
+    user.hiddenAuthors.has(visit.user) || user.reports.some((report) => report.visit === visit)
   );
 }
 
@@ -76,7 +75,11 @@ export function reviewRoutes(records) {
     const changes = parse(reviewChangesSchema, body);
     const review = findById(writtenBy(user), params.id);
     checkPhotos(changes.photoKeys?.filter((key) => holderOf(key) !== review) ?? [], user);
-    response.json(reviewReply(Object.assign(review, changes, { updatedAt: new Date() }), user));
+    const isChanged = Object.keys(changes).some(
+      (name) => !isDeepStrictEqual(review[name], changes[name]),
+    );
+    if (isChanged) Object.assign(review, changes, { edited: true, updatedAt: new Date() });
+    response.json(reviewReply(review, user));
   });
 
   router.delete('/reviews/:id', ({ user, params }, response) => {
@@ -87,7 +90,18 @@ export function reviewRoutes(records) {
 
   router.post('/reviews/:id/report', ({ user, params, body }, response) => {
     const report = parse(reportSchema, body);
-    user.reports.push({ ...report, review: findById(records.reviews, params.id) });
+    const { visit } = findById(records.reviews, params.id);
+    user.reports.push({ ...report, visit });
+    if (report.hideAuthor) user.hiddenAuthors.add(visit.user);
+    response.sendStatus(204);
+  });
+
+  router.get('/hidden-authors', ({ user }, response) => {
+    response.json([...user.hiddenAuthors].map(({ id, displayName }) => ({ id, displayName })));
+  });
+
+  router.delete('/hidden-authors/:id', ({ user, params }, response) => {
+    user.hiddenAuthors.delete(records.users.find(({ id }) => id === params.id));
     response.sendStatus(204);
   });
 

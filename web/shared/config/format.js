@@ -1,5 +1,5 @@
 // Values as the owner reads them. Times are Seoul's, wherever the browser thinks it is.
-import { HOUR_MS, MINUTE_MS, SHOP_TIME_ZONE } from '@hanip/rules';
+import { formatRating as formatAverage, HOUR_MS, MINUTE_MS, SHOP_TIME_ZONE } from '@hanip/rules';
 import i18n from './i18n';
 
 const NO_BREAK_SPACE = '\u00A0';
@@ -51,7 +51,7 @@ export function formatWon(amount) {
 }
 
 export function formatRating({ ratingAvg, ratingCount }) {
-  return ratingCount > 0 ? ratingAvg.toFixed(1) : '–';
+  return ratingCount > 0 ? formatAverage(ratingAvg) : '–';
 }
 
 export function joinFacts(...facts) {

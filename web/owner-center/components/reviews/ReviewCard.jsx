@@ -23,6 +23,7 @@ const FOLDED_HEIGHT = 160;
 export default function ReviewCard({ shop, review }) {
   const { t } = useTranslation();
   const [initial] = review.authorName;
+  const item = review.serviceItemName;
 
   return (
     <Paper component="article" aria-label={review.authorName} p="md">
@@ -37,10 +38,14 @@ export default function ReviewCard({ shop, review }) {
               <Stars rating={review.stars} />
               <Text size="xs" c="dimmed">
                 {formatDate(review.createdAt)}
+                {review.edited && ` · ${t('reviews.edited')}`}
               </Text>
             </Group>
           </div>
         </Group>
+        <Tag icon={mdiCheckDecagram}>
+          {review.redeemed ? t('reviews.gotFree', { item }) : t('reviews.wasOffered', { item })}
+        </Tag>
         <Spoiler
           maxHeight={FOLDED_HEIGHT}
           showLabel={t('reviews.readAll')}
@@ -51,7 +56,6 @@ export default function ReviewCard({ shop, review }) {
           </Text>
         </Spoiler>
         {review.photoUrls.length > 0 && <Photos review={review} />}
-        <Tag icon={mdiCheckDecagram}>{t('reviews.gotFree', { item: review.serviceItemName })}</Tag>
         <Reply shop={shop} review={review} />
       </Stack>
     </Paper>
