@@ -12,6 +12,7 @@ import { selectStage } from './redux/slices/account.slice';
 import BookmarksView from './views/BookmarksView';
 import CreateAccountView from './views/CreateAccountView';
 import DeleteAccountView from './views/DeleteAccountView';
+import HiddenAuthorsView from './views/HiddenAuthorsView';
 import HistoryView from './views/HistoryView';
 import MapView from './views/MapView';
 import MenuView from './views/MenuView';
@@ -78,6 +79,7 @@ export default function Navigation({ onReady }) {
               <Stack.Screen name="Menu" component={MenuView} />
               <Stack.Screen name="WriteReview" component={WriteReviewView} />
               <Stack.Screen name="Settings" component={SettingsView} />
+              <Stack.Screen name="HiddenAuthors" component={HiddenAuthorsView} />
               <Stack.Screen name="Privacy" component={PrivacyView} />
               <Stack.Screen name="DeleteAccount" component={DeleteAccountView} />
               <Stack.Group screenOptions={{ animation: 'fade', gestureEnabled: false }}>

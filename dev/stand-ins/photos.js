@@ -1,6 +1,12 @@
-import { encodeAsJpeg } from '@hanip/mobile/device/photoEncoder';
+import { encodePhoto } from '@hanip/mobile/device/photoEncoder';
 import { pickFromGallery, takePhoto } from '@hanip/mobile/device/photoPicker';
+import { MAX_PHOTO_BYTES } from '@hanip/rules';
 import { del, entries, get, set } from 'idb-keyval';
+
+async function encodeToBlob(picked) {
+  const response = await fetch(await encodePhoto(picked));
+  return response.blob();
+}
 
 // The real picker and encoder work in a browser. IndexedDB stands in for the documents folder.
 export async function openPhotos() {
@@ -11,11 +17,12 @@ export async function openPhotos() {
     pickFromGallery,
     takePhoto,
 
-    async keep(sourceUri) {
-      const uri = await encodeAsJpeg(sourceUri);
-      const name = `${uri.split('/').pop()}.jpg`;
-      const response = await fetch(uri);
-      await set(name, new File([await response.blob()], name, { type: 'image/jpeg' }));
+    async keep(picked) {
+      let blob = await encodeToBlob(picked);
+      if (blob.size > MAX_PHOTO_BYTES) blob = await encodeToBlob({ ...picked, isPng: false });
+      const uri = URL.createObjectURL(blob);
+      const name = uri.split('/').pop();
+      await set(name, new File([blob], name, { type: blob.type }));
       uris.set(name, uri);
       return name;
     },

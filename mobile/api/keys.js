@@ -12,6 +12,7 @@ export const keys = {
   reviews: ['reviews'],
   shopReviews: (shopId) => ['reviews', shopId],
   ownReview: (visitId) => ['ownReview', visitId],
+  hiddenAuthors: ['hiddenAuthors'],
   bookmarks: ['bookmarks'],
   visits: ['visits'],
   history: ['visits', 'history'],

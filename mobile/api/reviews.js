@@ -1,6 +1,6 @@
-import { usePages } from '@hanip/client';
+import { AppError, usePages } from '@hanip/client';
 import { UPLOAD_TIMEOUT_MS } from '@hanip/rules';
-import { useIsMutating, useMutation, useQueryClient } from '@tanstack/react-query';
+import { useIsMutating, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import useServices from '../hooks/useServices';
@@ -12,9 +12,33 @@ export function useShopReviews(shopId) {
   return usePages(api, `/shops/${shopId}/reviews`, { queryKey: keys.shopReviews(shopId) });
 }
 
-// A review that is no longer there needs no deleting or reporting.
-function allowGone(error) {
-  if (error.code !== 'NOT_FOUND') throw error;
+// Resolves with whether the server still had the review.
+async function wasFound(request) {
+  try {
+    await request;
+    return true;
+  } catch (error) {
+    if (error.code === 'NOT_FOUND') return false;
+    throw error;
+  }
+}
+
+// Takes reviews off the screen at once, since the refetch that follows may fail.
+function removeFromLists(queryClient, isRemoved) {
+  const without = (page) => ({ ...page, items: page.items.filter((item) => !isRemoved(item)) });
+  queryClient.setQueriesData(
+    { queryKey: keys.reviews },
+    (list) => list && { ...list, pages: list.pages.map(without) },
+  );
+}
+
+function matchesDraft(review, { stars, text, photos }) {
+  return (
+    review?.stars === stars &&
+    review.text === text &&
+    review.photoKeys.length === photos.length &&
+    photos.every((photo, index) => photo.name || photo.key === review.photoKeys[index])
+  );
 }
 
 // Saves or deletes a visit's review, and then discards its draft. `mutationFn` resolves with the
@@ -35,6 +59,7 @@ function useOwnReviewChange(visitId, mutationFn) {
 
 export function useSubmitReview(visit) {
   const { api, device } = useServices();
+  const queryClient = useQueryClient();
   const [progress, setProgress] = useState(null);
 
   async function upload(name, onProgress) {
@@ -52,7 +77,6 @@ export function useSubmitReview(visit) {
   async function uploadAll(photos) {
     const total = photos.length;
     const photoKeys = [];
-    setProgress(null);
     for (const [index, photo] of photos.entries()) {
       const onProgress = (sent) =>
         setProgress({ number: index + 1, total, fraction: (index + sent) / total });
@@ -61,26 +85,20 @@ export function useSubmitReview(visit) {
     return photoKeys;
   }
 
-  async function create({ stars, text, photos }) {
-    // If the draft was an edit of a review that has gone, that review's photos went with it.
-    const photoKeys = await uploadAll(photos.filter((photo) => photo.name));
-    return api.post('/reviews', { visitId: visit.id, stars, text, photoKeys });
-  }
-
-  async function update(reviewId, { stars, text, photos }) {
-    return api.patch(`/reviews/${reviewId}`, { stars, text, photoKeys: await uploadAll(photos) });
-  }
-
   const submission = useOwnReviewChange(visit.id, async (draft) => {
-    try {
-      return await (visit.review ? update(visit.review.id, draft) : create(draft));
-    } catch (error) {
-      // An earlier try was saved, and only its reply was lost.
-      if (error.code === 'ALREADY_REVIEWED') return update(error.details.reviewId, draft);
-      // The review was deleted while it was being edited.
-      if (error.code === 'NOT_FOUND') return create(draft);
-      throw error;
+    setProgress(null);
+    const latest = await api.get(`/visits/${visit.id}`);
+    const { review } = latest;
+    // The user must see a change made elsewhere before replacing it. A review that matches the
+    // draft is no such change: it is an earlier try whose reply was lost.
+    if (review?.updatedAt !== visit.review?.updatedAt && !matchesDraft(review, draft)) {
+      queryClient.setQueryData(keys.visit(visit.id), latest);
+      throw new AppError('REVIEW_CHANGED');
     }
+
+    const form = { stars: draft.stars, text: draft.text, photoKeys: await uploadAll(draft.photos) };
+    if (review) return api.patch(`/reviews/${review.id}`, form);
+    return api.post('/reviews', { ...form, visitId: visit.id });
   });
 
   // A submit goes on when its form is closed, and must lock the form that is opened next too.
@@ -91,17 +109,49 @@ export function useSubmitReview(visit) {
 
 export function useDeleteReview({ reviewId, visitId }) {
   const { api } = useServices();
+  const queryClient = useQueryClient();
   return useOwnReviewChange(visitId, async () => {
-    await api.delete(`/reviews/${reviewId}`).catch(allowGone);
+    await wasFound(api.delete(`/reviews/${reviewId}`));
+    removeFromLists(queryClient, ({ id }) => id === reviewId);
     return null;
   });
 }
 
-export function useReportReview(reviewId) {
+// Resolves with false, and stores nothing, if the review had been deleted.
+export function useReportReview(review) {
   const { api } = useServices();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (report) => api.post(`/reviews/${reviewId}/report`, report).catch(allowGone),
-    onSuccess: () => refresh(queryClient, [keys.reviews]),
+    mutationFn: (report) => wasFound(api.post(`/reviews/${review.id}/report`, report)),
+    onSuccess(isStored, { hideAuthor }) {
+      removeFromLists(queryClient, ({ id }) => id === review.id);
+      // A review gives only its author's name. The refetch brings back those of a namesake.
+      if (isStored && hideAuthor) {
+        removeFromLists(queryClient, ({ authorName }) => authorName === review.authorName);
+      }
+      refresh(queryClient, [keys.reviews, keys.shops]);
+    },
+  });
+}
+
+export function useHiddenAuthors() {
+  const { api } = useServices();
+  return useQuery({
+    queryKey: keys.hiddenAuthors,
+    queryFn: ({ signal }) => api.get('/hidden-authors', { signal }),
+  });
+}
+
+export function useUnhideAuthor(authorId) {
+  const { api } = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => api.delete(`/hidden-authors/${authorId}`),
+    onSuccess() {
+      queryClient.setQueryData(keys.hiddenAuthors, (authors) =>
+        authors?.filter(({ id }) => id !== authorId),
+      );
+      refresh(queryClient, [keys.reviews]);
+    },
   });
 }

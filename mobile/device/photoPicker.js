@@ -10,13 +10,15 @@ export async function pickFromGallery(limit) {
     selectionLimit: limit,
   });
   // Some Android galleries ignore the limit.
-  return urisOf(result).slice(0, limit);
+  return photosOf(result).slice(0, limit);
 }
 
 export async function takePhoto() {
-  return urisOf(await launchCameraAsync({ mediaTypes: ['images'] }));
+  return photosOf(await launchCameraAsync({ mediaTypes: ['images'] }));
 }
 
-function urisOf({ canceled, assets }) {
-  return canceled ? [] : assets.map((asset) => asset.uri);
+function photosOf({ canceled, assets }) {
+  return canceled
+    ? []
+    : assets.map(({ uri, mimeType }) => ({ uri, isPng: mimeType === 'image/png' }));
 }

@@ -1,5 +1,6 @@
+import { MAX_PHOTO_BYTES } from '@hanip/rules';
 import { File, Paths } from 'expo-file-system';
-import { encodeAsJpeg } from './photoEncoder';
+import { encodePhoto } from './photoEncoder';
 import { pickFromGallery, takePhoto } from './photoPicker';
 
 // The system may empty the cache at any time, so a draft's photos live in the documents folder.
@@ -12,8 +13,10 @@ export const photos = {
   pickFromGallery,
   takePhoto,
 
-  async keep(sourceUri) {
-    const file = new File(await encodeAsJpeg(sourceUri));
+  async keep(picked) {
+    let file = new File(await encodePhoto(picked));
+    if (file.size > MAX_PHOTO_BYTES)
+      file = new File(await encodePhoto({ ...picked, isPng: false }));
     await file.move(Paths.document);
     return file.name;
   },
@@ -23,7 +26,11 @@ export const photos = {
   },
 
   async uploadPart(name) {
-    return { uri: keptFile(name).uri, name, type: 'image/jpeg' };
+    return {
+      uri: keptFile(name).uri,
+      name,
+      type: name.endsWith('.png') ? 'image/png' : 'image/jpeg',
+    };
   },
 
   async discard(name) {

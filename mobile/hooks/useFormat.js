@@ -1,4 +1,5 @@
 import { serverNow } from '@hanip/client';
+import { formatRating } from '@hanip/rules';
 import dayjs from 'dayjs';
 import 'dayjs/locale/ko';
 import duration from 'dayjs/plugin/duration';
@@ -57,7 +58,7 @@ export default function useFormat() {
     // Rounded up, so that it never reads 00:00 while there is still a wait.
     wait: (seconds) => dayjs.duration(Math.ceil(seconds / 60), 'minutes').format('HH:mm'),
     won: (amount) => t('formats.won', { amount }),
-    rating: (average) => average.toFixed(1),
+    rating: formatRating,
     facts: (...facts) => facts.filter(Boolean).join(' · '),
   };
 }

@@ -36,6 +36,12 @@ export default function SettingsView({ navigation }) {
         <Card style={styles.group}>
           {me.data && <AlertsRow user={me.data} />}
           <SettingsRow
+            icon="eye-off-outline"
+            title={t('hiddenAuthors.title')}
+            accessory={<Icon name="chevron-right" color="quiet" />}
+            onPress={() => navigation.navigate('HiddenAuthors')}
+          />
+          <SettingsRow
             icon="shield-check-outline"
             title={t('privacy.title')}
             accessory={<Icon name="chevron-right" color="quiet" />}

@@ -62,7 +62,7 @@ export default function WriteReviewView({ navigation, route }) {
         action={visit?.review && <DeleteButton visit={visit} onDeleted={close} />}
       />
       {visit ? (
-        <ReviewForm visit={visit} onSaved={handleSaved} onFailed={handleFailed} />
+        <ReviewForm visit={visit} onSaved={handleSaved} onFailed={handleFailed} onClose={close} />
       ) : (
         <QueryFallback query={query} skeleton={<FormSkeleton />} />
       )}

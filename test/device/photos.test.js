@@ -1,4 +1,5 @@
 import { photos } from '@hanip/mobile/device/photos';
+import { MAX_PHOTO_BYTES } from '@hanip/rules';
 import { Directory, File, Paths } from 'expo-file-system';
 import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { cachePhoto } from './support/imageManipulator';
@@ -42,7 +43,7 @@ describe('picking', () => {
   test('holds to the limit when the gallery does not', async () => {
     launchImageLibraryAsync.mockResolvedValue(chosen('first', 'second', 'third'));
 
-    expect(await photos.pickFromGallery(2)).toEqual(['first', 'second']);
+    expect(await photos.pickFromGallery(2)).toMatchObject([{ uri: 'first' }, { uri: 'second' }]);
   });
 
   test('leaves the gallery closed when there is no room', async () => {
@@ -60,14 +61,14 @@ describe('picking', () => {
   test('gives the photo taken with the camera', async () => {
     launchCameraAsync.mockResolvedValue(chosen('shot'));
 
-    expect(await photos.takePhoto()).toEqual(['shot']);
+    expect(await photos.takePhoto()).toMatchObject([{ uri: 'shot' }]);
   });
 });
 
 describe('encoding', () => {
   test('a photo reported as 4032×3024 that is really portrait is sent as 1200×1600', async () => {
     const reported = { width: 4032, height: 3024 };
-    const uri = cachePhoto({ ...reported, turned: true });
+    const { uri } = cachePhoto({ ...reported, turned: true });
     launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets: [{ uri, ...reported }] });
 
     const [picked] = await photos.pickFromGallery(1);
@@ -86,6 +87,20 @@ describe('encoding', () => {
     const name = await photos.keep(cachePhoto({ width, height }));
 
     expect(await whatIsSent(name)).toMatchObject({ width: sentWidth, height: sentHeight });
+  });
+
+  test.each([
+    ['stays a PNG, so that its transparent parts are kept', MAX_PHOTO_BYTES, 'png'],
+    ['that is too large to upload becomes a JPEG', MAX_PHOTO_BYTES + 1, 'jpeg'],
+  ])('a PNG %s', async (_outcome, pngBytes, format) => {
+    const { uri } = cachePhoto({ width: 800, height: 600, pngBytes });
+    launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri, mimeType: 'image/png' }] });
+
+    const [picked] = await photos.pickFromGallery(1);
+    const name = await photos.keep(picked);
+
+    expect(await whatIsSent(name)).toMatchObject({ format });
+    expect(await photos.uploadPart(name)).toMatchObject({ type: `image/${format}` });
   });
 
   test('a small HEIC photo with a JPEG name is sent as JPEG', async () => {

@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import useFormat from '../../hooks/useFormat';
+import { selectDraft } from '../../redux/slices/drafts.slice';
 import useOpenShop from '../shop/useOpenShop';
 import useVisitStatus from '../reward/useVisitStatus';
 import Card, { CardActions } from '../Card';
+import Row from '../layout/Row';
 import LinkButton from '../LinkButton';
 import Tag from '../Tag';
 import Text from '../Text';
@@ -19,6 +22,8 @@ export default function VisitCard({ visit }) {
   const format = useFormat();
   const openShop = useOpenShop();
   const { status, isOpen, canReview } = useVisitStatus(visit);
+  const hasDraft = useSelector((state) => Boolean(selectDraft(state, visit.id)));
+  const reviewTitle = visit.review ? t('reviews.edit') : t('history.review');
   // History's total adds up the redeemed visits only.
   const isInTotal = status === 'redeemed';
 
@@ -39,7 +44,7 @@ export default function VisitCard({ visit }) {
           </View>
         </VisitHeading>
       </Touchable>
-      {(isOpen || canReview) && (
+      {(isOpen || canReview || hasDraft) && (
         <CardActions>
           {isOpen && (
             <LinkButton
@@ -48,12 +53,15 @@ export default function VisitCard({ visit }) {
               onPress={() => navigation.navigate('Reward', { visitId: visit.id })}
             />
           )}
-          {canReview && (
-            <LinkButton
-              icon={visit.review ? 'pencil-outline' : 'star-outline'}
-              title={visit.review ? t('reviews.edit') : t('history.review')}
-              onPress={() => navigation.navigate('WriteReview', { visitId: visit.id })}
-            />
+          {(canReview || hasDraft) && (
+            <Row gap={6}>
+              <LinkButton
+                icon={visit.review || hasDraft ? 'pencil-outline' : 'star-outline'}
+                title={canReview ? reviewTitle : t('history.viewDraft')}
+                onPress={() => navigation.navigate('WriteReview', { visitId: visit.id })}
+              />
+              {canReview && hasDraft && <Tag tone="warm">{t('history.draft')}</Tag>}
+            </Row>
           )}
         </CardActions>
       )}

@@ -48,14 +48,15 @@ function HideAuthorField({ author }) {
 
 export default function ReportDialog({ review, onClose }) {
   const { t } = useTranslation();
-  const reportReview = useReportReview(review.id);
+  const reportReview = useReportReview(review);
   const { form, submit } = useServerForm({
     schema: reportSchema,
     defaultValues: { reason: null, hideAuthor: false },
     async send(report) {
-      await reportReview.mutateAsync(report);
+      const isStored = await reportReview.mutateAsync(report);
       onClose();
-      showToast(t('report.sent'));
+      if (isStored) showToast(t('report.sent'));
+      else showToast(report.hideAuthor ? t('report.goneNotHidden') : t('report.gone'));
     },
   });
 

@@ -13,6 +13,7 @@ import Tag from '../Tag';
 import Text from '../Text';
 import { colors, radii } from '../themes';
 import Touchable from '../Touchable';
+import FoldedText from './FoldedText';
 import PhotoTiles from './PhotoTiles';
 import ReportDialog from './ReportDialog';
 import Stars from './Stars';
@@ -84,6 +85,7 @@ function AuthorActions({ review }) {
 function ReviewCard({ review, shopId, style }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const item = review.serviceItemName;
 
   return (
     <Card testID="review-card" style={style}>
@@ -96,23 +98,23 @@ function ReviewCard({ review, shopId, style }) {
           <View style={styles.verdict}>
             <Stars rating={review.stars} size={15} />
             <Text size="caption" color="quiet">
-              {format.age(review.createdAt)}
+              {format.facts(format.age(review.createdAt), review.edited && t('reviews.edited'))}
             </Text>
           </View>
         </View>
         {!review.mine && <ReportButton review={review} />}
       </Row>
-      <Text size="small">{review.text}</Text>
-      <Photos review={review} shopId={shopId} />
       <Tag tone="good" icon="check-decagram" style={styles.label}>
-        {t('reviews.gotFree', { item: review.serviceItemName })}
+        {review.redeemed ? t('reviews.gotFree', { item }) : t('reviews.wasOffered', { item })}
       </Tag>
+      <FoldedText text={review.text} />
+      <Photos review={review} shopId={shopId} />
       {review.reply && (
         <View style={styles.reply}>
           <Text bold size="caption" color="quiet">
             {t('reviews.reply')}
           </Text>
-          <Text size="small">{review.reply}</Text>
+          <FoldedText text={review.reply} />
         </View>
       )}
       {review.mine && <AuthorActions review={review} />}

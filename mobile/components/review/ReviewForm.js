@@ -1,7 +1,7 @@
 import { useResetOnReconnect } from '@hanip/client';
 import { reviewFormSchema } from '@hanip/rules';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -13,6 +13,9 @@ import ErrorText from '../form/ErrorText';
 import VisitHeading from '../history/VisitHeading';
 import ActionBar from '../layout/ActionBar';
 import ScrollingBody from '../layout/ScrollingBody';
+import useConfirm from '../modals/useConfirm';
+import useVisitStatus from '../reward/useVisitStatus';
+import Banner from '../states/Banner';
 import Text from '../Text';
 import PhotosField from './PhotosField';
 import ReviewTextField from './ReviewTextField';
@@ -21,27 +24,56 @@ import UploadProgress from './UploadProgress';
 import useDraft from './useDraft';
 import usePhotoPicker from './usePhotoPicker';
 
-export default function ReviewForm({ visit, onSaved, onFailed }) {
+// Refusals that no change to the draft can mend.
+const FINAL_REFUSALS = ['NO_VERIFIED_VISIT', 'OWN_SHOP', 'REVIEW_REMOVED'];
+
+// The error that says why the visit can't be reviewed, or null if it can.
+function useFinalRefusal(visit, submitError) {
+  const { canReview } = useVisitStatus(visit);
+  if (!canReview) return { code: visit.reviewRemoved ? 'REVIEW_REMOVED' : 'NO_VERIFIED_VISIT' };
+  return FINAL_REFUSALS.includes(submitError?.code) ? submitError : null;
+}
+
+function DraftNotice({ isOutdated, isPublished, isLocked, onDiscard }) {
+  const { t } = useTranslation();
+  const outdated = isPublished ? t('writeReview.changedSince') : t('writeReview.deletedSince');
+  const resumed = isPublished ? t('writeReview.unsavedEdit') : t('writeReview.unsentDraft');
+  return (
+    <Banner
+      icon="file-edit-outline"
+      message={isOutdated ? outdated : resumed}
+      action={{ title: t('writeReview.discard'), disabled: isLocked, onPress: onDiscard }}
+    />
+  );
+}
+
+export default function ReviewForm({ visit, onSaved, onFailed, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
   const messageFor = useErrorMessage();
+  const confirm = useConfirm();
   const bodyRef = useRef(null);
+
   const draft = useDraft(visit);
+  const [isResumed, setIsResumed] = useState(draft.isStored);
   const { stars, text, photos } = draft.values;
-  const picker = usePhotoPicker(photos, (allPhotos) => draft.change({ photos: allPhotos }));
-  const submission = useSubmitReview(visit);
-  useResetOnReconnect(submission);
   const form = useForm({
     resolver: zodResolver(reviewFormSchema),
     values: { stars, text },
     resetOptions: { keepErrors: true },
   });
 
+  const picker = usePhotoPicker(photos, (allPhotos) => draft.change({ photos: allPhotos }));
+  const submission = useSubmitReview(visit);
+  useResetOnReconnect(submission);
+  const refusal = useFinalRefusal(visit, submission.error);
+  const isLocked = submission.isPending || Boolean(refusal);
+
   function fieldProps(name) {
     return {
       value: draft.values[name],
       error: form.formState.errors[name],
-      isLocked: submission.isPending,
+      isLocked,
       onChange(value) {
         form.clearErrors(name);
         draft.change({ [name]: value });
@@ -51,15 +83,41 @@ export default function ReviewForm({ visit, onSaved, onFailed }) {
 
   function submit() {
     Keyboard.dismiss();
-    const send = (fields) => submission.mutateAsync({ ...fields, photos }).then(onSaved, onFailed);
-    const scrollToErrors = () => bodyRef.current.scrollTo({ y: 0 });
-    form.handleSubmit(send, scrollToErrors)();
+    // A field's error or a notice about the draft would appear near the top.
+    bodyRef.current.scrollTo({ y: 0 });
+    form.handleSubmit((fields) =>
+      submission.mutateAsync({ ...fields, photos }).then(onSaved, onFailed),
+    )();
+  }
+
+  async function discard() {
+    const isConfirmed = await confirm({
+      title: t('writeReview.discardTitle'),
+      message: visit.review ? t('writeReview.publishedStays') : t('reviews.deleteWarning'),
+      confirmLabel: t('writeReview.discard'),
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+
+    draft.discard();
+    if (refusal) return onClose();
+    setIsResumed(false);
+    form.clearErrors();
+    submission.reset();
   }
 
   return (
     <>
       <ScrollingBody ref={bodyRef} style={styles.body}>
         <VisitHeading visit={visit} when={format.dayAndTime(visit.verifiedAt)} />
+        {draft.isStored && (isResumed || draft.isOutdated) && !refusal && (
+          <DraftNotice
+            isOutdated={draft.isOutdated}
+            isPublished={Boolean(visit.review)}
+            isLocked={isLocked || picker.isBusy}
+            onDiscard={discard}
+          />
+        )}
         <StarsField {...fieldProps('stars')} />
         <ReviewTextField
           {...fieldProps('text')}
@@ -68,27 +126,45 @@ export default function ReviewForm({ visit, onSaved, onFailed }) {
         <PhotosField
           photos={photos}
           picker={picker}
-          isLocked={submission.isPending || picker.isBusy}
+          isLocked={isLocked || picker.isBusy}
           onRemove={draft.removePhoto}
         />
       </ScrollingBody>
-      <ActionBar>
-        {submission.isPending && submission.progress && <UploadProgress {...submission.progress} />}
-        {submission.error && (
-          <View>
-            <ErrorText centred message={messageFor(submission.error)} />
-            <Text centred size="caption" color="quiet">
-              {t('writeReview.draftKept')}
-            </Text>
-          </View>
-        )}
-        <Button
-          title={visit.review ? t('writeReview.submitChanges') : t('writeReview.submit')}
-          busy={submission.isPending}
-          disabled={picker.isBusy}
-          onPress={submit}
-        />
-      </ActionBar>
+      {refusal ? (
+        <ActionBar>
+          <ErrorText centred message={messageFor(refusal)} />
+          {draft.isStored && (
+            <Button
+              look="neutral"
+              title={t('writeReview.discardDraft')}
+              disabled={picker.isBusy}
+              onPress={discard}
+            />
+          )}
+        </ActionBar>
+      ) : (
+        <ActionBar>
+          {submission.isPending && submission.progress && (
+            <UploadProgress {...submission.progress} />
+          )}
+          {submission.error && (
+            <View>
+              <ErrorText centred message={messageFor(submission.error)} />
+              {draft.isStored && (
+                <Text centred size="caption" color="quiet">
+                  {t('writeReview.draftKept')}
+                </Text>
+              )}
+            </View>
+          )}
+          <Button
+            title={visit.review ? t('writeReview.submitChanges') : t('writeReview.submit')}
+            busy={submission.isPending}
+            disabled={picker.isBusy}
+            onPress={submit}
+          />
+        </ActionBar>
+      )}
     </>
   );
 }

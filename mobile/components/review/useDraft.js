@@ -1,12 +1,12 @@
 import { useDispatch, useSelector } from 'react-redux';
 import useDevice from '../../hooks/useDevice';
-import { draftChanged, selectDraft } from '../../redux/slices/drafts.slice';
+import { discardDraft, draftChanged, selectDraft } from '../../redux/slices/drafts.slice';
 import { selectUserId } from '../../redux/slices/account.slice';
 
-function valuesOf(review) {
-  if (!review) return { stars: null, text: '', photos: [] };
+function newDraft(review) {
+  if (!review) return { stars: null, text: '', photos: [], basedOn: null };
   const photos = review.photoKeys.map((key, index) => ({ key, thumbUrl: review.thumbUrls[index] }));
-  return { stars: review.stars, text: review.text, photos };
+  return { stars: review.stars, text: review.text, photos, basedOn: review.updatedAt };
 }
 
 // What the review form shows: the visit's draft from the store or, until the first change makes
@@ -16,17 +16,29 @@ export default function useDraft(visit) {
   const device = useDevice();
   const userId = useSelector(selectUserId);
   const stored = useSelector((state) => selectDraft(state, visit.id));
-  const initial = valuesOf(visit.review);
-  const values = stored ?? initial;
+  const initial = newDraft(visit.review);
+  const draft = { ...initial, ...stored };
+  // A photo that has left the published review was deleted, so the draft can't post it either.
+  const photos = draft.photos.filter(
+    ({ name, key }) => name || visit.review?.photoKeys.includes(key),
+  );
 
   function change(changes) {
     dispatch(draftChanged({ userId, visitId: visit.id, initial, changes }));
   }
 
   function removePhoto(photo) {
-    change({ photos: values.photos.filter((other) => other !== photo) });
+    change({ photos: photos.filter((other) => other !== photo) });
     if (photo.name) device.photos.discard(photo.name);
   }
 
-  return { values, isStored: Boolean(stored), change, removePhoto };
+  return {
+    values: { stars: draft.stars, text: draft.text, photos },
+    isStored: Boolean(stored),
+    // The review was posted, edited or deleted after the draft was begun.
+    isOutdated: draft.basedOn !== initial.basedOn || photos.length < draft.photos.length,
+    change,
+    removePhoto,
+    discard: () => dispatch(discardDraft(visit.id)),
+  };
 }

@@ -30,11 +30,11 @@ export default function usePhotoPicker(photos, onChange) {
   }
 
   // One at a time, since each is decoded at full size. One that fails does not stop the rest.
-  async function keepAll(uris) {
+  async function keepAll(pickedPhotos) {
     const kept = [];
-    for (const uri of uris) {
+    for (const picked of pickedPhotos) {
       try {
-        kept.push({ name: await device.photos.keep(uri) });
+        kept.push({ name: await device.photos.keep(picked) });
         onChange([...photos, ...kept]);
       } catch {
         showFailure();

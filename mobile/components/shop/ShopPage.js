@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,7 +19,8 @@ import { GUTTER, HEADER_HEIGHT, radii } from '../themes';
 import { useCarouselHeight } from './PhotoCarousel';
 import ShopOverview from './ShopOverview';
 
-function NoReviews({ query }) {
+// The shop's count includes the reviews that are hidden from this reader.
+function NoReviews({ query, count }) {
   const { t } = useTranslation();
 
   if (!query.data) {
@@ -29,8 +30,8 @@ function NoReviews({ query }) {
     <Card>
       <EmptyState
         icon="comment-text-outline"
-        message={t('reviews.empty')}
-        hint={t('reviews.emptyHint')}
+        message={count > 0 ? t('reviews.allHidden') : t('reviews.empty')}
+        hint={count > 0 ? t('reviews.allHiddenHint') : t('reviews.emptyHint')}
       />
     </Card>
   );
@@ -48,6 +49,12 @@ export default function ShopPage({ query }) {
   const panelTop = useCarouselHeight(shop) - radii.panel;
   const [overviewHeight, setOverviewHeight] = useState(0);
   const [isPastPhoto, setIsPastPhoto] = useState(false);
+
+  // The shop is refetched more often than its reviews, so a new count fetches them too.
+  const { refetch } = reviews;
+  useEffect(() => {
+    refetch({ cancelRefetch: false });
+  }, [refetch, shop.ratingCount]);
 
   function handleScroll({ nativeEvent }) {
     setIsPastPhoto(nativeEvent.contentOffset.y > panelTop - headerHeight);
@@ -91,7 +98,7 @@ export default function ShopPage({ query }) {
         ListHeaderComponent={aboveReviews}
         ListEmptyComponent={
           <View style={styles.spaced}>
-            <NoReviews query={reviews} />
+            <NoReviews query={reviews} count={shop.ratingCount} />
           </View>
         }
         ListFooterComponent={<NextPage query={reviews} />}

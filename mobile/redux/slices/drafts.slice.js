@@ -1,8 +1,9 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { selectUserId } from './account.slice';
 
-// Review drafts, by author and then by visit. A draft is { stars, text, photos }, where a photo is
-// { name } while it is a file on this phone, or { key, thumbUrl } if the review already has it.
+// Review drafts, by author and then by visit. A draft is { stars, text, photos, basedOn }.
+// A photo is { name } while it is a file on this phone, or { key, thumbUrl } if the review has it.
+// `basedOn` is the `updatedAt` of the review that the draft edits, or null for a new review.
 export const draftsSlice = createSlice({
   name: 'drafts',
   initialState: {},

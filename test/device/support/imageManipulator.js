@@ -7,7 +7,7 @@ export const SaveFormat = { JPEG: 'jpeg', PNG: 'png' };
 
 export const ImageManipulator = {
   manipulate(uri) {
-    const { width, height, turned } = JSON.parse(new File(uri).textSync());
+    const { width, height, turned, pngBytes = 0 } = JSON.parse(new File(uri).textSync());
     let size = turned ? { width: height, height: width } : { width, height };
 
     return {
@@ -18,22 +18,26 @@ export const ImageManipulator = {
           height: wanted.height ?? Math.round(wanted.width / ratio),
         };
       },
-      renderAsync: async () => renderedImage(size),
+      renderAsync: async () => renderedImage(size, pngBytes),
       release() {},
     };
   },
 };
 
-export function cachePhoto(description) {
-  const file = new File(Paths.cache, `${randomUUID()}.jpg`);
-  file.write(JSON.stringify(description));
-  return file.uri;
+// Spaces pad the file to `bytes`.
+export function cachePhoto(description, { extension = 'jpg', bytes = 0 } = {}) {
+  const file = new File(Paths.cache, `${randomUUID()}.${extension}`);
+  file.write(JSON.stringify(description).padEnd(bytes));
+  return { uri: file.uri };
 }
 
-function renderedImage(size) {
+function renderedImage(size, pngBytes) {
   return {
     ...size,
-    saveAsync: async ({ format }) => ({ ...size, uri: cachePhoto({ ...size, format }) }),
+    async saveAsync({ format }) {
+      const options = format === 'png' ? { extension: 'png', bytes: pngBytes } : {};
+      return { ...size, ...cachePhoto({ ...size, format }, options) };
+    },
     release() {},
   };
 }
