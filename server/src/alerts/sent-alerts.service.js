@@ -8,6 +8,7 @@ import { OFFERING_NOW } from '../offers/offer.entity.js';
 // Chooses and records in one statement. $1 is the offer, $2 the bookmarks, and $3 6 hours ago.
 // Two workers on one offer collide on the unique key, so only one of them gets each phone.
 // FOR SHARE makes the offer's end wait for this record, so the shop's next offer sees it.
+// Earlier alerts are counted, since for NOT EXISTS the planner may read all of them for each batch.
 const RECORD_SQL = `
   WITH offer AS (
     SELECT id, shop_id FROM service_sessions offer WHERE id = $1 AND ${OFFERING_NOW} FOR SHARE
@@ -25,11 +26,11 @@ const RECORD_SQL = `
     INSERT INTO sent_alerts (user_id, shop_id, session_id, token_hash)
     SELECT phones.user_id, offer.shop_id, offer.id, phones.token_hash
     FROM phones, offer
-    WHERE NOT EXISTS (
-      SELECT FROM sent_alerts earlier
+    WHERE (
+      SELECT count(*) FILTER (WHERE earlier.sent_at > $3) FROM sent_alerts earlier
       WHERE earlier.user_id = phones.user_id AND earlier.shop_id = offer.shop_id
-        AND earlier.session_id <> offer.id AND earlier.sent_at > $3
-    )
+        AND earlier.session_id <> offer.id
+    ) = 0
     ORDER BY phones.token_hash
     ON CONFLICT DO NOTHING
     RETURNING id, token_hash
