@@ -3,9 +3,6 @@ import { inParallel } from '../support/parallel.js';
 import { clockAt } from '../support/server.js';
 import { stackForThisFile } from '../support/vitest.js';
 
-const { approvedShop, database, jobs, pendingShop, server, settingsWith, startAnotherServer } =
-  stackForThisFile();
-
 const SATURDAY = dateAfterNextSunday(6);
 const SUNDAY = dateAfterNextSunday(7);
 const MONDAY = dateAfterNextSunday(8);
@@ -15,6 +12,9 @@ const NEXT_MONDAY = dateAfterNextSunday(15);
 const MONDAY_MORNING = { weekday: 1, start: '08:00', end: '10:00' };
 const MONDAY_BRUNCH = { weekday: 1, start: '10:00', end: '12:00' };
 const SATURDAY_NIGHT = { weekday: 6, start: '23:00', end: '01:00' };
+
+const { approvedShop, database, jobs, pendingShop, server, settingsWith, startAnotherServer } =
+  stackForThisFile(clockAt(inSeoul(SUNDAY, '12:00')));
 
 function dateAfterNextSunday(days) {
   const date = new Date();
@@ -26,11 +26,13 @@ function inSeoul(day, time) {
   return new Date(`${day}T${time}+09:00`).toISOString();
 }
 
-async function setClock(day, time) {
-  const clock = clockAt(inSeoul(day, time));
-  if (server.settings.FIXED_TIME === clock.FIXED_TIME) return;
+function setClock(day, time) {
+  return server.moveClockTo(inSeoul(day, time));
+}
+
+async function stopServerUntil(day, time) {
   await server.stop();
-  await server.start(settingsWith(clock));
+  await server.start(settingsWith(clockAt(inSeoul(day, time))));
 }
 
 async function shopWithSlot(slot) {
@@ -64,7 +66,7 @@ describe('a slot', () => {
     await setClock(SUNDAY, '12:00');
     const shop = await shopWithSlot(MONDAY_MORNING);
 
-    await setClock(MONDAY, '09:59');
+    await stopServerUntil(MONDAY, '09:59');
 
     expect(await offerAfterJob(shop)).toMatchObject({ endsAt: inSeoul(MONDAY, '10:00') });
   });
@@ -73,7 +75,7 @@ describe('a slot', () => {
     await setClock(SUNDAY, '12:00');
     const shop = await shopWithSlot(MONDAY_MORNING);
 
-    await setClock(MONDAY, '10:00');
+    await stopServerUntil(MONDAY, '10:00');
 
     expect(await offerAfterJob(shop)).toBeNull();
   });

@@ -22,6 +22,14 @@ export class Server {
     return this.program.stdout + this.program.stderr;
   }
 
+  // For a server that was started with clockAt().
+  async moveClockTo(time) {
+    const { program } = this;
+    const logStart = program.stdout.length;
+    program.child.stdin.write(time);
+    await waitFor('the clock to move', () => program.stdout.includes('clock has moved', logStart));
+  }
+
   stop(signal = 'SIGTERM') {
     this.program?.child.kill(signal);
     return this.program?.ended;
