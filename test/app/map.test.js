@@ -78,8 +78,11 @@ describe('pins', () => {
     await panTo(GANGNAM);
     expect(pins()).toEqual([]);
 
+    // The reply uses up what the app leaves of 900 ms, so one request must be enough.
+    traffic.hold('GET /shops');
     await stopMapAt(shop);
     await passTime(900);
+    await releaseReplies();
     expect(pins()).toEqual(['Corner Cafe, Americano']);
   });
 
