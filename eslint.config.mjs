@@ -69,6 +69,13 @@ export default defineConfig([
     },
   },
   {
+    // The package.json of that folder only makes its files ES modules.
+    files: ['test/e2e/**'],
+    rules: {
+      'import/no-extraneous-dependencies': ['error', { packageDir: `${import.meta.dirname}/test` }],
+    },
+  },
+  {
     files: ['test/{app,device}/**'],
     languageOptions: { globals: globals.jest },
   },
