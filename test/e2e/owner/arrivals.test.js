@@ -78,7 +78,7 @@ test('"Handed over" redeems the visit for the customer too', async ({ center, st
 });
 
 test('a redeemed visit says when it was marked, and by whom', async ({ center, stack }) => {
-  const { shop, customer } = await openEmptyCounter({ center, stack });
+  const { shop, customer } = await openWithNoArrivals({ center, stack });
 
   await customer.redeemedVisit(shop);
 
