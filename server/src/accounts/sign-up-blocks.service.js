@@ -1,7 +1,7 @@
 import { secondsUntil } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { getRepositoryToken } from '@nestjs/typeorm';
-import { LessThan, MoreThan } from 'typeorm';
+import { In, LessThan, MoreThan } from 'typeorm';
 import { AppError } from '../common/errors.js';
 import { KeyedHasher } from '../common/keyed-hasher.js';
 import { SignUpBlock } from './sign-up-block.entity.js';
@@ -15,14 +15,17 @@ export class SignUpBlocksService {
     this.hasher = hasher;
   }
 
-  async block(manager, identity, expiresAt) {
-    const block = { addressHash: this.hash(identity), expiresAt };
-    await manager.upsert(SignUpBlock, block, ['addressHash']);
+  async block(manager, { role, mailbox }, expiresAt) {
+    const addressHash = this.hash(role, mailbox);
+    const longerBlock = { addressHash, expiresAt: MoreThan(expiresAt) };
+    if (await manager.existsBy(SignUpBlock, longerBlock)) return;
+    await manager.upsert(SignUpBlock, { addressHash, expiresAt }, ['addressHash']);
   }
 
-  async refuseIfBlocked(manager, identity) {
+  async refuseIfBlocked(manager, { role, mailbox, address }) {
     const block = await manager.findOneBy(SignUpBlock, {
-      addressHash: this.hash(identity),
+      // A block stored by 1.0 names the address, and a hash can't be migrated.
+      addressHash: In([this.hash(role, mailbox), this.hash(role, address)]),
       expiresAt: MoreThan(new Date()),
     });
     if (!block) return;
@@ -36,7 +39,7 @@ export class SignUpBlocksService {
     await this.blocks.delete({ expiresAt: LessThan(new Date()) });
   }
 
-  hash({ role, address }) {
+  hash(role, address) {
     return this.hasher.hash('deleted', role, address);
   }
 }

@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { getRepositoryToken } from '@nestjs/typeorm';
-import { DataSource } from 'typeorm';
+import { DataSource, Not } from 'typeorm';
 import { AppError, unauthorized } from '../common/errors.js';
 import { isUniqueViolation } from '../database/database-errors.js';
 import { lockUser } from '../database/locks.js';
@@ -22,11 +22,20 @@ export class UsersService {
   }
 
   async create(manager, fields) {
+    const accountExists = new AppError(
+      'ACCOUNT_EXISTS',
+      'This mailbox already has an account, under this or another spelling of its address.',
+    );
     const user = await manager.save(User, fields).catch((error) => {
-      if (!isUniqueViolation(error)) throw error;
-      throw new AppError('ACCOUNT_EXISTS', 'This address already has an account.');
+      throw isUniqueViolation(error) ? accountExists : error;
     });
-    // Checked after the insert, which waits for a deletion of this address that is under way.
+
+    // Sign-ups for one mailbox take turns, so that each sees the account of the one before.
+    const { id, role, mailbox } = user;
+    await manager.query('SELECT pg_advisory_xact_lock(hashtext($1))', [`hanip:mailbox:${mailbox}`]);
+    if (await manager.existsBy(User, { role, mailbox, id: Not(id) })) throw accountExists;
+
+    // Checked last, because a deletion stores its block at the moment that the old account goes.
     await this.signUpBlocks.refuseIfBlocked(manager, user);
     return user;
   }

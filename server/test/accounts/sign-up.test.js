@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { unusedEmail } from '../support/account-fixtures.js';
+import { bodyOf } from '../support/client.js';
+import { countStatuses, inParallel } from '../support/parallel.js';
 import { stackForThisFile } from '../support/vitest.js';
 
-const { database, guest, inbox, signedInCustomer, signUp, withToken } = stackForThisFile();
+const { database, guest, inbox, logIn, signedInCustomer, signUp, withToken } = stackForThisFile();
 
 test('a mailed code creates a customer', async () => {
   const email = unusedEmail();
@@ -75,10 +77,30 @@ test("an address can't have a second customer account", async () => {
   expect(await signUp({ email })).toBeRefused(409, 'ACCOUNT_EXISTS');
 });
 
-test('another spelling of a mailbox is the same account', async () => {
-  await signUp({ email: 'one.mailbox@gmail.com' });
+test.each([
+  ['one.mailbox@gmail.com', 'onemailbox+2@gmail.com'],
+  ['kim+1@univ.example.com', 'kim+2@univ.example.com'],
+  ['lee@univ.example.com', 'lee+a+b@univ.example.com'],
+  ['onemailbox@hanmail.net', 'onemailbox@daum.net'],
+])("after %s has signed up, %s can't", async (first, second) => {
+  await bodyOf(signUp({ email: first }));
 
-  expect(await signUp({ email: 'onemailbox+2@gmail.com' })).toBeRefused(409, 'ACCOUNT_EXISTS');
+  expect(await signUp({ email: second })).toBeRefused(409, 'ACCOUNT_EXISTS');
+});
+
+test('of sign-ups that race for one mailbox, one wins', async () => {
+  const replies = await inParallel(5, () => signUp({ email: `racer+${randomUUID()}@example.com` }));
+
+  expect(countStatuses(replies)).toEqual({ 201: 1, 409: 4 });
+});
+
+test('accounts that already share a mailbox each keep signing in', async () => {
+  const first = await signedInCustomer({ email: 'shared+1@example.com' });
+  const second = await signedInCustomer({ email: 'shared+2@example.com' });
+
+  const logins = [await logIn(first), await logIn(second)];
+
+  expect(logins.map(({ body }) => body.user.id)).toEqual([first.id, second.id]);
 });
 
 test("a customer's address may also have a separate owner account", async () => {

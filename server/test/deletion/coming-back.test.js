@@ -1,11 +1,20 @@
+import { createHmac } from 'node:crypto';
 import { HOUR_MS } from '@hanip/rules';
 import { describe, expect, test } from 'vitest';
 import { unusedPhone } from '../support/account-fixtures.js';
 import { bodyOf } from '../support/client.js';
 import { stackForThisFile } from '../support/vitest.js';
 
-const { age, offeringShop, signedInCustomer, signInByPhone, signUp, withToken } =
-  stackForThisFile();
+const {
+  age,
+  database,
+  offeringShop,
+  settingsWith,
+  signedInCustomer,
+  signInByPhone,
+  signUp,
+  withToken,
+} = stackForThisFile();
 
 async function deleteAfterVisit(customer, milliseconds) {
   await age.visit(await customer.visit(await offeringShop()), milliseconds);
@@ -27,6 +36,22 @@ describe('within 6 hours of its last visit', () => {
     await deleteAfterVisit(await signedInCustomer({ email: 'onemailbox@gmail.com' }), HOUR_MS);
 
     expect(await signUp({ email: 'one.mailbox+2@gmail.com' })).toBeRefused(409, 'RECENTLY_DELETED');
+  });
+
+  test("a deleted mailbox can't sign up with another +tag", async () => {
+    await deleteAfterVisit(await signedInCustomer({ email: 'kim+1@example.com' }), HOUR_MS);
+
+    expect(await signUp({ email: 'kim+2@example.com' })).toBeRefused(409, 'RECENTLY_DELETED');
+  });
+
+  test('a block that 1.0 stored under a tagged address still holds', async () => {
+    const email = 'lee+1@example.com';
+    const addressHash = createHmac('sha256', settingsWith().APP_SECRET)
+      .update(JSON.stringify(['deleted', 'customer', email]))
+      .digest('hex');
+    await database.query(`INSERT INTO sign_up_blocks VALUES ($1, now() + '1 hour')`, [addressHash]);
+
+    expect(await signUp({ email })).toBeRefused(409, 'RECENTLY_DELETED');
   });
 
   test("a deleted phone number can't sign in again", async () => {
