@@ -5,9 +5,12 @@ import { fileURLToPath } from 'node:url';
 
 const THIS_CHECKOUT = fileURLToPath(new URL('../../..', import.meta.url));
 
-// What pg may need to log in. No other setting leaks in from the developer's shell.
-const DATABASE_LOGIN = Object.fromEntries(
-  Object.entries(process.env).filter(([name]) => /^(PG[A-Z]+|USER|HOME)$/.test(name)),
+// What pg may need to log in, and the cache with which Node 22 and later start sooner. No other
+// setting leaks in from the developer's shell.
+const INHERITED_SETTINGS = Object.fromEntries(
+  Object.entries(process.env).filter(([name]) =>
+    /^(PG[A-Z]+|USER|HOME|NODE_COMPILE_CACHE)$/.test(name),
+  ),
 );
 
 // A script of the server's build, running as a process of its own.
@@ -19,7 +22,7 @@ export class Program {
   constructor(script, commandLine, settings, checkout = THIS_CHECKOUT) {
     const file = path.resolve(checkout, 'server/dist', script);
     this.child = spawn(process.execPath, [file, ...commandLine], {
-      env: { ...DATABASE_LOGIN, ...settings },
+      env: { ...INHERITED_SETTINGS, ...settings },
     });
     this.child.stdout.setEncoding('utf8').on('data', (text) => (this.stdout += text));
     this.child.stderr.setEncoding('utf8').on('data', (text) => (this.stderr += text));
