@@ -1,4 +1,5 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@hanip/rules';
+import { Dimensions } from 'react-native';
 import {
   ago,
   button,
@@ -33,6 +34,15 @@ test('shows the item, the shop, the time and the staff code', async () => {
   expect(screen.getByText('Corner Cafe · Today, 2:20 PM')).toBeOnTheScreen();
   expect(screen.getByLabelText('Staff code 0 4 8 2')).toHaveTextContent('0482');
   expect(screen.getByText('Valid until 4:20 PM')).toBeOnTheScreen();
+});
+
+test('puts the code above the names when the text is large', async () => {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 2 } });
+
+  await launchAtReward();
+
+  const [first] = screen.getAllByText(/^(Show this code to the staff|Americano)$/);
+  expect(first).toHaveTextContent('Show this code to the staff');
 });
 
 test('names the day when it is valid past midnight', async () => {

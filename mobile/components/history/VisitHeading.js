@@ -27,7 +27,7 @@ export default function VisitHeading({ visit, when, children }) {
 
 const styles = StyleSheet.create({
   photo: { width: 46, height: 46, borderRadius: radii.round },
-  // On a narrow screen, the children drop below the words.
+  // With large text, the children drop below the words.
   besidePhoto: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
-  words: { flexGrow: 1, flexBasis: 150 },
+  words: { flexGrow: 1, flexBasis: 120 },
 });

@@ -7,6 +7,7 @@ import Button from '../Button';
 import DisplayText from '../DisplayText';
 import Halo from '../Halo';
 import ScrollingBody from '../layout/ScrollingBody';
+import useIsShortScreen from '../layout/useIsShortScreen';
 import LinkButton from '../LinkButton';
 import Text from '../Text';
 import { colors, radii } from '../themes';
@@ -16,6 +17,7 @@ import { PROBLEMS } from './problems';
 export default function ProblemPanel({ problem, remedies, onShowReward, onOpenShop, children }) {
   const { t } = useTranslation();
   const messageFor = useErrorMessage();
+  const isShortScreen = useIsShortScreen();
   const { kind, shopName, openVisitId, error } = problem;
   const { icon, remedy } = PROBLEMS[kind];
 
@@ -30,7 +32,7 @@ export default function ProblemPanel({ problem, remedies, onShowReward, onOpenSh
   return (
     <View style={styles.panel}>
       <ScrollingBody style={styles.content}>
-        <Halo icon={icon} style={styles.halo} />
+        {!isShortScreen && <Halo icon={icon} style={styles.halo} />}
         <View style={styles.words}>
           <DisplayText role="heading" centred size="small">
             {title}

@@ -15,16 +15,22 @@ test('a double tap on "Show my reward" shows the code', async ({ stack, phone, p
   const shop = await stack.offeringShop();
   const { customer, visit } = await openShopWithReward({ stack, phone }, shop);
   const { x, y, width, height } = await phone.button('Show my reward').boundingBox();
-  const tap = () => page.mouse.click(x + width / 2, y + height / 2);
+  const finger = [x + width / 2, y + height / 2];
+  const tap = () => page.mouse.click(...finger);
   // With the app's clock paused, the taps are 200 ms apart on the slowest computer too.
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
 
   await tap();
   await expect(phone.button('Mark received')).toBeVisible();
   await page.clock.runFor(200);
+  const underFinger = await page.evaluate(
+    (at) => document.elementFromPoint(...at).textContent,
+    finger,
+  );
   await tap();
   await page.clock.resume();
 
+  expect(underFinger).toContain('Mark received');
   await expect(phone.button('Mark received')).toBeEnabled();
   await expect(phone.part('staff-code')).toBeVisible();
   expect((await customer.get(`/visits/${visit.id}`)).body.status).toBe('verified');
