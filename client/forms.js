@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useEffect } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { useResetOnReconnect } from './connection.js';
 
 // A form that is checked against a schema and then sent. A refusal shows beside the fields that it
@@ -17,9 +18,11 @@ export function useServerForm({
   useResetOnReconnect({ error: errors.root, reset: () => form.clearErrors('root') });
 
   function showFailure({ code, details }) {
-    const faults = faultsByCode[code] ?? details?.fields ?? {};
+    const faults = details?.fields ?? faultsByCode[code] ?? {};
     const names = shownFields.filter((name) => faults[name]);
-    for (const name of names) form.setError(name, { message: faults[name] }, { shouldFocus: true });
+    for (const name of names) {
+      form.setError(name, { type: 'server', message: faults[name] }, { shouldFocus: true });
+    }
     if (names.length === 0) form.setError('root', { type: 'server', code, details });
   }
 
@@ -30,4 +33,14 @@ export function useServerForm({
   }
 
   return { form, submit };
+}
+
+// A refusal was about the address or code that was sent, so it goes when that field is changed.
+export function useClearRefusalOnEdit({ control, getValues, getFieldState, clearErrors }, name) {
+  const value = useWatch({ control, name });
+
+  useEffect(() => {
+    const isRefused = (field) => getFieldState(field).error?.type === 'server';
+    clearErrors(['root', ...Object.keys(getValues()).filter(isRefused)]);
+  }, [value, getValues, getFieldState, clearErrors]);
 }

@@ -8,6 +8,8 @@ export default function useErrorMessage() {
 
   return (error) =>
     t([`errors.${error.code}`, 'errors.UNKNOWN'], {
+      context: error.details?.reason,
       wait: format.wait(error.details?.remainingSeconds ?? 0),
+      minutes: Math.ceil(error.details?.retryAfterSeconds / 60),
     });
 }

@@ -45,6 +45,10 @@ test('both languages have the same placeholders', () => {
   expect(placeholdersOf(ko)).toEqual(placeholdersOf(en));
 });
 
+test('no Korean text leaves a choice of particle, such as 을(를), to the reader', () => {
+  expect(JSON.stringify(ko)).not.toMatch(/\([으이가을를은는와과]\)/);
+});
+
 test('every key that the code spells out exists', () => {
   expect(spelledOutKeys.filter((key) => !keys.includes(key))).toEqual([]);
 });

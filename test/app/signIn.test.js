@@ -110,7 +110,6 @@ describe('by email', () => {
   });
 
   test.each([
-    [429, 'RATE_LIMITED', 'Too many tries. Please wait a while and try again.'],
     [503, 'UNAVAILABLE', 'Hanip is unavailable for a moment. Please try again.'],
     [500, 'NOT_YET_INVENTED', 'Something went wrong. Please try again.'],
   ])('words a %i %s', async (status, code, message) => {
@@ -119,6 +118,14 @@ describe('by email', () => {
     await signInAs(customer);
 
     expect(screen.getByRole('alert')).toHaveTextContent(message);
+  });
+
+  test('says how long a rate limit lasts', async () => {
+    traffic.fail('POST /auth/login', { status: 429, code: 'RATE_LIMITED', retryAfterSeconds: 841 });
+
+    await signInAs(customer);
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Too many tries. Try again in 15 min.');
   });
 
   test('sends once though the return key is pressed while it waits', async () => {
@@ -169,7 +176,9 @@ describe('by phone', () => {
   test('faults a number that cannot be one', async () => {
     await askForCode('12345');
 
-    expect(screen.getByRole('alert')).toHaveTextContent('Enter a phone number like 010-1234-5678.');
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'Enter a mobile number like 010-1234-5678. Start a foreign one with + and its country code.',
+    );
   });
 
   test('keeps the 401 of a wrong code inline', async () => {

@@ -28,6 +28,10 @@ describe.each([
     expect(korean.map(([key]) => key)).toEqual(english.map(([key]) => key));
   });
 
+  test('leave no choice of particle, such as 을(를), to the reader', () => {
+    expect(JSON.stringify(ko)).not.toMatch(/\([으이가을를은는와과]\)/);
+  });
+
   test('fill in the same values', () => {
     expect(placeholdersByKey(korean)).toEqual(placeholdersByKey(english));
   });

@@ -27,6 +27,8 @@ const settingsSchema = z.object({
     (domain) => validator.isFQDN(domain, { require_tld: false }),
     'must be a domain like sms.example.com',
   ),
+  TEXTS_PER_DAY: wholeNumber(10_000_000).default(5000),
+  TEXTS_ABROAD_PER_DAY: wholeNumber(10_000_000).default(200),
   PUSH_RELAY_URL: address(/^https?$/, 'http://localhost:8088').refine(
     (url) => !url.includes('@'),
     'must not hold a login',

@@ -73,6 +73,14 @@ export class VisitsService {
     await manager.update(Visit, { id: Any(ids) }, { reviewRemoved: true });
   }
 
+  // Gives the visits whose rewards were open.
+  async endOpenRewards(manager, userId) {
+    const open = { userId, ...whereRewardIsOpen() };
+    const visits = await manager.findBy(Visit, open);
+    await manager.update(Visit, open, { status: 'expired' });
+    return visits;
+  }
+
   async anonymise(manager, userId) {
     await manager.update(Visit, { userId }, { userId: null, lat: null, lng: null });
   }

@@ -9,6 +9,10 @@ export const SMS_GATEWAY_DOMAIN = 'sms.example.com';
 export class Inbox {
   port = 0;
   mails = [];
+  // Recipients to turn away, each with the words of its 550 reply.
+  refusals = new Map();
+  // When false, mail is kept but its sender is never told so.
+  acknowledges = true;
 
   async start() {
     this.smtp = new SMTPServer({
@@ -16,7 +20,10 @@ export class Inbox {
       closeTimeout: 1,
       disabledCommands: ['STARTTLS'],
       disableReverseLookup: true,
-      onData: (stream, { envelope }, done) => this.keep(stream, envelope).then(done, done),
+      onRcptTo: ({ address }, _session, done) =>
+        done(this.refusals.has(address) ? new Error(this.refusals.get(address)) : null),
+      onData: (stream, { envelope }, done) =>
+        this.keep(stream, envelope).then(() => this.acknowledges && done(), done),
     });
     const listener = this.smtp.listen(this.port, '127.0.0.1');
     await once(listener, 'listening');
