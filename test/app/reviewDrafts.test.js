@@ -226,6 +226,14 @@ describe('a submit', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/^This visit has expired/);
   });
 
+  test("says so when the shop is the customer's own", async () => {
+    visit.shop.owner.email = customer.email;
+
+    await press('Submit review');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/owner has your email address/);
+  });
+
   test.each([
     [413, 'TOO_LARGE', 'A photo is too large. Remove it and try again.'],
     [415, 'UNSUPPORTED_PHOTO', "A photo couldn't be read. Remove it and try again."],

@@ -59,6 +59,7 @@ export class Records {
   addShop(changes) {
     return insert(this.shops, {
       name: 'Corner Cafe',
+      owner: { email: `owner${this.shops.length + 1}@example.com` },
       category: 'cafe',
       addressText: '12 Wausan-ro, Mapo-gu',
       ...DEFAULT_CENTRE,

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { isReviewable } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Any, DataSource } from 'typeorm';
+import { User } from '../accounts/user.entity.js';
 import { AppError, notFound } from '../common/errors.js';
 import { lockShop, lockShops, lockUser } from '../database/locks.js';
 import { PhotosService } from '../media/photos.service.js';
@@ -27,7 +28,8 @@ export class ReviewsService {
       const visit = await getReviewableVisit(manager, userId, form.visitId);
       const { shopId, serviceItemName } = visit;
 
-      await lockShop(manager, shopId);
+      const shop = await lockShop(manager, shopId);
+      await refuseOwner(manager, shop, author);
       const review = await manager.save(Review, { ...form, userId, shopId, serviceItemName });
       return this.afterSave(manager, { ...review, author, visit });
     });
@@ -46,7 +48,8 @@ export class ReviewsService {
         return presentReview({ ...review, author }, userId);
       }
 
-      await lockShop(manager, review.shopId);
+      const shop = await lockShop(manager, review.shopId);
+      await refuseOwner(manager, shop, author);
       const edits = { ...changes, updatedAt: new Date() };
       const { affected } = await manager.update(Review, id, edits);
       // The operator may have removed it while we waited for the lock.
@@ -85,6 +88,16 @@ export class ReviewsService {
     // The operator's earlier decision, if any, was about other words.
     await manager.update(ReviewReport, { visitId: review.visitId }, { settled: false });
     return presentReview(review, review.userId);
+  }
+}
+
+// An owner may also have a customer account, under any spelling of the same mailbox.
+async function refuseOwner(manager, shop, author) {
+  if (await manager.existsBy(User, { id: shop.ownerId, mailbox: author.mailbox })) {
+    throw new AppError(
+      'OWN_SHOP',
+      "This shop's owner has your email address, so you can't review it.",
+    );
   }
 }
 

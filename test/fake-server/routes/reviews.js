@@ -40,6 +40,7 @@ export function reviewRoutes(records) {
     if (earlier) refuse(409, 'ALREADY_REVIEWED', { reviewId: earlier.id });
     if (visit?.reviewRemoved) refuse(409, 'REVIEW_REMOVED');
     if (!visit || !isReviewable(visit)) refuse(403, 'NO_VERIFIED_VISIT');
+    if (visit.shop.owner.email === user.email) refuse(403, 'OWN_SHOP');
     checkPhotos(fields.photoKeys, user);
     return records.addReview(visit, fields);
   }
