@@ -2,6 +2,8 @@ import { idField } from '@hanip/rules';
 import * as z from 'zod';
 
 const PAGE_SIZE = 20;
+// The extra row tells whether there is another page.
+export const ROWS_FOR_PAGE = PAGE_SIZE + 1;
 
 // A cursor is the last row's time and id, so the last page costs no more than the first.
 const lastRow = z
@@ -13,6 +15,12 @@ const lastRow = z
 
 export const cursorSchema = z.preprocess((cursor) => cursor || undefined, lastRow.optional());
 
+// For a prepared statement, which can't leave its cursor's condition out.
+export const FIRST_PAGE = {
+  cursorTime: 'infinity',
+  cursorId: '00000000-0000-0000-0000-000000000000',
+};
+
 // Takes a query builder, because find() with both `take` and `relations` costs a second query.
 export async function readPage(query, { newestBy, cursor, present }) {
   const time = `${query.alias}.${newestBy}`;
@@ -21,9 +29,12 @@ export async function readPage(query, { newestBy, cursor, present }) {
 
   const rows = await query
     .orderBy({ [time]: 'DESC', [id]: 'DESC' })
-    .limit(PAGE_SIZE + 1)
+    .limit(ROWS_FOR_PAGE)
     .getMany();
+  return toPage(rows, { newestBy, present });
+}
 
+export function toPage(rows, { newestBy, present }) {
   const items = rows.slice(0, PAGE_SIZE);
   const last = items.at(-1);
   return {

@@ -1,29 +1,36 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { getRepositoryToken } from '@nestjs/typeorm';
+import { DataSource } from 'typeorm';
 import { notFound } from '../common/errors.js';
-import { readPage } from '../database/pages.js';
+import { FIRST_PAGE, readPage, ROWS_FOR_PAGE, toPage } from '../database/pages.js';
+import { poolOf } from '../database/pool.js';
 import { ShopsService } from '../shops/shops.service.js';
 import { presentReview } from './present-review.js';
 import { Review } from './review.entity.js';
-
-const NOT_HIDDEN_BY_READER = `
-  NOT EXISTS (SELECT FROM review_reports WHERE visit_id = visit.id AND reporter_id = :readerId)
-  AND NOT EXISTS (SELECT FROM hidden_authors WHERE author_id = author.id AND reader_id = :readerId)`;
+import { SHOP_REVIEWS_SQL } from './shop-reviews.sql.js';
 
 // A shop's reviews, as its customers read them and its owner answers them.
 @Injectable()
-@Dependencies(getRepositoryToken(Review), ShopsService)
+@Dependencies(DataSource, getRepositoryToken(Review), ShopsService)
 export class ShopReviewsService {
-  constructor(reviews, shops) {
+  constructor(database, reviews, shops) {
+    this.database = database;
     this.reviews = reviews;
     this.shops = shops;
   }
 
-  async findPageForCustomer(readerId, shopId, cursor) {
-    await this.shops.findPublic(shopId);
-    const query = this.withAuthorAndVisit({ shopId }).andWhere(NOT_HIDDEN_BY_READER, { readerId });
+  // An alert sends a crowd here, so it is one prepared statement.
+  async findPageForCustomer(readerId, shopId, cursor = FIRST_PAGE) {
+    const { rows } = await poolOf(this.database).query({
+      name: 'shop-reviews',
+      text: SHOP_REVIEWS_SQL,
+      values: [shopId, readerId, cursor.cursorTime, cursor.cursorId, ROWS_FOR_PAGE],
+    });
+    // Only a shop that was once approved can have reviews.
+    if (rows.length === 0) await this.shops.findPublic(shopId);
+
     const present = (review) => presentReview(review, readerId);
-    return readPage(query, { newestBy: 'createdAt', cursor, present });
+    return toPage(rows, { newestBy: 'createdAt', present });
   }
 
   findPageForOwner(shopId, cursor) {

@@ -5,7 +5,6 @@ import { LiveModule } from '../live/live.module.js';
 import { MediaModule } from '../media/media.module.js';
 import { OffersModule } from '../offers/offers.module.js';
 import { RegionsModule } from '../regions/regions.module.js';
-import { Visit } from '../visits/visit.entity.js';
 import { ApprovalsService } from './approvals.service.js';
 import { MapService } from './map.service.js';
 import { MenuItem } from './menu-item.entity.js';
@@ -21,7 +20,7 @@ import { ShopsService } from './shops.service.js';
 
 @Module({
   imports: [
-    TypeOrmModule.forFeature([Bookmark, MenuItem, Shop, ShopQr, Visit]),
+    TypeOrmModule.forFeature([Bookmark, MenuItem, Shop, ShopQr]),
     LiveModule,
     MediaModule,
     RegionsModule,

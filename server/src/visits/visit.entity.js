@@ -43,7 +43,7 @@ export const Visit = new EntitySchema({
   ],
 });
 
-// The conditions below are visitStatus() and isReviewable() of rules/, for use in a query.
+// The conditions below are visitStatus() of rules/, for use in a query.
 
 export function whereRewardIsOpen() {
   return { status: 'verified', verifiedAt: MoreThan(expiryCutoff()) };
@@ -53,13 +53,7 @@ export function whereRewardIsOverdue() {
   return { status: 'verified', verifiedAt: LessThanOrEqual(expiryCutoff()) };
 }
 
-export function whereReviewable() {
-  return [
-    { reviewRemoved: false, status: 'redeemed' },
-    { reviewRemoved: false, ...whereRewardIsOpen() },
-  ];
-}
-
-function expiryCutoff() {
+// A reward verified at or before this time has expired.
+export function expiryCutoff() {
   return timeAfter(new Date(), -REWARD_LIFETIME_MS);
 }
