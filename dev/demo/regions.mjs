@@ -5,7 +5,6 @@ import { runOperator } from '../runner/operator.mjs';
 
 const REACH_DEGREES = 0.025;
 
-// A region of the same name moves to the new place.
 export async function openRegionAround({ settings }, name, centre) {
   const feature = { type: 'Feature', properties: { name }, geometry: boxAround(centre) };
   const folder = await mkdtemp(path.join(tmpdir(), 'hanip-'));

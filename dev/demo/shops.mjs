@@ -51,7 +51,7 @@ export function approveShops({ settings }, shops) {
 
 // Registers the shop at any position in the world, or moves it there.
 export async function placeShop(demo, plan, position) {
-  await openRegionAround(demo, `Around ${plan.name}`, position);
+  await openRegionAround(demo, `Around ${position.lat}, ${position.lng}`, position);
 
   const placed = await findShop(demo, plan);
   const shop = placed

@@ -4,11 +4,15 @@ import { slotLength, slotsOverlap } from '../slots.js';
 import { idField } from './fields.js';
 
 const endsAt = z.iso.datetime({ offset: true, error: 'invalidTime' }).pipe(z.coerce.date());
-const quantity = z.int('invalidQuantity').min(1).max(MAX_OFFER_QUANTITY).nullable().default(null);
+const quantity = z.int('invalidQuantity').min(1).max(MAX_OFFER_QUANTITY).nullable();
 const clockTime = z.iso.time({ precision: -1, error: 'invalidTime', abort: true });
 
-export const newOfferSchema = z.object({ menuItemId: idField, endsAt, quantity });
-export const offerChangesSchema = z.object({ endsAt });
+export const newOfferSchema = z.object({
+  menuItemId: idField,
+  endsAt,
+  quantity: quantity.default(null),
+});
+export const offerChangesSchema = z.object({ endsAt, quantity }).partial();
 
 export const slotSchema = z
   .object({
@@ -16,7 +20,7 @@ export const slotSchema = z
     start: clockTime,
     end: clockTime,
     menuItemId: idField,
-    quantity,
+    quantity: quantity.default(null),
   })
   .refine((slot) => slot.start !== slot.end, { path: ['end'], error: 'emptySlot' })
   .refine((slot) => slotLength(slot) <= MAX_OFFER_MS, { path: ['end'], error: 'offerTooLong' });

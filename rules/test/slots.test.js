@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { comingRun, MINUTE_MS, slotLength, slotsOverlap } from '../index.js';
+import { comingRun, MINUTE_MS, nextRun, slotLength, slotsOverlap } from '../index.js';
 
 const SUNDAY = 0;
 const MONDAY = 1;
@@ -60,4 +60,26 @@ describe('the coming run', () => {
       endsAt: inSeoul('2027-03-07T01:00'),
     });
   });
+});
+
+describe('at 09:00 on a Monday, the next run of Monday and Tuesday mornings', () => {
+  const slots = [slot(TUESDAY, '08:00', '10:00'), slot(MONDAY, '08:00', '10:00')];
+  const today = (time) => inSeoul(`2027-03-01T${time}`);
+  const tomorrow = inSeoul('2027-03-02T08:00');
+  const liveUntil = (time) => ({ status: 'active', endsAt: today(time) });
+  const endedAt = (time) => ({ status: 'ended', skipRunsUntil: today(time) });
+
+  test.each([
+    ['is due at once if it has had no offer', [], today('09:00')],
+    ['is due at once if an offer was ended before it began', [endedAt('07:59')], today('09:00')],
+    ["is Tuesday's if an offer was ended since", [endedAt('08:00')], tomorrow],
+    ['starts on the minute after a live offer', [liveUntil('09:30:20')], today('09:31')],
+    ["is Tuesday's if a live offer leaves no minute", [liveUntil('09:59:20')], tomorrow],
+  ])('%s', (_, offers, startsAt) => {
+    expect(nextRun({ slots, offers }, today('09:00'))).toMatchObject({ startsAt });
+  });
+});
+
+test('a shop with no slots has no next run', () => {
+  expect(nextRun({ slots: [], offers: [] })).toBeNull();
 });

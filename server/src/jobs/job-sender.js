@@ -15,7 +15,16 @@ export class JobSender {
 
   // The job is part of the manager's transaction: it exists only if that commits.
   async send(manager, queue, data = {}, options = {}) {
-    const executeSql = async (text, values) => ({ rows: await manager.query(text, values) });
-    await this.boss.send(queue.name, data, { ...options, db: { executeSql } });
+    await this.boss.send(queue.name, data, { ...options, db: connectionOf(manager) });
   }
+
+  // The same for many jobs, in one query.
+  async sendAll(manager, queue, dataOfEach) {
+    const jobs = dataOfEach.map((data) => ({ name: queue.name, data }));
+    await this.boss.insert(jobs, { db: connectionOf(manager) });
+  }
+}
+
+function connectionOf(manager) {
+  return { executeSql: async (text, values) => ({ rows: await manager.query(text, values) }) };
 }

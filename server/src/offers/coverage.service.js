@@ -1,7 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Any, DataSource } from 'typeorm';
+import { firstContaining } from '../regions/region-geometry.js';
 import { RegionsService } from '../regions/regions.service.js';
-import { Offer } from './offer.entity.js';
 import { OffersService } from './offers.service.js';
 
 // Imports, opens and closes regions, and ends the offers that are no longer in an open one.
@@ -14,15 +14,21 @@ export class CoverageService {
     this.offers = offers;
   }
 
-  importRegions(regions) {
-    return this.database.transaction(async (manager) => {
-      const known = await this.regions.lockAll(manager);
-      for (const region of regions) await this.regions.save(manager, region);
-      await this.endOffersOutsideOpenRegions(manager);
+  // Answers, or refuses, as importRegions() would, and changes nothing.
+  async previewImport(imported) {
+    const { manager } = this.database;
+    const plan = await this.regions.planImport(manager, imported);
+    const newShapes = new Map(plan.reshaped.map((region) => [region.name, region]));
+    const openNow = await this.regions.findOpen(manager);
+    const openAfter = openNow.map((region) => newShapes.get(region.name) ?? region);
+    return summarise(plan, await this.findOffersOutside(manager, openAfter));
+  }
 
-      const knownNames = new Set(known.map(({ name }) => name));
-      const reshaped = regions.filter(({ name }) => knownNames.has(name)).length;
-      return { added: regions.length - reshaped, reshaped };
+  importRegions(imported) {
+    return this.database.transaction(async (manager) => {
+      const plan = await this.regions.import(manager, imported);
+      const ended = plan.reshaped.length > 0 ? await this.endUnservedOffers(manager) : [];
+      return summarise(plan, ended);
     });
   }
 
@@ -33,17 +39,35 @@ export class CoverageService {
   close(names) {
     return this.database.transaction(async (manager) => {
       const regions = await this.regions.setEnabled(manager, names, false);
-      await this.endOffersOutsideOpenRegions(manager);
+      await this.endUnservedOffers(manager);
       return regions;
     });
   }
 
-  async endOffersOutsideOpenRegions(manager) {
-    const activeOffers = await manager.findBy(Offer, { status: 'active' });
-    const outside = await this.regions.filterOutsideOpenRegions(manager, activeOffers);
-    const shopIds = outside.map((offer) => offer.shopId);
+  // No offer can start from the lock until the commit, so the slow work all comes before it.
+  async endUnservedOffers(manager) {
+    const openRegions = await this.regions.findOpen(manager);
+    await this.regions.lockForClosing(manager);
 
+    const offers = await this.findOffersOutside(manager, openRegions);
+    const shopIds = offers.map((offer) => offer.shopId);
     await this.offers.endWhere(manager, { shopId: Any(shopIds) });
     await this.offers.queueAnnouncement(manager, shopIds);
+    return offers;
   }
+
+  async findOffersOutside(manager, regions) {
+    const offers = await this.offers.findLivePositions(manager);
+    return offers.filter((offer) => !firstContaining(regions, offer));
+  }
+}
+
+function summarise({ added, reshaped, unchanged }, endedOffers) {
+  const namesOf = (regions) => regions.map(({ name }) => name);
+  return {
+    added: namesOf(added),
+    reshaped: namesOf(reshaped),
+    unchanged: namesOf(unchanged),
+    endedOfferCount: endedOffers.length,
+  };
 }

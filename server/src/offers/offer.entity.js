@@ -22,6 +22,9 @@ export const Offer = new EntitySchema({
     endsAt: { type: 'timestamptz' },
     // The end of the quiet-hours slot that started this offer, if one did.
     scheduledUntil: { type: 'timestamptz', nullable: true },
+    // Runs of quiet hours that began by this time start no further offer. It is set when quiet hours
+    // start this offer or are edited during it, and when it is ended by hand or sells out.
+    skipRunsUntil: { type: 'timestamptz', nullable: true },
     lat: { type: 'double precision' },
     lng: { type: 'double precision' },
   },
@@ -35,11 +38,6 @@ export const Offer = new EntitySchema({
       columns: ['shopId'],
       unique: true,
       where: `status = 'active'`,
-    },
-    {
-      name: 'service_sessions_scheduled',
-      columns: ['shopId', 'scheduledUntil'],
-      where: 'scheduled_until IS NOT NULL',
     },
     { name: 'service_sessions_by_shop', columns: ['shopId', 'startedAt'] },
     { name: 'service_sessions_by_menu_item', columns: ['menuItemId'] },

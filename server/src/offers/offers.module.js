@@ -4,6 +4,7 @@ import { LiveModule } from '../live/live.module.js';
 import { RegionsModule } from '../regions/regions.module.js';
 import { Shop } from '../shops/shop.entity.js';
 import { CoverageService } from './coverage.service.js';
+import { NextRunsService } from './next-runs.service.js';
 import { Offer } from './offer.entity.js';
 import { OffersController } from './offers.controller.js';
 import { OffersService } from './offers.service.js';
@@ -15,7 +16,7 @@ import { Slot } from './slot.entity.js';
 @Module({
   imports: [TypeOrmModule.forFeature([Offer, Shop, Slot]), LiveModule, RegionsModule],
   controllers: [OffersController, ScheduleController],
-  providers: [CoverageService, OffersService, QuietHoursStarter, ScheduleService],
-  exports: [OffersService],
+  providers: [CoverageService, NextRunsService, OffersService, QuietHoursStarter, ScheduleService],
+  exports: [NextRunsService, OffersService],
 })
 export class OffersModule {}

@@ -1,7 +1,7 @@
-import { findEndProblem, isOfferActive } from '@hanip/rules';
+import { findEndProblem, isOfferActive, MAX_OFFER_MS, timeAfter } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { getRepositoryToken } from '@nestjs/typeorm';
-import { Any, DataSource, LessThanOrEqual } from 'typeorm';
+import { Any, DataSource, IsNull, LessThanOrEqual, MoreThan, MoreThanOrEqual, Not } from 'typeorm';
 import { AppError, invalid, notFound } from '../common/errors.js';
 import { lockShop, ROW_LOCK } from '../database/locks.js';
 import { JobRunner } from '../jobs/job-runner.js';
@@ -11,6 +11,7 @@ import { LiveGateway } from '../live/live.gateway.js';
 import { RegionsService } from '../regions/regions.service.js';
 import { MenuItem } from '../shops/menu-item.entity.js';
 import { Shop } from '../shops/shop.entity.js';
+import { Visit } from '../visits/visit.entity.js';
 import { Offer } from './offer.entity.js';
 import { presentOffer } from './present-offer.js';
 
@@ -49,6 +50,18 @@ export class OffersService {
     return manager.findOne(Offer, { where: { shopId }, order: { startedAt: 'DESC' } });
   }
 
+  // Every offer that can bear on a run under way: the run began up to one offer's length ago, and
+  // an offer that was on then began up to another before.
+  findRecent(manager, shopIds) {
+    const since = timeAfter(new Date(), -2 * MAX_OFFER_MS);
+    return manager.findBy(Offer, { shopId: Any(shopIds), startedAt: MoreThan(since) });
+  }
+
+  findLivePositions(manager) {
+    const select = { id: true, shopId: true, lat: true, lng: true };
+    return manager.find(Offer, { select, where: whereLive() });
+  }
+
   // An offer that is stored as ended never changes again, so it needs no lock.
   async lockLatest(manager, shopId) {
     return (await lockUnended(manager, shopId)) ?? this.findLatest(shopId, manager);
@@ -58,44 +71,63 @@ export class OffersService {
     return this.changeAndAnnounce(shopId, (manager, shop) => this.create(manager, shop, form));
   }
 
-  update(shopId, { endsAt }) {
+  update(shopId, form) {
     return this.changeAndAnnounce(shopId, async (manager) => {
       const offer = await lockUnended(manager, shopId);
       if (!isOfferActive(offer)) throw new AppError('SESSION_ENDED', 'Service ended.');
+      const { endsAt = offer.endsAt, quantity = offer.quantity } = form;
       checkEnd({ startedAt: offer.startedAt, endsAt });
-      await manager.update(Offer, offer.id, { endsAt });
-      return { ...offer, endsAt };
+
+      const remaining = quantity === null ? null : quantity - (await countTaken(manager, offer));
+      if (remaining < 0) throw invalid({ quantity: 'belowTaken' });
+
+      const changes = { endsAt, quantity, ...withRemaining(remaining) };
+      await manager.update(Offer, offer.id, changes);
+      return { ...offer, ...changes };
     });
   }
 
   async end(shop) {
-    await this.endWhere(this.offers.manager, { shopId: shop.id });
+    await this.offers.update({ shopId: shop.id, status: 'active' }, endedEarly());
     this.live.offerChanged(shop);
   }
 
-  // Leaves endsAt as planned, so that an owner who repeats the last offer gets its whole length.
+  // Gives the offers that it ended. It locks them in order, so that two calls can't deadlock.
   async endWhere(manager, where) {
-    await manager.update(Offer, { ...where, status: 'active' }, { status: 'ended' });
+    const offers = await manager.find(Offer, {
+      where: { ...where, status: 'active' },
+      order: { id: 'ASC' },
+      lock: ROW_LOCK,
+    });
+    if (offers.length === 0) return [];
+    await manager.update(Offer, { id: Any(offers.map(({ id }) => id)) }, { status: 'ended' });
+    return offers;
   }
 
   // These offers already read as ended. This stores that, and tells the screens that show them.
   async endOverdue() {
-    const overdue = { status: 'active', endsAt: LessThanOrEqual(new Date()) };
-    const offers = await this.offers.findBy(overdue);
-    await this.endWhere(this.offers.manager, overdue);
+    const offers = await this.database.transaction((manager) =>
+      this.endWhere(manager, { endsAt: LessThanOrEqual(new Date()) }),
+    );
     await this.announce(offers.map((offer) => offer.shopId));
   }
 
   async takeOneItem(manager, offer) {
     if (offer.remaining === null) return;
-    const remaining = offer.remaining - 1;
-    const status = remaining === 0 ? 'ended' : 'active';
-    await manager.update(Offer, offer.id, { remaining, status });
+    await manager.update(Offer, offer.id, withRemaining(offer.remaining - 1));
   }
 
-  async setItemPhoto(manager, item, itemPhotoKey) {
-    const where = { shopId: item.shopId, menuItemId: item.id, status: 'active' };
-    await manager.update(Offer, where, { itemPhotoKey });
+  // A live offer follows its menu item. Visits keep the copy that they were made with.
+  async correctItem(manager, item) {
+    const where = { shopId: item.shopId, menuItemId: item.id, ...whereLive() };
+    const { affected } = await manager.update(Offer, where, copyOfItem(item));
+    if (affected > 0) await this.queueAnnouncement(manager, [item.shopId]);
+  }
+
+  // Hours that are edited during their own offer apply from next time, and start no second one.
+  async keepRunUnderWay(manager, shopId) {
+    const where = { shopId, scheduledUntil: Not(IsNull()), ...whereLive() };
+    await manager.update(Offer, where, { skipRunsUntil: new Date() });
   }
 
   // Runs a change with the shop locked, then tells the shop's screens and the maps nearby.
@@ -117,7 +149,7 @@ export class OffersService {
     for (const shop of await this.shops.findBy({ id: Any(shopIds) })) this.live.offerChanged(shop);
   }
 
-  async create(manager, shop, { menuItemId, endsAt, quantity, scheduledUntil }) {
+  async create(manager, shop, { menuItemId, endsAt, quantity }) {
     const startedAt = new Date();
     checkEnd({ startedAt, endsAt });
     const item = await manager.findOneBy(MenuItem, { id: menuItemId, shopId: shop.id });
@@ -125,30 +157,66 @@ export class OffersService {
     if (shop.status !== 'approved') throw new AppError('NOT_APPROVED', "The shop isn't approved.");
     await this.regions.requireOpenAt(manager, shop);
 
-    const previous = await lockUnended(manager, shop.id);
-    if (isOfferActive(previous)) {
+    if (await manager.existsBy(Offer, { shopId: shop.id, ...whereLive() })) {
       throw new AppError('ALREADY_OFFERING', 'The shop is already offering service.');
     }
-    if (previous) await this.endWhere(manager, { id: previous.id });
 
-    const offer = await manager.save(Offer, {
-      shopId: shop.id,
-      menuItemId,
-      serviceItemName: item.name,
-      priceKrw: item.priceKrw,
-      itemPhotoKey: item.photoKey,
-      quantity,
-      remaining: quantity,
-      status: 'active',
-      startedAt,
-      endsAt,
-      scheduledUntil,
-      lat: shop.lat,
-      lng: shop.lng,
-    });
-    await this.jobs.send(manager, QUEUES.sendAlerts, { offerId: offer.id });
+    const [offer] = await this.createAll(manager, [{ shop, item, quantity, startedAt, endsAt }]);
     return offer;
   }
+
+  // The caller has locked the shops, and found that each may offer and has no live offer.
+  async createAll(manager, newOffers) {
+    if (newOffers.length === 0) return [];
+    // An offer that ran out in the last minute may still be stored as active.
+    await this.endWhere(manager, { shopId: Any(newOffers.map(({ shop }) => shop.id)) });
+
+    const offers = await manager.save(Offer, newOffers.map(toRow));
+    const alerts = offers.map((offer) => ({ offerId: offer.id }));
+    await this.jobs.sendAll(manager, QUEUES.sendAlerts, alerts);
+    return offers;
+  }
+}
+
+function toRow({ shop, item, quantity, startedAt, endsAt, isScheduled }) {
+  return {
+    shopId: shop.id,
+    menuItemId: item.id,
+    ...copyOfItem(item),
+    quantity,
+    remaining: quantity,
+    status: 'active',
+    startedAt,
+    endsAt,
+    scheduledUntil: isScheduled ? endsAt : null,
+    skipRunsUntil: isScheduled ? startedAt : null,
+    lat: shop.lat,
+    lng: shop.lng,
+  };
+}
+
+function copyOfItem({ name, priceKrw, photoKey }) {
+  return { serviceItemName: name, priceKrw, itemPhotoKey: photoKey };
+}
+
+function whereLive() {
+  return { status: 'active', endsAt: MoreThan(new Date()) };
+}
+
+// Keeps quiet hours that are under way off too. It leaves endsAt as planned, so that an owner who
+// repeats the last offer gets its whole length.
+function endedEarly() {
+  return { status: 'ended', skipRunsUntil: new Date() };
+}
+
+function withRemaining(remaining) {
+  return remaining === 0 ? { remaining, ...endedEarly() } : { remaining };
+}
+
+// Only an offer with a quantity keeps count. The shop and the time let an index find the visits.
+function countTaken(manager, { id, shopId, quantity, remaining, startedAt }) {
+  if (quantity !== null) return quantity - remaining;
+  return manager.countBy(Visit, { offerId: id, shopId, verifiedAt: MoreThanOrEqual(startedAt) });
 }
 
 // The one offer of the shop that isn't stored as ended, if any. It may be past its endsAt.

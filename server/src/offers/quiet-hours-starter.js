@@ -1,62 +1,79 @@
-import { comingRun } from '@hanip/rules';
+import { owedRun } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { getRepositoryToken } from '@nestjs/typeorm';
-import { LessThanOrEqual, MoreThan } from 'typeorm';
-import { AppError } from '../common/errors.js';
+import { Any, DataSource, LessThanOrEqual } from 'typeorm';
+import { lockShops } from '../database/locks.js';
 import { JobRunner } from '../jobs/job-runner.js';
 import { QUEUES } from '../jobs/queues.js';
-import { Offer } from './offer.entity.js';
+import { LiveGateway } from '../live/live.gateway.js';
+import { RegionsService } from '../regions/regions.service.js';
+import { NextRunsService } from './next-runs.service.js';
 import { OffersService } from './offers.service.js';
 import { Slot } from './slot.entity.js';
 
+// Thousands of shops fall due in the same minute. One batch at a time uses one connection, and
+// keeps each shop locked only for the few queries of its own batch.
+const SHOPS_PER_BATCH = 100;
+
+// In SQL, since TypeORM can't give each row its own value in one update.
+const SET_DUE_TIMES_SQL = `
+  UPDATE slots SET due_at = due.time
+  FROM unnest($1::uuid[], $2::timestamptz[]) AS due (id, time)
+  WHERE slots.id = due.id AND due_at <> due.time`;
+
 // Starts the offers of the weekly quiet hours.
 @Injectable()
-@Dependencies(getRepositoryToken(Slot), OffersService, JobRunner)
+@Dependencies(DataSource, NextRunsService, OffersService, RegionsService, LiveGateway, JobRunner)
 export class QuietHoursStarter {
-  constructor(slots, offers, jobRunner) {
-    this.slots = slots;
+  constructor(database, nextRuns, offers, regions, live, jobRunner) {
+    this.database = database;
+    this.nextRuns = nextRuns;
     this.offers = offers;
+    this.regions = regions;
+    this.live = live;
     this.jobRunner = jobRunner;
   }
 
   onModuleInit() {
-    this.jobRunner.everyMinute(QUEUES.startQuietHours, () => this.startDueSlots());
+    this.jobRunner.everyMinute(QUEUES.startQuietHours, () => this.startDueRuns());
   }
 
-  async startDueSlots() {
-    const dueSlots = await this.slots.findBy({ dueAt: LessThanOrEqual(new Date()) });
-    for (const slot of dueSlots) {
-      const run = comingRun(slot);
-      const isHandled = run.startsAt <= new Date() && (await this.tryToStart(slot, run));
-      const nextRun = isHandled ? comingRun(slot, run.endsAt) : run;
-      await this.slots.update(slot.id, { dueAt: nextRun.startsAt });
+  async startDueRuns() {
+    const dueSlots = await findDueSlots(this.database.manager);
+    const shopIds = [...new Set(dueSlots.map((slot) => slot.shopId))];
+
+    while (shopIds.length > 0) {
+      const batch = shopIds.splice(0, SHOPS_PER_BATCH);
+      const started = await this.database.transaction((manager) => this.startBatch(manager, batch));
+      for (const { shop } of started) this.live.offerChanged(shop);
     }
   }
 
-  // A run is one week's occurrence of a slot. Gives false if it should be tried again.
-  async tryToStart(slot, run) {
-    try {
-      await this.offers.changeAndAnnounce(slot.shopId, async (manager, shop) => {
-        if (!(await needsOffer(manager, slot, run))) return;
-        const { menuItemId, quantity } = slot;
-        const offer = { menuItemId, quantity, endsAt: run.endsAt, scheduledUntil: run.endsAt };
-        await this.offers.create(manager, shop, offer);
-      });
-      return true;
-    } catch (error) {
-      // The shop can't start an offer now, perhaps because another is on.
-      if (error instanceof AppError) return false;
-      throw error;
-    }
+  async startBatch(manager, shopIds) {
+    await lockShops(manager, shopIds);
+    await this.regions.keepOpen(manager);
+
+    const now = new Date();
+    const runs = await this.nextRuns.findRuns(manager, shopIds, now);
+    const newOffers = runs
+      .filter((run) => run.startsAt <= now)
+      .map((run) => ({ ...run, startedAt: now, isScheduled: true }));
+    await this.offers.createAll(manager, newOffers);
+    await this.moveDueTimes(manager, shopIds);
+    return newOffers;
+  }
+
+  // A run that couldn't start, perhaps because another offer is on, stays due for the next minute.
+  async moveDueTimes(manager, shopIds) {
+    const slots = await findDueSlots(manager, { shopId: Any(shopIds) });
+    const recentOffers = await this.offers.findRecent(manager, shopIds);
+    const dueTimes = slots.map((slot) => {
+      const offers = recentOffers.filter((offer) => offer.shopId === slot.shopId);
+      return owedRun(slot, { offers }).startsAt;
+    });
+    await manager.query(SET_DUE_TIMES_SQL, [slots.map((slot) => slot.id), dueTimes]);
   }
 }
 
-async function needsOffer(manager, slot, run) {
-  const isStillInSchedule = await manager.existsBy(Slot, { id: slot.id });
-  // Any run that overlaps counts as this one, so editing a slot's times doesn't start it again.
-  const hasHadOffer = await manager.existsBy(Offer, {
-    shopId: slot.shopId,
-    scheduledUntil: MoreThan(run.startsAt),
-  });
-  return isStillInSchedule && !hasHadOffer;
+function findDueSlots(manager, where) {
+  return manager.findBy(Slot, { ...where, dueAt: LessThanOrEqual(new Date()) });
 }

@@ -6,15 +6,19 @@ import { notFound } from '../common/errors.js';
 import { lockShop } from '../database/locks.js';
 import { JobSender } from '../jobs/job-sender.js';
 import { QUEUES } from '../jobs/queues.js';
+import { LiveGateway } from '../live/live.gateway.js';
 import { MenuItem } from '../shops/menu-item.entity.js';
+import { OffersService } from './offers.service.js';
 import { Slot } from './slot.entity.js';
 
 @Injectable()
-@Dependencies(DataSource, getRepositoryToken(Slot), JobSender)
+@Dependencies(DataSource, getRepositoryToken(Slot), OffersService, LiveGateway, JobSender)
 export class ScheduleService {
-  constructor(database, slots, jobs) {
+  constructor(database, slots, offers, live, jobs) {
     this.database = database;
     this.slots = slots;
+    this.offers = offers;
+    this.live = live;
     this.jobs = jobs;
   }
 
@@ -34,10 +38,12 @@ export class ScheduleService {
       const rows = slots.map((slot) => ({ ...slot, shopId, dueAt: comingRun(slot).startsAt }));
       await manager.delete(Slot, { shopId });
       await manager.insert(Slot, rows);
+      await this.offers.keepRunUnderWay(manager, shopId);
 
       const hasSlotUnderWay = rows.some((row) => row.dueAt <= new Date());
       if (hasSlotUnderWay) await this.jobs.send(manager, QUEUES.startQuietHours);
     });
+    this.live.shopChanged(shopId);
     return this.findOne(shopId);
   }
 }

@@ -12,7 +12,7 @@ export const Slot = new EntitySchema({
     start: { type: 'text', name: 'start_time' },
     end: { type: 'text', name: 'end_time' },
     quantity: { type: 'integer', nullable: true },
-    // The start of the slot's next run that hasn't had its offer yet.
+    // The slot starts no offer before this, so QuietHoursStarter looks at it only from then on.
     dueAt: { type: 'timestamptz' },
   },
   relations: {

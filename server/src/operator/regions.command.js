@@ -11,17 +11,27 @@ regionsCommand
   .command('import')
   .description('add regions, closed, from a file, and reshape the ones already known')
   .argument('<file>', 'GeoJSON in longitude and latitude')
-  .option('--name-property <key>', 'the property that names a region', 'name')
+  .option(
+    '--name-property <keys>',
+    'what names a region: a property, or several with commas',
+    'name',
+  )
   .action(async (file, { nameProperty }) => {
-    const regions = await readRegionFile(file, nameProperty);
-    const { added, reshaped } = await withService(CoverageService, (coverage) =>
-      coverage.importRegions(regions),
+    const nameProperties = nameProperty.split(',').map((key) => key.trim());
+    const regions = await readRegionFile(file, nameProperties);
+    const { added, reshaped, unchanged, endedOfferCount } = await withService(
+      CoverageService,
+      (coverage) => coverage.importRegions(regions),
     );
 
     for (const { name, featureCount } of regions) {
       if (featureCount > 1) printLine(`Merged ${featureCount} features into ${name}`);
     }
-    printLine(`Imported: ${added} new (closed), ${reshaped} reshaped.`);
+    for (const name of reshaped) printLine(`Reshaped ${name}`);
+    printLine(
+      `Imported: ${added.length} new (closed), ${reshaped.length} reshaped, ${unchanged.length} unchanged.`,
+    );
+    printLine(`Offers ended: ${endedOfferCount}.`);
   });
 
 regionsCommand

@@ -7,13 +7,15 @@ const MAX_FILE_MEGABYTES = 50;
 const regionName = lineField({ max: 200 });
 
 // Reads a GeoJSON file into one { name, polygon, featureCount } for each distinct name.
-export async function readRegionFile(file, nameProperty) {
+// A feature's name is the values of its `nameProperties`, with spaces between them.
+export async function readRegionFile(file, nameProperties) {
   const features = featuresOf(await readJson(file));
   const shapesByName = new Map();
 
   for (const [index, feature] of features.entries()) {
     const label = `Feature ${index + 1}`;
-    const name = readName(feature?.properties ?? {}, nameProperty, label);
+    const properties = feature?.properties ?? {};
+    const name = nameProperties.map((key) => readName(properties, key, label)).join(' ');
     const polygons = readPolygons(feature.geometry, `${label} ("${name}")`);
     if (!shapesByName.has(name)) shapesByName.set(name, []);
     shapesByName.get(name).push(polygons);

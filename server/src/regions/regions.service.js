@@ -1,12 +1,21 @@
+import { isDeepStrictEqual } from 'node:util';
 import { tidyLine } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { getRepositoryToken } from '@nestjs/typeorm';
-import { bbox } from '@turf/bbox';
-import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { In } from 'typeorm';
 import { AppError, notFound } from '../common/errors.js';
-import { ROW_LOCK } from '../database/locks.js';
+import { boundsOf, firstContaining, shareArea } from './region-geometry.js';
 import { Region } from './region.entity.js';
+
+// One advisory lock stands for all the open regions. Locks on their rows would hold up every new
+// offer for as long as an import writes.
+const OPEN_REGIONS_LOCK = `hashtext('open regions')`;
+
+const BOUNDS_HOLD_A_POINT = `
+  box(point(west, south), point(east, north)) @> ANY (ARRAY(
+    SELECT box(point(lng, lat))
+    FROM unnest(CAST(:lngs AS float8[]), CAST(:lats AS float8[])) AS points (lng, lat)
+  ))`;
 
 @Injectable()
 @Dependencies(getRepositoryToken(Region))
@@ -16,66 +25,99 @@ export class RegionsService {
   }
 
   async check(point) {
-    const candidates = await regionsAround(this.regions.manager, point).getMany();
-    const region = firstContaining(candidates, point);
+    const region = firstContaining(await findAround(this.regions.manager, [point]), point);
     return { enabled: region?.enabled ?? false, name: region?.name ?? null };
   }
 
-  // The lock keeps the region open until the manager's transaction ends.
+  async filterServed(manager, points) {
+    const regions = await findAround(manager, points);
+    return points.filter((point) => firstContaining(regions, point)?.enabled);
+  }
+
   async requireOpenAt(manager, point) {
-    const candidates = await regionsAround(manager, point)
-      .andWhere('region.enabled')
-      .setLock('pessimistic_read')
-      .getMany();
-    const region = firstContaining(candidates, point);
-    if (region) return region;
+    await this.keepOpen(manager);
+    const region = firstContaining(await findAround(manager, [point]), point);
+    if (region?.enabled) return region;
 
     throw new AppError('REGION_CLOSED', "Service isn't available in this area yet.");
   }
 
-  // In order of name, as requireOpenAt takes its locks, so that the two can't deadlock.
-  lockAll(manager) {
-    const select = { id: true, name: true };
-    return manager.find(Region, { select, order: { name: 'ASC' }, lock: ROW_LOCK });
+  // Until the manager's transaction ends, what it finds open stays open. Lock any offer after this.
+  async keepOpen(manager) {
+    await manager.query(`SELECT pg_advisory_xact_lock_shared(${OPEN_REGIONS_LOCK})`);
   }
 
-  async filterOutsideOpenRegions(manager, points) {
-    const openRegions = await manager.findBy(Region, { enabled: true });
-    return points.filter((point) => !firstContaining(openRegions, point));
+  // Waits for the transactions that called keepOpen(), and holds up new ones.
+  async lockForClosing(manager) {
+    await manager.query(`SELECT pg_advisory_xact_lock(${OPEN_REGIONS_LOCK})`);
   }
 
-  findAll() {
+  findAll(manager = this.regions.manager) {
     const select = { id: true, name: true, enabled: true };
-    return this.regions.find({ select, order: { name: 'ASC' } });
+    return manager.find(Region, { select, order: { name: 'ASC' } });
+  }
+
+  findOpen(manager) {
+    return manager.findBy(Region, { enabled: true });
+  }
+
+  // Sorts a file's regions by what importing would do to them. Outlines can be large, so they are
+  // compared one at a time, and other calls are answered in between.
+  async planImport(manager, imported) {
+    const plan = { added: [], reshaped: [], unchanged: [] };
+    const movedNames = [];
+    for (const { name, polygon } of imported) {
+      const region = { name, polygon, ...boundsOf(polygon) };
+      const known = await manager.findOneBy(Region, { name });
+      if (!known) plan.added.push(region);
+      else if (isDeepStrictEqual(known.polygon, polygon)) plan.unchanged.push(region);
+      else if (shareArea(known.polygon, polygon)) plan.reshaped.push(region);
+      else movedNames.push(name);
+    }
+    if (movedNames.length > 0) throw wouldMove(movedNames);
+    return plan;
   }
 
   // A new region starts closed. A known one keeps its state and takes the new shape.
-  async save(manager, { name, polygon }) {
-    const [west, south, east, north] = bbox(polygon);
-    await manager.upsert(Region, { name, polygon, west, south, east, north }, ['name']);
+  async import(manager, imported) {
+    await lockAgainstChanges(manager);
+    const plan = await this.planImport(manager, imported);
+    for (const region of plan.added) await manager.insert(Region, region);
+    for (const { name, ...shape } of plan.reshaped) await manager.update(Region, { name }, shape);
+    return plan;
   }
 
   async setEnabled(manager, names, enabled) {
-    const known = await this.lockAll(manager);
+    await lockAgainstChanges(manager);
+    const known = await this.findAll(manager);
     const regions = names.flatMap((name) => regionsNamed(name, known));
     await manager.update(Region, { id: In(regions.map(({ id }) => id)) }, { enabled });
     return regions;
   }
 }
 
-// The regions whose bounding box holds the point, open ones first.
-function regionsAround(manager, { lat, lng }) {
-  return manager
-    .createQueryBuilder(Region, 'region')
-    .where('box(point(west, south), point(east, north)) @> box(point(:lng, :lat))', { lat, lng })
-    .orderBy({ 'region.enabled': 'DESC', 'region.name': 'ASC' });
+// Changes to regions take turns. This mode blocks neither reads nor foreign-key checks.
+function lockAgainstChanges(manager) {
+  return manager.query('LOCK TABLE regions IN SHARE ROW EXCLUSIVE MODE');
 }
 
-function firstContaining(regions, { lat, lng }) {
-  return regions.find(({ west, south, east, north, polygon }) => {
-    const isInBounds = west <= lng && lng <= east && south <= lat && lat <= north;
-    return isInBounds && booleanPointInPolygon([lng, lat], polygon);
-  });
+// The regions whose bounding box holds any of the points, open ones first.
+function findAround(manager, points) {
+  const lngs = points.map(({ lng }) => lng);
+  const lats = points.map(({ lat }) => lat);
+  return manager
+    .createQueryBuilder(Region, 'region')
+    .where(BOUNDS_HOLD_A_POINT, { lngs, lats })
+    .orderBy({ 'region.enabled': 'DESC', 'region.name': 'ASC' })
+    .getMany();
+}
+
+function wouldMove(names) {
+  const message =
+    `The file would move ${names.map((name) => `"${name}"`).join(', ')} to a place that shares ` +
+    'no area with the known region of that name. Nothing was imported. Give different places ' +
+    'different names, for example with --name-property sidonm,sggnm.';
+  return new AppError('INVALID', message, { movedRegions: names });
 }
 
 function regionsNamed(typedName, regions) {

@@ -49,7 +49,7 @@ export class MenuService {
       await lockShop(manager, shopId);
       const item = await findItem(manager, shopId, id);
       if (item.photoKey) {
-        await this.offers.setItemPhoto(manager, item, null);
+        await this.offers.correctItem(manager, { ...item, photoKey: null });
         await this.photos.discard(manager, { holderId: id });
       }
       await manager.delete(MenuItem, id).catch((error) => {
@@ -61,9 +61,7 @@ export class MenuService {
 
   async applyChanges(manager, shop, item, changes) {
     const edited = { ...item, ...changes };
-    if (edited.photoKey !== item.photoKey) {
-      await this.offers.setItemPhoto(manager, item, edited.photoKey);
-    }
+    await this.offers.correctItem(manager, edited);
     return this.save(manager, shop, edited);
   }
 

@@ -7,6 +7,7 @@ import { limitReached } from '../common/errors.js';
 import { lockShop, lockUser } from '../database/locks.js';
 import { LiveGateway } from '../live/live.gateway.js';
 import { PhotosService } from '../media/photos.service.js';
+import { NextRunsService } from '../offers/next-runs.service.js';
 import { OffersService } from '../offers/offers.service.js';
 import { presentOffer } from '../offers/present-offer.js';
 import { RegionsService } from '../regions/regions.service.js';
@@ -26,10 +27,11 @@ import { Shop } from './shop.entity.js';
   PhotosService,
   RegionsService,
   OffersService,
+  NextRunsService,
   LiveGateway,
 )
 export class OwnerShopsService {
-  constructor(database, shops, bookmarks, menu, qr, photos, regions, offers, live) {
+  constructor(database, shops, bookmarks, menu, qr, photos, regions, offers, nextRuns, live) {
     this.database = database;
     this.shops = shops;
     this.bookmarks = bookmarks;
@@ -38,6 +40,7 @@ export class OwnerShopsService {
     this.photos = photos;
     this.regions = regions;
     this.offers = offers;
+    this.nextRuns = nextRuns;
     this.live = live;
   }
 
@@ -98,6 +101,7 @@ export class OwnerShopsService {
     const region = await this.regions.check(shop);
     const menu = await this.menu.findAll(shop.id);
     const offer = await this.offers.findActive(shop.id);
+    const nextByShop = await this.nextRuns.findNext([shop.id]);
     return {
       ...presentShop(shop),
       status: shop.status,
@@ -107,6 +111,7 @@ export class OwnerShopsService {
       menu: menu.map(presentOwnMenuItem),
       session: presentOffer(offer),
       lastSession: presentOffer(offer ?? (await this.offers.findLatest(shop.id))),
+      next: nextByShop.get(shop.id),
       bookmarkCount: await this.bookmarks.countBy({ shopId: shop.id }),
     };
   }

@@ -2,29 +2,19 @@ import { describe, expect, test } from 'vitest';
 import { inParallel } from '../support/parallel.js';
 import { clockAt } from '../support/server.js';
 import { stackForThisFile } from '../support/vitest.js';
-
-const SATURDAY = dateAfterNextSunday(6);
-const SUNDAY = dateAfterNextSunday(7);
-const MONDAY = dateAfterNextSunday(8);
-const NEXT_MONDAY = dateAfterNextSunday(15);
-
-// This starts while it is still Sunday in UTC.
-const MONDAY_MORNING = { weekday: 1, start: '08:00', end: '10:00' };
-const MONDAY_BRUNCH = { weekday: 1, start: '10:00', end: '12:00' };
-const SATURDAY_NIGHT = { weekday: 6, start: '23:00', end: '01:00' };
+import {
+  inSeoul,
+  MONDAY,
+  MONDAY_BRUNCH,
+  MONDAY_MORNING,
+  NEXT_MONDAY,
+  SATURDAY,
+  SATURDAY_NIGHT,
+  SUNDAY,
+} from './week.js';
 
 const { approvedShop, database, jobs, pendingShop, server, settingsWith, startAnotherServer } =
   stackForThisFile(clockAt(inSeoul(SUNDAY, '12:00')));
-
-function dateAfterNextSunday(days) {
-  const date = new Date();
-  date.setUTCDate(date.getUTCDate() - date.getUTCDay() + 7 + days);
-  return date.toISOString().split('T')[0];
-}
-
-function inSeoul(day, time) {
-  return new Date(`${day}T${time}+09:00`).toISOString();
-}
 
 function setClock(day, time) {
   return server.moveClockTo(inSeoul(day, time));
@@ -91,14 +81,14 @@ describe('a slot', () => {
     expect(await offerAfterJob(shop)).toMatchObject({ endsAt: inSeoul(SUNDAY, '01:00') });
   });
 
-  test("waits for the owner's own offer to end", async () => {
+  test("waits for the owner's own offer to run out of time", async () => {
     await setClock(MONDAY, '08:00');
     const shop = await approvedShop();
     const ownOffer = await shop.startOffer({ endsAt: inSeoul(MONDAY, '09:00') });
     await shop.requestSchedule([MONDAY_MORNING]);
     expect(await offerAfterJob(shop)).toEqual(ownOffer);
 
-    await shop.endOffer();
+    await setClock(MONDAY, '09:00');
 
     expect(await offerAfterJob(shop)).toMatchObject({ endsAt: inSeoul(MONDAY, '10:00') });
   });
@@ -130,6 +120,21 @@ describe('a slot', () => {
 
     expect(offer).toBeNull();
   });
+
+  test.each(['08:00', '08:15'])(
+    'edited during its offer, to %s until noon, starts no second one',
+    async (start) => {
+      await setClock(MONDAY, '08:00');
+      const shop = await shopWithSlot(MONDAY_MORNING);
+      await jobs.run('start-quiet-hours');
+      await setClock(MONDAY, '08:30');
+      await shop.requestSchedule([{ ...MONDAY_MORNING, start, end: '12:00' }]).expect(200);
+
+      await setClock(MONDAY, '10:00');
+
+      expect(await offerAfterJob(shop)).toBeNull();
+    },
+  );
 
   test("doesn't start in a pending shop", async () => {
     await setClock(MONDAY, '08:00');
@@ -199,6 +204,16 @@ describe('a slot that the owner ended early', () => {
     await setClock(MONDAY, '10:00');
 
     expect(await offerAfterJob(shop)).toMatchObject({ endsAt: inSeoul(MONDAY, '12:00') });
+  });
+
+  test("doesn't hold back later hours that replace it", async () => {
+    const shop = await endedEarly();
+    await shop.requestSchedule([]).expect(200);
+    await shop.requestSchedule([{ ...MONDAY_MORNING, start: '09:00' }]).expect(200);
+
+    await setClock(MONDAY, '09:00');
+
+    expect(await offerAfterJob(shop)).toMatchObject({ startedAt: inSeoul(MONDAY, '09:00') });
   });
 
   test('starts again the next week', async () => {

@@ -52,6 +52,14 @@ test('--name-property chooses what names a region', async () => {
   expect(await regionAt(CENTRE)).toMatchObject({ name: '서귀포시' });
 });
 
+test('--name-property joins several properties', async () => {
+  const content = collection({ ...TOWN, properties: { sidonm: '부산광역시', sggnm: '중구' } });
+
+  await importRegions(stack, content, '--name-property', 'sidonm,sggnm');
+
+  expect(await regionAt(CENTRE)).toMatchObject({ name: '부산광역시 중구' });
+});
+
 test('a hole is not part of its region', async () => {
   await importRegions(stack, collection(feature('Ring road', SQUARE, squareAround(CENTRE, 100))));
 

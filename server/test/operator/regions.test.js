@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { boxAround, unservedSpot } from '../support/places.js';
+import { boxAround, northOf, ringOf, unservedSpot } from '../support/places.js';
 import { stackForThisFile } from '../support/vitest.js';
 import { collection, feature, importRegions, squareAround } from './geojson.js';
 
@@ -79,20 +79,55 @@ describe('closing', () => {
 });
 
 describe('importing an open region again', () => {
+  function importAround(name, centre) {
+    return importRegions(stack, collection(feature(name, squareAround(centre))));
+  }
+
   test('gives it the new shape, and keeps it open', async () => {
     const before = await island('Sandbank', { enabled: true });
-    const after = unservedSpot();
+    const after = northOf(before, 1500);
 
-    await importRegions(stack, collection(feature('Sandbank', squareAround(after))));
+    await importAround('Sandbank', after);
 
     expect([await isServed(before), await isServed(after)]).toEqual([false, true]);
   });
 
-  test('ends the offers that the new shape leaves out', async () => {
+  test('ends the offers that the new shape leaves out, and says so', async () => {
     const shop = await offeringShop(await island('Dunes', { enabled: true }));
 
-    await importRegions(stack, collection(feature('Dunes', squareAround(unservedSpot()))));
+    const { stdout } = await importAround('Dunes', northOf(shop, 1500));
 
     expect(await shop.read()).toMatchObject({ session: null });
+    expect(stdout).toMatch(/Reshaped Dunes\n.*\nOffers ended: 1\./);
+  });
+
+  test('with the same shape reshapes nothing', async () => {
+    const { stdout } = await importAround('Reef', await island('Reef', { enabled: true }));
+
+    expect(stdout).toContain('0 reshaped, 1 unchanged');
+  });
+
+  test('in another city is refused, with the name and the remedy', async () => {
+    const shop = await offeringShop(await island('중구', { enabled: true }));
+
+    const { exitCode, stderr } = await importAround('중구', northOf(shop, 300_000));
+
+    expect(exitCode).toBe(1);
+    expect(stderr).toMatch(/"중구".*--name-property/);
+    expect(await shop.read()).toMatchObject({ regionOpen: true, session: shop.offer });
+  });
+
+  test('as a neighbour that only shares a border is refused', async () => {
+    const corners = ringOf(boxAround(unservedSpot()));
+    const half = (...indexes) =>
+      collection(
+        feature(
+          'Shoal',
+          indexes.map((index) => corners[index]),
+        ),
+      );
+    await importRegions(stack, half(0, 1, 2));
+
+    expect(await importRegions(stack, half(2, 3, 0))).toMatchObject({ exitCode: 1 });
   });
 });

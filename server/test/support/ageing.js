@@ -10,7 +10,7 @@ export class Ageing {
   }
 
   offersOf(shop, milliseconds) {
-    const columns = ['started_at', 'ends_at', 'scheduled_until'];
+    const columns = ['started_at', 'ends_at', 'scheduled_until', 'skip_runs_until'];
     return this.moveBack('service_sessions', columns, milliseconds, ['shop_id', shop.id]);
   }
 
