@@ -61,7 +61,7 @@ function listPrograms({ ports, urls, server }) {
     {
       name: 'owner center',
       command: `npm run dev --silent --workspace web -- --port ${ports.ownerCenter} --strictPort --host 127.0.0.1`,
-      env: { API_URL: urls.api },
+      env: { API_URL: urls.api, VITE_SITE_URL: urls.site },
     },
     {
       name: 'inbox',

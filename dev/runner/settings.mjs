@@ -19,13 +19,15 @@ export async function readSettings({ phone = false } = {}) {
   const ports = readPorts();
   const databaseUrl = readDatabaseUrl();
   const host = phone ? '0.0.0.0' : LOOPBACK;
+  const address = phone ? await findNetworkAddress() : LOOPBACK;
   const urls = {
     api: `http://${LOOPBACK}:${ports.api}`,
+    site: `http://${address}:${ports.api}`,
     preview: `http://${LOOPBACK}:${ports.expo}`,
     ownerCenter: `http://${LOOPBACK}:${ports.ownerCenter}/owner-center/`,
     inbox: `http://${LOOPBACK}:${ports.inbox}`,
     services: `http://${LOOPBACK}:${ports.services}`,
-    phone: phone ? `exp://${await findNetworkAddress()}:${ports.expo}` : null,
+    phone: phone ? `exp://${address}:${ports.expo}` : null,
   };
   const previewOrigins = [urls.preview, `http://localhost:${ports.expo}`];
 

@@ -5,6 +5,7 @@ import { AuthGuard } from './accounts/auth.guard.js';
 import { AlertsModule } from './alerts/alerts.module.js';
 import { BookmarksModule } from './bookmarks/bookmarks.module.js';
 import { CommonModule } from './common/common.module.js';
+import { CompanyModule } from './company/company.module.js';
 import { DatabaseModule } from './database/database.module.js';
 import { JobsModule } from './jobs/jobs.module.js';
 import { LiveModule } from './live/live.module.js';
@@ -26,6 +27,7 @@ import { VisitsModule } from './visits/visits.module.js';
     DatabaseModule,
     JobsModule,
     CommonModule,
+    CompanyModule,
     MailModule,
     AccountsModule,
     LiveModule,
