@@ -4,6 +4,7 @@ export * from './languages.js';
 export * from './limits.js';
 export * from './links.js';
 export * from './offers.js';
+export * from './photos.js';
 export * from './ratings.js';
 export * from './slots.js';
 export * from './text.js';

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { CATEGORIES } from '../categories.js';
-import { MAX_ADDRESS_LENGTH, MAX_PRICE_KRW, MAX_SHOP_PHOTOS } from '../limits.js';
+import { MAX_ADDRESS_LENGTH, MAX_MENU_ITEMS, MAX_PRICE_KRW, MAX_SHOP_PHOTOS } from '../limits.js';
 import { withoutInvisibles } from '../text.js';
 import {
   idField,
@@ -34,7 +34,7 @@ const shop = z.object({
 });
 
 export const newShopSchema = shop.extend({ photoKeys: photoKeys.default([]), requestId });
-export const shopChangesSchema = shop.extend({ photoKeys }).partial();
+export const shopChangesSchema = shop.extend({ photoKeys, knownPhotoKeys: photoKeys }).partial();
 
 export const menuItemSchema = z.object({
   name: nameField,
@@ -47,6 +47,7 @@ export const menuItemSchema = z.object({
 
 export const newMenuItemSchema = menuItemSchema.extend({ requestId });
 export const menuItemChangesSchema = menuItemSchema.partial();
+export const menuOrderSchema = z.object({ itemIds: z.array(idField).max(MAX_MENU_ITEMS) });
 
 export const RESULT_PERIODS = [7, 30];
 

@@ -1,6 +1,8 @@
 import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
+import { LiveModule } from '../live/live.module.js';
 import { MediaModule } from '../media/media.module.js';
+import { OffersModule } from '../offers/offers.module.js';
 import { ShopsModule } from '../shops/shops.module.js';
 import { VisitsModule } from '../visits/visits.module.js';
 import { HiddenAuthor } from './hidden-author.entity.js';
@@ -17,7 +19,9 @@ import { ShopReviewsService } from './shop-reviews.service.js';
 @Module({
   imports: [
     TypeOrmModule.forFeature([HiddenAuthor, Review, ReviewReport]),
+    LiveModule,
     MediaModule,
+    OffersModule,
     ShopsModule,
     VisitsModule,
   ],

@@ -6,6 +6,7 @@ import { User } from '../accounts/user.entity.js';
 import { AppError, notFound } from '../common/errors.js';
 import { lockShop, lockShops, lockUser } from '../database/locks.js';
 import { PhotosService } from '../media/photos.service.js';
+import { OffersService } from '../offers/offers.service.js';
 import { ShopsService } from '../shops/shops.service.js';
 import { Visit } from '../visits/visit.entity.js';
 import { presentReview } from './present-review.js';
@@ -14,12 +15,13 @@ import { Review } from './review.entity.js';
 
 // Writes, edits and deletes reviews, and keeps each shop's rating in step.
 @Injectable()
-@Dependencies(DataSource, ShopsService, PhotosService)
+@Dependencies(DataSource, ShopsService, PhotosService, OffersService)
 export class ReviewsService {
-  constructor(database, shops, photos) {
+  constructor(database, shops, photos, offers) {
     this.database = database;
     this.shops = shops;
     this.photos = photos;
+    this.offers = offers;
   }
 
   create(userId, form) {
@@ -74,7 +76,7 @@ export class ReviewsService {
     await lockShops(manager, shopIds);
     await manager.delete(Review, { id: Any(ids) });
     await this.photos.discard(manager, { holderId: Any(ids) });
-    await this.shops.recomputeRatings(manager, shopIds);
+    await this.updateShops(manager, shopIds);
     return reviews;
   }
 
@@ -84,10 +86,17 @@ export class ReviewsService {
       uploaderId: review.userId,
       keys: review.photoKeys,
     });
-    await this.shops.recomputeRatings(manager, [review.shopId]);
+    await this.updateShops(manager, [review.shopId]);
     // The operator's earlier decision, if any, was about other words.
     await manager.update(ReviewReport, { visitId: review.visitId }, { settled: false });
     return presentReview(review, review.userId);
+  }
+
+  // Brings the ratings up to date, and tells open pages through a job, as commands have no sockets.
+  async updateShops(manager, shopIds) {
+    if (shopIds.length === 0) return;
+    await this.shops.recomputeRatings(manager, shopIds);
+    await this.offers.queueAnnouncement(manager, shopIds);
   }
 }
 

@@ -1,7 +1,8 @@
 import { replySchema } from '@hanip/rules';
-import { Bind, Body, Controller, Dependencies, Get, Put } from '@nestjs/common';
+import { Bind, Body, Controller, Delete, Dependencies, Get, HttpCode, Put } from '@nestjs/common';
 import { Allow } from '../common/access.js';
 import { CurrentShop, CurrentUserId, Cursor, IdParam } from '../common/parameters.js';
+import { NotWhileSuspended } from '../shops/suspension.js';
 import { ShopReviewsService } from './shop-reviews.service.js';
 
 @Controller()
@@ -27,8 +28,18 @@ export class ShopReviewsController {
 
   @Put('owner/shops/:id/reviews/:reviewId/reply')
   @Allow('owner')
+  @NotWhileSuspended()
   @Bind(CurrentShop(), IdParam('reviewId'), Body({ schema: replySchema }))
   reply(shop, reviewId, { text }) {
-    return this.shopReviews.reply(shop.id, reviewId, text);
+    return this.shopReviews.setReply(shop.id, reviewId, text);
+  }
+
+  @Delete('owner/shops/:id/reviews/:reviewId/reply')
+  @Allow('owner')
+  @NotWhileSuspended()
+  @HttpCode(204)
+  @Bind(CurrentShop(), IdParam('reviewId'))
+  async removeReply(shop, reviewId) {
+    await this.shopReviews.setReply(shop.id, reviewId, null);
   }
 }

@@ -4,6 +4,7 @@ import { DataSource } from 'typeorm';
 import { notFound } from '../common/errors.js';
 import { FIRST_PAGE, readPage, ROWS_FOR_PAGE, toPage } from '../database/pages.js';
 import { poolOf } from '../database/pool.js';
+import { LiveGateway } from '../live/live.gateway.js';
 import { ShopsService } from '../shops/shops.service.js';
 import { presentReview } from './present-review.js';
 import { Review } from './review.entity.js';
@@ -11,12 +12,13 @@ import { SHOP_REVIEWS_SQL } from './shop-reviews.sql.js';
 
 // A shop's reviews, as its customers read them and its owner answers them.
 @Injectable()
-@Dependencies(DataSource, getRepositoryToken(Review), ShopsService)
+@Dependencies(DataSource, getRepositoryToken(Review), ShopsService, LiveGateway)
 export class ShopReviewsService {
-  constructor(database, reviews, shops) {
+  constructor(database, reviews, shops, live) {
     this.database = database;
     this.reviews = reviews;
     this.shops = shops;
+    this.live = live;
   }
 
   // An alert sends a crowd here, so it is one prepared statement.
@@ -38,10 +40,11 @@ export class ShopReviewsService {
     return readPage(query, { newestBy: 'createdAt', cursor, present: presentReview });
   }
 
-  async reply(shopId, id, text) {
+  async setReply(shopId, id, text) {
     await this.reviews.update({ id, shopId }, { reply: text });
     const review = await this.withAuthorAndVisit({ id, shopId }).getOne();
     if (!review) throw notFound();
+    this.live.shopChanged(shopId);
     return presentReview(review);
   }
 

@@ -9,6 +9,8 @@ export const MenuItem = new EntitySchema({
     name: { type: 'text' },
     priceKrw: { type: 'integer' },
     photoKey: { type: 'uuid', nullable: true },
+    // Null until the owner reorders the menu. Such items come last, oldest first.
+    position: { type: 'integer', nullable: true },
     requestId: { type: 'uuid', nullable: true },
     createdAt: { type: 'timestamptz', createDate: true },
   },

@@ -1,4 +1,4 @@
-import { menuItemChangesSchema, newMenuItemSchema } from '@hanip/rules';
+import { menuItemChangesSchema, menuOrderSchema, newMenuItemSchema } from '@hanip/rules';
 import {
   Bind,
   Body,
@@ -8,13 +8,16 @@ import {
   HttpCode,
   Patch,
   Post,
+  Put,
 } from '@nestjs/common';
 import { Allow } from '../common/access.js';
 import { CurrentShop, IdParam } from '../common/parameters.js';
 import { MenuService } from './menu.service.js';
+import { NotWhileSuspended } from './suspension.js';
 
 @Controller('owner/shops/:id/menu')
 @Allow('owner')
+@NotWhileSuspended()
 @Dependencies(MenuService)
 export class MenuController {
   constructor(menu) {
@@ -25,6 +28,13 @@ export class MenuController {
   @Bind(CurrentShop(), Body({ schema: newMenuItemSchema }))
   create(shop, form) {
     return this.menu.create(shop.id, form);
+  }
+
+  @Put('order')
+  @HttpCode(204)
+  @Bind(CurrentShop(), Body({ schema: menuOrderSchema }))
+  reorder(shop, { itemIds }) {
+    return this.menu.reorder(shop.id, itemIds);
   }
 
   @Patch(':itemId')

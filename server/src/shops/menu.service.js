@@ -5,28 +5,32 @@ import { DataSource } from 'typeorm';
 import { AppError, limitReached, notFound } from '../common/errors.js';
 import { isForeignKeyViolation } from '../database/database-errors.js';
 import { lockShop } from '../database/locks.js';
+import { LiveGateway } from '../live/live.gateway.js';
 import { PhotosService } from '../media/photos.service.js';
 import { OffersService } from '../offers/offers.service.js';
 import { MenuItem } from './menu-item.entity.js';
 import { presentOwnMenuItem } from './present-shop.js';
 
 @Injectable()
-@Dependencies(DataSource, getRepositoryToken(MenuItem), PhotosService, OffersService)
+@Dependencies(DataSource, getRepositoryToken(MenuItem), PhotosService, OffersService, LiveGateway)
 export class MenuService {
-  constructor(database, items, photos, offers) {
+  constructor(database, items, photos, offers, live) {
     this.database = database;
     this.items = items;
     this.photos = photos;
     this.offers = offers;
+    this.live = live;
   }
 
   findAll(shopId) {
-    return this.items.find({ where: { shopId }, order: { createdAt: 'ASC', id: 'ASC' } });
+    return this.items.find({
+      where: { shopId },
+      order: { position: 'ASC', createdAt: 'ASC', id: 'ASC' },
+    });
   }
 
   create(shopId, form) {
-    return this.database.transaction(async (manager) => {
-      const shop = await lockShop(manager, shopId);
+    return this.changeMenu(shopId, async (manager, shop) => {
       const { requestId } = form;
       const earlier = requestId && (await manager.findOneBy(MenuItem, { shopId, requestId }));
       if (earlier) return this.applyChanges(manager, shop, earlier, form);
@@ -38,15 +42,14 @@ export class MenuService {
   }
 
   update(shopId, id, changes) {
-    return this.database.transaction(async (manager) => {
-      const shop = await lockShop(manager, shopId);
-      return this.applyChanges(manager, shop, await findItem(manager, shopId, id), changes);
+    return this.changeMenu(shopId, async (manager, shop) => {
+      const item = await findItem(manager, shopId, id);
+      return this.applyChanges(manager, shop, item, changes);
     });
   }
 
   remove(shopId, id) {
-    return this.database.transaction(async (manager) => {
-      await lockShop(manager, shopId);
+    return this.changeMenu(shopId, async (manager) => {
       const item = await findItem(manager, shopId, id);
       if (item.photoKey) {
         await this.offers.correctItem(manager, { ...item, photoKey: null });
@@ -57,6 +60,26 @@ export class MenuService {
         throw new AppError('ITEM_IN_USE', 'The weekly quiet hours give this item away.');
       });
     });
+  }
+
+  // An item that isn't named, such as one just added on another device, gets no position.
+  // In SQL, so that one statement serves the whole menu.
+  async reorder(shopId, itemIds) {
+    await this.changeMenu(shopId, (manager) =>
+      manager.query(
+        'UPDATE menu_items SET position = array_position($2::uuid[], id) WHERE shop_id = $1',
+        [shopId, itemIds],
+      ),
+    );
+  }
+
+  // Runs the change with the shop locked, then tells the owner's open pages.
+  async changeMenu(shopId, change) {
+    const result = await this.database.transaction(async (manager) =>
+      change(manager, await lockShop(manager, shopId)),
+    );
+    this.live.shopChanged(shopId);
+    return result;
   }
 
   async applyChanges(manager, shop, item, changes) {

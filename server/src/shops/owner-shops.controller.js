@@ -4,6 +4,7 @@ import { Allow } from '../common/access.js';
 import { CurrentShop, CurrentUserId } from '../common/parameters.js';
 import { OwnerShopsService } from './owner-shops.service.js';
 import { QrService } from './qr.service.js';
+import { NotWhileSuspended } from './suspension.js';
 
 @Controller('owner/shops')
 @Allow('owner')
@@ -33,6 +34,7 @@ export class OwnerShopsController {
   }
 
   @Patch(':id')
+  @NotWhileSuspended()
   @Bind(CurrentShop(), Body({ schema: shopChangesSchema }))
   update(shop, changes) {
     return this.ownerShops.update(shop.id, changes);

@@ -1,9 +1,9 @@
-import { MAX_SHOPS_PER_OWNER } from '@hanip/rules';
+import { MAX_SHOP_PHOTOS, MAX_SHOPS_PER_OWNER, mergePhotoKeys } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { getRepositoryToken } from '@nestjs/typeorm';
 import { DataSource } from 'typeorm';
 import { Bookmark } from '../bookmarks/bookmark.entity.js';
-import { limitReached } from '../common/errors.js';
+import { invalid, limitReached } from '../common/errors.js';
 import { lockShop, lockUser } from '../database/locks.js';
 import { LiveGateway } from '../live/live.gateway.js';
 import { PhotosService } from '../media/photos.service.js';
@@ -15,6 +15,7 @@ import { MenuService } from './menu.service.js';
 import { presentOwnMenuItem, presentShop } from './present-shop.js';
 import { QrService } from './qr.service.js';
 import { Shop } from './shop.entity.js';
+import { refuseIfSuspended } from './suspension.js';
 
 // Shops as their owners register, edit and see them.
 @Injectable()
@@ -59,19 +60,24 @@ export class OwnerShopsService {
 
       const region = await this.regions.requireOpenAt(manager, form);
       const created = await this.save(manager, { ...form, ownerId, regionId: region.id });
-      await this.qr.rotate(created.id, manager);
+      await this.qr.issue(manager, created.id);
       return { shop: created, isRepeat: false };
     });
 
     this.live.shopCreated(shop);
-    // The owner may have changed the form before sending it again after a lost reply.
-    return isRepeat ? this.update(shop.id, form) : this.present(shop);
+    if (!isRepeat) return this.present(shop);
+
+    // The owner may have changed the form before sending it again after a lost reply. This path
+    // names no shop, so ShopGuard hasn't checked it.
+    refuseIfSuspended(shop);
+    return this.update(shop.id, form);
   }
 
-  async update(id, changes) {
+  async update(id, { photoKeys, knownPhotoKeys, ...changes }) {
     const [before, after] = await this.database.transaction(async (manager) => {
       const shop = await lockShop(manager, id);
       const edited = { ...shop, ...changes };
+      if (photoKeys) edited.photoKeys = editedPhotoKeys(shop.photoKeys, photoKeys, knownPhotoKeys);
       const hasMoved = edited.lat !== shop.lat || edited.lng !== shop.lng;
       const fields = hasMoved ? await this.move(manager, edited) : edited;
       return [shop, await this.save(manager, fields)];
@@ -115,4 +121,11 @@ export class OwnerShopsService {
       bookmarkCount: await this.bookmarks.countBy({ shopId: shop.id }),
     };
   }
+}
+
+// A caller that doesn't say which photos it knew of replaces them all.
+function editedPhotoKeys(current, wanted, known = current) {
+  const keys = mergePhotoKeys({ known, wanted, current });
+  if (keys.length > MAX_SHOP_PHOTOS) throw invalid({ photoKeys: 'tooManyPhotos' });
+  return keys;
 }

@@ -1,7 +1,7 @@
 const MENU = `
   SELECT id, shop_id AS "shopId", name, price_krw AS "priceKrw", photo_key AS "photoKey"
   FROM menu_items WHERE shop_id = shop.id
-  ORDER BY created_at, id`;
+  ORDER BY position, created_at, id`;
 
 const OFFER = `
   SELECT id, shop_id AS "shopId", menu_item_id AS "menuItemId",

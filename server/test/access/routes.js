@@ -48,6 +48,7 @@ export function callRoute(
     name: 'Scone',
     priceKrw: 3800,
     menuItemId: menuItem.id,
+    itemIds: [menuItem.id],
     endsAt: timeAfter(new Date(), 2 * HOUR_MS),
     slots: [{ weekday: 1, start: '14:00', end: '16:00', menuItemId: menuItem.id }],
     text: 'Written by the route walk.',

@@ -75,7 +75,9 @@ describe('a suspended shop', () => {
   test("can't end its suspension by moving", async () => {
     const { shop } = await suspendedAfterVisit();
 
-    expect(await shop.change({ lat: shop.lat + 0.001 })).toMatchObject({ status: 'suspended' });
+    await shop.owner.patch(shop.path, { lat: shop.lat + 0.001 }).expect(403);
+
+    expect(await shop.read()).toMatchObject({ status: 'suspended', lat: shop.lat });
   });
 
   test('still opens for its customers', async () => {

@@ -51,3 +51,12 @@ test('a blank reply is refused', async () => {
 
   expect(await replyWith('  ')).toBeRefused(400, 'INVALID', { fields: { text: 'required' } });
 });
+
+test('a deleted reply is gone for customers', async () => {
+  const { shop, author, review, replyWith } = await reviewedShop();
+  await replyWith('Written in anger').expect(200);
+
+  await shop.owner.delete(`${shop.path}/reviews/${review.id}/reply`).expect(204);
+
+  expect(await author.reviewsOf(shop)).toMatchObject([{ reply: null }]);
+});
