@@ -10,9 +10,9 @@ export function tidyLine(text) {
   return tidyText(text.replace(DIRECTION_OVERRIDES, '')).replace(/\s+/g, ' ');
 }
 
-// Such as zero-width spaces, and the Hangul filler of blank nicknames.
+// Such as zero-width spaces, and the Hangul filler and empty Braille cell of blank nicknames.
 export function withoutInvisibles(text) {
-  return text.replace(/\p{Default_Ignorable_Code_Point}/gu, '');
+  return text.replace(/[\p{Default_Ignorable_Code_Point}\u2800]/gu, '');
 }
 
 // Code points, so that an emoji counts as one character and not as two.

@@ -5,13 +5,18 @@ import { codeField, nameField } from './fields.js';
 
 const role = z.enum(['customer', 'owner']).default('customer');
 
+// zod's own pattern, but a domain may be in any script, such as 예시가게.kr or 가게.한국. Its ending
+// can't mix Latin with another script, so a stray key after .com is still caught.
+const EMAIL =
+  /^([\w'+-]+\.)*[\w'+-]*[\w+-]@([\p{L}\d][\p{L}\p{M}\d-]*\.)+([a-z]{2,}|xn--[a-z\d-]+|((?![a-z])[\p{L}\p{M}]){2,})$/u;
+
 const email = z
   .string('required')
   .overwrite((typed) => withoutInvisibles(typed).normalize('NFKC'))
   .trim()
   .toLowerCase()
   .min(1, 'required')
-  .pipe(z.email('invalidEmail').max(254));
+  .pipe(z.email({ pattern: EMAIL, error: 'invalidEmail' }).max(254));
 
 const password = z
   .string('required')

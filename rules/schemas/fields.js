@@ -8,13 +8,19 @@ import { countCharacters, tidyLine, tidyText, withoutInvisibles } from '../text.
 // that is left of text sent in another encoding.
 const UNPRINTABLE = /(?![\n\t])[\p{Cc}\p{Cs}\ufffd]/u;
 
+// Invisible characters don't make a text long enough, except those that are part of an emoji.
+function withoutPadding(text) {
+  const emojiOrOther = /(\p{Emoji}\ufe0f?\u200d?)|./gu;
+  return text.replace(emojiOrOther, (character, emoji) => emoji ?? withoutInvisibles(character));
+}
+
 function typedText(tidy, { min = 1, max }) {
   return z
     .string('required')
     .overwrite(tidy)
     .refine((text) => withoutInvisibles(text).trim() !== '', 'required')
     .refine((text) => !UNPRINTABLE.test(text), 'unprintable')
-    .refine((text) => countCharacters(text) >= min, 'tooShort')
+    .refine((text) => countCharacters(withoutPadding(text)) >= min, 'tooShort')
     .refine((text) => countCharacters(text) <= max, 'tooLong');
 }
 

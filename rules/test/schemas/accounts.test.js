@@ -1,5 +1,11 @@
 import { describe, expect, test } from 'vitest';
-import { emailStartSchema, phoneStartSchema, profileSchema, resetSchema } from '../../index.js';
+import {
+  emailStartSchema,
+  formatPhone,
+  phoneStartSchema,
+  profileSchema,
+  resetSchema,
+} from '../../index.js';
 import { problemsWith } from './problems.js';
 
 const RESET = { email: 'reader@example.com', code: '123456', password: 'x'.repeat(8) };
@@ -13,8 +19,17 @@ describe('an email', () => {
     expect(emailStartSchema.parse({ email }).email).toBe('reader@example.com');
   });
 
+  test.each(['owner@예시가게.kr', 'owner@가게.한국', 'owner@example.xn--3e0b707e'])(
+    'may be %s',
+    (email) => {
+      expect(emailStartSchema.parse({ email }).email).toBe(email);
+    },
+  );
+
   test.each([
     ['', 'required'],
+    ['reader@example.com이', 'invalidEmail'],
+    ['사장@example.com', 'invalidEmail'],
     ['reader', 'invalidEmail'],
     ['reader@example', 'invalidEmail'],
     ['a@example.com, b@example.com', 'invalidEmail'],
@@ -33,8 +48,17 @@ describe('a phone number', () => {
     '+82 10-2345-6789',
     '+82 010 2345 6789',
     '０１０-２３４５-６７８９',
+    '010-2345\u200e-6789',
   ])('typed as %j is read as Korean', (phone) => {
     expect(phoneStartSchema.parse({ phone })).toEqual({ phone: '+821023456789' });
+  });
+
+  test.each([
+    ['+821023456789', '010-2345-6789'],
+    ['+12025550142', '+1 202 555 0142'],
+    ['+827012345678', '070-1234-5678'],
+  ])('stored as %s is shown as %s', (phone, shown) => {
+    expect(formatPhone(phone)).toBe(shown);
   });
 
   test('may name another country', () => {
@@ -44,6 +68,12 @@ describe('a phone number', () => {
   test.each([
     ['', 'required'],
     ['010-2345', 'invalidPhone'],
+    ['010-3456-789', 'invalidPhone'],
+    ['02-312-3456', 'invalidPhone'],
+    ['1588-1234', 'invalidPhone'],
+    ['070-1234-5678', 'invalidPhone'],
+    ['415 555 2671', 'invalidPhone'],
+    ['+44 20 7946 0958', 'invalidPhone'],
     ['call me', 'invalidPhone'],
   ])('typed as %j is %s', (phone, problem) => {
     expect(problemsWith(phoneStartSchema, { phone })).toEqual({ phone: problem });
@@ -94,6 +124,7 @@ describe('a name', () => {
     ['only spaces', '   ', 'required'],
     ['only a zero-width space', '\u200b', 'required'],
     ['only Hangul fillers', '\u3164 \u3164', 'required'],
+    ['only an empty Braille cell', '\u2800', 'required'],
     ['a NUL byte', 'a\0b', 'unprintable'],
     ['a terminal escape', '\u001b[2J', 'unprintable'],
     ['Hangul sent as EUC-KR', '\ufffd\ufffd', 'unprintable'],
