@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { AccountsModule } from '../accounts/accounts.module.js';
+import { LiveModule } from '../live/live.module.js';
 import { MediaModule } from '../media/media.module.js';
 import { ReviewsModule } from '../reviews/reviews.module.js';
 import { VisitsModule } from '../visits/visits.module.js';
@@ -7,7 +8,7 @@ import { AccountDeletionService } from './account-deletion.service.js';
 import { MeController } from './me.controller.js';
 
 @Module({
-  imports: [AccountsModule, MediaModule, VisitsModule, ReviewsModule],
+  imports: [AccountsModule, LiveModule, MediaModule, VisitsModule, ReviewsModule],
   controllers: [MeController],
   providers: [AccountDeletionService],
 })
