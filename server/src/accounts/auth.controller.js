@@ -6,12 +6,29 @@ import {
   resetSchema,
   signUpSchema,
 } from '@hanip/rules';
-import { Bind, Body, Controller, Dependencies, HttpCode, Ip, Post } from '@nestjs/common';
+import {
+  Bind,
+  Body,
+  Controller,
+  createParamDecorator,
+  Dependencies,
+  HttpCode,
+  Post,
+} from '@nestjs/common';
+import ipaddr from 'ipaddr.js';
 import { Allow } from '../common/access.js';
 import { CurrentSignIn, Language } from '../common/parameters.js';
 import { EmailAuthService } from './email-auth.service.js';
 import { PhoneAuthService } from './phone-auth.service.js';
 import { SignInsService } from './sign-ins.service.js';
+
+// One subscriber is given a whole IPv6 /64, so the limits take that as one address.
+const CallerIp = createParamDecorator((_, context) => {
+  const { ip } = context.switchToHttp().getRequest();
+  if (!ipaddr.isValid(ip)) return ip;
+  const address = ipaddr.process(ip);
+  return address.kind() === 'ipv6' ? address.parts.slice(0, 4).join(':') : address.toString();
+});
 
 @Controller('auth')
 @Allow('anyone')
@@ -25,50 +42,50 @@ export class AuthController {
 
   @Post('signup/start')
   @HttpCode(204)
-  @Bind(Body({ schema: emailStartSchema }), Ip(), Language())
+  @Bind(Body({ schema: emailStartSchema }), CallerIp(), Language())
   startSignUp(form, ip, language) {
     return this.emailAuth.startSignUp(form, { ip, language });
   }
 
   @Post('signup/verify')
-  @Bind(Body({ schema: signUpSchema }))
-  finishSignUp(form) {
-    return this.emailAuth.finishSignUp(form);
+  @Bind(Body({ schema: signUpSchema }), CallerIp())
+  finishSignUp(form, ip) {
+    return this.emailAuth.finishSignUp(form, ip);
   }
 
   @Post('login')
   @HttpCode(200)
-  @Bind(Body({ schema: loginSchema }), Ip())
+  @Bind(Body({ schema: loginSchema }), CallerIp())
   logIn(form, ip) {
     return this.emailAuth.logIn(form, ip);
   }
 
   @Post('reset/start')
   @HttpCode(204)
-  @Bind(Body({ schema: emailStartSchema }), Ip(), Language())
+  @Bind(Body({ schema: emailStartSchema }), CallerIp(), Language())
   startReset(form, ip, language) {
     return this.emailAuth.startReset(form, { ip, language });
   }
 
   @Post('reset/verify')
   @HttpCode(200)
-  @Bind(Body({ schema: resetSchema }))
-  finishReset(form) {
-    return this.emailAuth.finishReset(form);
+  @Bind(Body({ schema: resetSchema }), CallerIp())
+  finishReset(form, ip) {
+    return this.emailAuth.finishReset(form, ip);
   }
 
   @Post('phone/start')
   @HttpCode(204)
-  @Bind(Body({ schema: phoneStartSchema }), Ip(), Language())
+  @Bind(Body({ schema: phoneStartSchema }), CallerIp(), Language())
   startPhoneSignIn(form, ip, language) {
     return this.phoneAuth.start(form, { ip, language });
   }
 
   @Post('phone/verify')
   @HttpCode(200)
-  @Bind(Body({ schema: phoneVerifySchema }), Language())
-  finishPhoneSignIn(form, language) {
-    return this.phoneAuth.finish(form, language);
+  @Bind(Body({ schema: phoneVerifySchema }), CallerIp(), Language())
+  finishPhoneSignIn(form, ip, language) {
+    return this.phoneAuth.finish(form, { ip, language });
   }
 
   @Post('logout')

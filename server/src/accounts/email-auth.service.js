@@ -1,3 +1,4 @@
+import { domainToASCII } from 'node:url';
 import { Dependencies, Injectable } from '@nestjs/common';
 import argon2 from '@node-rs/argon2';
 import { DataSource } from 'typeorm';
@@ -6,6 +7,7 @@ import { unauthorized } from '../common/errors.js';
 import { randomSecret } from '../common/random.js';
 import { RateLimitsService } from '../common/rate-limits.service.js';
 import { lockUser } from '../database/locks.js';
+import { guessLimits } from './account-limits.js';
 import { CodesService } from './codes.service.js';
 import { SignInsService } from './sign-ins.service.js';
 import { User } from './user.entity.js';
@@ -14,9 +16,11 @@ import { UsersService } from './users.service.js';
 // Checked when there is no account, so that the refusal takes as long as for a wrong password.
 const DECOY_HASH = argon2.hashSync(randomSecret(32));
 
-// One mailbox is one account, however its address is spelled.
+// Names the account that an email signs in to. A domain such as 예시가게.kr has an ASCII spelling too.
 function emailIdentity({ role, email }) {
-  return { role, address: validator.normalizeEmail(email) || email };
+  const [name, domain] = email.split('@');
+  const ascii = `${name}@${domainToASCII(domain) || domain}`;
+  return { role, address: validator.normalizeEmail(ascii) || ascii };
 }
 
 function wrongPassword() {
@@ -39,9 +43,9 @@ export class EmailAuthService {
     return this.codes.send('signUp', { ...caller, identity: emailIdentity(form), recipient });
   }
 
-  async finishSignUp(form) {
+  async finishSignUp(form, ip) {
     const identity = emailIdentity(form);
-    await this.codes.consume('signUp', identity, form.code);
+    await this.codes.consume('signUp', { identity, ip, code: form.code });
     const passwordHash = await argon2.hash(form.password);
 
     const fields = { ...identity, email: form.email, displayName: form.displayName, passwordHash };
@@ -54,7 +58,7 @@ export class EmailAuthService {
   async logIn(form, ip) {
     const identity = emailIdentity(form);
     // The try is counted first and refunded if it was right, so parallel guesses get no extra tries.
-    const limits = { wrongPasswordsPerIp: ip, wrongPasswordsPerAccount: identity };
+    const limits = guessLimits('password', { identity, ip });
     await this.rateLimits.consume(limits);
 
     const user = await this.users.findByIdentity(identity);
@@ -81,14 +85,15 @@ export class EmailAuthService {
     return this.codes.send('reset', request);
   }
 
-  async finishReset(form) {
+  async finishReset(form, ip) {
     const identity = emailIdentity(form);
-    await this.codes.consume('reset', identity, form.code);
+    await this.codes.consume('reset', { identity, ip, code: form.code });
     const user = await this.users.findByIdentity(identity);
     if (!user) throw unauthorized('This account has been deleted.');
 
     const passwordHash = await argon2.hash(form.password);
-    await this.rateLimits.reset('wrongPasswordsPerAccount', identity);
+    const { guessesPerAccount, guessesPerAccountAndIp } = guessLimits('password', { identity, ip });
+    await this.rateLimits.reset({ guessesPerAccount, guessesPerAccountAndIp });
     return this.signIns.changeAccountAndSignOut(user.id, async (manager) => {
       await manager.update(User, user.id, { passwordHash });
       return this.signIns.create(manager, user);

@@ -32,9 +32,9 @@ export class PhoneAuthService {
     return this.codes.send('phone', { ...caller, identity, recipient: { phone } });
   }
 
-  async finish({ phone, code }, language) {
+  async finish({ phone, code }, { ip, language }) {
     const identity = phoneIdentity(phone);
-    await this.codes.consume('phone', identity, code);
+    await this.codes.consume('phone', { identity, ip, code });
     const knownUser = await this.users.findByIdentity(identity);
 
     const fields = { ...identity, phone, displayName: randomDisplayName(language) };

@@ -1,22 +1,31 @@
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@hanip/rules';
-import { Dependencies, Injectable } from '@nestjs/common';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@hanip/rules';
+import { Dependencies, Injectable, Logger } from '@nestjs/common';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { DataSource } from 'typeorm';
+import { SETTINGS } from '../settings/settings.module.js';
 import { AppError } from './errors.js';
 import { KeyedHasher } from './keyed-hasher.js';
 
+const DAILY_TEXT_LIMITS = ['textsPerDay', 'textsAbroadPerDay'];
+
 @Injectable()
-@Dependencies(DataSource, KeyedHasher)
+@Dependencies(DataSource, KeyedHasher, SETTINGS)
 export class RateLimitsService {
-  constructor(database, hasher) {
+  logger = new Logger('Limits');
+
+  constructor(database, hasher, settings) {
     this.database = database;
     this.hasher = hasher;
     this.limiters = {
-      codesPerAddress: this.createLimiter(5, HOUR_MS),
+      codesPerAccountAndIp: this.createLimiter(5, HOUR_MS),
+      codesPerAccount: this.createLimiter(10, HOUR_MS),
       // Generous, because mobile carriers put many people behind one IP address.
       codesPerIp: this.createLimiter(100, HOUR_MS),
-      wrongPasswordsPerAccount: this.createLimiter(10, 15 * MINUTE_MS),
-      wrongPasswordsPerIp: this.createLimiter(200, 15 * MINUTE_MS),
+      textsPerDay: this.createLimiter(settings.TEXTS_PER_DAY, DAY_MS),
+      textsAbroadPerDay: this.createLimiter(settings.TEXTS_ABROAD_PER_DAY, DAY_MS),
+      guessesPerAccountAndIp: this.createLimiter(10, 15 * MINUTE_MS),
+      guessesPerAccount: this.createLimiter(100, 15 * MINUTE_MS),
+      guessesPerIp: this.createLimiter(200, 15 * MINUTE_MS),
       uploadsPerAccount: this.createLimiter(60, HOUR_MS),
       verificationsPerAccount: this.createLimiter(120, MINUTE_MS),
     };
@@ -38,18 +47,27 @@ export class RateLimitsService {
   // A refused call costs nothing, so one person's retries can't use up their IP address's points.
   async consume(limits) {
     const consumed = {};
-    try {
-      for (const [limit, subject] of Object.entries(limits)) {
-        consumed[limit] = subject;
+    for (const [limit, subject] of Object.entries(limits)) {
+      consumed[limit] = subject;
+      try {
         await this.limiters[limit].consume(this.hasher.hash(limit, subject));
+      } catch (error) {
+        if (!(error instanceof RateLimiterRes)) throw error;
+        await this.refund(consumed);
+        throw this.refusal(limit, error.msBeforeNext);
       }
-    } catch (error) {
-      if (!(error instanceof RateLimiterRes)) throw error;
-      await this.refund(consumed);
-      throw new AppError('RATE_LIMITED', 'Too many tries. Wait a while and try again.', {
-        retryAfterSeconds: Math.max(1, Math.ceil(error.msBeforeNext / SECOND_MS)),
-      });
     }
+  }
+
+  refusal(limit, waitMs) {
+    const retryAfterSeconds = Math.max(1, Math.ceil(waitMs / SECOND_MS));
+    if (DAILY_TEXT_LIMITS.includes(limit)) {
+      this.logger.warn(`A text was refused, because ${limit} is used up`);
+      const details = { retryAfterSeconds, reason: 'dailyTexts' };
+      return new AppError('RATE_LIMITED', "The day's texts are used up.", details);
+    }
+    const message = `Too many tries. Try again in ${retryAfterSeconds} s.`;
+    return new AppError('RATE_LIMITED', message, { retryAfterSeconds });
   }
 
   async refund(limits) {
@@ -58,8 +76,10 @@ export class RateLimitsService {
     }
   }
 
-  async reset(limit, subject) {
-    await this.limiters[limit].delete(this.hasher.hash(limit, subject));
+  async reset(limits) {
+    for (const [limit, subject] of Object.entries(limits)) {
+      await this.limiters[limit].delete(this.hasher.hash(limit, subject));
+    }
   }
 
   // The table is rate-limiter-flexible's, so it has no entity.

@@ -9,6 +9,7 @@ const TEXTS = {
     },
     code: (code) =>
       `Your Hanip code is ${code}.\nIt is good for ${CODE_LIFETIME_MINUTES} minutes. Don't share it.`,
+    sms: (code) => `Your Hanip code is ${code}. Don't share it.`,
     noAccount: 'This address has no Hanip account of that kind. You can create one instead.',
     notYou: "If you didn't ask for this, you can ignore it.",
   },
@@ -20,6 +21,7 @@ const TEXTS = {
     },
     code: (code) =>
       `[한입] 인증번호 ${code}\n${CODE_LIFETIME_MINUTES}분 안에 입력해 주세요. 다른 사람에게 알려 주지 마세요.`,
+    sms: (code) => `[한입] 인증번호 ${code}\n다른 사람에게 알려 주지 마세요.`,
     noAccount: '이 주소로 가입된 한입 계정이 없어요. 새로 가입해 주세요.',
     notYou: '요청하지 않으셨다면 무시하셔도 돼요.',
   },
@@ -27,7 +29,9 @@ const TEXTS = {
 
 export function codeMail(language, purpose, code) {
   const texts = TEXTS[language];
-  return { subject: texts.subjects[purpose], text: `${texts.code(code)}\n${texts.notYou}` };
+  // An SMS stays within 60 characters, subject included, so that it is sent and billed as one.
+  const text = purpose === 'phone' ? texts.sms(code) : `${texts.code(code)}\n${texts.notYou}`;
+  return { subject: texts.subjects[purpose], text };
 }
 
 export function noAccountMail(language) {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@hanip/rules';
 import { expect, test } from 'vitest';
 import { unusedEmail, unusedPhone } from '../support/account-fixtures.js';
-import { countStatuses, inParallel } from '../support/parallel.js';
+import { countStatuses, inParallel, inTurn } from '../support/parallel.js';
 import { stackForThisFile } from '../support/vitest.js';
 
 const { age, database, guest, inbox, signedInCustomer } = stackForThisFile();
@@ -56,6 +56,26 @@ test.each([
   const reply = await enter(proof);
 
   expect(reply.status).toBe(status);
+});
+
+test('a code that has used its tries says so', async () => {
+  const proof = await signUpCode();
+  await inParallel(5, () => enter(mistyped(proof)));
+
+  expect(await enter(proof)).toBeRefused(401, 'UNAUTHORIZED', { fields: { code: 'spentCode' } });
+});
+
+test("running out of tries doesn't tell who has an account", async () => {
+  const { email } = await signedInCustomer();
+  const unknown = unusedEmail();
+  await guest.post('/auth/reset/start', { email });
+  await guest.post('/auth/reset/start', { email: unknown });
+  const { code } = mistyped({ code: await inbox.nextCodeFor(email) });
+
+  const sixRefusals = (address) =>
+    inTurn(6, async () => (await enter({ email: address, code }, '/auth/reset/verify')).body);
+
+  expect(await sixRefusals(unknown)).toEqual(await sixRefusals(email));
 });
 
 test('a new code works after the last one ran out of tries', async () => {

@@ -10,6 +10,15 @@ test('the code is mailed to the SMS gateway, under the number in E.164', async (
   expect(await inbox.nextCodeFor('821073456789@sms.example.com')).toHaveLength(6);
 });
 
+test.each(['en', 'ko'])('the text in %s has 60 characters at most', async (language) => {
+  const phone = unusedPhone();
+
+  await guest.post('/auth/phone/start', { phone }).set('Accept-Language', language);
+
+  const { subject, text } = await inbox.nextMailTo(phone);
+  expect(`${subject} ${text.trim()}`.length).toBeLessThanOrEqual(60);
+});
+
 test('a first sign-in creates a customer', async () => {
   const phone = unusedPhone();
 

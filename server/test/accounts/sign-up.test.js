@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { domainToASCII } from 'node:url';
 import { expect, test } from 'vitest';
 import { unusedEmail } from '../support/account-fixtures.js';
 import { bodyOf } from '../support/client.js';
@@ -86,6 +87,15 @@ test.each([
   await bodyOf(signUp({ email: first }));
 
   expect(await signUp({ email: second })).toBeRefused(409, 'ACCOUNT_EXISTS');
+});
+
+test('an account at a Korean domain also signs in by its ASCII spelling', async () => {
+  const password = randomUUID();
+  const { user } = await bodyOf(signUp({ email: 'owner@예시가게.kr', password }));
+
+  const login = await logIn({ email: `owner@${domainToASCII('예시가게.kr')}`, password });
+
+  expect(login.body.user).toEqual(user);
 });
 
 test('of sign-ups that race for one mailbox, one wins', async () => {

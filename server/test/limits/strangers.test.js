@@ -1,0 +1,151 @@
+import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@hanip/rules';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { unusedEmail, unusedPhone } from '../support/account-fixtures.js';
+import { countStatuses, inParallel, inTurn } from '../support/parallel.js';
+import { stackForThisFile } from '../support/vitest.js';
+
+const { age, guest, inbox, signedInCustomer } = stackForThisFile({
+  TRUST_PROXY: '1',
+  TEXTS_PER_DAY: '3',
+  TEXTS_ABROAD_PER_DAY: '1',
+});
+
+beforeEach(() => age.rateLimits(DAY_MS));
+
+function callerAt(ip) {
+  const post = (path, body) => guest.post(path, body).set('X-Forwarded-For', ip);
+  return {
+    logIn: (email, password = randomUUID()) => post('/auth/login', { email, password }),
+    askForCode: (email) => post('/auth/reset/start', { email }),
+    enter: (email, code) => post('/auth/reset/verify', { email, code, password: randomUUID() }),
+  };
+}
+
+const holder = callerAt('198.51.100.1');
+const stranger = callerAt('198.51.100.2');
+const oneOfMany = (index) => callerAt(`203.0.113.${index}`);
+
+async function accountWithCode() {
+  const { email } = await signedInCustomer();
+  await holder.askForCode(email).expect(204);
+  const code = await inbox.nextCodeFor(email);
+  return { email, code, wrongCode: code === '000000' ? '111111' : '000000' };
+}
+
+describe("a stranger can't", () => {
+  test('lock an account with wrong passwords', async () => {
+    const { email, password } = await signedInCustomer();
+
+    await inTurn(11, () => stranger.logIn(email));
+
+    expect(await holder.logIn(email, password)).toHaveProperty('status', 200);
+  });
+
+  test("use up an account's resets", async () => {
+    const { email } = await signedInCustomer();
+
+    await inTurn(11, () => stranger.askForCode(email));
+
+    expect(await holder.askForCode(email)).toHaveProperty('status', 204);
+  });
+
+  test('void a code by asking for another', async () => {
+    const { email, code } = await accountWithCode();
+
+    await stranger.askForCode(email).expect(204);
+
+    expect(await holder.enter(email, code)).toHaveProperty('status', 200);
+  });
+
+  test("use up a code's tries", async () => {
+    const { email, code, wrongCode } = await accountWithCode();
+
+    await inTurn(11, () => stranger.enter(email, wrongCode));
+
+    expect(await holder.enter(email, code)).toHaveProperty('status', 200);
+  });
+});
+
+test.each([
+  [4, 200],
+  [5, 401],
+])(
+  'after %i tries from other networks, the code entered from another gets %i',
+  async (tries, status) => {
+    const { email, code, wrongCode } = await accountWithCode();
+    await inParallel(tries, (index) => oneOfMany(index).enter(email, wrongCode));
+
+    expect(await oneOfMany(tries).enter(email, code)).toHaveProperty('status', status);
+  },
+);
+
+describe('from all IP addresses together, an account', () => {
+  test('is sent 10 codes', async () => {
+    const email = unusedEmail();
+
+    const replies = await inTurn(11, (index) => oneOfMany(index).askForCode(email));
+
+    expect(countStatuses(replies)).toEqual({ 204: 10, 429: 1 });
+  });
+
+  test('allows 100 wrong passwords', async () => {
+    const email = unusedEmail();
+
+    const replies = await inTurn(101, (index) => oneOfMany(index).logIn(email));
+
+    expect(countStatuses(replies)).toEqual({ 401: 100, 429: 1 });
+  });
+});
+
+describe('one IP address may enter', () => {
+  test('10 wrong codes for an account', async () => {
+    const email = unusedEmail();
+
+    const replies = await inTurn(11, () => stranger.enter(email, '000000'));
+
+    expect(countStatuses(replies)).toEqual({ 401: 10, 429: 1 });
+  });
+
+  test('200 wrong codes in all', async () => {
+    const replies = await inTurn(201, () => stranger.enter(unusedEmail(), '000000'));
+
+    expect(countStatuses(replies)).toEqual({ 401: 200, 429: 1 });
+  });
+});
+
+test.each([
+  ['2001:db8:0:1::1', '2001:db8::1:ffff:0:0:2', 429],
+  ['2001:db8:0:1::1', '2001:db8:0:2::1', 204],
+  ['::ffff:203.0.113.1', '203.0.113.1', 429],
+  ['::ffff:203.0.113.1', '::ffff:203.0.113.2', 204],
+])('once %s has had its 5 codes, %s gets %i', async (first, second, status) => {
+  const email = unusedEmail();
+  await inParallel(5, () => callerAt(first).askForCode(email));
+
+  expect(await callerAt(second).askForCode(email)).toHaveProperty('status', status);
+});
+
+describe("the day's texts", () => {
+  const text = (phone = unusedPhone()) => guest.post('/auth/phone/start', { phone });
+
+  test('end at TEXTS_PER_DAY', async () => {
+    await inTurn(3, () => text().expect(204));
+
+    expect(await text()).toBeRefused(429, 'RATE_LIMITED', { reason: 'dailyTexts' });
+  });
+
+  test('end at TEXTS_ABROAD_PER_DAY for foreign numbers only', async () => {
+    await text('+12025550142').expect(204);
+
+    const [abroad, korean] = [await text('+12025550143'), await text()];
+
+    expect([abroad.status, korean.status]).toEqual([429, 204]);
+  });
+
+  test("don't hold up mail", async () => {
+    await inTurn(3, () => text().expect(204));
+
+    expect(await holder.askForCode(unusedEmail())).toHaveProperty('status', 204);
+  });
+});
