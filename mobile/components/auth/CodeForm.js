@@ -1,5 +1,5 @@
-import { useServerForm } from '@hanip/client';
-import { CODE_LIFETIME_MINUTES } from '@hanip/rules';
+import { useClearRefusalOnEdit, useCodeEntry, useServerForm } from '@hanip/client';
+import { CODE_LIFETIME_MINUTES, formatPhone } from '@hanip/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
@@ -12,8 +12,9 @@ import LinkButton from '../LinkButton';
 import Text from '../Text';
 import { showToast, useErrorToast } from '../Toasts';
 
-function SentNotice({ address }) {
+function SentNotice({ email, phone }) {
   const { t } = useTranslation();
+  const address = email ?? formatPhone(phone);
   const notice = t('auth.codeSent', { address, minutes: CODE_LIFETIME_MINUTES });
   useAnnouncement(notice);
   return (
@@ -30,6 +31,11 @@ export default function CodeForm({ purpose, addressName, defaultValues, start, v
   const showError = useErrorToast();
   const sendCode = useSendCode(purpose);
   const verifyCode = useVerifyCode(purpose);
+  // A phone has no password to sign in with, so after a lost reply it needs a new code.
+  const entry = useCodeEntry(
+    verifyCode.mutateAsync,
+    purpose === 'phone' ? 'spentCode' : 'maybeDone',
+  );
   const [sentTo, setSentTo] = useState(null);
   const names = Object.keys(defaultValues);
 
@@ -37,24 +43,32 @@ export default function CodeForm({ purpose, addressName, defaultValues, start, v
     schema: sentTo ? verify.schema : start.schema,
     defaultValues,
     shownFields: sentTo ? names.filter((name) => !start.schema.shape[name]) : names,
-    send: sentTo ? verifyCode.mutateAsync : sendFirstCode,
-    faultsByCode: { UNAUTHORIZED: { code: 'wrongCode' } },
+    send: sentTo ? entry.send : sendFirstCode,
+    faultsByCode: entry.faultsByCode,
   });
+  useClearRefusalOnEdit(form, sentTo ? 'code' : addressName);
 
-  async function sendFirstCode() {
-    const address = form.getValues(addressName).trim();
-    await sendCode.mutateAsync({ [addressName]: address });
-    // A submitted form checks every keystroke, and would fault the code while it is being typed.
-    form.reset({ ...form.getValues(), code: '' });
-    setSentTo(address);
+  async function sendFirstCode(values) {
+    const recipient = { [addressName]: values[addressName] };
+    await sendCode.mutateAsync(recipient);
+    entry.expectNewCode(form);
+    setSentTo(recipient);
   }
 
   function resend() {
     Keyboard.dismiss();
-    sendCode.mutate(
-      { [addressName]: sentTo },
-      { onSuccess: () => showToast(t('auth.resent')), onError: showError },
-    );
+    sendCode.mutate(sentTo, {
+      onSuccess() {
+        entry.expectNewCode(form);
+        showToast(t('auth.resent'));
+      },
+      onError: showError,
+    });
+  }
+
+  function changeAddress() {
+    form.clearErrors();
+    setSentTo(null);
   }
 
   if (!sentTo) {
@@ -68,12 +82,12 @@ export default function CodeForm({ purpose, addressName, defaultValues, start, v
 
   return (
     <Form key="verify" form={form} submit={submit}>
-      <SentNotice address={sentTo} />
+      <SentNotice {...sentTo} />
       {verify.fields}
       <SubmitButton title={verify.title} />
       <Row style={styles.links}>
         <LinkButton title={t('auth.resend')} disabled={sendCode.isPending} onPress={resend} />
-        <LinkButton title={t(`auth.change.${addressName}`)} onPress={() => setSentTo(null)} />
+        <LinkButton title={t(`auth.change.${addressName}`)} onPress={changeAddress} />
       </Row>
     </Form>
   );

@@ -1,4 +1,4 @@
-import { useServerForm } from '@hanip/client';
+import { useClearRefusalOnEdit, useServerForm } from '@hanip/client';
 import { loginSchema } from '@hanip/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -21,6 +21,7 @@ export default function EmailSignIn() {
     send: login.mutateAsync,
     faultsByCode: { UNAUTHORIZED: { password: 'wrongPassword' } },
   });
+  useClearRefusalOnEdit(form, 'email');
 
   const openWithEmail = (screen) => navigation.navigate(screen, { email: form.getValues('email') });
 

@@ -1,3 +1,4 @@
+import { formatPhone } from '@hanip/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -20,7 +21,7 @@ export default function Profile({ user }) {
             {user.displayName}
           </Text>
           <Text size="small" color="quiet" numberOfLines={1} ellipsizeMode="middle">
-            {user.email ?? user.phone}
+            {user.email ?? formatPhone(user.phone)}
           </Text>
         </View>
         <IconButton

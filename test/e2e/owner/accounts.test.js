@@ -61,6 +61,36 @@ test('"Send a new code" mails another', async ({ center, stack }) => {
   expect(stack.inbox.mails.filter((mail) => mail.to === email)).toHaveLength(2);
 });
 
+test("a wrong code's error goes when a new code is sent", async ({ center, allowInConsole }) => {
+  allowInConsole('status of 401');
+  await askForCode(center, 'Forgot password?', unusedEmail());
+  await center.fill({ '6-digit code': '123456', 'New password': 'slow afternoons' });
+  await center.button('Save and sign in').click();
+  await expect(center.field('6-digit code')).toHaveAccessibleDescription(/wrong/);
+
+  await center.button('Send a new code').click();
+
+  await expect(center.field('6-digit code')).toHaveAccessibleDescription('');
+  await expect(center.field('New password')).toHaveValue('slow afternoons');
+});
+
+test('a refused mailbox is faulted until the email is corrected', async ({
+  center,
+  stack,
+  allowInConsole,
+}) => {
+  allowInConsole('status of 400');
+  const email = unusedEmail();
+  stack.inbox.refusals.set(email, '5.1.1 User unknown');
+  await askForCode(center, 'Create an account', email);
+  await expect(center.field('Email address')).toHaveAccessibleDescription(/Check the address/);
+
+  await center.fill({ 'Email address': 'owner@예시가게.kr' });
+  await center.button('Send code').click();
+
+  await expect(center.announced('Enter the code we sent to owner@예시가게.kr.')).toBeVisible();
+});
+
 test('correcting a mistyped email keeps the rest of the form', async ({ center }) => {
   await askForCode(center, 'Create an account', unusedEmail());
   await center.fill({ 'Your name': 'Barista' });

@@ -1,3 +1,4 @@
+import { useClearRefusalOnEdit } from '@hanip/client';
 import { loginSchema } from '@hanip/rules';
 import { Button, Group, Stack } from '@mantine/core';
 import { mdiLockClock } from '@mdi/js';
@@ -24,6 +25,7 @@ export default function SignInView() {
     faultsByCode: { UNAUTHORIZED: { password: 'wrongPassword' } },
     send: useSignIn().mutateAsync,
   });
+  useClearRefusalOnEdit(form.methods, 'email');
   const email = useWatch({ control: form.methods.control, name: 'email' });
   const link = { component: Link, state: { email }, variant: 'subtle', size: 'sm', px: 8 };
 

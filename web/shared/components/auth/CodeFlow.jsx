@@ -37,10 +37,13 @@ export default function CodeFlow({ flow, title, intro, submitLabel, children }) 
 
 function CodeStep({ flow, submitLabel, children }) {
   const { t } = useTranslation();
-  const { email, codeForm, sendCode, changeEmail } = flow;
+  const { email, codeForm, sendCode, expectNewCode, changeEmail } = flow;
 
   function resend() {
-    const onSuccess = () => showToast(t('toasts.codeResent'));
+    function onSuccess() {
+      expectNewCode();
+      showToast(t('toasts.codeResent'));
+    }
     sendCode.mutate({ email }, { onSuccess, onError: showErrorToast });
   }
 

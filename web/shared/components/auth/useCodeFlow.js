@@ -1,3 +1,4 @@
+import { useClearRefusalOnEdit, useCodeEntry } from '@hanip/client';
 import { emailStartSchema } from '@hanip/rules';
 import { useLocation, useNavigate } from 'react-router';
 import useWebForm from '../forms/useWebForm';
@@ -8,21 +9,28 @@ export default function useCodeFlow({ sendCode, verifyCode, schema, defaultValue
   const navigate = useNavigate();
   const { email = '', isCodeSent = false } = useLocation().state ?? {};
   const showStep = (state) => navigate('.', { state, replace: true });
+  const entry = useCodeEntry((values) => verifyCode.mutateAsync({ ...values, email }));
+
+  const codeForm = useWebForm({
+    schema: schema.omit({ email: true }),
+    defaultValues: { ...defaultValues, code: '' },
+    faultsByCode: entry.faultsByCode,
+    send: entry.send,
+  });
+  useClearRefusalOnEdit(codeForm.methods, 'code');
+  const expectNewCode = () => entry.expectNewCode(codeForm.methods);
 
   const emailForm = useWebForm({
     schema: emailStartSchema,
     defaultValues: { email },
     send: sendCode.mutateAsync,
-    onSent: (reply, values) => showStep({ email: values.email, isCodeSent: true }),
+    onSent(reply, values) {
+      expectNewCode();
+      showStep({ email: values.email, isCodeSent: true });
+    },
   });
-
-  const codeForm = useWebForm({
-    schema: schema.omit({ email: true }),
-    defaultValues: { ...defaultValues, code: '' },
-    faultsByCode: { UNAUTHORIZED: { code: 'wrongCode' } },
-    send: (values) => verifyCode.mutateAsync({ ...values, email }),
-  });
+  useClearRefusalOnEdit(emailForm.methods, 'email');
 
   const changeEmail = () => showStep({ email });
-  return { email, isCodeSent, emailForm, codeForm, sendCode, changeEmail };
+  return { email, isCodeSent, emailForm, codeForm, sendCode, expectNewCode, changeEmail };
 }
