@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { unusedEmail, unusedPhone } from '../../server/test/support/account-fixtures.js';
+import { inTurn } from '../../server/test/support/parallel.js';
 import { aTime, anId, expectRefusal, expectReply } from './matchers.js';
 import { bothServers } from './servers.js';
 
@@ -67,6 +68,15 @@ describe.each(bothServers())('the $name server', (server) => {
     expectRefusal(reply, 409, 'ACCOUNT_EXISTS');
   });
 
+  test('refuses a second account for a mailbox', async () => {
+    const { email, password } = await signedInCustomer();
+    const tagged = email.replace('@', '+2@');
+
+    const reply = await proveEmail('signup', { email: tagged, password, displayName: 'Bagel Fan' });
+
+    expectRefusal(reply, 409, 'ACCOUNT_EXISTS');
+  });
+
   test('resets a password with a mailed code', async () => {
     const { id, email } = await signedInCustomer();
 
@@ -88,6 +98,18 @@ describe.each(bothServers())('the $name server', (server) => {
     const reply = await guest.post('/auth/phone/verify', { phone: unusedPhone(), code: '123456' });
 
     expectRefusal(reply, 401, 'UNAUTHORIZED');
+  });
+
+  test('says when a code has used its tries', async () => {
+    const phone = unusedPhone();
+    await guest.post('/auth/phone/start', { phone });
+    const code = await codeSentTo(phone);
+    const guess = { phone, code: code === '000000' ? '111111' : '000000' };
+    await inTurn(5, () => guest.post('/auth/phone/verify', guess));
+
+    const reply = await guest.post('/auth/phone/verify', { phone, code });
+
+    expectRefusal(reply, 401, 'UNAUTHORIZED', { fields: { code: 'spentCode' } });
   });
 
   test('refuses a call with no token', async () => {

@@ -53,7 +53,7 @@ export class Records {
   }
 
   sendCode(address, purpose) {
-    this.codes.set(address, { purpose, code: randomDigits(CODE_DIGITS) });
+    this.codes.set(address, { purpose, code: randomDigits(CODE_DIGITS), triesLeft: 5 });
   }
 
   addShop(changes) {

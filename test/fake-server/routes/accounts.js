@@ -12,6 +12,10 @@ import { Router } from 'express';
 import { parse, refuse, unauthorized } from '../refusals.js';
 import { userReply } from '../replies.js';
 
+function mailboxOf(email) {
+  return email?.replace(/\+.*@/, '@').replace(/@hanmail\.net$/, '@daum.net');
+}
+
 export function signInRoutes(records) {
   const router = Router();
   const userWithEmail = (email) => records.users.find((user) => user.email === email);
@@ -19,7 +23,10 @@ export function signInRoutes(records) {
 
   function spendCode(address, purpose, code) {
     const sent = records.codes.get(address);
-    if (sent?.purpose !== purpose || sent.code !== code) unauthorized();
+    if (sent?.purpose !== purpose) unauthorized();
+    if (sent.code !== code) sent.triesLeft -= 1;
+    if (sent.triesLeft <= 0) refuse(401, 'UNAUTHORIZED', { fields: { code: 'spentCode' } });
+    if (sent.code !== code) unauthorized();
     records.codes.delete(address);
   }
 
@@ -43,7 +50,8 @@ export function signInRoutes(records) {
   router.post('/auth/signup/verify', (request, response) => {
     const { email, code, password, displayName } = parse(signUpSchema, request.body);
     spendCode(email, 'signup', code);
-    if (userWithEmail(email)) refuse(409, 'ACCOUNT_EXISTS');
+    const isTaken = records.users.some((user) => mailboxOf(user.email) === mailboxOf(email));
+    if (isTaken) refuse(409, 'ACCOUNT_EXISTS');
     response.status(201).json(signIn(records.addUser({ email, password, displayName })));
   });
 
