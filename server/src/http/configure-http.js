@@ -2,6 +2,7 @@ import { StandardSchemaValidationPipe } from '@nestjs/common';
 import compression from 'compression';
 import helmet from 'helmet';
 import { invalid } from '../common/errors.js';
+import { admitCalls } from './admit-calls.js';
 import { ErrorFilter } from './error.filter.js';
 import { logRequests } from './log-requests.js';
 import { ownerCenter } from './owner-center.js';
@@ -15,6 +16,8 @@ export function configureHttp(app, settings) {
   app.enableCors({ origin: settings.CORS_ORIGINS, exposedHeaders: ['Date', 'Retry-After'] });
   app.use('/owner-center', ownerCenter);
   app.useBodyParser('json', { limit: '100kb' });
+  // After the body is read, so that a slow sender holds no turn.
+  app.use(admitCalls);
   app.useGlobalPipes(new StandardSchemaValidationPipe({ exceptionFactory: toInvalidError }));
   app.useGlobalFilters(new ErrorFilter());
 }

@@ -1,0 +1,60 @@
+// Ordinary calls run only a few at a time, and the rest wait their turn or are refused. So however
+// large a crowd is, the event loop and the database pool have room for the calls at the counter.
+import { REQUEST_TIMEOUT_MS, SECOND_MS } from '@hanip/rules';
+import onHeaders from 'on-headers';
+import pLimit from 'p-limit';
+import { AppError } from '../common/errors.js';
+
+const NEVER_QUEUED = [
+  // What a customer and the staff need to hand an item over.
+  /^POST \/visits$/,
+  /^GET \/visits\/[\da-f-]{36}$/,
+  /^GET \/owner\/shops\/[^/]+\/visits$/,
+  /^PATCH .+\/redeem$/,
+  // A busy server must not be taken for a dead one.
+  /^(GET|HEAD) \/health$/,
+  // These wait on a mail server or a slow phone, and have limits of their own.
+  /^POST \/auth\//,
+  /^POST \/media$/,
+];
+
+// Clients retry a refused read by themselves, so it is refused early.
+const READS = { limit: pLimit(8), maxWaiting: 100, maxWaitMs: SECOND_MS / 2 };
+// Nothing retries a change, so it waits almost as long as its caller does. Fewer run than the pool
+// has connections, so those that wait for a row lock can't take them all.
+const CHANGES = {
+  limit: pLimit(6),
+  maxWaiting: 1000,
+  maxWaitMs: REQUEST_TIMEOUT_MS - 2 * SECOND_MS,
+};
+
+const BUSY = new AppError('UNAVAILABLE', 'The server is busy. Try again shortly.', {
+  retryAfterSeconds: 1,
+});
+
+export function admitCalls(request, response, next) {
+  const call = `${request.method} ${request.path}`;
+  if (NEVER_QUEUED.some((pattern) => pattern.test(call))) return next();
+
+  const { limit, maxWaiting, maxWaitMs } = request.method === 'GET' ? READS : CHANGES;
+  if (limit.pendingCount >= maxWaiting) return next(BUSY);
+
+  let isRefused = false;
+  const deadline = setTimeout(() => {
+    isRefused = true;
+    next(BUSY);
+  }, maxWaitMs);
+
+  limit(async () => {
+    clearTimeout(deadline);
+    const hasHungUp = response.closed;
+    if (isRefused || hasHungUp) return;
+
+    // The turn ends when the reply is ready, however long the caller then takes to download it.
+    await new Promise((endTurn) => {
+      onHeaders(response, endTurn);
+      response.once('close', endTurn);
+      next();
+    });
+  });
+}
