@@ -1,5 +1,5 @@
 // The server's events only say what to fetch again, so screens work without them, less promptly.
-import { SECOND_MS } from '@hanip/rules';
+import { EVENT_SPREAD_MS, SECOND_MS } from '@hanip/rules';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo } from 'react';
 import { io } from 'socket.io-client';
@@ -34,7 +34,10 @@ async function refetchAfterAnyInFlight(queryClient, queryKey) {
 
 // Fetches the queries again on the event, at most once a second, and on connecting, since events
 // may have been missed. `queryKeys` must be a constant.
-export function useRefetchOnEvent(socket, event, queryKeys) {
+//
+// For an event that a crowd hears, pass `isShown(details)`. The event is ignored unless that holds,
+// and the fetch waits a random moment, so that the crowd's don't reach the server together.
+export function useRefetchOnEvent(socket, event, queryKeys, { isShown } = {}) {
   const queryClient = useQueryClient();
   const refetch = useCallback(
     () => queryKeys.forEach((queryKey) => refetchAfterAnyInFlight(queryClient, queryKey)),
@@ -43,13 +46,17 @@ export function useRefetchOnEvent(socket, event, queryKeys) {
   const throttledRefetch = useThrottledCallback(refetch, SECOND_MS);
 
   useEffect(() => {
+    function refetchSoonIfShown(details = {}) {
+      if (isShown(details)) setTimeout(throttledRefetch, Math.random() * EVENT_SPREAD_MS);
+    }
+
     const listeners = Object.entries({
-      [event]: throttledRefetch,
+      [event]: isShown ? refetchSoonIfShown : throttledRefetch,
       connect: refetch,
       // The server drops a socket whose token has ended. Any call then signs the user out.
       disconnect: (reason) => reason === 'io server disconnect' && refetch(),
     });
     listeners.forEach(([name, listener]) => socket.on(name, listener));
     return () => listeners.forEach(([name, listener]) => socket.off(name, listener));
-  }, [socket, event, refetch, throttledRefetch]);
+  }, [socket, event, isShown, refetch, throttledRefetch]);
 }

@@ -13,6 +13,10 @@ export const MAP_DEBOUNCE_MS = 300;
 // The two taps of a double tap are at most this far apart.
 export const DOUBLE_TAP_MS = 500;
 export const MAX_MAP_SHOPS = 200;
+// The phones that show a changed offer spread their fetches over this long.
+export const EVENT_SPREAD_MS = 500;
+// From this many items left, an offer is marked as nearly gone, and each visit is announced.
+export const FEW_LEFT = 5;
 
 export const MAX_DISTANCE_METRES = 100;
 export const MAX_ACCURACY_METRES = 100;

@@ -1,7 +1,9 @@
 import { MINUTE_MS, SECOND_MS } from '@hanip/rules';
 import {
   announce,
+  announceOfferOf,
   customer,
+  happen,
   launchAtReward,
   launchAtScanner,
   launchAtShop,
@@ -21,9 +23,13 @@ import {
 
 let shop;
 
+function hearOfShop() {
+  return happen(() => live.announceOfferOf(shop));
+}
+
 // The app may take a second to act on it.
 async function announceOffers() {
-  await announce('offers:changed');
+  await hearOfShop();
   await passTime(SECOND_MS);
 }
 
@@ -77,7 +83,7 @@ describe('on an untouched map', () => {
     traffic.forget();
 
     for (let count = 0; count < 25; count += 1) {
-      await announce('offers:changed');
+      await hearOfShop();
       await passTime(100);
     }
 
@@ -86,7 +92,7 @@ describe('on an untouched map', () => {
 
   test('the last change of a burst is not missed', async () => {
     await passTime(2 * SECOND_MS);
-    await announce('offers:changed');
+    await announceOfferOf(shop);
     records.endOffer(shop);
 
     await announceOffers();

@@ -3,7 +3,7 @@ import { SECOND_MS } from '@hanip/rules';
 import {
   HONGDAE,
   JEJU,
-  announce,
+  announceOfferOf,
   fire,
   goOffline,
   launchSignedIn,
@@ -76,7 +76,7 @@ test('a region that opens loses the banner as its first offer appears', async ()
   await passTime(2 * SECOND_MS);
   reopen();
 
-  await announce('offers:changed');
+  await announceOfferOf(records.addOfferingShop());
 
   expect(screen.queryByText(CLOSED)).toBeNull();
 });

@@ -1,7 +1,7 @@
 import { HOUR_MS, MAX_MAP_SHOPS, SECOND_MS } from '@hanip/rules';
 import {
   ago,
-  announce,
+  announceOfferOf,
   customer,
   launchAtReward,
   launchAtScanner,
@@ -48,7 +48,7 @@ describe('with 200 shops on the map', () => {
   test('a refetch that changes one re-renders one pin and one row', async () => {
     shops[3].offer.serviceItemName = 'Salt bread';
 
-    const redrawn = await redrawnBy(() => announce('offers:changed'));
+    const redrawn = await redrawnBy(() => announceOfferOf(shops[3]));
 
     expect(redrawn).toEqual(['pin of Shop 3', 'shop-row of Shop 3']);
   });
@@ -56,7 +56,7 @@ describe('with 200 shops on the map', () => {
   test('a refetch that removes a dot renders only the row that comes into view', async () => {
     records.endOffer(shops[5]);
 
-    const redrawn = await redrawnBy(() => announce('offers:changed'));
+    const redrawn = await redrawnBy(() => announceOfferOf(shops[5]));
 
     expect(redrawn).toEqual(['shop-row of Shop 10']);
   });

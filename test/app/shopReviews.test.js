@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@hanip/rules';
 import {
   ago,
-  announce,
+  announceOfferOf,
   button,
   customer,
   launchAtShop,
@@ -77,7 +77,7 @@ describe("a shop's reviews", () => {
     await launchAtShop(shop);
     addReviewBy(someone());
 
-    await announce('offers:changed');
+    await announceOfferOf(shop);
 
     expect(rows('review-card')).toHaveLength(1);
   });

@@ -57,7 +57,7 @@ function fakeServer() {
     codeSentTo: (address) => records.codes.get(address).code,
     endOffer(shop) {
       records.endOffer(shop);
-      live.announce('offers:changed');
+      live.announceOfferOf(shop);
     },
     ageVisit({ id }, milliseconds) {
       const visit = findById(records.visits, id);

@@ -176,7 +176,12 @@ describe.each(bothServers())('the $name server', (server) => {
 
     await endOffer(shop);
 
-    expect(await connection.hears('offers:changed')).toEqual({ name: 'offers:changed' });
+    expect(await connection.hears('offers:changed')).toEqual({
+      name: 'offers:changed',
+      shopId: shop.id,
+      lat: shop.lat,
+      lng: shop.lng,
+    });
   });
 
   test('refuses a socket with an unknown token', async () => {

@@ -32,6 +32,10 @@ export class Live {
     this.io.emit(event);
   }
 
+  announceOfferOf({ id: shopId, lat, lng }) {
+    this.io.emit('offers:changed', { shopId, lat, lng });
+  }
+
   // Connections are cut, and so are new ones until comeUp().
   goDown() {
     this.isUp = false;

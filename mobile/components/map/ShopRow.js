@@ -1,5 +1,5 @@
 import { useIsBefore } from '@hanip/client';
-import { MINUTE_MS, timeAfter } from '@hanip/rules';
+import { FEW_LEFT, MINUTE_MS, timeAfter } from '@hanip/rules';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +7,7 @@ import useFormat from '../../hooks/useFormat';
 import Icon from '../Icon';
 import Row from '../layout/Row';
 import Photo from '../Photo';
-import OfferBadge, { FEW_LEFT, LAST_MINUTES } from '../shop/OfferBadge';
+import OfferBadge, { LAST_MINUTES } from '../shop/OfferBadge';
 import StruckPrice from '../shop/StruckPrice';
 import Text from '../Text';
 import { categoryIcons, radii } from '../themes';

@@ -1,9 +1,8 @@
 import { useNowAtDeadlines } from '@hanip/client';
-import { MINUTE_MS, timeAfter } from '@hanip/rules';
+import { FEW_LEFT, MINUTE_MS, timeAfter } from '@hanip/rules';
 import { useTranslation } from 'react-i18next';
 import Tag from '../Tag';
 
-export const FEW_LEFT = 5;
 export const LAST_MINUTES = 30;
 
 // Warns that an offer is nearly gone, in items or in time. Draws nothing otherwise.

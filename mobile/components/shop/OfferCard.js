@@ -1,3 +1,4 @@
+import { FEW_LEFT } from '@hanip/rules';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useFormat from '../../hooks/useFormat';
@@ -6,7 +7,7 @@ import Row from '../layout/Row';
 import Photo from '../Photo';
 import Text from '../Text';
 import { colors, radii } from '../themes';
-import OfferBadge, { FEW_LEFT } from './OfferBadge';
+import OfferBadge from './OfferBadge';
 import StruckPrice from './StruckPrice';
 
 export default function OfferCard({ offer, photoUrl }) {

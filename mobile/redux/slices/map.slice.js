@@ -1,6 +1,6 @@
-import { DEFAULT_CENTRE, formatBbox } from '@hanip/rules';
+import { DEFAULT_CENTRE } from '@hanip/rules';
 import { createSlice } from '@reduxjs/toolkit';
-import { boxOf, viewportAround } from '../../config/viewports';
+import { viewportAround } from '../../config/viewports';
 import { signedOut } from './account.slice';
 
 const DEFAULT_VIEWPORT = viewportAround(DEFAULT_CENTRE);
@@ -21,4 +21,4 @@ export const mapSlice = createSlice({
 export const { viewportChanged } = mapSlice.actions;
 
 export const selectLastViewport = (state) => state.map.lastViewport;
-export const selectBbox = (state) => formatBbox(boxOf(state.map.lastViewport ?? DEFAULT_VIEWPORT));
+export const selectViewport = (state) => state.map.lastViewport ?? DEFAULT_VIEWPORT;

@@ -2,6 +2,7 @@ import { boxCentre, mapWatchSchema } from '@hanip/rules';
 import { Dependencies, Logger } from '@nestjs/common';
 import { getRepositoryToken } from '@nestjs/typeorm';
 import { SubscribeMessage, WebSocketGateway } from '@nestjs/websockets';
+import pLimit from 'p-limit';
 import { SignInsService } from '../accounts/sign-ins.service.js';
 import { Allow } from '../common/access.js';
 import { Shop, whereManagedBy } from '../shops/shop.entity.js';
@@ -9,6 +10,8 @@ import { Shop, whereManagedBy } from '../shops/shop.entity.js';
 // The map is divided into cells of about 2.2 by 2.8 km in Korea, each with a room.
 const CELL_DEGREES = 0.025;
 const NEIGHBOURS = [-1, 0, 1];
+// After a restart every phone connects at once, and their queries must not fill the database pool.
+const HANDSHAKES_AT_ONCE = 4;
 
 const signInRoom = (id) => `sign-in:${id}`;
 const userRoom = (id) => `user:${id}`;
@@ -27,7 +30,8 @@ export class LiveGateway {
 
   afterInit(server) {
     this.server = server;
-    server.use((socket, next) => this.authenticate(socket, next));
+    const inTurn = pLimit(HANDSHAKES_AT_ONCE);
+    server.use((socket, next) => inTurn(() => this.authenticate(socket, next)));
     this.signIns.ended.subscribe((id) => server.in(signInRoom(id)).disconnectSockets(true));
   }
 
@@ -78,8 +82,10 @@ export class LiveGateway {
     this.server.to(shopRoom(shopId)).emit('shop:changed', { shopId });
   }
 
-  pinChanged(shop) {
-    this.server.to(cellRoom(shop)).emit('offers:changed');
+  pinChanged({ id: shopId, lat, lng, wasApproved }) {
+    // Customers must not learn where a shop is before it is approved.
+    if (!wasApproved) return;
+    this.server.to(cellRoom({ lat, lng })).emit('offers:changed', { shopId, lat, lng });
   }
 
   offerChanged(shop) {

@@ -1,4 +1,4 @@
-import { findRefusal, STAFF_CODE_DIGITS } from '@hanip/rules';
+import { FEW_LEFT, findRefusal, STAFF_CODE_DIGITS } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { AppError, limitReached } from '../common/errors.js';
@@ -32,7 +32,8 @@ export class VerificationService {
     );
 
     this.live.visitChanged(visit);
-    if (offer.quantity) this.live.pinChanged(shop);
+    // A whole neighbourhood hears this, so a larger stock is left to the screens' own polling.
+    if (offer.quantity && offer.remaining - 1 <= FEW_LEFT) this.live.pinChanged(shop);
     return presentVisit({ ...visit, shop });
   }
 

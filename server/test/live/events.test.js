@@ -9,6 +9,7 @@ const {
   jobs,
   offeringShop,
   operator,
+  pendingShop,
   signedInCustomer,
   signedInOwner,
   startAnotherServer,
@@ -19,6 +20,10 @@ async function mapOpenAt(centre) {
   const map = await customer.connect();
   await map.watchMapAround(centre);
   return map;
+}
+
+function offerChangeAt({ id: shopId, lat, lng }) {
+  return { name: 'offers:changed', shopId, lat, lng };
 }
 
 function extend(shop) {
@@ -47,24 +52,46 @@ describe('an open map', () => {
 
     await shop.startOffer();
 
-    expect(await map.firstEvent()).toEqual({ name: 'offers:changed' });
+    expect(await map.firstEvent()).toEqual(offerChangeAt(shop));
   });
 
   test.each([
     ['is extended', extend],
     ['is ended', (shop) => shop.endOffer()],
-    ['has one item fewer', receiveVisitor],
+    ['is down to 5 items', receiveVisitor],
     ['runs out of time', runOutOfTime],
     ['has its shop renamed', (shop) => shop.change({ name: 'New Name' })],
     ['has its shop moved far away', (shop) => shop.change(unusedSpot())],
     ['has its shop suspended', (shop) => operator('shops', 'suspend', shop.id)],
   ])('hears when an offer %s', async (_, change) => {
-    const shop = await offeringShop({ offer: { quantity: 5 } });
+    const shop = await offeringShop({ offer: { quantity: 6 } });
     const map = await mapOpenAt(shop);
+    const changeAtItsPin = offerChangeAt(shop);
 
     await change(shop);
 
-    expect(await map.firstEvent()).toEqual({ name: 'offers:changed' });
+    expect(await map.firstEvent()).toEqual(changeAtItsPin);
+  });
+
+  test.each([
+    ['leaves 6 items', { quantity: 7 }],
+    ['is to an offer with no cap', {}],
+  ])("doesn't hear a visit that %s", async (_, offer) => {
+    const shop = await offeringShop({ offer });
+    const map = await mapOpenAt(shop);
+
+    await receiveVisitor(shop);
+
+    expect(await map.eventsSoFar()).toEqual([]);
+  });
+
+  test("doesn't hear of a shop that was never approved", async () => {
+    const shop = await pendingShop();
+    const map = await mapOpenAt(shop);
+
+    await shop.change({ name: 'New Name' });
+
+    expect(await map.eventsSoFar()).toEqual([]);
   });
 
   test("doesn't hear an offer 10 km away", async () => {
@@ -144,7 +171,7 @@ describe('across two servers', () => {
 
     await shop.startOffer();
 
-    expect(await map.firstEvent()).toEqual({ name: 'offers:changed' });
+    expect(await map.firstEvent()).toEqual(offerChangeAt(shop));
   });
 
   test('an owner on one hears a visit made on the other', async () => {

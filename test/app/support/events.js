@@ -1,5 +1,5 @@
 // What befalls the app from outside. Each event waits for all that follows from it.
-import { DEFAULT_CENTRE, MAP_DEBOUNCE_MS } from '@hanip/rules';
+import { DEFAULT_CENTRE, EVENT_SPREAD_MS, MAP_DEBOUNCE_MS } from '@hanip/rules';
 import { screen } from '@testing-library/react-native';
 import { qrPayloadOf } from '../../fake-server/queries';
 import { happen, passTime } from './clock';
@@ -84,6 +84,11 @@ export async function panTo(centre, span) {
 
 export function announce(event) {
   return happen(() => live.announce(event));
+}
+
+export async function announceOfferOf(shop) {
+  await happen(() => live.announceOfferOf(shop));
+  await passTime(EVENT_SPREAD_MS);
 }
 
 export function releaseReplies() {
