@@ -77,6 +77,30 @@ test('"Handed over" redeems the visit for the customer too', async ({ center, st
   expect((await customer.get(`/visits/${visit.id}`)).body.status).toBe('redeemed');
 });
 
+test('"Handed over" stays put when another customer arrives', async ({ center, stack }) => {
+  const { shop, customer } = await openWithNoArrivals({ center, stack });
+  const newcomer = await stack.signedInCustomer();
+  await customer.visit(shop);
+  const button = arrivals(center).filter({ hasText: 'Latte fan' }).getByRole('button');
+  const place = await button.boundingBox();
+
+  await newcomer.visit(shop);
+
+  await expect(arrivals(center)).toHaveCount(2);
+  expect(await button.boundingBox()).toEqual(place);
+});
+
+test('a row keeps its place when its customer marks it received', async ({ center, stack }) => {
+  const { shop, customer } = await openWithNoArrivals({ center, stack });
+  const nextInLine = await stack.signedInCustomer();
+  const visit = await customer.visit(shop);
+  await nextInLine.visit(shop);
+
+  await customer.patch(`/visits/${visit.id}/redeem`).expect(200);
+
+  await expect(arrivals(center)).toContainText(['Redeemed', 'Handed over']);
+});
+
 test('a redeemed visit says when it was marked, and by whom', async ({ center, stack }) => {
   const { shop, customer } = await openWithNoArrivals({ center, stack });
 

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@hanip/rules';
 import { expect, test } from './support/test.js';
 
 // The server acts on the next write to this path, but the browser never hears its reply.
@@ -129,6 +130,21 @@ test.describe('after a lost reply', () => {
 
     await expect(center.announced('Quiet hours saved.')).toBeVisible();
     expect((await shop.read('/schedule')).slots).toMatchObject([{ weekday: 1 }]);
+  });
+
+  test('pressing "+30 min" again adds it once', async ({ center, page, stack }) => {
+    const shop = await stack.offeringShop();
+    await loseNextReply(page, `${shop.path}/session`);
+    await center.openShop(shop);
+    const oldEnd = await page.getByText(/^Until /).textContent();
+    await pressUnanswered(center, '+30 min');
+    await expect(page.getByText(oldEnd)).toBeHidden();
+
+    await center.button('+30 min').click();
+
+    await expect(center.announced('Offer extended.')).toBeVisible();
+    const { session } = await shop.read();
+    expect(new Date(session.endsAt) - new Date(shop.offer.endsAt)).toBe(30 * MINUTE_MS);
   });
 
   test('a started offer shows as on', async ({ center, page, stack }) => {

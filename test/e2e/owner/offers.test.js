@@ -105,6 +105,42 @@ test('extending past 12 hours is refused with the limit', async ({
   await expect(center.announced('An offer can last 12 hours at most.')).toBeVisible();
 });
 
+test('"Change" sets a new end and quantity', async ({ center, stack }) => {
+  const end = inSeoul(hoursFromNow(0.5));
+  await center.openShop(await stack.offeringShop());
+
+  await center.button('Change').click();
+  await center.fill({ 'End time': end.clock, 'At most (optional)': '5' });
+  await center.button('Save').click();
+
+  await expect(center.card('On the map now')).toContainText(`Until ${end.spoken} · 5 of 5 left`);
+});
+
+test('changing the quantity keeps an end that another device set meanwhile', async ({
+  center,
+  stack,
+}) => {
+  const shop = await stack.offeringShop();
+  const endsAt = hoursFromNow(3);
+  await center.openShop(shop);
+  await center.button('Change').click();
+  await shop.owner.patch(`${shop.path}/session`, { endsAt }).expect(200);
+
+  await center.fill({ 'At most (optional)': '5' });
+  await center.button('Save').click();
+
+  await expect(center.card('On the map now')).toContainText(`${inSeoul(endsAt).spoken} · 5 of 5`);
+});
+
+test('Today says when the offer has sold out', async ({ center, stack }) => {
+  const shop = await stack.offeringShop({ offer: { quantity: 2 } });
+  await center.openShop(shop);
+
+  for (const customer of await stack.signedInCustomers(2)) await customer.visit(shop);
+
+  await expect(center.announced('Sold out')).toContainText('All 2 were taken');
+});
+
 test('"End now" takes the shop off the map', async ({ center, stack }) => {
   const shop = await stack.offeringShop();
   const customer = await stack.signedInCustomer();

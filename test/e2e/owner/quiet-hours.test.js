@@ -129,8 +129,61 @@ test('hours that take in this moment start an offer by themselves', async ({ cen
   await expect(center.card('On the map now')).toContainText(`Until ${end.spoken}`);
 });
 
-test('Today names the next quiet hours, in Seoul time', async ({ center, stack }) => {
-  const soon = inSeoul(hoursFromNow(48)).weekday;
+test('editing hours that are under way says when it applies, and leads to Today', async ({
+  center,
+  stack,
+}) => {
+  const start = inSeoul(hoursFromNow(-1));
+  const shop = await stack.approvedShop();
+  await setQuietHours(shop, {
+    weekday: start.weekday,
+    start: start.clock,
+    end: inSeoul(hoursFromNow(2)).clock,
+  });
+  await stack.jobs.run('start-quiet-hours');
+  await center.openShop(shop, '/quiet-hours');
+
+  await center.button(/^Edit /).click();
+  await center.fill({ 'At most (optional)': '5' });
+  await center.button('Save').click();
+
+  await center.announced('Your change applies from next time').getByRole('link').click();
+  await expect(center.button('Change')).toBeVisible();
+});
+
+test('removing hours that another device has changed says so', async ({ center, stack }) => {
+  await center.cutSocket();
+  const shop = await stack.approvedShop();
+  await setQuietHours(shop, { weekday: 1 });
+  await center.openShop(shop, '/quiet-hours');
+  await center.button(/^Remove Mon/).click();
+  await setQuietHours(shop, { weekday: 1, end: '18:00' });
+
+  await center.confirm('Remove');
+
+  await expect(center.announced('changed on another device')).toBeVisible();
+  await expect(center.card('Mon 3:00 PM – 6:00 PM')).toBeVisible();
+});
+
+test('"Add hours" asks for an item when the last one is removed elsewhere', async ({
+  center,
+  page,
+  stack,
+}) => {
+  const shop = await stack.approvedShop();
+  await center.openShop(shop, '/quiet-hours');
+  await center.button('Add hours').click();
+
+  await withoutMenu(shop);
+
+  await expect(page.getByRole('dialog').getByRole('link', { name: 'Go to menu' })).toBeVisible();
+});
+
+test('Today names the next quiet hours with their date, in Seoul time', async ({
+  center,
+  stack,
+}) => {
+  const { weekday: soon, dayOfMonth } = inSeoul(hoursFromNow(48));
   const later = inSeoul(hoursFromNow(96)).weekday;
   const shop = await stack.approvedShop();
   await setQuietHours(shop, { weekday: later }, { weekday: soon });
@@ -138,7 +191,7 @@ test('Today names the next quiet hours, in Seoul time', async ({ center, stack }
   await center.openShop(shop);
 
   await expect(center.link('Weekly quiet hours')).toContainText(
-    `Next: ${WEEKDAYS[soon]} 3:00 PM – 5:00 PM`,
+    new RegExp(`Next: ${WEEKDAYS[soon]},.+\\s${dayOfMonth} 3:00.PM – 5:00.PM`),
   );
 });
 

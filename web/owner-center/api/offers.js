@@ -12,6 +12,12 @@ export function useExtendOffer(shopId) {
   );
 }
 
+export function useChangeOffer(shopId) {
+  return useWrite('toasts.offerChanged', (changes) =>
+    api.patch(shopPath(shopId, '/session'), changes),
+  );
+}
+
 export function useEndOffer(shopId) {
   return useWrite('toasts.offerEnded', () => api.delete(shopPath(shopId, '/session')));
 }

@@ -1,5 +1,5 @@
 import { useTickingNow } from '@hanip/client';
-import { isOfferActive, rewardExpiresAt, SECOND_MS } from '@hanip/rules';
+import { isOfferActive, isSoldOut, rewardExpiresAt, SECOND_MS } from '@hanip/rules';
 import { Stack, VisuallyHidden } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import Columns from '../../shared/components/Columns';
@@ -11,6 +11,8 @@ import Arrivals from '../components/today/Arrivals';
 import Checklist, { isSettingUp } from '../components/today/Checklist';
 import LiveOffer from '../components/today/LiveOffer';
 import OfferChoices from '../components/today/OfferChoices';
+import QuietHoursLink from '../components/today/QuietHoursLink';
+import SoldOut from '../components/today/SoldOut';
 
 export default function TodayView() {
   const { t } = useTranslation();
@@ -34,9 +36,11 @@ export default function TodayView() {
       <CannotOfferNotice shop={shop} />
       <Columns>
         {isSettingUp(shop) && <Checklist shop={shop} />}
-        {isOffering && <LiveOffer offer={shop.session} />}
+        {isOffering && <LiveOffer key={shop.session.id} offer={shop.session} />}
+        {isSoldOut(shop.lastSession, now) && <SoldOut offer={shop.lastSession} />}
         {areArrivalsFirst && arrivals}
-        {canStart && <OfferChoices shop={shop} now={now} />}
+        {canStart && <OfferChoices shop={shop} />}
+        {isOffering && shop.next && <QuietHoursLink shop={shop} />}
         {!areArrivalsFirst && arrivals}
       </Columns>
     </Stack>

@@ -15,7 +15,7 @@ function inSeoul(options) {
 export const formatTime = inSeoul({ timeStyle: 'short' });
 export const formatDate = inSeoul({ year: 'numeric', month: 'short', day: 'numeric' });
 export const formatDay = inSeoul({ month: 'short', day: 'numeric' });
-export const formatWeekday = inSeoul({ weekday: 'long' });
+export const formatWeekdayAndDay = inSeoul({ weekday: 'long', month: 'short', day: 'numeric' });
 export const formatShortWeekday = inSeoul({ weekday: 'short' });
 
 function isSameDay(time, otherTime) {

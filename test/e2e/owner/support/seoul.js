@@ -6,7 +6,7 @@ export function inSeoul(time) {
   const hour = shifted.getUTCHours();
   const clock = shifted.toISOString().slice(11, 16);
   const spoken = `${hour % 12 || 12}${clock.slice(2)} ${hour < 12 ? 'AM' : 'PM'}`;
-  return { weekday: shifted.getUTCDay(), hour, clock, spoken };
+  return { weekday: shifted.getUTCDay(), dayOfMonth: shifted.getUTCDate(), hour, clock, spoken };
 }
 
 export function hoursFromNow(hours) {

@@ -7,7 +7,7 @@ import { useChangeSlots } from '../../api/schedule';
 import FreeItemField from '../forms/FreeItemField';
 import QuantityField from '../forms/QuantityField';
 import classes from './SlotGroupForm.module.css';
-import { slotGroupSchema, slotsWith, slotsWithout, WEEKDAYS } from './slotGroups';
+import { slotGroupSchema, slotsWith, slotsWithEdit, WEEKDAYS } from './slotGroups';
 
 const NEW_GROUP = { weekdays: [], start: '15:00', end: '17:00', quantity: null };
 
@@ -25,7 +25,10 @@ export default function SlotGroupForm({ shop, group, onSaved }) {
     schema: slotGroupSchema,
     defaultValues: valuesOf(group ?? { ...NEW_GROUP, menuItemId: shop.menu[0].id }),
     draftKey: `quietHours/${shop.id}/${group?.id ?? 'new'}`,
-    send: (edited) => changeSlots.send((slots) => slotsWith(edited, slotsWithout(group, slots))),
+    send: (edited) =>
+      changeSlots.send((slots) =>
+        group ? slotsWithEdit(group, edited, slots) : slotsWith(edited, slots),
+      ),
     onSent: onSaved,
   });
 

@@ -1,6 +1,7 @@
 // The server keeps one slot per weekday. The owner center shows and edits slots that differ only in
 // their weekday as one group.
-import { comingRun, slotSchema } from '@hanip/rules';
+import { AppError } from '@hanip/client';
+import { comingRun, isOfferActive, slotSchema } from '@hanip/rules';
 import * as z from 'zod';
 import typedQuantity from '../forms/typedQuantity';
 
@@ -25,16 +26,31 @@ export function toSlots({ weekdays, start, end, menuItemId, quantity }) {
   return weekdays.map((weekday) => ({ weekday, start, end, menuItemId, quantity }));
 }
 
+function savedDaysOf(group, slots) {
+  return slots.filter((slot) => groupIdOf(slot) === groupIdOf(group)).map((slot) => slot.weekday);
+}
+
+function isSaved(group, slots) {
+  const savedDays = savedDaysOf(group, slots);
+  return WEEKDAYS.every((day) => savedDays.includes(day) === group.weekdays.includes(day));
+}
+
+// Refuses if another device has changed the group since the screen showed it.
 export function slotsWithout(group, slots) {
-  return slots.filter((slot) => groupIdOf(slot) !== group?.id);
+  if (!isSaved(group, slots)) throw new AppError('HOURS_CHANGED');
+  return slots.filter((slot) => groupIdOf(slot) !== group.id);
 }
 
 // After a save whose reply was lost, the group is there already, and would overlap itself.
 export function slotsWith(group, slots) {
-  const savedDays = slots
-    .filter((slot) => groupIdOf(slot) === groupIdOf(group))
-    .map((slot) => slot.weekday);
+  const savedDays = savedDaysOf(group, slots);
   return [...slots, ...toSlots(group).filter((slot) => !savedDays.includes(slot.weekday))];
+}
+
+// A lost reply also leaves the group changed, but into just what the owner is saving again.
+export function slotsWithEdit(group, edited, slots) {
+  if (isSaved(edited, slots) && !isSaved(group, slots)) return slots;
+  return slotsWith(edited, slotsWithout(group, slots));
 }
 
 // A slot's rules, with several days in place of one. The server checks the week for overlaps.
@@ -44,11 +60,9 @@ export const slotGroupSchema = slotSchema.safeExtend({
   quantity: typedQuantity,
 });
 
-// The first run that has yet to start, if there are any slots.
-export function nextRun(slots, now) {
-  const runs = slots.map((slot) => {
-    const run = comingRun(slot, now);
-    return run.startsAt > now ? run : comingRun(slot, run.endsAt);
-  });
-  return runs.sort((one, other) => one.startsAt - other.startsAt)[0];
+// Whether the live offer stands for a run of the group. One that still waits its turn is `next`.
+export function isUnderWay(group, { session, next }, now) {
+  const isWaiting = (run) => next && new Date(next.startsAt) < run.endsAt;
+  const runs = toSlots(group).map((slot) => comingRun(slot, now));
+  return isOfferActive(session, now) && runs.some((run) => run.startsAt <= now && !isWaiting(run));
 }

@@ -8,7 +8,7 @@ import { formatPastTime, formatTime, joinFacts } from '../../../shared/config/fo
 import { useHandOver } from '../../api/visits';
 import classes from './Arrivals.module.css';
 
-export default function Arrival({ shop, visit, now }) {
+export default function Arrival({ shop, visit, now, isLocked }) {
   const { t } = useTranslation();
   const codeId = useId();
   const handOver = useHandOver(shop.id, visit.id);
@@ -53,6 +53,7 @@ export default function Arrival({ shop, visit, now }) {
           size="sm"
           className={classes.handOver}
           aria-describedby={codeId}
+          disabled={isLocked}
           loading={handOver.isPending}
           onClick={() => handOver.sendOrToast()}
         >

@@ -1,5 +1,6 @@
-import { visitStatus } from '@hanip/rules';
+import { MINUTE_MS, SECOND_MS, visitStatus } from '@hanip/rules';
 import { VisuallyHidden } from '@mantine/core';
+import { useDebouncedValue } from '@mantine/hooks';
 import { mdiRoomServiceOutline } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,8 @@ import Arrival from './Arrival';
 import classes from './Arrivals.module.css';
 
 const LATEST_SHOWN = 4;
+const SERVED_ROW_STAYS_MS = MINUTE_MS;
+const LOCK_MS = SECOND_MS;
 
 export default function Arrivals({ shop, query, now }) {
   const { t } = useTranslation();
@@ -36,6 +39,13 @@ function ArrivalList({ shop, query, now }) {
   );
   const hasHidden = shown.length < visits.length;
 
+  // A row must not move while staff aim at its button. So newcomers join the end of the queue, and
+  // a served row keeps its place for a while. When the queue does change, its buttons pause.
+  const queue = shown.filter((visit) => waiting.includes(visit) || wasJustServed(visit, now));
+  const rows = [...queue].reverse().concat(shown.filter((visit) => !queue.includes(visit)));
+  const queueIds = queue.map((visit) => visit.id).join();
+  const [settledQueueIds] = useDebouncedValue(queueIds, LOCK_MS);
+
   function showMore() {
     setShowsAll(true);
     if (!hasHidden) query.fetchNextPage();
@@ -54,8 +64,14 @@ function ArrivalList({ shop, query, now }) {
         />
       )}
       <ul className={classes.list}>
-        {shown.map((visit) => (
-          <Arrival key={visit.id} shop={shop} visit={visit} now={now} />
+        {rows.map((visit) => (
+          <Arrival
+            key={visit.id}
+            shop={shop}
+            visit={visit}
+            now={now}
+            isLocked={queueIds !== settledQueueIds}
+          />
         ))}
       </ul>
       {(hasHidden || query.hasNextPage) && (
@@ -63,4 +79,8 @@ function ArrivalList({ shop, query, now }) {
       )}
     </>
   );
+}
+
+function wasJustServed({ redeemedAt }, now) {
+  return redeemedAt !== null && now - new Date(redeemedAt) < SERVED_ROW_STAYS_MS;
 }

@@ -1,8 +1,15 @@
 import { MINUTE_MS, timeAfter } from '@hanip/rules';
 import { Button, Group, Text, Title } from '@mantine/core';
+import { mdiPencilOutline } from '@mdi/js';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import Icon from '../../../shared/components/Icon';
+import Dialog from '../../../shared/components/modals/Dialog';
+import useEditor from '../../../shared/components/modals/useEditor';
+import { showErrorToast } from '../../../shared/components/toasts';
 import { formatLength, formatTime, joinFacts } from '../../../shared/config/format';
 import { useEndOffer, useExtendOffer } from '../../api/offers';
+import ChangeOfferForm from './ChangeOfferForm';
 import classes from './LiveOffer.module.css';
 
 const EXTRA_MINUTES = 30;
@@ -11,15 +18,37 @@ export default function LiveOffer({ offer }) {
   const { t } = useTranslation();
   const extendOffer = useExtendOffer(offer.shopId);
   const endOffer = useEndOffer(offer.shopId);
+  const editor = useEditor();
+  const [unconfirmedEnd, setUnconfirmedEnd] = useState(null);
   const { endsAt, quantity, remaining } = offer;
 
+  // A press that seemed to fail may have been saved. The next one then asks for that same end.
   function extend() {
-    extendOffer.sendOrToast(timeAfter(endsAt, EXTRA_MINUTES * MINUTE_MS));
+    const isSavedAlready = endsAt === unconfirmedEnd;
+    const newEnd = isSavedAlready
+      ? endsAt
+      : timeAfter(endsAt, EXTRA_MINUTES * MINUTE_MS).toISOString();
+    setUnconfirmedEnd(newEnd);
+    extendOffer.send(newEnd).then(() => setUnconfirmedEnd(null), showErrorToast);
   }
 
   return (
     <section className={classes.card} aria-label={t('offer.live')}>
-      <Text className={classes.live}>{t('offer.live')}</Text>
+      <Group justify="space-between" gap="xs" wrap="nowrap">
+        <Text className={classes.live}>{t('offer.live')}</Text>
+        <Button
+          variant="subtle"
+          color="ink"
+          c="inherit"
+          size="sm"
+          px="xs"
+          m={-10}
+          leftSection={<Icon path={mdiPencilOutline} size={18} />}
+          onClick={() => editor.edit(offer)}
+        >
+          {t('offer.change')}
+        </Button>
+      </Group>
       <Title order={2} fz={32} lh={1.15} my={6}>
         {offer.serviceItemName}
       </Title>
@@ -48,6 +77,9 @@ export default function LiveOffer({ offer }) {
           {t('offer.end')}
         </Button>
       </Group>
+      <Dialog opened={editor.isOpen} title={t('offer.changeTitle')} onClose={editor.close}>
+        <ChangeOfferForm offer={editor.subject} onSaved={editor.close} />
+      </Dialog>
     </section>
   );
 }

@@ -5,14 +5,14 @@ import QuietHoursLink from './QuietHoursLink';
 import RepeatOffer from './RepeatOffer';
 
 // The ways to start an offer, quickest first.
-export default function OfferChoices({ shop, now }) {
+export default function OfferChoices({ shop }) {
   if (shop.menu.length === 0) return <MenuNeeded shop={shop} />;
 
   return (
     <Stack gap="sm">
       <RepeatOffer shop={shop} />
       <NewOffer shop={shop} />
-      <QuietHoursLink shop={shop} now={now} />
+      <QuietHoursLink shop={shop} />
     </Stack>
   );
 }

@@ -4,14 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import Icon from '../../../shared/components/Icon';
 import colours from '../../../shared/components/themes/colours';
-import { formatTimeRange, formatWeekday } from '../../../shared/config/format';
-import { useSlots } from '../../api/schedule';
-import { nextRun } from '../quiet-hours/slotGroups';
+import NextRun from '../quiet-hours/NextRun';
 
-export default function QuietHoursLink({ shop, now }) {
+export default function QuietHoursLink({ shop }) {
   const { t } = useTranslation();
-  const { data: slots = [] } = useSlots(shop.id);
-  const run = nextRun(slots, now);
 
   return (
     <Paper
@@ -26,14 +22,13 @@ export default function QuietHoursLink({ shop, now }) {
         <Icon path={mdiCalendarClock} size={26} colour={colours.link} />
         <Box flex={1}>
           <Text fw={700}>{t('quietHours.weekly')}</Text>
-          <Text size="sm" c="dimmed">
-            {run
-              ? t('quietHours.next', {
-                  day: formatWeekday(run.startsAt),
-                  times: formatTimeRange(run),
-                })
-              : t('quietHours.pitch')}
-          </Text>
+          {shop.next ? (
+            <NextRun run={shop.next} c="dimmed" />
+          ) : (
+            <Text size="sm" c="dimmed">
+              {t('quietHours.pitch')}
+            </Text>
+          )}
         </Box>
         <Icon path={mdiChevronRight} colour={colours.quiet} />
       </Group>

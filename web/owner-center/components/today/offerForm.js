@@ -19,10 +19,14 @@ const seoulClock = new Intl.DateTimeFormat('en-GB', {
   timeStyle: 'short',
 });
 
+export function clockTimeOf(time) {
+  return seoulClock.format(new Date(time));
+}
+
 // When Seoul's clocks next show "HH:mm", which may be tomorrow.
 function nextClockTime(clockTime, now) {
   const thisMinute = Math.floor(now / MINUTE_MS) * MINUTE_MS;
-  return timeAfter(thisMinute, slotLength({ start: seoulClock.format(now), end: clockTime }));
+  return timeAfter(thisMinute, slotLength({ start: clockTimeOf(now), end: clockTime }));
 }
 
 // Stops a minute short of the limit, which a clock slightly ahead of the server's would pass.
@@ -49,3 +53,16 @@ export const offerFormSchema = newOfferSchema
   .extend({ duration: z.string(), until: z.string(), quantity: typedQuantity })
   .refine(hasUsableEnd, { path: ['until'], error: 'endOutOfReach' })
   .transform(({ menuItemId, quantity, ...end }) => ({ menuItemId, quantity, endsAt: endOf(end) }));
+
+// Gives only what the owner changed, so that it undoes nothing that another device did meanwhile.
+export function changesSchemaFor(offer) {
+  const isNewEnd = (until) => until !== clockTimeOf(offer.endsAt);
+  const isUsable = (until) => !isNewEnd(until) || hasUsableEnd({ duration: UNTIL, until });
+
+  return z
+    .object({ until: z.string().refine(isUsable, 'endOutOfReach'), quantity: typedQuantity })
+    .transform(({ until, quantity }) => ({
+      ...(isNewEnd(until) && { endsAt: endOf({ duration: UNTIL, until }) }),
+      ...(quantity !== offer.quantity && { quantity }),
+    }));
+}
