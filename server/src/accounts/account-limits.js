@@ -4,18 +4,25 @@
 import { isKoreanPhone } from '@hanip/rules';
 
 export function sendingLimits({ identity: { address }, recipient: { phone }, ip }) {
-  const limits = { codesPerAccountAndIp: [address, ip], codesPerIp: ip, codesPerAccount: address };
+  const limits = { codesPerAddressAndIp: [address, ip], codesPerIp: ip, codesPerAddress: address };
   if (phone && !isKoreanPhone(phone)) limits.textsAbroadPerDay = 'everyone';
   if (phone) limits.textsPerDay = 'everyone';
   return limits;
 }
 
-// An account's passwords and codes are counted apart, so that someone who has run out of guesses
-// at their password can still reset it.
-export function guessLimits(kind, { identity, ip }) {
+export function wrongPasswordLimits({ identity, ip }) {
   return {
-    guessesPerAccountAndIp: [kind, identity, ip],
-    guessesPerIp: ip,
-    guessesPerAccount: [kind, identity],
+    wrongPasswordsPerAccountAndIp: [identity, ip],
+    wrongGuessesPerIp: ip,
+    wrongPasswordsPerAccount: identity,
+  };
+}
+
+// Counted apart, so that someone who has run out of guesses at their password can still reset it.
+export function wrongCodeLimits({ identity, ip }) {
+  return {
+    wrongCodesPerAccountAndIp: [identity, ip],
+    wrongGuessesPerIp: ip,
+    wrongCodesPerAccount: identity,
   };
 }

@@ -8,7 +8,7 @@ import { randomDigits, randomSecret } from '../common/random.js';
 import { RateLimitsService } from '../common/rate-limits.service.js';
 import { codeMail, noAccountMail } from '../mail/mail-texts.js';
 import { Mailer } from '../mail/mailer.js';
-import { guessLimits, sendingLimits } from './account-limits.js';
+import { sendingLimits, wrongCodeLimits } from './account-limits.js';
 import { OneTimeCode } from './one-time-code.entity.js';
 
 const MAX_TRIES = 5;
@@ -45,7 +45,7 @@ export class CodesService {
 
   // An entry is { identity, ip, code }.
   async consume(purpose, entry) {
-    const limits = guessLimits('code', entry);
+    const limits = wrongCodeLimits(entry);
     await this.rateLimits.consume(limits);
 
     const { subjectHash, askerHash, codeHash } = this.hashes(purpose, entry);

@@ -7,7 +7,7 @@ import { unauthorized } from '../common/errors.js';
 import { randomSecret } from '../common/random.js';
 import { RateLimitsService } from '../common/rate-limits.service.js';
 import { lockUser } from '../database/locks.js';
-import { guessLimits } from './account-limits.js';
+import { wrongPasswordLimits } from './account-limits.js';
 import { CodesService } from './codes.service.js';
 import { SignInsService } from './sign-ins.service.js';
 import { User } from './user.entity.js';
@@ -58,7 +58,7 @@ export class EmailAuthService {
   async logIn(form, ip) {
     const identity = emailIdentity(form);
     // The try is counted first and refunded if it was right, so parallel guesses get no extra tries.
-    const limits = guessLimits('password', { identity, ip });
+    const limits = wrongPasswordLimits({ identity, ip });
     await this.rateLimits.consume(limits);
 
     const user = await this.users.findByIdentity(identity);
@@ -92,8 +92,10 @@ export class EmailAuthService {
     if (!user) throw unauthorized('This account has been deleted.');
 
     const passwordHash = await argon2.hash(form.password);
-    const { guessesPerAccount, guessesPerAccountAndIp } = guessLimits('password', { identity, ip });
-    await this.rateLimits.reset({ guessesPerAccount, guessesPerAccountAndIp });
+    await this.rateLimits.reset({
+      wrongPasswordsPerAccountAndIp: [identity, ip],
+      wrongPasswordsPerAccount: identity,
+    });
     return this.signIns.changeAccountAndSignOut(user.id, async (manager) => {
       await manager.update(User, user.id, { passwordHash });
       return this.signIns.create(manager, user);

@@ -16,16 +16,19 @@ export class RateLimitsService {
   constructor(database, hasher, settings) {
     this.database = database;
     this.hasher = hasher;
+    // A limit's name is part of its stored keys, so renaming it forgets its counts.
     this.limiters = {
-      codesPerAccountAndIp: this.createLimiter(5, HOUR_MS),
-      codesPerAccount: this.createLimiter(10, HOUR_MS),
+      codesPerAddressAndIp: this.createLimiter(5, HOUR_MS),
+      codesPerAddress: this.createLimiter(10, HOUR_MS),
       // Generous, because mobile carriers put many people behind one IP address.
       codesPerIp: this.createLimiter(100, HOUR_MS),
       textsPerDay: this.createLimiter(settings.TEXTS_PER_DAY, DAY_MS),
       textsAbroadPerDay: this.createLimiter(settings.TEXTS_ABROAD_PER_DAY, DAY_MS),
-      guessesPerAccountAndIp: this.createLimiter(10, 15 * MINUTE_MS),
-      guessesPerAccount: this.createLimiter(100, 15 * MINUTE_MS),
-      guessesPerIp: this.createLimiter(200, 15 * MINUTE_MS),
+      wrongPasswordsPerAccountAndIp: this.createLimiter(10, 15 * MINUTE_MS),
+      wrongPasswordsPerAccount: this.createLimiter(100, 15 * MINUTE_MS),
+      wrongCodesPerAccountAndIp: this.createLimiter(10, 15 * MINUTE_MS),
+      wrongCodesPerAccount: this.createLimiter(100, 15 * MINUTE_MS),
+      wrongGuessesPerIp: this.createLimiter(200, 15 * MINUTE_MS),
       uploadsPerAccount: this.createLimiter(60, HOUR_MS),
       verificationsPerAccount: this.createLimiter(120, MINUTE_MS),
     };

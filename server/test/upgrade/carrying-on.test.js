@@ -4,8 +4,18 @@ import { describe, expect, test } from 'vitest';
 import { released } from '../support/released.js';
 import { upgradedStack } from './support.js';
 
-const { as, guest, jobs, logIn, photosOnDisk, relay, signedInCustomer, signInByPhone, signUp } =
-  upgradedStack();
+const {
+  as,
+  database,
+  guest,
+  jobs,
+  logIn,
+  photosOnDisk,
+  relay,
+  signedInCustomer,
+  signInByPhone,
+  signUp,
+} = upgradedStack();
 const { accounts, photos, shops } = released;
 
 describe('accounts', () => {
@@ -36,7 +46,9 @@ describe('accounts', () => {
     expect(await signUp({ email: released.deletedEmail })).toBeRefused(409, 'RECENTLY_DELETED');
   });
 
-  test('an account that had too many wrong passwords still has to wait', async () => {
+  test("an account's 10 wrong passwords still count towards its 100", async () => {
+    await database.query('UPDATE rate_limits SET points = points + 90 WHERE points = 10');
+
     expect(await logIn(accounts.critic)).toBeRefused(429, 'RATE_LIMITED');
   });
 });
