@@ -1,4 +1,3 @@
-import { MAX_PHOTO_BYTES } from '@hanip/rules';
 import {
   Bind,
   Controller,
@@ -9,12 +8,10 @@ import {
   UploadedFile,
   UseInterceptors,
 } from '@nestjs/common';
-import { FileInterceptor } from '@nestjs/platform-express';
 import { Allow } from '../common/access.js';
 import { CurrentUserId, IdParam } from '../common/parameters.js';
 import { PhotosService } from './photos.service.js';
-
-const UPLOAD_LIMITS = { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 5, fieldSize: 1000 };
+import { UPLOAD_INTERCEPTORS } from './upload.interceptors.js';
 
 const PHOTO_HEADERS = {
   'Content-Type': 'image/jpeg',
@@ -32,7 +29,7 @@ export class MediaController {
 
   @Post()
   @Allow('customer', 'owner')
-  @UseInterceptors(FileInterceptor('file', { limits: UPLOAD_LIMITS }))
+  @UseInterceptors(...UPLOAD_INTERCEPTORS)
   @Bind(CurrentUserId(), UploadedFile())
   upload(userId, file) {
     return this.photos.upload(userId, file);

@@ -1,4 +1,4 @@
-import { access, constants, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { access, constants, mkdir, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { Dependencies, Injectable, Logger } from '@nestjs/common';
 import { AppError, notFound, unavailable } from '../common/errors.js';
@@ -13,6 +13,8 @@ export class PhotoFiles {
 
   constructor(settings) {
     this.folder = path.resolve(settings.MEDIA_DIR);
+    // Holds each upload as it was sent, until its call is answered.
+    this.incomingFolder = path.join(this.folder, 'incoming');
   }
 
   async prepareFolder() {
@@ -24,6 +26,23 @@ export class PhotoFiles {
         'BAD_SETTING',
         `MEDIA_DIR must be a folder that can be written: ${error.message}`,
       );
+    }
+  }
+
+  async prepareIncomingFolder() {
+    await mkdir(this.incomingFolder, { recursive: true }).catch((error) => {
+      throw this.folderFailure(error);
+    });
+    return this.incomingFolder;
+  }
+
+  // Only a crash leaves an upload behind.
+  async removeIncomingBefore(cutoff) {
+    for (const name of await readdir(await this.prepareIncomingFolder())) {
+      const file = path.join(this.incomingFolder, name);
+      // Its call may have been answered since the folder was listed.
+      const stats = await stat(file).catch(() => null);
+      if (stats && stats.mtime < cutoff) await rm(file, { force: true });
     }
   }
 

@@ -3,7 +3,6 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { getRepositoryToken } from '@nestjs/typeorm';
 import { DataSource, Equal, In, IsNull, LessThan, Not, Or } from 'typeorm';
 import { invalid, notFound } from '../common/errors.js';
-import { RateLimitsService } from '../common/rate-limits.service.js';
 import { deleteReturning } from '../database/delete-returning.js';
 import { lockUser } from '../database/locks.js';
 import { JobRunner } from '../jobs/job-runner.js';
@@ -16,20 +15,12 @@ import { Photo } from './photo.entity.js';
 const UNATTACHED_LIFETIME_MS = HOUR_MS;
 
 @Injectable()
-@Dependencies(
-  DataSource,
-  getRepositoryToken(Photo),
-  PhotoFiles,
-  RateLimitsService,
-  JobSender,
-  JobRunner,
-)
+@Dependencies(DataSource, getRepositoryToken(Photo), PhotoFiles, JobSender, JobRunner)
 export class PhotosService {
-  constructor(database, photos, files, rateLimits, jobs, jobRunner) {
+  constructor(database, photos, files, jobs, jobRunner) {
     this.database = database;
     this.photos = photos;
     this.files = files;
-    this.rateLimits = rateLimits;
     this.jobs = jobs;
     this.jobRunner = jobRunner;
   }
@@ -41,8 +32,7 @@ export class PhotosService {
 
   async upload(uploaderId, file) {
     if (!file) throw invalid({ file: 'required' });
-    await this.rateLimits.consume({ uploadsPerAccount: uploaderId });
-    const images = await encodePhoto(file.buffer);
+    const images = await encodePhoto(file.path);
 
     // The row is stored before the files, so discardOrphans() can find whatever a crash leaves.
     const { key } = await this.database.transaction(async (manager) => {
@@ -53,7 +43,6 @@ export class PhotosService {
       await this.files.write(key, images);
     } catch (error) {
       await this.discardUnattached({ key });
-      await this.rateLimits.refund({ uploadsPerAccount: uploaderId });
       throw error;
     }
 
@@ -87,8 +76,9 @@ export class PhotosService {
     );
   }
 
-  discardOrphans() {
-    const createdAt = LessThan(timeAfter(new Date(), -UNATTACHED_LIFETIME_MS));
-    return this.discardUnattached({ createdAt });
+  async discardOrphans() {
+    const cutoff = timeAfter(new Date(), -UNATTACHED_LIFETIME_MS);
+    await this.discardUnattached({ createdAt: LessThan(cutoff) });
+    await this.files.removeIncomingBefore(cutoff);
   }
 }
