@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { holdUpBatch } from '../faults/support/hold-up.js';
 import { stackForThisFile } from '../support/vitest.js';
 import { waitFor } from '../support/wait-for.js';
@@ -18,6 +18,31 @@ test("an alert that is stuck at the relay doesn't hold up another shop's", async
 
   expect(batch.isStillAwaited()).toBe(true);
   batch.release();
+});
+
+test("a new offer's alert is taken ahead of an older retry", async () => {
+  const [failingShop, newShop] = [await approvedShop(), await approvedShop()];
+  const { pushToken } = await followerWithPhone(failingShop);
+  relay.tokenErrors.set(pushToken, 'max capacity reached');
+  await failingShop.startOffer();
+  await waitFor('a retry', () => relay.postedTo(pushToken).length > 1);
+  const newOffer = await newShop.startOffer();
+  relay.tokenErrors.delete(pushToken);
+  await jobs.finished('send-alerts');
+
+  // The retries and the new job fall due again together, where the server can't see them.
+  const connection = await database.pool.connect();
+  onTestFinished(() => connection.query('ROLLBACK').finally(connection.release));
+  await connection.query('BEGIN');
+  await connection.query(
+    `UPDATE pgboss.job SET state = 'created'
+     WHERE (data->>'retries')::int > 0 OR data->>'offerId' = $1`,
+    [newOffer.id],
+  );
+  const executeSql = (sql, values) => connection.query(sql, values);
+  const [first] = await jobs.boss.fetch('send-alerts', { db: { executeSql } });
+
+  expect(first.data).toEqual({ offerId: newOffer.id });
 });
 
 test('a job that fails neither fails nor repeats the job fetched with it', async () => {
