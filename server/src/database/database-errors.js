@@ -16,6 +16,10 @@ export function isUniqueViolation(error) {
   return error.code === '23505';
 }
 
+export function isReadOnly(error) {
+  return error.code === '25006';
+}
+
 export function isDeadlock(error) {
   return error.code === '40P01';
 }

@@ -1,6 +1,7 @@
 import { Controller, Dependencies, Get } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { Allow } from '../common/access.js';
+import { unavailable } from '../common/errors.js';
 
 @Controller('health')
 @Dependencies(DataSource)
@@ -12,7 +13,8 @@ export class HealthController {
   @Get()
   @Allow('anyone')
   async check() {
-    await this.database.query('SELECT 1');
+    const [mode] = await this.database.query('SHOW transaction_read_only');
+    if (mode.transaction_read_only === 'on') throw unavailable('The database is read-only.');
     return { status: 'ok' };
   }
 }

@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { DataSource } from 'typeorm';
 import { AppError } from '../common/errors.js';
 import { installQueues } from '../jobs/boss.js';
+import { isReadOnly } from './database-errors.js';
 import { databaseOptions } from './database-options.js';
 
 const TRY_LOCK = `SELECT pg_try_advisory_lock(hashtext('hanip:migrate')) AS locked`;
@@ -10,9 +11,13 @@ const LOCK_RETRY_MS = 100;
 export async function migrate(url) {
   const database = await connect(url);
   try {
+    await requireUtf8(database);
     await lockOutOtherProcesses(database);
     await database.runMigrations();
     await installQueues(database);
+  } catch (error) {
+    if (!isReadOnly(error)) throw error;
+    throw new AppError('BAD_SETTING', 'The database at DATABASE_URL is read-only.');
   } finally {
     await database.destroy();
   }
@@ -27,6 +32,17 @@ export async function connect(url) {
       `Can't open the database at DATABASE_URL: ${error.message || error.code}`,
     );
   }
+}
+
+// Other encodings can't store every emoji, or can't count and compare Korean letters.
+async function requireUtf8(database) {
+  const [{ server_encoding: encoding }] = await database.query('SHOW server_encoding');
+  if (encoding === 'UTF8') return;
+  throw new AppError(
+    'BAD_SETTING',
+    `The database at DATABASE_URL is in ${encoding}, and must be in UTF-8. ` +
+      'Make one with: createdb --encoding=UTF8 --locale=C.UTF-8 --template=template0',
+  );
 }
 
 // Processes that start together migrate one at a time. The lock ends with its connection.

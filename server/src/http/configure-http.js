@@ -1,4 +1,4 @@
-import { StandardSchemaValidationPipe } from '@nestjs/common';
+import { Logger, StandardSchemaValidationPipe } from '@nestjs/common';
 import compression from 'compression';
 import helmet from 'helmet';
 import { invalid } from '../common/errors.js';
@@ -12,6 +12,7 @@ const MAX_ISSUES_NAMED = 20;
 export function configureHttp(app, settings) {
   app.set('trust proxy', settings.TRUST_PROXY);
   app.set('etag', false);
+  if (settings.TRUST_PROXY === 0) app.use(warnOfUntrustedProxy);
   app.use(logRequests, helmet(), compression(), forbidCaching);
   app.enableCors({ origin: settings.CORS_ORIGINS, exposedHeaders: ['Date', 'Retry-After'] });
   app.use('/owner-center', ownerCenter);
@@ -20,6 +21,19 @@ export function configureHttp(app, settings) {
   app.use(admitCalls);
   app.useGlobalPipes(new StandardSchemaValidationPipe({ exceptionFactory: toInvalidError }));
   app.useGlobalFilters(new ErrorFilter());
+}
+
+let hasWarnedOfProxy = false;
+
+function warnOfUntrustedProxy(request, response, next) {
+  if (request.headers['x-forwarded-for'] && !hasWarnedOfProxy) {
+    hasWarnedOfProxy = true;
+    new Logger('Settings').warn(
+      'A call came with X-Forwarded-For, but TRUST_PROXY is 0. If a proxy stands in front, ' +
+        "set it, or everyone shares one IP address's rate limits.",
+    );
+  }
+  next();
 }
 
 // Otherwise a phone's HTTP cache keeps an account's replies on disk after it signs out.

@@ -1,6 +1,11 @@
 import { Catch, HttpException, HttpStatus, Logger } from '@nestjs/common';
 import { AppError, invalid, notFound, unavailable } from '../common/errors.js';
-import { isDeadlock, isForeignKeyViolation, isOutage } from '../database/database-errors.js';
+import {
+  isDeadlock,
+  isForeignKeyViolation,
+  isOutage,
+  isReadOnly,
+} from '../database/database-errors.js';
 
 // Any other code, such as COOLDOWN or ALREADY_OFFERING, is a 409 Conflict.
 const STATUS_BY_CODE = {
@@ -43,6 +48,7 @@ export class ErrorFilter {
     // Only the stack is logged, because a failed query's error also carries its parameters.
     this.logger.error(error.stack);
     if (isOutage(error)) return unavailable("The database isn't answering.");
+    if (isReadOnly(error)) return unavailable('The database is read-only.');
     if (isDeadlock(error)) return unavailable('Another change got in the way.');
     return new AppError('INTERNAL', 'Something went wrong on our side.');
   }
