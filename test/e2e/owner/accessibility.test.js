@@ -71,8 +71,8 @@ for (const { name, viewport, locale, text } of BROWSERS) {
 test("the phone's navigation drawer has no barriers", async ({ center, page, stack }) => {
   await center.openShop(await stack.approvedShop());
 
-  await center.button('Open navigation').click();
-  await expect(center.link('Results')).toBeVisible();
+  await center.button('More').click();
+  await expect(center.link('Shop details')).toBeVisible();
 
   expect(await findBarriers(page)).toEqual([]);
 });

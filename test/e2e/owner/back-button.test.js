@@ -7,7 +7,7 @@ async function goFromTodayToMenu({ center, stack }) {
 }
 
 for (const [cover, opener] of [
-  ['the navigation', 'Open navigation'],
+  ['the navigation', 'More'],
   ['a form', 'Add item'],
   ['a question', 'Remove Americano'],
 ]) {

@@ -31,7 +31,7 @@ test.describe('the checklist', () => {
     await center.openShop(await stack.approvedShop());
 
     await center.link('Print your QR poster').click();
-    await center.button('Print').click();
+    await center.print();
     await center.link('Back to your checklist').click();
 
     await expect(page.getByText('Print your QR poster (done)')).toBeVisible();

@@ -3,7 +3,7 @@ import { expect, test } from './support/test.js';
 const PAGES = [
   { name: 'Today', call: '/visits', loaded: 'No visitors yet' },
   { name: 'Quiet hours', call: '/schedule', loaded: 'No quiet hours yet' },
-  { name: 'QR poster', call: '/qr', loaded: 'Scan for a bite' },
+  { name: 'QR poster', call: '/qr', loaded: 'Poster language' },
   { name: 'Reviews', call: '/reviews', loaded: 'No reviews yet' },
   { name: 'Results', call: '/results?*', loaded: 'No visits in this period' },
 ];

@@ -41,3 +41,24 @@ test.describe('a browser in any other language', () => {
     await expect(page).toHaveTitle('Sign in · Hanip Owner Center');
   });
 });
+
+test('choosing Korean changes the open page, times included', async ({ center, stack }) => {
+  const shop = await stack.approvedShop();
+  await setQuietHours(shop, { weekday: 5, start: '15:00', end: '17:00' });
+  await center.openShop(shop, '/quiet-hours');
+
+  await center.button('More').click();
+  await center.button('한국어').click();
+  await center.button('닫기').click();
+
+  await expect(center.card('금 오후 3:00 ~ 오후 5:00')).toBeVisible();
+});
+
+test('a language chosen before signing in outlives a reload', async ({ center, page }) => {
+  await center.open();
+
+  await center.button('한국어').click();
+  await page.reload();
+
+  await expect(page).toHaveTitle('로그인 · 한입 사장님 센터');
+});

@@ -72,3 +72,17 @@ test('a name that looks like markup or a placeholder stays text', async ({
 
   await expect(page.getByRole('dialog')).toContainText(`${name} will leave your menu.`);
 });
+
+test('the keyboard moves an item several places in a row', async ({ center, page, stack }) => {
+  const shop = await stack.approvedShop();
+  for (const name of ['Cookie', 'Scone']) await shop.addMenuItem({ name });
+  await center.openShop(shop, '/menu');
+  await center.button('Reorder').click();
+  await expect(center.button('Close')).toBeFocused();
+
+  await center.button('Move Americano later').press('Enter');
+  await page.keyboard.press('Enter');
+  await center.button('Save').click();
+
+  await expect(page.getByRole('article')).toContainText(['Cookie', 'Scone', 'Americano']);
+});

@@ -97,3 +97,42 @@ test('a menu item shows the photo it was given', async ({ center, stack }) => {
 
   await expect(center.card('Americano').locator('img')).toHaveJSProperty('naturalWidth', 120);
 });
+
+test('a bad file in a batch is named, and drops no other', async ({ center, stack }) => {
+  const shop = await stack.approvedShop();
+  const bad = { ...asFile(Buffer.from('Opening hours')), name: 'hours.jpg' };
+  await center.openShop(shop, '/details');
+
+  await center.addPhotos(
+    asFile(await jpeg({ width: 100 })),
+    bad,
+    asFile(await jpeg({ width: 200 })),
+  );
+
+  await expect(center.announced("hours.jpg: We couldn't read that file")).toBeVisible();
+  expect(await savedPhotos(center, shop)).toMatchObject([{ width: 100 }, { width: 200 }]);
+});
+
+test('closing a form mid-upload names the photo left out', async ({ center, page, stack }) => {
+  await page.route('**/media', () => {});
+  await center.openShop(await stack.approvedShop(), '/menu');
+  await center.button('Edit Americano').click();
+  await center.addPhotos(asFile(await jpeg()));
+  await expect(center.button('Uploading')).toBeVisible();
+
+  await center.button('Close').click();
+
+  await expect(center.announced('Please add again: IMG_0001.jpg')).toBeVisible();
+});
+
+test('a photo moved to the front becomes the cover', async ({ center, stack }) => {
+  const shop = await stack.approvedShop();
+  const [first, second] = [await shop.owner.uploadedPhoto(), await shop.owner.uploadedPhoto()];
+  await shop.change({ photoKeys: [first, second] });
+  await center.openShop(shop, '/details');
+
+  await center.button('Move Photo 2 earlier').click();
+  await savedPhotos(center, shop);
+
+  expect((await shop.read()).photoKeys).toEqual([second, first]);
+});

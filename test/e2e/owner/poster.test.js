@@ -1,10 +1,11 @@
+import { readFile } from 'node:fs/promises';
 import jsQR from 'jsqr';
 import { PDFDocument } from 'pdf-lib';
 import sharp from 'sharp';
 import { expect, test } from './support/test.js';
 
 const MILLIMETRES_PER_POINT = 25.4 / 72;
-const A4_IN_PIXELS = { width: 794, height: 1123 };
+const MILLIMETRES_PER_PIXEL = 25.4 / 96;
 
 const NAMES = {
   'a short name': 'Morning Moon',
@@ -12,13 +13,30 @@ const NAMES = {
   '60 Hangul letters': '한입가득'.repeat(15),
 };
 
-async function scanPoster(page) {
-  const screenshot = await page.getByRole('figure').screenshot();
-  const { data, info } = await sharp(screenshot)
+const posterOn = (page) => page.getByRole('figure').getByRole('img');
+
+async function scan(picture) {
+  const { data, info } = await sharp(picture)
+    .resize({ width: 800 })
     .ensureAlpha()
     .raw()
     .toBuffer({ resolveWithObject: true });
   return jsQR(new Uint8ClampedArray(data), info.width, info.height).data;
+}
+
+async function scanPoster(page) {
+  return scan(await posterOn(page).screenshot());
+}
+
+async function savedImage(center) {
+  const download = center.page.waitForEvent('download');
+  await center.button('Save image').click();
+  return readFile(await (await download).path());
+}
+
+async function printedImage(center) {
+  const [, base64] = (await center.print()).split(',');
+  return Buffer.from(base64, 'base64');
 }
 
 async function printedPageSizes(page) {
@@ -45,23 +63,34 @@ test('the code in a picture of the poster verifies a visit', async ({ center, pa
   expect(reply.body).toMatchObject({ status: 'verified', serviceItemName: 'Americano' });
 });
 
+test('the poster prints on exactly one A4 page', async ({ center, page, stack }) => {
+  await center.openShop(await stack.approvedShop(), '/poster');
+  await expect(posterOn(page)).toBeVisible();
+
+  expect(await printedPageSizes(page)).toEqual([[210, 297]]);
+});
+
+test('the poster prints at 170 by 240 mm, whatever the window', async ({ center, page, stack }) => {
+  await center.openShop(await stack.approvedShop(), '/poster');
+
+  await page.emulateMedia({ media: 'print' });
+
+  const { width, height } = await posterOn(page).boundingBox();
+  expect([width, height].map((side) => Math.round(side * MILLIMETRES_PER_PIXEL))).toEqual([
+    170, 240,
+  ]);
+});
+
 for (const [kind, name] of Object.entries(NAMES)) {
-  test(`a poster with ${kind} prints on exactly one A4 page`, async ({ center, page, stack }) => {
-    await center.openShop(await stack.approvedShop({ name }), '/poster');
-    await expect(page.getByRole('figure')).toContainText(name);
-
-    expect(await printedPageSizes(page)).toEqual([[210, 297]]);
-  });
-
-  test(`nothing on a poster with ${kind} falls off the page`, async ({ center, page, stack }) => {
-    await page.setViewportSize(A4_IN_PIXELS);
-    await page.emulateMedia({ media: 'print' });
-
+  test(`${kind} stays inside the poster's card`, async ({ center, stack }) => {
     await center.openShop(await stack.approvedShop({ name }), '/poster');
 
-    for (const text of [/^hanip$/, name, 'Open Hanip']) {
-      await expect(page.getByRole('figure').getByText(text)).toBeInViewport({ ratio: 1 });
-    }
+    const leftOfCard = { left: 0, top: 1100, width: 395, height: 1850 };
+    const strip = await sharp(await savedImage(center))
+      .extract(leftOfCard)
+      .toBuffer();
+
+    expect((await sharp(strip).stats()).entropy).toBeCloseTo(0, 6);
   });
 }
 
@@ -70,11 +99,34 @@ test('only the poster is printed', async ({ center, page, stack }) => {
 
   await page.emulateMedia({ media: 'print' });
 
-  await expect(page.locator('body')).toHaveText(
-    'hanip Scan for a bite on the house Corner Cafe Open Hanip, choose this shop and press Verify Visit.',
-    { useInnerText: true },
-  );
+  await expect(posterOn(page)).toBeVisible();
+  await expect(page.locator('body')).toHaveText('', { useInnerText: true });
 });
+
+test('the saved image is A4 at 300 dots an inch', async ({ center, stack }) => {
+  await center.openShop(await stack.approvedShop(), '/poster');
+
+  const image = sharp(await savedImage(center));
+
+  expect(await image.metadata()).toMatchObject({ format: 'png', width: 2480, height: 3508 });
+});
+
+for (const [kind, take] of Object.entries({ saved: savedImage, printed: printedImage })) {
+  test(`the ${kind} poster has the code that another device just made`, async ({
+    center,
+    page,
+    stack,
+  }) => {
+    const shop = await stack.approvedShop();
+    await Promise.all([center.cutSocket(), center.stopPolling()]);
+    await center.openShop(shop, '/poster');
+    await expect(posterOn(page)).toBeVisible();
+
+    const { body: qr } = await shop.owner.post(`${shop.path}/qr/rotate`);
+
+    expect(await scan(await take(center))).toBe(qr.payload);
+  });
+}
 
 test('an owner who reads English can print the poster in Korean', async ({
   center,
@@ -85,7 +137,7 @@ test('an owner who reads English can print the poster in Korean', async ({
 
   await center.choose('한국어');
 
-  await expect(page.getByRole('figure')).toContainText('방문 인증을 눌러 주세요.');
+  await expect(posterOn(page)).toHaveAccessibleName(/서비스 한입 받으세요/);
 });
 
 test('replacing the code first warns that the old poster stops working', async ({
@@ -119,5 +171,5 @@ test('the poster shows the new code once it is replaced', async ({ center, page,
 
   await replaceCode(center);
 
-  expect(await scanPoster(page)).toBe((await shop.read('/qr')).payload);
+  await expect.poll(() => scanPoster(page)).toBe((await shop.read('/qr')).payload);
 });

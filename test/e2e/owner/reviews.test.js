@@ -93,3 +93,14 @@ test('a shop with no reviews is told how to get one', async ({ center, page, sta
 
   await expect(page.getByText('Start an offer to bring the first in.')).toBeVisible();
 });
+
+test('a deleted reply leaves the review', async ({ center, stack }) => {
+  const { shop, customer } = await openOneReview({ center, stack });
+  await postReply(center, 'Reply', 'Written in anger');
+
+  await center.button('Delete reply').click();
+  await center.confirm('Delete reply');
+
+  await expect(center.announced('Reply deleted.')).toBeVisible();
+  expect(await customer.reviewsOf(shop)).toMatchObject([{ reply: null }]);
+});

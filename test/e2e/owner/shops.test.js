@@ -122,3 +122,37 @@ test('a shop whose region has closed is told so, and has no offer form', async (
   await expect(center.announced('Hanip is closed in your area')).toContainText('when it reopens');
   await expect(center.button('Start free service')).toBeHidden();
 });
+
+for (const [path, button] of [
+  ['/details', 'Save'],
+  ['/menu', 'Edit Americano'],
+  ['/reviews', 'Reply'],
+]) {
+  test(`a suspension locks ${path}, and says why`, async ({ center, page, stack }) => {
+    const shop = await stack.offeringShop();
+    await (await stack.signedInCustomer()).visitAndReview(shop);
+    const enabledButton = page.getByRole('button', { name: button, disabled: false });
+    await center.openShop(shop, path);
+    await expect(enabledButton).toBeVisible();
+
+    await stack.operator('shops', 'suspend', shop.id);
+
+    await expect(center.announced('Your shop is suspended')).toBeVisible();
+    await expect(enabledButton).toBeHidden();
+  });
+}
+
+test("a small phone's header shows a branch's name to its end", async ({ center, page, stack }) => {
+  const name = '메가엠지씨커피 홍대입구역점';
+  await page.setViewportSize({ width: 320, height: 640 });
+  await center.openShop(await stack.approvedShop({ name }));
+
+  const isCutOff = await page
+    .getByRole('banner')
+    .getByText(name)
+    .evaluate(
+      (text) => text.scrollWidth > text.clientWidth || text.scrollHeight > text.clientHeight * 1.4,
+    );
+
+  expect(isCutOff).toBe(false);
+});

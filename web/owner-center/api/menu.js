@@ -14,3 +14,7 @@ export function useSaveMenuItem(shopId, itemId) {
 export function useRemoveMenuItem({ shopId, id }) {
   return useWrite('toasts.itemRemoved', () => api.delete(shopPath(shopId, `/menu/${id}`)));
 }
+
+export function useReorderMenu(shopId) {
+  return useWrite('toasts.orderSaved', (form) => api.put(shopPath(shopId, '/menu/order'), form));
+}

@@ -1,8 +1,12 @@
 import { AppError } from '@hanip/client';
 import { MAX_PHOTO_SIDE, UPLOAD_TIMEOUT_MS } from '@hanip/rules';
+import { useWindowEvent } from '@mantine/hooks';
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 import Compressor from 'compressorjs';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { api } from '../../shared/api/client';
+import { showProblemToast } from '../../shared/components/toasts';
 
 const UPLOADS = { mutationKey: ['uploads'] };
 
@@ -27,18 +31,43 @@ export function thumbUrl(key) {
   return `/media/${key}/thumb`;
 }
 
-// Each key is handed over as it comes, so a failure keeps the photos before it.
+async function uploadPhoto(original, signal) {
+  signal.throwIfAborted();
+  const file = await shrinkToJpeg(original);
+  const { key } = await api.postForm('/media', { file }, { timeout: UPLOAD_TIMEOUT_MS, signal });
+  return key;
+}
+
+// Hands over each key as it comes. The mutation's data is a { name, error } for each file that
+// failed. If the form closes first, the uploads stop and a toast names the files left out.
 export function useUploadPhotos(onUploaded) {
-  return useMutation({
+  const { t } = useTranslation();
+  const batch = useRef(null);
+  useEffect(() => () => batch.current?.abort(), []);
+
+  const upload = useMutation({
     ...UPLOADS,
     async mutationFn(files) {
-      for (const original of files) {
-        const file = await shrinkToJpeg(original);
-        const { key } = await api.postForm('/media', { file }, { timeout: UPLOAD_TIMEOUT_MS });
-        onUploaded(key);
+      batch.current = new AbortController();
+      const failures = [];
+      for (const file of files) {
+        try {
+          onUploaded(await uploadPhoto(file, batch.current.signal));
+        } catch (error) {
+          failures.push({ name: file.name, error });
+        }
       }
+      return failures;
+    },
+    onSuccess(failures) {
+      if (!batch.current.signal.aborted) return;
+      showProblemToast(t('photos.stopped', { names: failures.map(({ name }) => name).join(', ') }));
     },
   });
+
+  // Makes the browser ask before it closes or reloads the tab.
+  useWindowEvent('beforeunload', (event) => upload.isPending && event.preventDefault());
+  return upload;
 }
 
 export function useIsUploading() {

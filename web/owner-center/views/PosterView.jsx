@@ -1,8 +1,9 @@
 import { LANGUAGES } from '@hanip/rules';
-import { Button, Stack } from '@mantine/core';
+import { Button, Group, Stack } from '@mantine/core';
 import { useWindowEvent } from '@mantine/hooks';
-import { mdiPrinterOutline } from '@mdi/js';
-import { useState } from 'react';
+import { mdiPrinterOutline, mdiTrayArrowDown } from '@mdi/js';
+import { useMutation } from '@tanstack/react-query';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Chips from '../../shared/components/Chips';
 import Columns from '../../shared/components/Columns';
@@ -10,10 +11,11 @@ import Icon from '../../shared/components/Icon';
 import Page from '../../shared/components/Page';
 import QueryState from '../../shared/components/QueryState';
 import Section from '../../shared/components/Section';
+import { showErrorToast } from '../../shared/components/toasts';
 import { useStore } from '../../shared/config/store';
-import { useQr } from '../api/qr';
+import { fetchCurrentQr, useQr } from '../api/qr';
 import useCurrentShop from '../components/frame/useCurrentShop';
-import Poster from '../components/poster/Poster';
+import PosterImage from '../components/poster/PosterImage';
 import ReplaceCode from '../components/poster/ReplaceCode';
 import ChecklistLink from '../components/today/ChecklistLink';
 
@@ -21,35 +23,66 @@ export default function PosterView() {
   const { t, i18n } = useTranslation();
   const shop = useCurrentShop();
   const qrQuery = useQr(shop.id);
+  const poster = useRef(null);
 
   // The poster is for customers, who may not read the owner's language.
   const [language, setLanguage] = useState(i18n.language);
   const languages = LANGUAGES.map((lng) => ({ value: lng, label: t('languageName', { lng }) }));
 
-  // Ticks off the poster in the checklist.
-  useWindowEvent('beforeprint', () => {
+  function tickOffInChecklist() {
     useStore.setState(({ printedPosters }) => ({
       printedPosters: { ...printedPosters, [shop.id]: true },
     }));
-  });
+  }
+  useWindowEvent('beforeprint', tickOffInChecklist);
 
-  const printButton = (
-    <Button
-      size="sm"
-      leftSection={<Icon path={mdiPrinterOutline} size={20} />}
-      onClick={() => window.print()}
-    >
-      {t('poster.print')}
-    </Button>
+  // The code may have been replaced on another device since this page last heard.
+  async function drawWithCurrentCode() {
+    const { payload } = await fetchCurrentQr(shop.id);
+    return poster.current.redraw(payload);
+  }
+
+  function save(imageUrl) {
+    const link = document.createElement('a');
+    link.href = imageUrl;
+    link.download = `${t('poster.fileName', { name: shop.name })}.png`;
+    link.click();
+    tickOffInChecklist();
+  }
+
+  const actions = (
+    <Group gap={6}>
+      <PosterButton
+        variant="default"
+        icon={mdiTrayArrowDown}
+        draw={drawWithCurrentCode}
+        onDrawn={save}
+      >
+        {t('poster.save')}
+      </PosterButton>
+      <PosterButton
+        icon={mdiPrinterOutline}
+        draw={drawWithCurrentCode}
+        onDrawn={() => window.print()}
+      >
+        {t('poster.print')}
+      </PosterButton>
+    </Group>
   );
 
   return (
-    <Page title={t('poster.title')} intro={t('poster.intro')} action={qrQuery.data && printButton}>
+    <Page title={t('poster.title')} intro={t('poster.intro')} action={qrQuery.data && actions}>
       <ChecklistLink shop={shop} />
       <QueryState query={qrQuery} skeletonHeights={[480]}>
         {(qr) => (
           <Columns>
-            <Poster shopName={shop.name} payload={qr.payload} language={language} />
+            <PosterImage
+              ref={poster}
+              headline={t('poster.headline', { lng: language })}
+              payload={qr.payload}
+              shopName={shop.name}
+              steps={t('poster.steps', { lng: language })}
+            />
             <Stack gap="sm" className="screen-only">
               <Section title={t('poster.language')}>
                 <Chips options={languages} value={language} onChange={setLanguage} />
@@ -60,5 +93,20 @@ export default function PosterView() {
         )}
       </QueryState>
     </Page>
+  );
+}
+
+function PosterButton({ icon, draw, onDrawn, ...props }) {
+  const drawing = useMutation({ mutationFn: draw });
+
+  // Callbacks given to mutate() are dropped if the page is left, so no other page gets printed.
+  return (
+    <Button
+      size="sm"
+      leftSection={<Icon path={icon} size={20} />}
+      loading={drawing.isPending}
+      onClick={() => drawing.mutate(null, { onSuccess: onDrawn, onError: showErrorToast })}
+      {...props}
+    />
   );
 }

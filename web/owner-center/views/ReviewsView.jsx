@@ -8,7 +8,8 @@ import QueryState from '../../shared/components/QueryState';
 import { useReviews } from '../api/reviews';
 import useCurrentShop from '../components/frame/useCurrentShop';
 import RatingSummary from '../components/reviews/RatingSummary';
-import ReviewCard from '../components/reviews/ReviewCard';
+import ReviewList from '../components/reviews/ReviewList';
+import CannotOfferNotice, { isSuspended } from '../components/shop/CannotOfferNotice';
 
 export default function ReviewsView() {
   const { t } = useTranslation();
@@ -28,13 +29,12 @@ export default function ReviewsView() {
 
   return (
     <Page title={t('reviews.title')}>
+      {isSuspended(shop) && <CannotOfferNotice shop={shop} />}
       <QueryState query={reviewsQuery} skeletonHeights={[82, 200, 200]}>
         {(reviews) => (
           <Stack gap="sm" maw={640}>
             {reviews.length === 0 ? emptyState : <RatingSummary shop={shop} />}
-            {reviews.map((review) => (
-              <ReviewCard key={review.id} shop={shop} review={review} />
-            ))}
+            <ReviewList shop={shop} reviews={reviews} hasNextPage={hasNextPage} />
             {hasNextPage && (
               <MoreButton loading={isFetchingNextPage} onClick={() => fetchNextPage()} />
             )}

@@ -1,8 +1,10 @@
+import { Fieldset } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
 import Page from '../../shared/components/Page';
 import { useEditShop } from '../api/shops';
 import useCurrentShop from '../components/frame/useCurrentShop';
+import CannotOfferNotice, { isSuspended } from '../components/shop/CannotOfferNotice';
 import ShopForm from '../components/shop/ShopForm';
 
 export default function ShopDetailsView() {
@@ -13,12 +15,15 @@ export default function ShopDetailsView() {
 
   return (
     <Page title={t('shop.detailsTitle')} intro={t('shop.detailsIntro')}>
-      <ShopForm
-        shop={shop}
-        submitLabel={t('common.save')}
-        send={editShop.send}
-        onSent={() => navigate(`/shops/${shop.id}`)}
-      />
+      {isSuspended(shop) && <CannotOfferNotice shop={shop} />}
+      <Fieldset variant="unstyled" miw={0} disabled={isSuspended(shop)}>
+        <ShopForm
+          shop={shop}
+          submitLabel={t('common.save')}
+          send={editShop.send}
+          onSent={() => navigate(`/shops/${shop.id}`)}
+        />
+      </Fieldset>
     </Page>
   );
 }

@@ -12,4 +12,8 @@
     grid-template-columns: repeat(2, minmax(0, 1fr));
     gap: 1rem;
   }
+
+  @media print {
+    display: block;
+  }
 }

@@ -13,7 +13,11 @@ export function showToast(message, options) {
 }
 
 export function showErrorToast(error) {
-  showToast(<ErrorMessage error={error} />, {
+  showProblemToast(<ErrorMessage error={error} />);
+}
+
+export function showProblemToast(message) {
+  showToast(message, {
     icon: <Icon path={mdiAlertCircle} />,
     color: colours.bad,
     autoClose: 8 * SECOND_MS,

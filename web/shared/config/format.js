@@ -5,11 +5,10 @@ import i18n from './i18n';
 const NO_BREAK_SPACE = '\u00A0';
 
 function inSeoul(options) {
-  const formatter = new Intl.DateTimeFormat(i18n.language, {
-    timeZone: SHOP_TIME_ZONE,
-    ...options,
-  });
-  return (time) => formatter.format(new Date(time)).replace(/\s/g, NO_BREAK_SPACE);
+  return (time) =>
+    new Date(time)
+      .toLocaleString(i18n.language, { timeZone: SHOP_TIME_ZONE, ...options })
+      .replace(/\s/g, NO_BREAK_SPACE);
 }
 
 export const formatTime = inSeoul({ timeStyle: 'short' });

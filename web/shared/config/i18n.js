@@ -16,6 +16,7 @@ import {
 import { createInstance } from 'i18next';
 import en from '../locales/en.json';
 import ko from '../locales/ko.json';
+import { useStore } from './store';
 
 // Any text may name these, so that no translation holds a copy of a rule's number.
 const limits = {
@@ -47,6 +48,13 @@ i18n.init({
 });
 
 document.documentElement.lang = i18n.language;
+
+// A language that was chosen, now or on an earlier visit, replaces the browser's.
+useStore.subscribe(({ language }) => {
+  if (!language || language === i18n.language) return;
+  i18n.changeLanguage(language);
+  document.documentElement.lang = language;
+});
 
 // Adds an entry's own texts, given by language, to the shared ones. The shared parts expect
 // `frame.name`, `frame.fullName` and `auth.tagline` among them.

@@ -1,4 +1,4 @@
-// All that this browser keeps: the token, the forms' drafts, and whatever an entry adds to them.
+// All that this browser keeps: the token, the language, the drafts, and whatever an entry adds.
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
@@ -14,7 +14,7 @@ export function openStore(name) {
   window.addEventListener('storage', () => useStore.persist.rehydrate());
 }
 
-// A draft is { requestId, changes }: the fields that differ from what its form opened with.
+// A draft is { requestId, changes }: the fields that were changed in its form.
 export function saveDraft(key, draft) {
   useStore.setState(({ drafts }) => ({ drafts: { ...drafts, [key]: draft } }));
 }

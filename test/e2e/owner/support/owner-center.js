@@ -1,3 +1,5 @@
+const TABS = ['Today', 'Quiet hours', 'Reviews', 'Results'];
+
 // The built owner center as the real server serves it, in one tab.
 export class OwnerCenter {
   constructor(page, origin) {
@@ -10,8 +12,8 @@ export class OwnerCenter {
   }
 
   // Leaves the browser as the sign-in form would.
-  async openAs({ id, email, token }, path) {
-    const state = { token, owner: { id, email }, lastShopId: null, printedPosters: {}, drafts: {} };
+  async openAs({ id, email, token }, path, drafts = {}) {
+    const state = { token, owner: { id, email }, lastShopId: null, printedPosters: {}, drafts };
     const value = JSON.stringify({ version: 1, state });
     const site = { origin: this.origin, localStorage: [{ name: 'hanip.owner', value }] };
     await this.page.context().setStorageState({ cookies: [], origins: [site] });
@@ -76,13 +78,26 @@ export class OwnerCenter {
     await (await chooser).setFiles(files);
   }
 
+  // Presses Print, and gives the address of the poster's picture at the moment of printing.
+  async print() {
+    await this.page.evaluate(() => {
+      window.printed = new Promise((resolve) => {
+        window.addEventListener('beforeprint', () =>
+          resolve(document.querySelector('figure img').src),
+        );
+      });
+    });
+    await this.button('Print').click();
+    return this.page.evaluate(() => window.printed);
+  }
+
   confirm(action) {
     const question = this.page.getByRole('dialog', { name: /\?$/ });
     return question.getByRole('button', { name: action, exact: true }).click();
   }
 
   async goTo(pageName) {
-    await this.button('Open navigation').click();
+    if (!TABS.includes(pageName)) await this.button('More').click();
     await this.page.getByRole('navigation').getByRole('link', { name: pageName }).click();
   }
 
@@ -92,7 +107,7 @@ export class OwnerCenter {
   }
 
   async signOut() {
-    await this.button('Open navigation').click();
+    await this.button('More').click();
     await this.button('Sign out').click();
   }
 }

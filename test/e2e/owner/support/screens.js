@@ -86,6 +86,11 @@ export const SCREENS = {
     await center.button(text.menu.add).click();
     return center.button(text.common.save);
   },
+  async 'menu order'({ center, stack, text }) {
+    await center.openShop(await busyShop(stack), '/menu');
+    await center.button(text.menu.reorder).click();
+    return center.button(text.common.save);
+  },
   async 'quiet hours'({ center, stack }) {
     await center.openShop(await busyShop(stack), '/quiet-hours');
     return center.page.getByRole('article').first();

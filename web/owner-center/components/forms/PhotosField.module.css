@@ -1,7 +1,7 @@
 .tile {
   position: relative;
-  width: 5.125rem;
-  height: 5.125rem;
+  width: 5.5rem;
+  height: 5.5rem;
   overflow: hidden;
   border-radius: var(--mantine-radius-md);
   background: var(--hanip-cream);

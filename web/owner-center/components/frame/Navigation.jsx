@@ -1,16 +1,8 @@
 import { Divider, NavLink, Text } from '@mantine/core';
-import {
-  mdiCalendarClockOutline,
-  mdiChartBar,
-  mdiGiftOutline,
-  mdiLogout,
-  mdiMessageStarOutline,
-  mdiQrcode,
-  mdiSilverwareForkKnife,
-  mdiStorefrontOutline,
-} from '@mdi/js';
+import { mdiLogout } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { NavLink as RouterLink } from 'react-router';
+import LanguageSwitch from '../../../shared/components/frame/LanguageSwitch';
 import Icon from '../../../shared/components/Icon';
 import askToConfirm from '../../../shared/components/modals/askToConfirm';
 import { useStore } from '../../../shared/config/store';
@@ -18,17 +10,7 @@ import { useSignOut } from '../../api/accounts';
 import classes from './Navigation.module.css';
 import useChosenShop from './useChosenShop';
 
-const SHOP_PAGES = [
-  { path: '', title: 'today.title', icon: mdiGiftOutline },
-  { path: '/menu', title: 'menu.title', icon: mdiSilverwareForkKnife },
-  { path: '/quiet-hours', title: 'quietHours.title', icon: mdiCalendarClockOutline },
-  { path: '/poster', title: 'poster.title', icon: mdiQrcode },
-  { path: '/reviews', title: 'reviews.title', icon: mdiMessageStarOutline },
-  { path: '/results', title: 'results.title', icon: mdiChartBar },
-  { path: '/details', title: 'shop.detailsTitle', icon: mdiStorefrontOutline },
-];
-
-export default function Navigation({ onNavigate }) {
+export default function Navigation({ label, pages, onNavigate }) {
   const { t } = useTranslation();
   const shop = useChosenShop();
   const owner = useStore((state) => state.owner);
@@ -46,10 +28,10 @@ export default function Navigation({ onNavigate }) {
   }
 
   return (
-    <nav aria-label={t('frame.navigation')}>
+    <nav aria-label={label}>
       {shop && (
         <>
-          {SHOP_PAGES.map(({ path, title, icon }) => (
+          {pages.map(({ path, title, icon }) => (
             <NavLink
               key={path}
               component={RouterLink}
@@ -67,6 +49,7 @@ export default function Navigation({ onNavigate }) {
       <Text size="xs" c="dimmed" px="sm" py={4}>
         {owner.email}
       </Text>
+      <LanguageSwitch className={classes.link} />
       <NavLink
         component="button"
         label={t('frame.signOut')}

@@ -6,6 +6,32 @@
   color: var(--hanip-ink);
 }
 
+.bar {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 1.5rem;
+  max-width: 72rem;
+  min-height: 3.5rem;
+  margin-inline: auto;
+  padding-inline: 1rem;
+
+  @media (width >= 48em) {
+    padding-left: 1.75rem;
+  }
+}
+
+.brand {
+  flex: none;
+
+  /* On a phone the shop's name takes the whole bar, since branches differ only at its end. */
+  @media (width < 48em) {
+    &:not(:only-child) {
+      display: none;
+    }
+  }
+}
+
 .columns {
   display: flex;
   align-items: start;
@@ -13,10 +39,15 @@
   max-width: 72rem;
   margin-inline: auto;
   /* The foot leaves room to scroll the last button clear of a toast. */
-  padding: 0.75rem clamp(0.75rem, 4vw, 1rem) 5.5rem;
+  padding: 0.75rem clamp(0.75rem, 4vw, 1rem) calc(5.5rem + var(--tabs-height, 0rem));
 
   @media (width >= 48em) {
     padding-top: 1.5rem;
+  }
+
+  @media print {
+    display: block;
+    padding: 0;
   }
 }
 

@@ -1,11 +1,12 @@
 import { MAX_SHOPS_PER_OWNER } from '@hanip/rules';
-import { Button, Menu, Text } from '@mantine/core';
-import { mdiCheck, mdiChevronDown, mdiPlus, mdiStorefrontOutline } from '@mdi/js';
+import { Menu, Text, UnstyledButton } from '@mantine/core';
+import { mdiCheck, mdiChevronDown, mdiMapMarkerStar, mdiPlus, mdiStorefrontOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import Icon from '../../../shared/components/Icon';
 import { dropSavedDrafts } from '../../../shared/config/store';
 import { useShops } from '../../api/shops';
+import classes from './ShopSwitcher.module.css';
 import useChosenShop from './useChosenShop';
 
 export default function ShopSwitcher() {
@@ -25,18 +26,21 @@ export default function ShopSwitcher() {
       menuItemTabIndex={0}
     >
       <Menu.Target>
-        <Button
-          variant="subtle"
-          color="ink"
-          size="sm"
-          px={8}
+        <UnstyledButton
+          className={classes.button}
           aria-label={t('frame.switchShop', { name: chosen.name })}
         >
-          <Text span inherit truncate lh={2}>
-            {chosen.name}
-          </Text>
+          <Icon path={mdiMapMarkerStar} size={24} />
+          <span className={classes.shop}>
+            <Text span fw={700} lh={1.25} lineClamp={2}>
+              {chosen.name}
+            </Text>
+            <Text span size="xs" lineClamp={1}>
+              {chosen.addressText}
+            </Text>
+          </span>
           <Icon path={mdiChevronDown} size={20} />
-        </Button>
+        </UnstyledButton>
       </Menu.Target>
       <Menu.Dropdown mah="75dvh" style={{ overflowY: 'auto' }}>
         {shops.map((shop) => (

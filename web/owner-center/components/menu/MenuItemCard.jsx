@@ -7,7 +7,7 @@ import colours from '../../../shared/components/themes/colours';
 import { formatWon } from '../../../shared/config/format';
 import { useRemoveMenuItem } from '../../api/menu';
 
-export default function MenuItemCard({ item, onEdit }) {
+export default function MenuItemCard({ item, isLocked, onEdit }) {
   const { t } = useTranslation();
   const removeItem = useRemoveMenuItem(item);
 
@@ -28,17 +28,19 @@ export default function MenuItemCard({ item, onEdit }) {
       <Text fw={700} px="sm">
         {formatWon(item.priceKrw)}
       </Text>
-      <Group justify="flex-end" mt="auto" p={2}>
-        <EditAndRemove
-          name={item.name}
-          question={{
-            title: t('menu.removeTitle'),
-            message: t('menu.removeWarning', { name: item.name }),
-          }}
-          isRemoving={removeItem.isPending}
-          onEdit={onEdit}
-          onRemove={() => removeItem.sendOrToast()}
-        />
+      <Group justify="flex-end" mt="auto" p={2} mih={10}>
+        {!isLocked && (
+          <EditAndRemove
+            name={item.name}
+            question={{
+              title: t('menu.removeTitle'),
+              message: t('menu.removeWarning', { name: item.name }),
+            }}
+            isRemoving={removeItem.isPending}
+            onEdit={onEdit}
+            onRemove={() => removeItem.sendOrToast()}
+          />
+        )}
       </Group>
     </Card>
   );

@@ -1,5 +1,6 @@
 import { menuItemSchema, photoKeysField } from '@hanip/rules';
 import { mdiCurrencyKrw, mdiSilverwareForkKnife } from '@mdi/js';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import Field from '../../../shared/components/forms/Field';
 import Form from '../../../shared/components/forms/Form';
@@ -9,9 +10,7 @@ import { useSaveMenuItem } from '../../api/menu';
 import { useIsUploading } from '../../api/photos';
 import PhotosField from '../forms/PhotosField';
 
-const schema = menuItemSchema
-  .extend({ photoKeys: photoKeysField(1) })
-  .transform(({ photoKeys, ...fields }) => ({ ...fields, photoKey: photoKeys[0] ?? null }));
+const schema = menuItemSchema.extend({ photoKeys: photoKeysField(1) });
 
 function valuesOf(item) {
   if (!item) return { name: '', priceKrw: '', photoKeys: [] };
@@ -19,18 +18,25 @@ function valuesOf(item) {
   return { name: item.name, priceKrw: formatNumber(item.priceKrw), photoKeys };
 }
 
+function toRequest({ photoKeys, ...fields }) {
+  return photoKeys ? { ...fields, photoKey: photoKeys[0] ?? null } : fields;
+}
+
 // With no item, it adds a new one.
 export default function MenuItemForm({ shop, item, onSaved }) {
   const { t } = useTranslation();
   const isUploading = useIsUploading();
+  const saveItem = useSaveMenuItem(shop.id, item?.id);
   const form = useWebForm({
     schema,
     defaultValues: valuesOf(item),
     draftKey: `menu/${shop.id}/${item?.id ?? 'new'}`,
     isAdding: !item,
-    send: useSaveMenuItem(shop.id, item?.id).send,
+    isEditing: Boolean(item),
+    send: (values) => saveItem.send(toRequest(values)),
     onSent: onSaved,
   });
+  const { field: photos } = useController({ control: form.methods.control, name: 'photoKeys' });
 
   return (
     <Form form={form} submitLabel={t('common.save')} isWaiting={isUploading}>
@@ -48,7 +54,7 @@ export default function MenuItemForm({ shop, item, onSaved }) {
         inputMode="numeric"
         autoComplete="off"
       />
-      <PhotosField label={t('menu.photo')} max={1} />
+      <PhotosField label={t('menu.photo')} max={1} keys={photos.value} onChange={photos.onChange} />
     </Form>
   );
 }

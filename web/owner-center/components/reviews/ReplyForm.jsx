@@ -7,12 +7,16 @@ import Form from '../../../shared/components/forms/Form';
 import useWebForm from '../../../shared/components/forms/useWebForm';
 import { useReply } from '../../api/reviews';
 
-export default function ReplyForm({ shop, review, draftKey, onPosted }) {
+export function replyDraftKey(review) {
+  return `reply/${review.id}`;
+}
+
+export default function ReplyForm({ shop, review, onPosted }) {
   const { t } = useTranslation();
   const form = useWebForm({
     schema: replySchema,
     defaultValues: { text: review.reply ?? '' },
-    draftKey,
+    draftKey: replyDraftKey(review),
     send: useReply(shop.id, review.id).send,
     onSent: onPosted,
   });

@@ -15,12 +15,11 @@ import { useTranslation } from 'react-i18next';
 import Stars from '../../../shared/components/Stars';
 import Tag from '../../../shared/components/Tag';
 import { formatDate } from '../../../shared/config/format';
-import Reply from './Reply';
 
 // Eight lines.
 const FOLDED_HEIGHT = 160;
 
-export default function ReviewCard({ shop, review }) {
+export default function ReviewCard({ review, children }) {
   const { t } = useTranslation();
   const [initial] = review.authorName;
   const item = review.serviceItemName;
@@ -56,7 +55,7 @@ export default function ReviewCard({ shop, review }) {
           </Text>
         </Spoiler>
         {review.photoUrls.length > 0 && <Photos review={review} />}
-        <Reply shop={shop} review={review} />
+        {children}
       </Stack>
     </Paper>
   );

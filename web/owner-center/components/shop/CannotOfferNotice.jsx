@@ -8,9 +8,13 @@ const LOOKS = {
   regionClosed: { tone: 'problem', icon: mdiMapMarkerOffOutline },
 };
 
+export function isSuspended(shop) {
+  return shop.status === 'suspended';
+}
+
 // Gives the reason, which only the operator can remove, or null if the shop can start an offer.
 export function whyShopCannotOffer(shop) {
-  if (shop.status === 'suspended') return 'suspended';
+  if (isSuspended(shop)) return 'suspended';
   if (!shop.regionOpen) return 'regionClosed';
   if (shop.status === 'pending') return 'pending';
   return null;

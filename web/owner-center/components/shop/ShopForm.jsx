@@ -1,4 +1,4 @@
-import { CATEGORIES, MAX_ADDRESS_LENGTH, MAX_SHOP_PHOTOS, newShopSchema } from '@hanip/rules';
+import { CATEGORIES, MAX_ADDRESS_LENGTH, newShopSchema, shopChangesSchema } from '@hanip/rules';
 import { Paper } from '@mantine/core';
 import { mdiSignDirection, mdiStorefrontOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
@@ -8,19 +8,18 @@ import Form from '../../../shared/components/forms/Form';
 import useWebForm from '../../../shared/components/forms/useWebForm';
 import askToConfirm from '../../../shared/components/modals/askToConfirm';
 import { useIsUploading } from '../../api/photos';
-import PhotosField from '../forms/PhotosField';
 import { formatPosition, needsApprovalAgain, typedPosition } from './position';
 import PositionField from './PositionField';
+import ShopPhotosField, { NO_PHOTO_EDIT } from './ShopPhotosField';
 
 const schema = newShopSchema
   .omit({ lat: true, lng: true })
-  .extend({ position: typedPosition })
-  .transform(({ position, ...fields }) => ({ ...fields, ...position }));
+  .extend({ position: typedPosition, knownPhotoKeys: shopChangesSchema.shape.knownPhotoKeys });
 
 function valuesOf(shop) {
-  if (!shop) return { name: '', category: '', addressText: '', position: '', photoKeys: [] };
-  const { name, category, addressText, photoKeys } = shop;
-  return { name, category, addressText, position: formatPosition(shop), photoKeys };
+  if (!shop) return { name: '', category: '', addressText: '', position: '', ...NO_PHOTO_EDIT };
+  const { name, category, addressText } = shop;
+  return { name, category, addressText, position: formatPosition(shop), ...NO_PHOTO_EDIT };
 }
 
 // With no shop, it registers a new one.
@@ -29,8 +28,8 @@ export default function ShopForm({ shop, submitLabel, send, onSent }) {
   const isUploading = useIsUploading();
   const categories = CATEGORIES.map((value) => ({ value, label: t(`categories.${value}`) }));
 
-  function confirmMove(values) {
-    if (!needsApprovalAgain(shop, values)) return true;
+  function confirmMove({ position }) {
+    if (!needsApprovalAgain(shop, position)) return true;
     return askToConfirm({
       title: t('shop.moveTitle'),
       message: t('shop.moveWarning'),
@@ -43,9 +42,11 @@ export default function ShopForm({ shop, submitLabel, send, onSent }) {
     defaultValues: valuesOf(shop),
     draftKey: `shop/${shop?.id ?? 'new'}`,
     isAdding: !shop,
+    isEditing: Boolean(shop),
     faultsByCode: { REGION_CLOSED: { position: 'regionClosed' } },
     confirm: confirmMove,
-    send,
+    // The server needs both lists of a photo edit, even if one of them is still empty.
+    send: ({ position, ...fields }) => send({ ...NO_PHOTO_EDIT, ...fields, ...position }),
     onSent,
   });
 
@@ -67,11 +68,7 @@ export default function ShopForm({ shop, submitLabel, send, onSent }) {
           autoComplete="street-address"
         />
         <PositionField shop={shop} />
-        <PhotosField
-          label={t('shop.photos')}
-          description={t('shop.photosHint', { max: MAX_SHOP_PHOTOS })}
-          max={MAX_SHOP_PHOTOS}
-        />
+        <ShopPhotosField savedKeys={shop?.photoKeys ?? []} />
       </Form>
     </Paper>
   );

@@ -2,26 +2,32 @@ import { useEffect, useState } from 'react';
 import { v4 as randomUuid } from 'uuid';
 import { dropDraft, saveDraft, useStore } from '../../config/store';
 
-function changedFields(values, defaultValues) {
+// The [name, value] pairs of `values` that differ from `others`.
+export function changedFields(values, others) {
   return Object.entries(values).filter(
-    ([name, value]) => JSON.stringify(value) !== JSON.stringify(defaultValues[name]),
+    ([name, value]) => JSON.stringify(value) !== JSON.stringify(others[name]),
   );
 }
 
-// Keeps a form's changes as they are typed, and puts them back when it next opens: a phone may
-// reload the tab while the owner is in the camera or a map. With no key, nothing is kept.
-export default function useDraft({ reset, subscribe }, { key, defaultValues }) {
-  const [defaults] = useState(defaultValues);
+// Keeps a form's changes as they are typed: a phone may reload the tab while the owner is in the
+// camera or a map. The form shows them on top of the latest `defaultValues`, so untouched fields
+// follow what another device saves. With no key, the form is left alone.
+export default function useDraft(
+  { getValues, setValue, reset, subscribe },
+  { key, defaultValues },
+) {
   const [restored, setRestored] = useState(() => useStore.getState().drafts[key]);
   // Lasts as long as the draft, so that the server can tell a retry from a new shop or item.
   const [requestId, setRequestId] = useState(() => restored?.requestId ?? randomUuid());
-
-  useEffect(() => {
-    if (restored) reset({ ...defaults, ...restored.changes }, { keepDefaultValues: true });
-  }, [reset, defaults, restored]);
+  // As text, so that the effect runs only when a value has changed.
+  const defaultsJson = JSON.stringify(defaultValues);
 
   useEffect(() => {
     if (!key) return;
+    const defaults = JSON.parse(defaultsJson);
+    const shown = { ...defaults, ...useStore.getState().drafts[key]?.changes };
+    for (const [name, value] of changedFields(shown, getValues())) setValue(name, value);
+
     return subscribe({
       formState: { values: true },
       callback({ values }) {
@@ -30,12 +36,12 @@ export default function useDraft({ reset, subscribe }, { key, defaultValues }) {
         else dropDraft(key);
       },
     });
-  }, [subscribe, key, defaults, requestId]);
+  }, [getValues, setValue, subscribe, key, defaultsJson, requestId]);
 
   function discard() {
     setRestored(undefined);
     setRequestId(randomUuid());
-    reset();
+    reset(defaultValues);
   }
 
   return { requestId, isRestored: Boolean(restored), discard };

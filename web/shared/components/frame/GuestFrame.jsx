@@ -4,6 +4,7 @@ import { Navigate, Outlet, useLocation } from 'react-router';
 import { useStore } from '../../config/store';
 import Wordmark from '../Wordmark';
 import classes from './GuestFrame.module.css';
+import LanguageSwitch from './LanguageSwitch';
 
 export default function GuestFrame() {
   const { t } = useTranslation();
@@ -21,6 +22,7 @@ export default function GuestFrame() {
       </header>
       <main className={classes.main}>
         <Outlet />
+        <LanguageSwitch w="fit-content" mih={44} mx="auto" mt="sm" bdrs="xl" />
       </main>
     </div>
   );

@@ -1,9 +1,17 @@
 import { Modal } from '@mantine/core';
+import { useTranslation } from 'react-i18next';
 import CloseOnBack from './CloseOnBack';
 
 export default function Dialog({ opened, title, onClose, children }) {
+  const { t } = useTranslation();
+
   return (
-    <Modal opened={opened} title={title} onClose={onClose}>
+    <Modal
+      opened={opened}
+      title={title}
+      closeButtonProps={{ 'aria-label': t('common.close') }}
+      onClose={onClose}
+    >
       {opened && <CloseOnBack onClose={onClose} />}
       {children}
     </Modal>

@@ -16,6 +16,7 @@ export default function askToConfirm({ title, message, action }) {
         </>
       ),
       labels: { confirm: action, cancel: i18n.t('common.cancel') },
+      closeButtonProps: { 'aria-label': i18n.t('common.close') },
       confirmProps: { fullWidth: true, color: colours.bad },
       cancelProps: { fullWidth: true, 'data-autofocus': true },
       groupProps: { gap: 'xs', wrap: 'wrap-reverse' },

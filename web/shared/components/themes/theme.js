@@ -1,5 +1,4 @@
 import { alpha, colorsTuple, createTheme, darken } from '@mantine/core';
-import i18n from '../../config/i18n';
 import colours from './colours';
 import classes from './theme.module.css';
 
@@ -44,7 +43,6 @@ export const theme = createTheme({
         radius: 'lg',
         xOffset: 12,
         transitionProps: { exitDuration: 0 },
-        closeButtonProps: { 'aria-label': i18n.t('common.close') },
       },
     },
     // Mantine's <header> would be a second banner landmark on the page.
@@ -55,8 +53,7 @@ export const theme = createTheme({
       defaultProps: { role: 'status', color: 'ink', radius: 'lg', withCloseButton: false },
       classNames: { root: classes.toast, icon: classes.toastIcon, description: classes.toastText },
     },
-    // A toast never takes a press that was meant for the button under it.
-    Notifications: { styles: { root: { pointerEvents: 'none' } } },
+    Notifications: { classNames: { root: classes.toasts } },
     Paper: { defaultProps: { radius: 'md', shadow: 'xs' } },
     PasswordInput: field,
     Skeleton: { classNames: { root: classes.skeleton } },

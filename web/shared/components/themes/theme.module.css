@@ -69,6 +69,12 @@
   font-weight: 700;
 }
 
+/* A toast stays above any bottom tabs, and never takes a press meant for the button under it. */
+.toasts {
+  margin-bottom: var(--tabs-height, 0);
+  pointer-events: none;
+}
+
 .toast {
   width: fit-content;
   margin-inline: auto;

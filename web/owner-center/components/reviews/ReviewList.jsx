@@ -1,0 +1,72 @@
+import { Button, Paper, Stack, Text } from '@mantine/core';
+import { mdiMessageOffOutline } from '@mdi/js';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Notice from '../../../shared/components/Notice';
+import { showToast } from '../../../shared/components/toasts';
+import { dropDraft, useStore } from '../../../shared/config/store';
+import Reply from './Reply';
+import { replyDraftKey } from './ReplyForm';
+import ReviewCard from './ReviewCard';
+
+const newestFirst = (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt);
+
+// A review leaves `reviews` when it is deleted, or when newer ones push it on to a page that isn't
+// loaded. If a reply to it was being typed, its place in the list is kept.
+export default function ReviewList({ shop, reviews, hasNextPage }) {
+  const drafts = useStore((state) => state.drafts);
+  const [openedById, setOpenedById] = useState({});
+  useArrivalToast(reviews);
+
+  const isListed = (review) => reviews.some(({ id }) => id === review.id);
+  const isOnLaterPage = (review) => hasNextPage && review.createdAt <= reviews.at(-1).createdAt;
+  const kept = Object.values(openedById).filter(
+    (review) => !isListed(review) && replyDraftKey(review) in drafts,
+  );
+
+  return [...reviews, ...kept].sort(newestFirst).map((review) =>
+    isListed(review) || isOnLaterPage(review) ? (
+      <ReviewCard key={review.id} review={review}>
+        <Reply
+          shop={shop}
+          review={review}
+          onOpen={() => setOpenedById({ ...openedById, [review.id]: review })}
+        />
+      </ReviewCard>
+    ) : (
+      <DeletedReview key={review.id} review={review} draft={drafts[replyDraftKey(review)]} />
+    ),
+  );
+}
+
+function useArrivalToast(reviews) {
+  const { t } = useTranslation();
+  const newestAt = reviews[0]?.createdAt ?? '';
+  const seenUpTo = useRef(newestAt);
+
+  useEffect(() => {
+    if (newestAt <= seenUpTo.current) return;
+    seenUpTo.current = newestAt;
+    showToast(t('toasts.reviewArrived'));
+  }, [newestAt, t]);
+}
+
+function DeletedReview({ review, draft }) {
+  const { t } = useTranslation();
+
+  return (
+    <Paper p="md">
+      <Stack gap="xs">
+        <Notice tone="problem" icon={mdiMessageOffOutline}>
+          {t('reviews.deleted', { name: review.authorName })}
+        </Notice>
+        <Text size="sm" style={{ whiteSpace: 'pre-line' }}>
+          {draft.changes.text}
+        </Text>
+        <Button variant="default" size="sm" onClick={() => dropDraft(replyDraftKey(review))}>
+          {t('forms.discard')}
+        </Button>
+      </Stack>
+    </Paper>
+  );
+}
