@@ -17,6 +17,7 @@ export * from './schemas/company.js';
 export * from './schemas/fields.js';
 export * from './schemas/map.js';
 export * from './schemas/offers.js';
+export * from './schemas/operators.js';
 export * from './schemas/phone.js';
 export * from './schemas/reviews.js';
 export * from './schemas/shops.js';

@@ -29,6 +29,7 @@ export default defineConfig({
       use: { viewport: { width: 390, height: 844 } },
     },
     { name: 'owner', testDir: 'e2e/owner' },
+    { name: 'operator', testDir: 'e2e/operator' },
     { name: 'demo', testDir: 'e2e/demo', timeout: 600_000 },
   ],
 });

@@ -13,6 +13,8 @@ const LIBRARY_CHUNKS = [
 // built on its own, so that its users never download another's code.
 export default defineConfig({
   plugins: [react()],
+  // Inside the entry's folder, or two dev servers would overwrite each other's cache.
+  cacheDir: 'node_modules/.vite',
   // The server puts a new nonce in this word's place each time it sends the page.
   html: { cspNonce: 'CSP_NONCE' },
   build: {
@@ -22,7 +24,7 @@ export default defineConfig({
   },
   server: {
     proxy: {
-      '^/(auth|media|owner)(/|$)': apiUrl,
+      '^/(auth|media|operator|owner)(/|$)': apiUrl,
       '/socket.io': { target: apiUrl, ws: true },
     },
   },

@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { APP_GUARD } from '@nestjs/core';
 import { AccountsModule } from './accounts/accounts.module.js';
 import { AuthGuard } from './accounts/auth.guard.js';
+import { ActivityModule } from './activity/activity.module.js';
 import { AlertsModule } from './alerts/alerts.module.js';
 import { BookmarksModule } from './bookmarks/bookmarks.module.js';
 import { CommonModule } from './common/common.module.js';
@@ -13,6 +14,7 @@ import { MailModule } from './mail/mail.module.js';
 import { MeModule } from './me/me.module.js';
 import { MediaModule } from './media/media.module.js';
 import { OffersModule } from './offers/offers.module.js';
+import { OperatorModule } from './operator/operator.module.js';
 import { RegionsModule } from './regions/regions.module.js';
 import { ReviewsModule } from './reviews/reviews.module.js';
 import { SettingsModule } from './settings/settings.module.js';
@@ -27,6 +29,7 @@ import { VisitsModule } from './visits/visits.module.js';
     DatabaseModule,
     JobsModule,
     CommonModule,
+    ActivityModule,
     CompanyModule,
     MailModule,
     AccountsModule,
@@ -40,6 +43,7 @@ import { VisitsModule } from './visits/visits.module.js';
     ReviewsModule,
     AlertsModule,
     MeModule,
+    OperatorModule,
   ],
   // Every call passes both guards, in this order.
   providers: [

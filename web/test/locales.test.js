@@ -4,6 +4,14 @@ import ownerKo from '../owner-center/locales/ko.json';
 import sharedEn from '../shared/locales/en.json';
 import sharedKo from '../shared/locales/ko.json';
 
+const consoleTexts = import.meta.glob('../operator-console/locales/*.json', {
+  eager: true,
+  import: 'default',
+});
+const consoleSubjects = Object.keys(consoleTexts)
+  .filter((file) => file.endsWith('.en.json'))
+  .map((file) => [file, consoleTexts[file], consoleTexts[file.replace('.en.', '.ko.')]]);
+
 // English has several plural forms where Korean has only `_other`.
 const ENGLISH_ONLY_FORM = /_(one|two|few)$/;
 
@@ -20,6 +28,7 @@ function placeholdersByKey(texts) {
 describe.each([
   ['shared', sharedEn, sharedKo],
   ["owner center's", ownerEn, ownerKo],
+  ...consoleSubjects,
 ])('the %s English and Korean texts', (_whose, en, ko) => {
   const english = flatten(en).filter(([key]) => !ENGLISH_ONLY_FORM.test(key));
   const korean = flatten(ko);

@@ -25,6 +25,6 @@ import { UsersService } from './users.service.js';
     SignUpBlocksService,
     UsersService,
   ],
-  exports: [SignInsService, SignUpBlocksService, UsersService],
+  exports: [CodesService, EmailAuthService, SignInsService, SignUpBlocksService, UsersService],
 })
 export class AccountsModule {}

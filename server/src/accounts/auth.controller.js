@@ -6,29 +6,12 @@ import {
   resetSchema,
   signUpSchema,
 } from '@hanip/rules';
-import {
-  Bind,
-  Body,
-  Controller,
-  createParamDecorator,
-  Dependencies,
-  HttpCode,
-  Post,
-} from '@nestjs/common';
-import ipaddr from 'ipaddr.js';
+import { Bind, Body, Controller, Dependencies, HttpCode, Post } from '@nestjs/common';
 import { Allow } from '../common/access.js';
-import { CurrentSignIn, Language } from '../common/parameters.js';
+import { CallerIp, CurrentSignIn, Language } from '../common/parameters.js';
 import { EmailAuthService } from './email-auth.service.js';
 import { PhoneAuthService } from './phone-auth.service.js';
 import { SignInsService } from './sign-ins.service.js';
-
-// One subscriber is given a whole IPv6 /64, so the limits take that as one address.
-const CallerIp = createParamDecorator((_, context) => {
-  const { ip } = context.switchToHttp().getRequest();
-  if (!ipaddr.isValid(ip)) return ip;
-  const address = ipaddr.process(ip);
-  return address.kind() === 'ipv6' ? address.parts.slice(0, 4).join(':') : address.toString();
-});
 
 @Controller('auth')
 @Allow('anyone')

@@ -13,7 +13,7 @@ import { OneTimeCode } from './one-time-code.entity.js';
 
 const MAX_TRIES = 5;
 
-// The one-time codes of sign-up, password reset and phone sign-in.
+// The one-time codes of sign-up, password reset, phone sign-in and an operator's sign-in.
 //
 // Each IP address that asks gets a code of its own, so a stranger's request voids nobody's. A code
 // has its tries from that address, and as many from all others together: a phone that changes
@@ -39,7 +39,7 @@ export class CodesService {
   // Takes as long as sending a code, fails in the same ways, and stores a code that nobody can type
   // but that runs out of tries. So the caller can't tell whether the address has an account.
   async sendNoAccountNotice(request) {
-    await this.deliver(request, noAccountMail(request.language));
+    await this.deliver(request, noAccountMail(request.language, request.identity.role));
     await this.store('reset', { ...request, code: randomSecret(32) });
   }
 

@@ -17,7 +17,7 @@ import { UsersService } from './users.service.js';
 const DECOY_HASH = argon2.hashSync(randomSecret(32));
 
 // Names the account that an email signs in to. A domain such as 예시가게.kr has an ASCII spelling too.
-function emailIdentity({ role, email }) {
+export function emailIdentity({ role, email }) {
   const [name, domain] = email.split('@');
   const ascii = `${name}@${domainToASCII(domain) || domain}`;
   return { role, address: validator.normalizeEmail(ascii) || ascii };
@@ -56,6 +56,11 @@ export class EmailAuthService {
   }
 
   async logIn(form, ip) {
+    const user = await this.checkPassword(form, ip);
+    return this.database.transaction((manager) => this.signIn(manager, user));
+  }
+
+  async checkPassword(form, ip) {
     const identity = emailIdentity(form);
     // The try is counted first and refunded if it was right, so parallel guesses get no extra tries.
     const limits = wrongPasswordLimits({ identity, ip });
@@ -65,13 +70,15 @@ export class EmailAuthService {
     const isRight = await argon2.verify(user?.passwordHash ?? DECOY_HASH, form.password);
     if (!isRight) throw wrongPassword();
     await this.rateLimits.refund(limits);
+    return user;
+  }
 
-    return this.database.transaction(async (manager) => {
-      const { passwordHash } = await lockUser(manager, user.id);
-      const wasResetMeanwhile = passwordHash !== user.passwordHash;
-      if (wasResetMeanwhile) throw wrongPassword();
-      return this.signIns.create(manager, user);
-    });
+  // Takes the user that checkPassword() gave.
+  async signIn(manager, user) {
+    const { passwordHash } = await lockUser(manager, user.id);
+    const wasResetMeanwhile = passwordHash !== user.passwordHash;
+    if (wasResetMeanwhile) throw wrongPassword();
+    return this.signIns.create(manager, user);
   }
 
   async startReset(form, caller) {
@@ -85,7 +92,12 @@ export class EmailAuthService {
     return this.codes.send('reset', request);
   }
 
-  async finishReset(form, ip) {
+  finishReset(form, ip) {
+    return this.replacePassword(form, ip, (manager, user) => this.signIns.create(manager, user));
+  }
+
+  // Gives what `finish(manager, user)` does, which runs in the same transaction.
+  async replacePassword(form, ip, finish) {
     const identity = emailIdentity(form);
     await this.codes.consume('reset', { identity, ip, code: form.code });
     const user = await this.users.findByIdentity(identity);
@@ -98,7 +110,7 @@ export class EmailAuthService {
     });
     return this.signIns.changeAccountAndSignOut(user.id, async (manager) => {
       await manager.update(User, user.id, { passwordHash });
-      return this.signIns.create(manager, user);
+      return finish(manager, user);
     });
   }
 }

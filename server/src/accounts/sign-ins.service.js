@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { DAY_MS, timeAfter } from '@hanip/rules';
+import { DAY_MS, MINUTE_MS, OPERATOR_IDLE_MINUTES, timeAfter } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Subject } from 'rxjs';
 import { DataSource, LessThan } from 'typeorm';
@@ -11,6 +11,11 @@ import { SignIn } from './sign-in.entity.js';
 import { presentUser } from './users.service.js';
 
 const SIGN_IN_LIFETIME_MS = 90 * DAY_MS;
+
+function expiryFor({ role }) {
+  const lifetime = role === 'operator' ? OPERATOR_IDLE_MINUTES * MINUTE_MS : SIGN_IN_LIFETIME_MS;
+  return timeAfter(new Date(), lifetime);
+}
 
 function hashToken(token) {
   return createHash('sha256').update(token).digest('hex');
@@ -31,7 +36,7 @@ export class SignInsService {
     await manager.insert(SignIn, {
       userId: user.id,
       tokenHash: hashToken(token),
-      expiresAt: timeAfter(new Date(), SIGN_IN_LIFETIME_MS),
+      expiresAt: expiryFor(user),
     });
     return { token, user: presentUser(user) };
   }
@@ -47,6 +52,10 @@ export class SignInsService {
       values: [hashToken(token)],
     });
     return rows[0] ?? null;
+  }
+
+  async renew(signIn) {
+    await this.database.manager.update(SignIn, signIn.id, { expiresAt: expiryFor(signIn) });
   }
 
   async end(where) {

@@ -26,5 +26,5 @@ export const User = new EntitySchema({
   },
   uniques: [{ columns: ['role', 'address'] }],
   indices: [{ name: 'users_by_mailbox', columns: ['mailbox'] }],
-  checks: [{ name: 'users_role_check', expression: `role IN ('customer', 'owner')` }],
+  checks: [{ name: 'users_role_check', expression: `role IN ('customer', 'owner', 'operator')` }],
 });

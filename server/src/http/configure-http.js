@@ -5,7 +5,7 @@ import { invalid } from '../common/errors.js';
 import { admitCalls } from './admit-calls.js';
 import { ErrorFilter } from './error.filter.js';
 import { logRequests } from './log-requests.js';
-import { ownerCenter } from './owner-center.js';
+import { webEntry } from './web-entry.js';
 
 const MAX_ISSUES_NAMED = 20;
 
@@ -15,7 +15,8 @@ export function configureHttp(app, settings) {
   if (settings.TRUST_PROXY === 0) app.use(warnOfUntrustedProxy);
   app.use(logRequests, helmet(), compression(), forbidCaching);
   app.enableCors({ origin: settings.CORS_ORIGINS, exposedHeaders: ['Date', 'Retry-After'] });
-  app.use('/owner-center', ownerCenter);
+  app.use('/owner-center', webEntry('owner-center'));
+  app.use('/operator-console', webEntry('operator-console'));
   app.useBodyParser('json', { limit: '100kb' });
   // After the body is read, so that a slow sender holds no turn.
   app.use(admitCalls);

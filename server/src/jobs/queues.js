@@ -14,4 +14,5 @@ export const QUEUES = {
   sweepAccounts: { name: 'sweep-accounts', ...EVERY_MINUTE },
   sweepPhotos: { name: 'sweep-photos', ...EVERY_MINUTE },
   sweepAlerts: { name: 'sweep-alerts', ...EVERY_MINUTE },
+  sweepActivity: { name: 'sweep-activity', ...EVERY_MINUTE },
 };

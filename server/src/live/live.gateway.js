@@ -39,8 +39,9 @@ export class LiveGateway {
     try {
       const { token } = socket.handshake.auth;
       const signIn = typeof token === 'string' && (await this.signIns.findByToken(token));
-      if (signIn) socket.data = { signIn, rooms: await this.roomsOf(signIn), cellRooms: [] };
-      next(signIn ? undefined : new Error('UNAUTHORIZED'));
+      const isAllowed = signIn && signIn.role !== 'operator';
+      if (isAllowed) socket.data = { signIn, rooms: await this.roomsOf(signIn), cellRooms: [] };
+      next(isAllowed ? undefined : new Error('UNAUTHORIZED'));
     } catch (error) {
       this.logger.error(error.stack);
       // A client reconnects by itself after a dropped connection, but not after a refusal.

@@ -24,21 +24,31 @@ export class CoverageService {
     return summarise(plan, await this.findOffersOutside(manager, openAfter));
   }
 
-  importRegions(imported) {
+  importRegions(actor, imported, reason) {
     return this.database.transaction(async (manager) => {
       const plan = await this.regions.import(manager, imported);
+      await actor.recordChange(manager, [
+        ...entriesOf('region.added', plan.added, reason),
+        ...entriesOf('region.reshaped', plan.reshaped, reason),
+        { action: 'region.imported', reason, details: { count: imported.length } },
+      ]);
       const ended = plan.reshaped.length > 0 ? await this.endUnservedOffers(manager) : [];
       return summarise(plan, ended);
     });
   }
 
-  open(names) {
-    return this.database.transaction((manager) => this.regions.setEnabled(manager, names, true));
+  open(actor, names, reason) {
+    return this.database.transaction(async (manager) => {
+      const regions = await this.regions.setEnabled(manager, names, true);
+      await actor.recordChange(manager, entriesOf('region.opened', regions, reason));
+      return regions;
+    });
   }
 
-  close(names) {
+  close(actor, names, reason) {
     return this.database.transaction(async (manager) => {
       const regions = await this.regions.setEnabled(manager, names, false);
+      await actor.recordChange(manager, entriesOf('region.closed', regions, reason));
       await this.endUnservedOffers(manager);
       return regions;
     });
@@ -60,6 +70,10 @@ export class CoverageService {
     const offers = await this.offers.findLivePositions(manager);
     return offers.filter((offer) => !firstContaining(regions, offer));
   }
+}
+
+function entriesOf(action, regions, reason) {
+  return regions.map(({ id, name }) => ({ action, subjectId: id, subjectName: name, reason }));
 }
 
 function summarise({ added, reshaped, unchanged }, endedOffers) {

@@ -2,7 +2,7 @@ import { Command } from 'commander';
 import { readRegionFile } from '../regions/region-file.js';
 import { RegionsService } from '../regions/regions.service.js';
 import { CoverageService } from '../offers/coverage.service.js';
-import { printLine, printTable } from './terminal.js';
+import { printLine, printTable, reasonOption } from './terminal.js';
 import { withService } from './with-service.js';
 
 export const regionsCommand = new Command('regions').description('choose where Hanip is available');
@@ -16,12 +16,13 @@ regionsCommand
     'what names a region: a property, or several with commas',
     'name',
   )
-  .action(async (file, { nameProperty }) => {
+  .addOption(reasonOption)
+  .action(async (file, { nameProperty, reason }) => {
     const nameProperties = nameProperty.split(',').map((key) => key.trim());
     const regions = await readRegionFile(file, nameProperties);
     const { added, reshaped, unchanged, endedOfferCount } = await withService(
       CoverageService,
-      (coverage) => coverage.importRegions(regions),
+      (coverage, actor) => coverage.importRegions(actor, regions, reason),
     );
 
     for (const { name, featureCount } of regions) {
@@ -38,7 +39,10 @@ regionsCommand
   .command('list')
   .description('show every region and whether it is open')
   .action(async () => {
-    const regions = await withService(RegionsService, (service) => service.findAll());
+    const regions = await withService(RegionsService, async (service, actor) => {
+      await actor.recordView({ action: 'region.listed' });
+      return service.findAll();
+    });
     const rows = regions.map(({ name, enabled }) => [name, enabled ? 'open' : 'closed']);
     printTable(['Region', 'State'], rows, 'No regions yet. Add some with "regions import".');
   });
@@ -47,8 +51,11 @@ regionsCommand
   .command('open')
   .description('let shops register and offer in these regions')
   .argument('<names...>')
-  .action(async (names) => {
-    const regions = await withService(CoverageService, (coverage) => coverage.open(names));
+  .addOption(reasonOption)
+  .action(async (names, { reason }) => {
+    const regions = await withService(CoverageService, (coverage, actor) =>
+      coverage.open(actor, names, reason),
+    );
     for (const { name } of regions) printLine(`Opened ${name}`);
   });
 
@@ -56,7 +63,10 @@ regionsCommand
   .command('close')
   .description('stop serving these regions, and end their offers')
   .argument('<names...>')
-  .action(async (names) => {
-    const regions = await withService(CoverageService, (coverage) => coverage.close(names));
+  .addOption(reasonOption)
+  .action(async (names, { reason }) => {
+    const regions = await withService(CoverageService, (coverage, actor) =>
+      coverage.close(actor, names, reason),
+    );
     for (const { name } of regions) printLine(`Closed ${name}`);
   });

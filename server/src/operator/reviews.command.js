@@ -2,7 +2,7 @@ import { Command } from 'commander';
 import wrap from 'wrap-ansi';
 import { photoUrl } from '../media/photo-urls.js';
 import { ModerationService } from '../reviews/moderation.service.js';
-import { printLine, printTable, readIds } from './terminal.js';
+import { printLine, printTable, readIds, reasonOption } from './terminal.js';
 import { withService } from './with-service.js';
 
 const TEXT_COLUMNS = 50;
@@ -13,7 +13,9 @@ reviewsCommand
   .command('reported')
   .description('show the reviews that wait for a decision')
   .action(async () => {
-    const reviews = await withService(ModerationService, (moderation) => moderation.findReported());
+    const reviews = await withService(ModerationService, (moderation, actor) =>
+      moderation.findReported(actor),
+    );
     const rows = reviews.map((review) => [
       [review.shop.name, '★'.repeat(review.stars), review.id],
       [
@@ -29,9 +31,12 @@ reviewsCommand
   .command('remove')
   .description('delete these reviews and their photos')
   .argument('<ids...>')
-  .action(async (words) => {
+  .addOption(reasonOption)
+  .action(async (words, { reason }) => {
     const ids = readIds(words);
-    await withService(ModerationService, (moderation) => moderation.removeReviews(ids));
+    await withService(ModerationService, (moderation, actor) =>
+      moderation.removeReviews(actor, ids, reason),
+    );
     for (const id of ids) printLine(`Removed ${id}`);
   });
 
@@ -39,8 +44,11 @@ reviewsCommand
   .command('keep')
   .description('dismiss the reports on these reviews')
   .argument('<ids...>')
-  .action(async (words) => {
+  .addOption(reasonOption)
+  .action(async (words, { reason }) => {
     const ids = readIds(words);
-    await withService(ModerationService, (moderation) => moderation.keepReviews(ids));
+    await withService(ModerationService, (moderation, actor) =>
+      moderation.keepReviews(actor, ids, reason),
+    );
     for (const id of ids) printLine(`Kept ${id}`);
   });

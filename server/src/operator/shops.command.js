@@ -1,6 +1,6 @@
 import { Command } from 'commander';
 import { ApprovalsService } from '../shops/approvals.service.js';
-import { printLine, printTable, readIds } from './terminal.js';
+import { printLine, printTable, readIds, reasonOption } from './terminal.js';
 import { withService } from './with-service.js';
 
 export const shopsCommand = new Command('shops').description('approve and suspend shops');
@@ -9,7 +9,9 @@ shopsCommand
   .command('pending')
   .description('show the shops that wait for approval')
   .action(async () => {
-    const shops = await withService(ApprovalsService, (approvals) => approvals.findPending());
+    const shops = await withService(ApprovalsService, (approvals, actor) =>
+      approvals.findPending(actor),
+    );
     printShops(shops, 'No shops are waiting for approval.');
   });
 
@@ -18,7 +20,9 @@ shopsCommand
   .description('show the shops whose name contains this text')
   .argument('<text>')
   .action(async (text) => {
-    const shops = await withService(ApprovalsService, (approvals) => approvals.findByName(text));
+    const shops = await withService(ApprovalsService, (approvals, actor) =>
+      approvals.findByName(actor, text),
+    );
     printShops(shops, `No shop's name contains "${text}".`);
   });
 
@@ -26,9 +30,12 @@ shopsCommand
   .command('approve')
   .description('show these shops to customers, or lift their suspension')
   .argument('<ids...>')
-  .action(async (words) => {
+  .addOption(reasonOption)
+  .action(async (words, { reason }) => {
     const ids = readIds(words);
-    const shops = await withService(ApprovalsService, (approvals) => approvals.approve(ids));
+    const shops = await withService(ApprovalsService, (approvals, actor) =>
+      approvals.approve(actor, ids, reason),
+    );
     for (const { name } of shops) printLine(`Approved ${name}`);
   });
 
@@ -36,9 +43,12 @@ shopsCommand
   .command('suspend')
   .description("end these shops' offers and block new ones")
   .argument('<ids...>')
-  .action(async (words) => {
+  .addOption(reasonOption)
+  .action(async (words, { reason }) => {
     const ids = readIds(words);
-    const shops = await withService(ApprovalsService, (approvals) => approvals.suspend(ids));
+    const shops = await withService(ApprovalsService, (approvals, actor) =>
+      approvals.suspend(actor, ids, reason),
+    );
     for (const { name } of shops) printLine(`Suspended ${name}`);
   });
 

@@ -1,6 +1,16 @@
-import { idField } from '@hanip/rules';
+import { idField, MAX_REASON_LENGTH, reasonSchema } from '@hanip/rules';
 import Table from 'cli-table3';
+import { InvalidArgumentError, Option } from 'commander';
 import { AppError, printable } from '../common/errors.js';
+
+export const reasonOption = new Option('--reason <text>', 'why, for Activity').argParser(
+  (typed) => {
+    const { data } = reasonSchema.safeParse({ reason: typed });
+    if (!data)
+      throw new InvalidArgumentError(`Use 1 to ${MAX_REASON_LENGTH} printable characters.`);
+    return data.reason;
+  },
+);
 
 export function printLine(text) {
   console.log(printable(text));

@@ -71,7 +71,7 @@ export class RegionsService {
       const known = await manager.findOneBy(Region, { name });
       if (!known) plan.added.push(region);
       else if (isDeepStrictEqual(known.polygon, polygon)) plan.unchanged.push(region);
-      else if (shareArea(known.polygon, polygon)) plan.reshaped.push(region);
+      else if (shareArea(known.polygon, polygon)) plan.reshaped.push({ ...region, id: known.id });
       else movedNames.push(name);
     }
     if (movedNames.length > 0) throw wouldMove(movedNames);
@@ -83,7 +83,7 @@ export class RegionsService {
     await lockAgainstChanges(manager);
     const plan = await this.planImport(manager, imported);
     for (const region of plan.added) await manager.insert(Region, region);
-    for (const { name, ...shape } of plan.reshaped) await manager.update(Region, { name }, shape);
+    for (const { id, ...shape } of plan.reshaped) await manager.update(Region, id, shape);
     return plan;
   }
 

@@ -1,7 +1,9 @@
+import { isDeepStrictEqual } from 'node:util';
 import { MAX_SHOP_PHOTOS, MAX_SHOPS_PER_OWNER, mergePhotoKeys } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { getRepositoryToken } from '@nestjs/typeorm';
 import { DataSource } from 'typeorm';
+import { recordOwnersChange } from '../activity/actor.js';
 import { Bookmark } from '../bookmarks/bookmark.entity.js';
 import { invalid, limitReached } from '../common/errors.js';
 import { lockShop, lockUser } from '../database/locks.js';
@@ -61,6 +63,7 @@ export class OwnerShopsService {
       const region = await this.regions.requireOpenAt(manager, form);
       const created = await this.save(manager, { ...form, ownerId, regionId: region.id });
       await this.qr.issue(manager, created.id);
+      await record(manager, 'shop.registered', created);
       return { shop: created, isRepeat: false };
     });
 
@@ -78,6 +81,9 @@ export class OwnerShopsService {
       const shop = await lockShop(manager, id);
       const edited = { ...shop, ...changes };
       if (photoKeys) edited.photoKeys = editedPhotoKeys(shop.photoKeys, photoKeys, knownPhotoKeys);
+      const changed = Object.keys(shop).filter((key) => !isDeepStrictEqual(shop[key], edited[key]));
+      if (changed.length > 0) await record(manager, 'shop.edited', edited, { fields: changed });
+
       const hasMoved = edited.lat !== shop.lat || edited.lng !== shop.lng;
       const fields = hasMoved ? await this.move(manager, edited) : edited;
       return [shop, await this.save(manager, fields)];
@@ -128,4 +134,8 @@ function editedPhotoKeys(current, wanted, known = current) {
   const keys = mergePhotoKeys({ known, wanted, current });
   if (keys.length > MAX_SHOP_PHOTOS) throw invalid({ photoKeys: 'tooManyPhotos' });
   return keys;
+}
+
+function record(manager, action, { id, name }, details) {
+  return recordOwnersChange(manager, { action, subjectId: id, subjectName: name, details });
 }

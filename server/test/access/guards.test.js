@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 import { stackForThisFile } from '../support/vitest.js';
-import { callRoute, createScene, isForOwners, routesOf } from './routes.js';
+import { callRoute, createScene, isForOperators, isForOwners, routesOf } from './routes.js';
 
 const stack = stackForThisFile();
-const { approvedShop, guest, server, signedInCustomer, signedInOwner } = stack;
+const { approvedShop, guest, server, signedInCustomer, signedInOperator, signedInOwner } = stack;
 
 // A route that no list names must want a token, one role, and the caller's own ids.
 const PUBLIC = [
@@ -17,6 +17,10 @@ const PUBLIC = [
   'POST /auth/reset/verify',
   'POST /auth/signup/start',
   'POST /auth/signup/verify',
+  'POST /operator/auth/login/start',
+  'POST /operator/auth/login/verify',
+  'POST /operator/auth/password/start',
+  'POST /operator/auth/password/verify',
 ];
 const FOR_EITHER_ROLE = ['GET /me', 'PATCH /me', 'POST /auth/logout', 'POST /media'];
 const FOR_ANYONES_ID = [
@@ -26,8 +30,13 @@ const FOR_ANYONES_ID = [
   'POST /reviews/:id/report',
 ];
 
+// Those of customers and owners.
 function privateRoutes() {
-  return routesOf(server).filter((route) => !PUBLIC.includes(route));
+  return routesOf(server).filter((route) => !PUBLIC.includes(route) && !isForOperators(route));
+}
+
+function consoleRoutes() {
+  return routesOf(server).filter((route) => !PUBLIC.includes(route) && isForOperators(route));
 }
 
 async function routesNotAnswering(status, routes, call) {
@@ -58,6 +67,36 @@ test('every private route but those for either role refuses the wrong one', asyn
   });
 
   expect(open).toEqual(FOR_EITHER_ROLE);
+});
+
+test.each([
+  ['a customer', ({ customer }) => customer],
+  ['an owner', ({ shop }) => shop.owner],
+])("every one of the console's routes refuses %s", async (_, callerOf) => {
+  const scene = await createScene(stack);
+
+  const open = await routesNotAnswering(403, consoleRoutes(), (route) =>
+    callRoute(callerOf(scene), route, scene),
+  );
+
+  expect(consoleRoutes()).toContain('GET /operator/activity');
+  expect(open).toEqual([]);
+});
+
+test("every private route outside the console refuses an operator's token", async () => {
+  const [scene, operator] = [await createScene(stack), await signedInOperator()];
+
+  const open = await routesNotAnswering(403, privateRoutes(), (route) =>
+    callRoute(operator, route, scene),
+  );
+
+  expect(open).toEqual([]);
+});
+
+test("a socket refuses an operator's token", async () => {
+  const operator = await signedInOperator();
+
+  await expect(operator.connect()).rejects.toThrow('UNAUTHORIZED');
 });
 
 test("every route that takes an id refuses another owner's or customer's", async () => {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { HOUR_MS, timeAfter } from '@hanip/rules';
 import { bboxAround } from '../support/places.js';
 
@@ -10,6 +11,10 @@ export function routesOf(server) {
 
 export function isForOwners(route) {
   return route.includes(' /owner/');
+}
+
+export function isForOperators(route) {
+  return route.includes(' /operator/');
 }
 
 // An offering shop with a reviewed visit: something for every id that a route can take.
@@ -32,6 +37,7 @@ export function callRoute(
 ) {
   const [method, pattern] = route.split(' ');
   const path = pattern
+    .replace(/(?<=^\/operator\/.*):\w+/g, randomUUID())
     .replace(/(?<=shops\/):\w+/, shop.id)
     .replace(/(?<=menu\/):\w+/, menuItem.id)
     .replace(/(?<=visits\/):\w+/, visit.id)

@@ -2,6 +2,7 @@ import { HOUR_MS, MINUTE_MS } from '@hanip/rules';
 import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
 import { routesOf } from '../access/routes.js';
+import { consoleCalls } from '../console/calls/index.js';
 import { stackForThisFile } from '../support/vitest.js';
 import { accountCalls } from './support/account-calls.js';
 import { checkAll } from './support/check.js';
@@ -15,7 +16,12 @@ vi.setConfig({ testTimeout: 5 * MINUTE_MS });
 
 // Behind a proxy, so that X-Forwarded-For is read too.
 const stack = stackForThisFile({ TRUST_PROXY: '1' });
-const validCalls = { ...accountCalls(stack), ...customerCalls(stack), ...ownerCalls(stack) };
+const validCalls = {
+  ...accountCalls(stack),
+  ...customerCalls(stack),
+  ...ownerCalls(stack),
+  ...consoleCalls(stack),
+};
 const unspentCalls = {};
 
 // Setting a call up is the slow part, so it is kept until a write that goes through may have spent

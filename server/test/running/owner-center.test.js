@@ -51,3 +51,15 @@ test('its script may be cached for good, and the page that names it may not', as
 test("an earlier build's script is not found, rather than answered with the page", async () => {
   expect(await guest.get('/owner-center/assets/index-old.js')).toBeRefused(404, 'NOT_FOUND');
 });
+
+test.each([
+  ['/owner-center/', false],
+  ['/operator-console/', true],
+])("whether %s downloads the console's code is %s", async (path, hasConsole) => {
+  const { html } = await openPage(path);
+
+  const addresses = html.match(/(?<=")\/[^"]+\.js(?=")/g);
+  const scripts = await Promise.all(addresses.map((address) => guest.get(address).expect(200)));
+
+  expect(scripts.some(({ text }) => text.includes('/operator/'))).toBe(hasConsole);
+});

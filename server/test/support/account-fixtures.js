@@ -51,6 +51,11 @@ export function accountFixtures({ database, server }) {
     return new Client(server, account);
   }
 
+  async function signedInOperator(changes) {
+    const account = await insertAccount({ role: 'operator', displayName: 'Operator', ...changes });
+    return new Client(server, account);
+  }
+
   async function onAnotherPhone(customer) {
     return new Customer(server, { ...customer, token: await insertSignIn(customer.id) });
   }
@@ -71,6 +76,7 @@ export function accountFixtures({ database, server }) {
     signedInCustomer,
     signedInCustomers,
     signedInOwner,
+    signedInOperator,
     onAnotherPhone,
     followerWithPhone,
     withToken,

@@ -4,6 +4,8 @@ import colours from './themes/colours';
 
 const TONES = {
   good: { bg: colours.mint, c: colours.good },
+  note: { bg: colours.cream, c: colours.link },
+  bad: { bg: colours.blush, c: colours.bad },
   quiet: { bg: colours.chip, c: colours.quiet },
 };
 

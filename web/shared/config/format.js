@@ -13,6 +13,7 @@ function inSeoul(options) {
 
 export const formatTime = inSeoul({ timeStyle: 'short' });
 export const formatDate = inSeoul({ year: 'numeric', month: 'short', day: 'numeric' });
+export const formatDateAndTime = inSeoul({ dateStyle: 'medium', timeStyle: 'short' });
 export const formatDay = inSeoul({ month: 'short', day: 'numeric' });
 export const formatWeekdayAndDay = inSeoul({ weekday: 'long', month: 'short', day: 'numeric' });
 export const formatShortWeekday = inSeoul({ weekday: 'short' });

@@ -35,7 +35,7 @@ export default function CodeFlow({ flow, title, intro, submitLabel, children }) 
   );
 }
 
-function CodeStep({ flow, submitLabel, children }) {
+export function CodeStep({ flow, submitLabel, children }) {
   const { t } = useTranslation();
   const { email, codeForm, sendCode, expectNewCode, changeEmail } = flow;
 

@@ -1,0 +1,43 @@
+import { MINUTE_MS, OPERATOR_IDLE_MINUTES, timeAfter } from '@hanip/rules';
+import { OwnerCenter } from '../../owner/support/owner-center.js';
+
+// The built console, in one tab. It is made of the owner center's parts, so they are found alike.
+export class OperatorConsole extends OwnerCenter {
+  open(path = '') {
+    return this.page.goto(`${this.origin}/operator-console${path}`);
+  }
+
+  // Leaves the browser as signing in would.
+  async openAs({ id, email, token }, path) {
+    const idleDeadline = timeAfter(new Date(), OPERATOR_IDLE_MINUTES * MINUTE_MS);
+    const state = { token, operator: { id, email }, idleDeadline, drafts: {} };
+    const value = JSON.stringify({ version: 1, state });
+    const site = { origin: this.origin, localStorage: [{ name: 'hanip.operator', value }] };
+    await this.page.context().setStorageState({ cookies: [], origins: [site] });
+    await this.open(path);
+  }
+
+  goTo(pageName) {
+    return this.page.getByRole('navigation').getByRole('link', { name: pageName }).click();
+  }
+
+  row(text) {
+    return this.page.getByRole('listitem').filter({ hasText: text });
+  }
+
+  async search(text) {
+    await this.page.getByRole('searchbox').fill(text);
+    await this.page.keyboard.press('Enter');
+  }
+
+  async signIn({ email, password }, inbox) {
+    await this.fill({ 'Email address': email, Password: password });
+    await this.button('Continue').click();
+    await this.fill({ '6-digit code': await inbox.nextCodeFor(email) });
+    await this.button('Sign in').click();
+  }
+
+  signOut() {
+    return this.button('Sign out').click();
+  }
+}

@@ -1,0 +1,38 @@
+import { MAX_REASON_LENGTH, reasonSchema } from '@hanip/rules';
+import { Text, Textarea } from '@mantine/core';
+import { useTranslation } from 'react-i18next';
+import Field from '../../shared/components/forms/Field';
+import Form from '../../shared/components/forms/Form';
+import useWebForm from '../../shared/components/forms/useWebForm';
+import Dialog from '../../shared/components/modals/Dialog';
+
+// Says what a decision will do, asks why it is made, and calls `send({ reason })`.
+// Under its `draftKey`, the reason outlives closing the dialog and being timed out.
+export default function ReasonDialog({ opened, title, onClose, ...form }) {
+  return (
+    <Dialog opened={opened} title={title} onClose={onClose}>
+      <ReasonForm {...form} onSent={onClose} />
+    </Dialog>
+  );
+}
+
+function ReasonForm({ message, hint, action, draftKey, send, onSent }) {
+  const { t } = useTranslation();
+  const defaultValues = { reason: '' };
+  const form = useWebForm({ schema: reasonSchema, defaultValues, draftKey, send, onSent });
+
+  return (
+    <Form form={form} submitLabel={action}>
+      <Text>{message}</Text>
+      <Field
+        as={Textarea}
+        name="reason"
+        label={t('reason.label')}
+        description={hint ?? t('reason.hint')}
+        maxCharacters={MAX_REASON_LENGTH}
+        rows={3}
+        data-autofocus
+      />
+    </Form>
+  );
+}
