@@ -60,7 +60,8 @@ function listPrograms({ ports, urls, server }) {
     },
     {
       name: 'owner center',
-      command: `npm run dev --silent --workspace web -- --port ${ports.ownerCenter} --strictPort --host 127.0.0.1`,
+      // The public pages link to the server's own copy, so that is built first.
+      command: `npm run build --silent --workspace web -- --logLevel warn && npm run dev --silent --workspace web -- --port ${ports.ownerCenter} --strictPort --host 127.0.0.1`,
       env: { API_URL: urls.api, VITE_SITE_URL: urls.site },
     },
     {

@@ -11,6 +11,7 @@ export async function printSummary({ urls }, nearbyShop) {
   printRow('App preview', urls.preview);
   printRow('On a phone', urls.phone ?? 'start with: npm run dev -- --phone');
   if (nearbyShop) printRow(`${nearbyShop.name}'s QR`, `${urls.services}/qr/${nearbyShop.id}`);
+  printRow('Public site', urls.site);
   printRow('Owner center', urls.ownerCenter);
   printRow('Mail and texts', urls.inbox);
   printRow('API', urls.api);

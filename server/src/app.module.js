@@ -15,6 +15,7 @@ import { MeModule } from './me/me.module.js';
 import { MediaModule } from './media/media.module.js';
 import { OffersModule } from './offers/offers.module.js';
 import { OperatorModule } from './operator/operator.module.js';
+import { PagesModule } from './pages/pages.module.js';
 import { RegionsModule } from './regions/regions.module.js';
 import { ReviewsModule } from './reviews/reviews.module.js';
 import { SettingsModule } from './settings/settings.module.js';
@@ -43,6 +44,7 @@ import { VisitsModule } from './visits/visits.module.js';
     ReviewsModule,
     AlertsModule,
     MeModule,
+    PagesModule,
     OperatorModule,
   ],
   // Every call passes both guards, in this order.

@@ -11,6 +11,7 @@ import { shutDownOnSignals } from './http/shut-down.js';
 import { JobRunner } from './jobs/job-runner.js';
 import { PostgresIoAdapter } from './live/postgres-io.adapter.js';
 import { PhotoFiles } from './media/photo-files.js';
+import { configurePages } from './pages/configure-pages.js';
 import { readSettings } from './settings/read-settings.js';
 
 const logger = new ConsoleLogger('Hanip', { json: true });
@@ -23,6 +24,7 @@ async function serve() {
   const database = app.get(DataSource);
   endSilentConnections(database);
   configureHttp(app, settings);
+  configurePages(app);
   app.useWebSocketAdapter(new PostgresIoAdapter(app, database));
   shutDownOnSignals(app);
 

@@ -26,8 +26,10 @@ export const CallerIp = fromRequest(({ ip }) => {
   return address.kind() === 'ipv6' ? address.parts.slice(0, 4).join(':') : address.toString();
 });
 
-export const Language = fromRequest(
-  (request) => request.acceptsLanguages(LANGUAGES) || DEFAULT_LANGUAGE,
-);
+export function readLanguage(request) {
+  return request.acceptsLanguages(LANGUAGES) || DEFAULT_LANGUAGE;
+}
+
+export const Language = fromRequest(readLanguage);
 
 export const Cursor = () => Query('cursor', { schema: cursorSchema });

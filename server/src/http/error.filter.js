@@ -36,7 +36,11 @@ export class ErrorFilter {
 
     if (details.retryAfterSeconds) response.set('Retry-After', details.retryAfterSeconds);
     response.status(STATUS_BY_CODE[code] ?? HttpStatus.CONFLICT);
-    response.type('json').json({ code, message, ...details });
+    this.send(response, { code, message, ...details });
+  }
+
+  send(response, refusal) {
+    response.type('json').json(refusal);
   }
 
   toAppError(error) {

@@ -7,9 +7,13 @@ const { approvedShop, guest, server, signedInCustomer, signedInOperator, signedI
 
 // A route that no list names must want a token, one role, and the caller's own ids.
 const PUBLIC = [
+  'GET /',
+  'GET /.well-known/apple-app-site-association',
+  'GET /.well-known/assetlinks.json',
   'GET /health',
   'GET /media/:key',
   'GET /media/:key/thumb',
+  'GET /s/:id',
   'POST /auth/login',
   'POST /auth/phone/start',
   'POST /auth/phone/verify',

@@ -38,7 +38,7 @@ export function callRoute(
   const [method, pattern] = route.split(' ');
   const path = pattern
     .replace(/(?<=^\/operator\/.*):\w+/g, randomUUID())
-    .replace(/(?<=shops\/):\w+/, shop.id)
+    .replace(/(?<=\/(shops|s)\/):\w+/, shop.id)
     .replace(/(?<=menu\/):\w+/, menuItem.id)
     .replace(/(?<=visits\/):\w+/, visit.id)
     .replace(/(?<=reviews\/):\w+/, review.id)

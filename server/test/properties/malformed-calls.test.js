@@ -8,6 +8,7 @@ import { accountCalls } from './support/account-calls.js';
 import { checkAll } from './support/check.js';
 import { customerCalls } from './support/customer-calls.js';
 import { ownerCalls } from './support/owner-calls.js';
+import { pageCalls } from './support/page-calls.js';
 import { send } from './support/send.js';
 import { SPOILERS } from './support/spoilers.js';
 
@@ -20,6 +21,7 @@ const validCalls = {
   ...accountCalls(stack),
   ...customerCalls(stack),
   ...ownerCalls(stack),
+  ...pageCalls(stack),
   ...consoleCalls(stack),
 };
 const unspentCalls = {};
