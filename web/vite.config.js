@@ -6,6 +6,7 @@ const apiUrl = process.env.API_URL ?? 'http://127.0.0.1:3000';
 // These change less often than our code, so in files of their own they stay cached across releases.
 const LIBRARY_CHUNKS = [
   { name: 'react', test: /node_modules[\\/]react(-dom|-router)?[\\/]/ },
+  { name: 'zod', test: /node_modules[\\/]zod[\\/]/ },
   { name: 'mantine', test: /node_modules[\\/]@mantine[\\/]/ },
 ];
 
