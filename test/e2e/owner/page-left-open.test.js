@@ -12,6 +12,16 @@ async function addPhoto(shop) {
   return key;
 }
 
+async function typeReply({ center, stack }) {
+  const shop = await stack.offeringShop();
+  const customer = await stack.signedInCustomer({ displayName: 'Latte fan' });
+  const review = await customer.visitAndReview(shop);
+  await center.openShop(shop, '/reviews');
+  await center.button('Reply').click();
+  await center.fill({ 'Your reply': 'Sorry about the wait' });
+  return { customer, review };
+}
+
 test.describe('a page that has heard nothing', () => {
   test.beforeEach(({ center }) => Promise.all([center.cutSocket(), center.stopPolling()]));
 
@@ -111,17 +121,25 @@ test('a review deleted during a reply says so, and shows what was typed', async 
   page,
   stack,
 }) => {
-  const shop = await stack.offeringShop();
-  const customer = await stack.signedInCustomer({ displayName: 'Latte fan' });
-  const review = await customer.visitAndReview(shop);
-  await center.openShop(shop, '/reviews');
-  await center.button('Reply').click();
-  await center.fill({ 'Your reply': 'Sorry about the wait' });
+  const { customer, review } = await typeReply({ center, stack });
 
   await customer.delete(`/reviews/${review.id}`);
 
   await expect(center.announced('The review by Latte fan was deleted')).toBeVisible();
   await expect(page.getByText('Sorry about the wait')).toBeVisible();
+});
+
+test('a review deleted while the owner is away from its reply says so', async ({
+  center,
+  stack,
+}) => {
+  const { customer, review } = await typeReply({ center, stack });
+  await center.goTo('Today');
+
+  await customer.delete(`/reviews/${review.id}`);
+  await center.goTo('Reviews');
+
+  await expect(center.announced('The review by Latte fan was deleted')).toBeVisible();
 });
 
 test('a reply goes on when a new review pushes its own off the page', async ({

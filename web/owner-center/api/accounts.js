@@ -2,7 +2,14 @@ import { useMutation } from '@tanstack/react-query';
 import { api } from '../../shared/api/client';
 import { useStore } from '../../shared/config/store';
 
-const SIGNED_OUT = { token: null, owner: null, lastShopId: null, printedPosters: {}, drafts: {} };
+const SIGNED_OUT = {
+  token: null,
+  owner: null,
+  lastShopId: null,
+  printedPosters: {},
+  drafts: {},
+  answeredReviews: [],
+};
 
 // An owner whose sign-in had expired gets their drafts back. Anyone else starts with nothing.
 function storeSignIn({ token, user }) {

@@ -10,17 +10,12 @@ import { useDeleteReply } from '../../api/reviews';
 import { isSuspended } from '../shop/CannotOfferNotice';
 import ReplyForm, { replyDraftKey } from './ReplyForm';
 
-export default function Reply({ shop, review, onOpen }) {
+export default function Reply({ shop, review, onType }) {
   const { t } = useTranslation();
   const hasDraft = useStore((state) => replyDraftKey(review) in state.drafts);
   const [isWriting, setIsWriting] = useState(false);
   const deleteReply = useDeleteReply(shop.id, review.id);
   const toggle = useRef(null);
-
-  function open() {
-    setIsWriting(true);
-    onOpen();
-  }
 
   function close() {
     setIsWriting(false);
@@ -56,7 +51,11 @@ export default function Reply({ shop, review, onOpen }) {
 
   return (
     <>
-      {isWriting ? <ReplyForm shop={shop} review={review} onPosted={close} /> : postedReply}
+      {isWriting ? (
+        <ReplyForm shop={shop} review={review} onType={onType} onPosted={close} />
+      ) : (
+        postedReply
+      )}
       <Group gap={4} wrap="nowrap">
         <Button
           ref={toggle}
@@ -64,7 +63,7 @@ export default function Reply({ shop, review, onOpen }) {
           size="sm"
           flex={1}
           aria-expanded={isWriting}
-          onClick={isWriting ? close : open}
+          onClick={() => setIsWriting(!isWriting)}
         >
           {toggleLabel()}
         </Button>

@@ -11,7 +11,7 @@ export function replyDraftKey(review) {
   return `reply/${review.id}`;
 }
 
-export default function ReplyForm({ shop, review, onPosted }) {
+export default function ReplyForm({ shop, review, onType, onPosted }) {
   const { t } = useTranslation();
   const form = useWebForm({
     schema: replySchema,
@@ -34,6 +34,7 @@ export default function ReplyForm({ shop, review, onPosted }) {
         minRows={3}
         maxRows={10}
         autoFocus
+        onInput={onType}
       />
     </Form>
   );

@@ -1,6 +1,6 @@
 import { Button, Paper, Stack, Text } from '@mantine/core';
 import { mdiMessageOffOutline } from '@mdi/js';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import Notice from '../../../shared/components/Notice';
 import { showToast } from '../../../shared/components/toasts';
@@ -15,23 +15,24 @@ const newestFirst = (first, second) => Date.parse(second.createdAt) - Date.parse
 // loaded. If a reply to it was being typed, its place in the list is kept.
 export default function ReviewList({ shop, reviews, hasNextPage }) {
   const drafts = useStore((state) => state.drafts);
-  const [openedById, setOpenedById] = useState({});
+  const answeredReviews = useStore((state) => state.answeredReviews) ?? [];
   useArrivalToast(reviews);
 
   const isListed = (review) => reviews.some(({ id }) => id === review.id);
   const isOnLaterPage = (review) => hasNextPage && review.createdAt <= reviews.at(-1).createdAt;
-  const kept = Object.values(openedById).filter(
-    (review) => !isListed(review) && replyDraftKey(review) in drafts,
-  );
+  const withDrafts = answeredReviews.filter((review) => replyDraftKey(review) in drafts);
+  const kept = withDrafts.filter((review) => review.shopId === shop.id && !isListed(review));
+
+  // Stored like the draft, since the review may be deleted while the owner is on another page.
+  function remember(review) {
+    const others = withDrafts.filter(({ id }) => id !== review.id);
+    useStore.setState({ answeredReviews: [...others, review] });
+  }
 
   return [...reviews, ...kept].sort(newestFirst).map((review) =>
     isListed(review) || isOnLaterPage(review) ? (
       <ReviewCard key={review.id} review={review}>
-        <Reply
-          shop={shop}
-          review={review}
-          onOpen={() => setOpenedById({ ...openedById, [review.id]: review })}
-        />
+        <Reply shop={shop} review={review} onType={() => remember(review)} />
       </ReviewCard>
     ) : (
       <DeletedReview key={review.id} review={review} draft={drafts[replyDraftKey(review)]} />

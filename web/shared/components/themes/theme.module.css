@@ -33,6 +33,12 @@
   & :is(input, select) {
     text-overflow: ellipsis;
   }
+
+  /* A locked field can still be read. */
+  & :disabled {
+    color: var(--hanip-quiet);
+    opacity: 1;
+  }
 }
 
 .inputSection {
