@@ -1,4 +1,5 @@
 export * from './categories.js';
+export * from './consents.js';
 export * from './geo.js';
 export * from './languages.js';
 export * from './limits.js';
@@ -6,6 +7,7 @@ export * from './links.js';
 export * from './offers.js';
 export * from './photos.js';
 export * from './ratings.js';
+export * from './retention.js';
 export * from './slots.js';
 export * from './text.js';
 export * from './time.js';

@@ -46,7 +46,6 @@ export const MAX_OFFER_QUANTITY = 1000;
 export const MAX_SLOTS = 70;
 
 export const OPERATOR_IDLE_MINUTES = 30;
-export const ACTIVITY_KEPT_YEARS = 2;
 export const MAX_REASON_LENGTH = 500;
 export const MAX_CONSOLE_SEARCH_LENGTH = 254;
 export const MAX_REGION_FILE_MEGABYTES = 50;

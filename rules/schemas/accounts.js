@@ -29,10 +29,22 @@ const newPassword = password.refine(
   'passwordTooShort',
 );
 
+const agreed = z.literal(true, 'required');
+const alertChoices = { notifyEnabled: z.boolean(), nightAlerts: z.boolean() };
+
 export const loginSchema = z.object({ email, password, role });
 export const emailStartSchema = z.object({ email, role });
 export const resetSchema = z.object({ email, code: codeField, password: newPassword, role });
-export const signUpSchema = resetSchema.extend({ displayName: nameField });
-export const profileSchema = z
-  .object({ displayName: nameField, notifyEnabled: z.boolean() })
-  .partial();
+export const signUpSchema = resetSchema.extend({
+  displayName: nameField,
+  ownerTerms: agreed.optional(),
+});
+export const ownerSignUpFormSchema = signUpSchema.extend({ ownerTerms: agreed });
+export const profileSchema = z.object({ displayName: nameField, ...alertChoices }).partial();
+export const agreementsSchema = z.object({
+  age: agreed,
+  terms: agreed,
+  locationTerms: agreed,
+  nameSharing: agreed,
+  ...alertChoices,
+});

@@ -10,6 +10,7 @@ import { CompanyModule } from './company/company.module.js';
 import { DatabaseModule } from './database/database.module.js';
 import { JobsModule } from './jobs/jobs.module.js';
 import { LiveModule } from './live/live.module.js';
+import { LocationModule } from './location/location.module.js';
 import { MailModule } from './mail/mail.module.js';
 import { MeModule } from './me/me.module.js';
 import { MediaModule } from './media/media.module.js';
@@ -40,6 +41,7 @@ import { VisitsModule } from './visits/visits.module.js';
     OffersModule,
     ShopsModule,
     BookmarksModule,
+    LocationModule,
     VisitsModule,
     ReviewsModule,
     AlertsModule,

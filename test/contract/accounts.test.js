@@ -6,7 +6,8 @@ import { bothServers } from './servers.js';
 
 function aUser(fields) {
   const basics = { id: anId, role: 'customer', displayName: expect.any(String), createdAt: aTime };
-  return { ...basics, email: null, phone: null, notifyEnabled: true, ...fields };
+  const consents = { notifyEnabled: true, nightAlerts: true, hasAgreed: true };
+  return { ...basics, email: null, phone: null, ...consents, ...fields };
 }
 
 function aSignIn(userFields) {
@@ -57,7 +58,7 @@ describe.each(bothServers())('the $name server', (server) => {
 
     const reply = await proveEmail('signup', { ...user, password: 'a long password' });
 
-    expectReply(reply, 201, aSignIn(user));
+    expectReply(reply, 201, aSignIn({ ...user, hasAgreed: false }));
   });
 
   test('refuses a second account for an email', async () => {
@@ -91,7 +92,7 @@ describe.each(bothServers())('the $name server', (server) => {
 
     const reply = await guest.post('/auth/phone/verify', { phone, code: await codeSentTo(phone) });
 
-    expectReply(reply, 200, aSignIn({ phone }));
+    expectReply(reply, 200, aSignIn({ phone, hasAgreed: false }));
   });
 
   test('refuses a code that it never sent', async () => {

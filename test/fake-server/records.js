@@ -33,6 +33,9 @@ export class Records {
       phone: null,
       password: randomUUID(),
       notifyEnabled: true,
+      nightAlerts: true,
+      hasAgreed: true,
+      locationUses: [],
       bookmarks: new Set(),
       reports: [],
       hiddenAuthors: new Set(),
@@ -50,6 +53,10 @@ export class Records {
     for (const [token, signIn] of this.signIns) {
       if (signIn.user === user) this.signIns.delete(token);
     }
+  }
+
+  addLocationUse(user, purpose) {
+    user.locationUses.unshift({ id: randomUUID(), purpose, usedAt: new Date() });
   }
 
   sendCode(address, purpose) {

@@ -4,8 +4,10 @@ import { activeOfferOf, ratingOf, reviewOf, visitsOf } from './queries.js';
 const photoUrl = (key) => `/media/${key}`;
 const thumbUrl = (key) => (key ? `/media/${key}/thumb` : null);
 
-export function userReply({ id, displayName, email, phone, notifyEnabled, createdAt }) {
-  return { id, role: 'customer', displayName, email, phone, notifyEnabled, createdAt };
+export function userReply(user) {
+  const { id, displayName, email, phone, notifyEnabled, nightAlerts, hasAgreed, createdAt } = user;
+  const consents = { notifyEnabled, nightAlerts, hasAgreed };
+  return { id, role: 'customer', displayName, email, phone, ...consents, createdAt };
 }
 
 function shopBasics(records, shop) {

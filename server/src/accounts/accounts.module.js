@@ -4,6 +4,7 @@ import { MailModule } from '../mail/mail.module.js';
 import { AccountsSweeper } from './accounts-sweeper.js';
 import { AuthController } from './auth.controller.js';
 import { CodesService } from './codes.service.js';
+import { ConsentsService } from './consents.service.js';
 import { EmailAuthService } from './email-auth.service.js';
 import { OneTimeCode } from './one-time-code.entity.js';
 import { PhoneAuthService } from './phone-auth.service.js';
@@ -19,6 +20,7 @@ import { UsersService } from './users.service.js';
   providers: [
     AccountsSweeper,
     CodesService,
+    ConsentsService,
     EmailAuthService,
     PhoneAuthService,
     SignInsService,

@@ -9,6 +9,7 @@ import { RateLimitsService } from '../common/rate-limits.service.js';
 import { lockUser } from '../database/locks.js';
 import { wrongPasswordLimits } from './account-limits.js';
 import { CodesService } from './codes.service.js';
+import { ConsentsService } from './consents.service.js';
 import { SignInsService } from './sign-ins.service.js';
 import { User } from './user.entity.js';
 import { UsersService } from './users.service.js';
@@ -28,13 +29,21 @@ function wrongPassword() {
 }
 
 @Injectable()
-@Dependencies(DataSource, UsersService, SignInsService, CodesService, RateLimitsService)
+@Dependencies(
+  DataSource,
+  UsersService,
+  SignInsService,
+  CodesService,
+  ConsentsService,
+  RateLimitsService,
+)
 export class EmailAuthService {
-  constructor(database, users, signIns, codes, rateLimits) {
+  constructor(database, users, signIns, codes, consents, rateLimits) {
     this.database = database;
     this.users = users;
     this.signIns = signIns;
     this.codes = codes;
+    this.consents = consents;
     this.rateLimits = rateLimits;
   }
 
@@ -51,6 +60,7 @@ export class EmailAuthService {
     const fields = { ...identity, email: form.email, displayName: form.displayName, passwordHash };
     return this.database.transaction(async (manager) => {
       const user = await this.users.create(manager, fields);
+      if (user.role === 'owner') await this.consents.record(manager, user.id, form);
       return this.signIns.create(manager, user);
     });
   }

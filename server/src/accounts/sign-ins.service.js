@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { DAY_MS, MINUTE_MS, OPERATOR_IDLE_MINUTES, timeAfter } from '@hanip/rules';
+import { DAY_MS, MINUTE_MS, OPERATOR_IDLE_MINUTES, SIGN_IN_DAYS, timeAfter } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Subject } from 'rxjs';
 import { DataSource, LessThan } from 'typeorm';
@@ -8,12 +8,10 @@ import { deleteReturning } from '../database/delete-returning.js';
 import { lockUser } from '../database/locks.js';
 import { poolOf } from '../database/pool.js';
 import { SignIn } from './sign-in.entity.js';
-import { presentUser } from './users.service.js';
-
-const SIGN_IN_LIFETIME_MS = 90 * DAY_MS;
+import { UsersService } from './users.service.js';
 
 function expiryFor({ role }) {
-  const lifetime = role === 'operator' ? OPERATOR_IDLE_MINUTES * MINUTE_MS : SIGN_IN_LIFETIME_MS;
+  const lifetime = role === 'operator' ? OPERATOR_IDLE_MINUTES * MINUTE_MS : SIGN_IN_DAYS * DAY_MS;
   return timeAfter(new Date(), lifetime);
 }
 
@@ -22,13 +20,14 @@ function hashToken(token) {
 }
 
 @Injectable()
-@Dependencies(DataSource)
+@Dependencies(DataSource, UsersService)
 export class SignInsService {
   // Emits the id of each sign-in that ends.
   ended = new Subject();
 
-  constructor(database) {
+  constructor(database, users) {
     this.database = database;
+    this.users = users;
   }
 
   async create(manager, user) {
@@ -38,7 +37,7 @@ export class SignInsService {
       tokenHash: hashToken(token),
       expiresAt: expiryFor(user),
     });
-    return { token, user: presentUser(user) };
+    return { token, user: await this.users.present(manager, user) };
   }
 
   // Every call starts with this, so it is a prepared statement, which TypeORM can't make.

@@ -22,6 +22,7 @@ export const User = new EntitySchema({
     passwordHash: { type: 'text', nullable: true },
     displayName: { type: 'text' },
     notifyEnabled: { type: 'boolean', default: true },
+    nightAlerts: { type: 'boolean', default: true },
     createdAt: { type: 'timestamptz', createDate: true },
   },
   uniques: [{ columns: ['role', 'address'] }],

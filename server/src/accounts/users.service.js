@@ -2,18 +2,28 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { getRepositoryToken } from '@nestjs/typeorm';
 import { DataSource, Not } from 'typeorm';
 import { AppError, unauthorized } from '../common/errors.js';
+import { RateLimitsService } from '../common/rate-limits.service.js';
 import { isUniqueViolation } from '../database/database-errors.js';
 import { lockUser } from '../database/locks.js';
+import { ConsentsService } from './consents.service.js';
 import { SignUpBlocksService } from './sign-up-blocks.service.js';
 import { User } from './user.entity.js';
 
 @Injectable()
-@Dependencies(DataSource, getRepositoryToken(User), SignUpBlocksService)
+@Dependencies(
+  DataSource,
+  getRepositoryToken(User),
+  SignUpBlocksService,
+  ConsentsService,
+  RateLimitsService,
+)
 export class UsersService {
-  constructor(database, users, signUpBlocks) {
+  constructor(database, users, signUpBlocks, consents, rateLimits) {
     this.database = database;
     this.users = users;
     this.signUpBlocks = signUpBlocks;
+    this.consents = consents;
+    this.rateLimits = rateLimits;
   }
 
   // An identity is a role with a normalised email or a phone number. It names one account.
@@ -40,7 +50,7 @@ export class UsersService {
     return user;
   }
 
-  // The account's bookmarks, push tokens, reports and sent alerts are deleted by cascade.
+  // Bookmarks, push tokens, reports, sent alerts, consents and location uses go by cascade.
   async remove(manager, id) {
     await manager.delete(User, id);
   }
@@ -48,17 +58,32 @@ export class UsersService {
   async findProfile(id) {
     const user = await this.users.findOneBy({ id });
     if (!user) throw unauthorized();
-    return presentUser(user);
+    return this.present(this.database.manager, user);
   }
 
-  updateProfile(id, changes) {
+  // Takes what profileSchema or agreementsSchema gives.
+  async updateProfile(id, form) {
+    await this.rateLimits.consume({ profileChangesPerAccount: id });
     return this.database.transaction(async (manager) => {
       const user = await lockUser(manager, id);
-      return presentUser(await manager.save(User, { ...user, ...changes }));
+      await this.consents.record(manager, id, form);
+      return this.present(manager, await manager.save(User, { ...user, ...form }));
     });
   }
-}
 
-export function presentUser({ id, role, displayName, email, phone, notifyEnabled, createdAt }) {
-  return { id, role, displayName, email, phone, notifyEnabled, createdAt };
+  async present(manager, user) {
+    const { id, role, displayName, email, phone, notifyEnabled, nightAlerts, createdAt } = user;
+    const hasAgreed = await this.consents.hasAgreed(manager, user);
+    return {
+      id,
+      role,
+      displayName,
+      email,
+      phone,
+      notifyEnabled,
+      nightAlerts,
+      hasAgreed,
+      createdAt,
+    };
+  }
 }

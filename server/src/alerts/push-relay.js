@@ -2,9 +2,16 @@ import { ALERT_CHANNEL_ID, SECOND_MS, secondsUntil } from '@hanip/rules';
 import { Dependencies, HttpStatus, Injectable, Logger } from '@nestjs/common';
 import { SETTINGS } from '../settings/settings.module.js';
 
+// Korean law wants advertising to start with (광고), and to name its sender and the way to stop it.
 const TEXTS = {
-  en: (shop, item) => ({ title: 'Hanip', message: `${shop} is offering ${item} now` }),
-  ko: (shop, item) => ({ title: '한입', message: `${shop}에서 지금 ${item} 서비스 중이에요` }),
+  en: (shop, item) => ({
+    title: '(광고) Hanip ad · Turn off in Settings',
+    message: `${shop} is offering ${item} now`,
+  }),
+  ko: (shop, item) => ({
+    title: '(광고) 한입 · 수신거부: 설정 > 북마크 알림',
+    message: `${shop}에서 지금 ${item} 서비스 중이에요`,
+  }),
 };
 
 const MAX_ALERTS_PER_POST = 100;

@@ -1,11 +1,12 @@
-import { ALERT_COOLDOWN_MS, MAX_OFFER_MS, timeAfter } from '@hanip/rules';
+import { ALERT_COOLDOWN_MS, isNightInSeoul, MAX_OFFER_MS, timeAfter } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { JobRunner } from '../jobs/job-runner.js';
 import { QUEUES } from '../jobs/queues.js';
 import { OFFERING_NOW } from '../offers/offer.entity.js';
 
-// Chooses and records in one statement. $1 is the offer, $2 the bookmarks, and $3 6 hours ago.
+// Chooses and records in one statement. $1 is the offer, $2 the bookmarks, $3 6 hours ago, and $4
+// whether it is night.
 // Two workers on one offer collide on the unique key, so only one of them gets each phone.
 // FOR SHARE makes the offer's end wait for this record, so the shop's next offer sees it.
 // Earlier alerts are counted, since for NOT EXISTS the planner may read all of them for each batch.
@@ -21,6 +22,7 @@ const RECORD_SQL = `
     JOIN push_tokens ON push_tokens.user_id = users.id
     JOIN sign_ins ON sign_ins.id = push_tokens.sign_in_id
     WHERE bookmarks.id = ANY($2) AND users.notify_enabled AND sign_ins.expires_at > now()
+      AND (users.night_alerts OR NOT $4)
   ),
   recorded AS (
     INSERT INTO sent_alerts (user_id, shop_id, session_id, token_hash)
@@ -54,7 +56,12 @@ export class SentAlertsService {
   // Records an alert as sent for each of these followers' phones that is due one, and gives those.
   record(offer, bookmarkIds) {
     const cooldownStart = timeAfter(new Date(), -ALERT_COOLDOWN_MS);
-    return this.database.query(RECORD_SQL, [offer.id, bookmarkIds, cooldownStart]);
+    return this.database.query(RECORD_SQL, [
+      offer.id,
+      bookmarkIds,
+      cooldownStart,
+      isNightInSeoul(),
+    ]);
   }
 
   // Forgets alerts that surely weren't delivered, so that they can be sent again.

@@ -30,6 +30,8 @@ export class RateLimitsService {
       wrongCodesPerAccount: this.createLimiter(100, 15 * MINUTE_MS),
       wrongGuessesPerIp: this.createLimiter(200, 15 * MINUTE_MS),
       uploadsPerAccount: this.createLimiter(60, HOUR_MS),
+      profileChangesPerAccount: this.createLimiter(60, MINUTE_MS),
+      locationUsesPerAccount: this.createLimiter(60, MINUTE_MS),
       verificationsPerAccount: this.createLimiter(120, MINUTE_MS),
     };
   }

@@ -13,6 +13,8 @@ export const QUEUES = {
   expireVisits: { name: 'expire-visits', ...EVERY_MINUTE },
   sweepAccounts: { name: 'sweep-accounts', ...EVERY_MINUTE },
   sweepPhotos: { name: 'sweep-photos', ...EVERY_MINUTE },
+  sweepPositions: { name: 'sweep-positions', ...EVERY_MINUTE },
+  sweepLocationUses: { name: 'sweep-location-uses', ...EVERY_MINUTE },
   sweepAlerts: { name: 'sweep-alerts', ...EVERY_MINUTE },
   sweepActivity: { name: 'sweep-activity', ...EVERY_MINUTE },
 };

@@ -1,5 +1,15 @@
-import { profileSchema } from '@hanip/rules';
-import { Bind, Body, Controller, Delete, Dependencies, Get, HttpCode, Patch } from '@nestjs/common';
+import { agreementsSchema, profileSchema } from '@hanip/rules';
+import {
+  Bind,
+  Body,
+  Controller,
+  Delete,
+  Dependencies,
+  Get,
+  HttpCode,
+  Patch,
+  Post,
+} from '@nestjs/common';
 import { UsersService } from '../accounts/users.service.js';
 import { Allow } from '../common/access.js';
 import { CurrentUserId } from '../common/parameters.js';
@@ -24,6 +34,14 @@ export class MeController {
   @Bind(CurrentUserId(), Body({ schema: profileSchema }))
   update(userId, changes) {
     return this.users.updateProfile(userId, changes);
+  }
+
+  @Post('agreements')
+  @Allow('customer')
+  @HttpCode(200)
+  @Bind(CurrentUserId(), Body({ schema: agreementsSchema }))
+  agree(userId, choices) {
+    return this.users.updateProfile(userId, choices);
   }
 
   @Delete()

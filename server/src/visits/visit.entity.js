@@ -19,6 +19,7 @@ export const Visit = new EntitySchema({
     redeemedAt: { type: 'timestamptz', nullable: true },
     redeemedBy: { type: 'text', nullable: true },
     reviewRemoved: { type: 'boolean', default: false },
+    // Where the customer stood, until PositionSweeper blanks it.
     lat: { type: 'double precision', nullable: true, select: false },
     lng: { type: 'double precision', nullable: true, select: false },
   },
@@ -32,6 +33,7 @@ export const Visit = new EntitySchema({
   indices: [
     { name: 'visits_by_user', columns: ['userId', 'verifiedAt', 'id'] },
     { name: 'visits_open', columns: ['shopId'], where: `status = 'verified'` },
+    { name: 'visits_with_position', columns: ['verifiedAt'], where: 'lat IS NOT NULL' },
     // (userId, shopId, verifiedAt) INCLUDE (status, priceKrw)
     { name: 'visits_by_user_and_shop', synchronize: false },
     // (shopId, verifiedAt, id) INCLUDE (status, priceKrw, visitNumber)

@@ -21,6 +21,8 @@ test('a mailed code creates a customer', async () => {
     email,
     phone: null,
     notifyEnabled: true,
+    nightAlerts: true,
+    hasAgreed: false,
     createdAt: expect.stringMatching(/^\d{4}-\d\d-\d\dT[\d:.]+Z$/),
   });
 });

@@ -19,7 +19,7 @@ test("an iPhone's alert names the app, and lapses with the offer", async () => {
   expect(alert).toEqual({
     notif_id: expect.any(String),
     tokens: [pushToken],
-    title: 'Hanip',
+    title: '(광고) Hanip ad · Turn off in Settings',
     message: 'Morning Loaf is offering Scone now',
     data: { body: { shopId: shop.id } },
     platform: 1,
@@ -38,7 +38,7 @@ test("an Android phone's alert has no topic, which would broadcast it", async ()
   expect(alert).toEqual({
     notif_id: expect.any(String),
     tokens: [pushToken],
-    title: 'Hanip',
+    title: '(광고) Hanip ad · Turn off in Settings',
     message: 'Morning Loaf is offering Scone now',
     data: { body: { shopId: shop.id } },
     platform: 2,
@@ -54,7 +54,7 @@ test('a phone that registered in Korean is alerted in Korean', async () => {
   const { alert } = await alertFor({ language: 'ko-KR' });
 
   expect(alert).toMatchObject({
-    title: '한입',
+    title: '(광고) 한입 · 수신거부: 설정 > 북마크 알림',
     message: 'Morning Loaf에서 지금 Scone 서비스 중이에요',
   });
 });

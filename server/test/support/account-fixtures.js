@@ -1,4 +1,5 @@
 import { createHash, randomBytes, randomInt, randomUUID } from 'node:crypto';
+import { CONSENT_VERSIONS, REQUIRED_CONSENTS } from '@hanip/rules';
 import { hashSync } from '@node-rs/argon2';
 import { Client } from './client.js';
 import { Customer } from './customer.js';
@@ -7,6 +8,15 @@ import { inParallel } from './parallel.js';
 // Hashing is slow by design, so the accounts of one run share a password.
 const password = randomUUID();
 const passwordHash = hashSync(password);
+
+export const AGREEING_TO_ALL = {
+  age: true,
+  terms: true,
+  locationTerms: true,
+  nameSharing: true,
+  notifyEnabled: true,
+  nightAlerts: true,
+};
 
 export function unusedEmail() {
   return `${randomBytes(6).toString('hex')}@example.com`;
@@ -17,6 +27,7 @@ export function unusedPhone() {
 }
 
 // Accounts are inserted directly, so that setting a test up spends none of the rate limits.
+// Each has agreed to all that its role requires.
 export function accountFixtures({ database, server }) {
   async function insertSignIn(userId) {
     const token = randomBytes(32).toString('base64url');
@@ -33,6 +44,12 @@ export function accountFixtures({ database, server }) {
       `INSERT INTO users (role, address, email, password_hash, display_name)
        VALUES ($1, $2, $2, $3, $4) RETURNING id`,
       [role, email, passwordHash, displayName],
+    );
+    const kinds = REQUIRED_CONSENTS[role] ?? [];
+    await database.query(
+      `INSERT INTO consents (user_id, kind, version, agreed)
+       SELECT $1, unnest($2::text[]), unnest($3::text[]), true`,
+      [id, kinds, kinds.map((kind) => CONSENT_VERSIONS[kind])],
     );
     return { id, role, email, password, displayName, token: await insertSignIn(id) };
   }

@@ -22,6 +22,10 @@ export class Ageing {
     return this.moveBack('sign_ins', ['expires_at'], milliseconds, ['user_id', account.id]);
   }
 
+  locationUsesOf(account, milliseconds) {
+    return this.moveBack('location_uses', ['used_at'], milliseconds, ['user_id', account.id]);
+  }
+
   photo(key, milliseconds) {
     return this.moveBack('photos', ['created_at'], milliseconds, ['key', key]);
   }

@@ -1,4 +1,5 @@
 import {
+  agreementsSchema,
   emailStartSchema,
   loginSchema,
   phoneStartSchema,
@@ -9,6 +10,7 @@ import {
   signUpSchema,
 } from '@hanip/rules';
 import { Router } from 'express';
+import { pageOf } from '../queries.js';
 import { parse, refuse, unauthorized } from '../refusals.js';
 import { userReply } from '../replies.js';
 
@@ -19,6 +21,7 @@ function mailboxOf(email) {
 export function signInRoutes(records) {
   const router = Router();
   const userWithEmail = (email) => records.users.find((user) => user.email === email);
+  const addNewcomer = (fields) => records.addUser({ ...fields, hasAgreed: false });
   const signIn = (user) => ({ token: records.signIn(user), user: userReply(user) });
 
   function spendCode(address, purpose, code) {
@@ -52,7 +55,7 @@ export function signInRoutes(records) {
     spendCode(email, 'signup', code);
     const isTaken = records.users.some((user) => mailboxOf(user.email) === mailboxOf(email));
     if (isTaken) refuse(409, 'ACCOUNT_EXISTS');
-    response.status(201).json(signIn(records.addUser({ email, password, displayName })));
+    response.status(201).json(signIn(addNewcomer({ email, password, displayName })));
   });
 
   router.post('/auth/reset/verify', (request, response) => {
@@ -68,7 +71,7 @@ export function signInRoutes(records) {
     const { phone, code } = parse(phoneVerifySchema, request.body);
     spendCode(phone, 'phone', code);
     const knownUser = records.users.find((user) => user.phone === phone);
-    response.json(signIn(knownUser ?? records.addUser({ phone, email: null })));
+    response.json(signIn(knownUser ?? addNewcomer({ phone, email: null })));
   });
 
   return router;
@@ -98,11 +101,25 @@ export function accountRoutes(records) {
     response.json(userReply(Object.assign(user, parse(profileSchema, body))));
   });
 
+  router.post('/me/agreements', ({ user, body }, response) => {
+    const { notifyEnabled, nightAlerts } = parse(agreementsSchema, body);
+    response.json(userReply(Object.assign(user, { notifyEnabled, nightAlerts, hasAgreed: true })));
+  });
+
   router.delete('/me', ({ user }, response) => {
     records.endSignInsOf(user);
     records.users = records.users.filter((other) => other !== user);
     records.reviews = records.reviews.filter((review) => review.visit.user !== user);
     response.sendStatus(204);
+  });
+
+  router.post('/location-uses', ({ user }, response) => {
+    records.addLocationUse(user, 'nearby');
+    response.sendStatus(204);
+  });
+
+  router.get('/location-uses', ({ user, query }, response) => {
+    response.json(pageOf(user.locationUses, query.cursor));
   });
 
   router.put('/push-token', ({ token, body }, response) => {

@@ -11,6 +11,7 @@ export function visitRoutes(records) {
 
   router.post('/visits', ({ user, body }, response) => {
     const attempt = parse(verificationSchema, body);
+    records.addLocationUse(user, 'verification');
     const shop = findById(records.shops, attempt.shopId);
     const { offer } = shop;
     const lastVisit = visitsOf(records, user).find((visit) => visit.shop === shop);

@@ -38,7 +38,8 @@ export function accountCalls({ guest, inbox, signedInCustomer }) {
     'POST /auth/phone/verify': () => withCode('phone', { phone: unusedPhone() }),
     'POST /auth/logout': () => signedIn(),
     'GET /me': () => signedIn(),
-    'PATCH /me': () => signedIn({ body: { displayName: 'Regular', notifyEnabled: false } }),
+    'PATCH /me': () =>
+      signedIn({ body: { displayName: 'Regular', notifyEnabled: false, nightAlerts: false } }),
     'POST /media': async () => signedIn(multipart([filePart(await jpeg())])),
     'GET /media/:key': ofPhoto,
     'GET /media/:key/thumb': ofPhoto,

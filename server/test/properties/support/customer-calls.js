@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_CENTRE } from '@hanip/rules';
+import { AGREEING_TO_ALL } from '../../support/account-fixtures.js';
 import { bboxAround } from '../../support/places.js';
 
 export const LATER_PAGE = { query: { cursor: `${Date.now()}_${randomUUID()}` } };
@@ -20,6 +21,9 @@ export function customerCalls({ offeringShop, signedInCustomer }) {
 
   return {
     'DELETE /me': plain(),
+    'POST /me/agreements': plain({ body: AGREEING_TO_ALL }),
+    'POST /location-uses': plain(),
+    'GET /location-uses': plain(LATER_PAGE),
     'PUT /push-token': plain({ body: { token: 'a-phone', platform: 'ios' } }),
     'GET /regions/check': plain({ query: DEFAULT_CENTRE }),
     'GET /shops': plain({
