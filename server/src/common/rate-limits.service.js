@@ -29,7 +29,9 @@ export class RateLimitsService {
       wrongCodesPerAccountAndIp: this.createLimiter(10, 15 * MINUTE_MS),
       wrongCodesPerAccount: this.createLimiter(100, 15 * MINUTE_MS),
       wrongGuessesPerIp: this.createLimiter(200, 15 * MINUTE_MS),
-      uploadsPerAccount: this.createLimiter(60, HOUR_MS),
+      uploadsPerCustomer: this.createLimiter(60, HOUR_MS),
+      // Enough for a shop's photos and its whole menu.
+      uploadsPerOwner: this.createLimiter(300, HOUR_MS),
       profileChangesPerAccount: this.createLimiter(60, MINUTE_MS),
       locationUsesPerAccount: this.createLimiter(60, MINUTE_MS),
       verificationsPerAccount: this.createLimiter(120, MINUTE_MS),

@@ -16,8 +16,8 @@ class CountUpload {
   }
 
   async intercept(context, next) {
-    const { userId } = context.switchToHttp().getRequest().signIn;
-    const limit = { uploadsPerAccount: userId };
+    const { userId, role } = context.switchToHttp().getRequest().signIn;
+    const limit = role === 'owner' ? { uploadsPerOwner: userId } : { uploadsPerCustomer: userId };
     await this.rateLimits.consume(limit);
     return next.handle().pipe(
       catchError(async (error) => {
