@@ -191,7 +191,7 @@ test('Today names the next quiet hours with their date, in Seoul time', async ({
   await center.openShop(shop);
 
   await expect(center.link('Weekly quiet hours')).toContainText(
-    new RegExp(`Next: ${WEEKDAYS[soon]},.+\\s${dayOfMonth} 3:00.PM – 5:00.PM`),
+    new RegExp(`Next: ${WEEKDAYS[soon]},.+\\s${dayOfMonth}, 3:00.PM – 5:00.PM`),
   );
 });
 

@@ -2,7 +2,6 @@ import { useTickingNow } from '@hanip/client';
 import { isOfferActive, isSoldOut, rewardExpiresAt, SECOND_MS } from '@hanip/rules';
 import { Stack, VisuallyHidden } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
-import Columns from '../../shared/components/Columns';
 import PageTitle from '../../shared/components/PageTitle';
 import { useArrivals } from '../api/visits';
 import useCurrentShop from '../components/frame/useCurrentShop';
@@ -13,6 +12,7 @@ import LiveOffer from '../components/today/LiveOffer';
 import OfferChoices from '../components/today/OfferChoices';
 import QuietHoursLink from '../components/today/QuietHoursLink';
 import SoldOut from '../components/today/SoldOut';
+import classes from './TodayView.module.css';
 
 export default function TodayView() {
   const { t } = useTranslation();
@@ -26,7 +26,11 @@ export default function TodayView() {
   // The customer who takes the last item ends the offer, and their code must stay on top.
   const hasRecentArrival = arrivalsQuery.data?.some((visit) => rewardExpiresAt(visit) > now);
   const areArrivalsFirst = isOffering || hasRecentArrival;
-  const arrivals = !isSettingUp(shop) && <Arrivals shop={shop} query={arrivalsQuery} now={now} />;
+  const arrivals = !isSettingUp(shop) && (
+    <div className={classes.arrivals}>
+      <Arrivals shop={shop} query={arrivalsQuery} now={now} />
+    </div>
+  );
 
   return (
     <Stack gap="sm">
@@ -34,7 +38,7 @@ export default function TodayView() {
         <PageTitle>{t('today.title')}</PageTitle>
       </VisuallyHidden>
       <CannotOfferNotice shop={shop} />
-      <Columns>
+      <div className={classes.cards}>
         {isSettingUp(shop) && <Checklist shop={shop} />}
         {isOffering && <LiveOffer key={shop.session.id} offer={shop.session} />}
         {isSoldOut(shop.lastSession, now) && <SoldOut offer={shop.lastSession} />}
@@ -42,7 +46,7 @@ export default function TodayView() {
         {canStart && <OfferChoices shop={shop} />}
         {isOffering && shop.next && <QuietHoursLink shop={shop} />}
         {!areArrivalsFirst && arrivals}
-      </Columns>
+      </div>
     </Stack>
   );
 }

@@ -45,7 +45,7 @@ export function ownerCalls({ offeringShop, signedInCustomer }) {
       await shop.endOffer();
       return { body: { menuItemId: shop.menuItem.id, endsAt, quantity: 10 } };
     }),
-    'PATCH /owner/shops/:id/session': atShop(() => ({ body: { endsAt } })),
+    'PATCH /owner/shops/:id/session': atShop(() => ({ body: { endsAt, quantity: 500 } })),
     'DELETE /owner/shops/:id/session': atShop(),
     'GET /owner/shops/:id/schedule': atShop(),
     'PUT /owner/shops/:id/schedule': atShop(({ menuItem }) => {
