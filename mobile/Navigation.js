@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import TabBar from './components/layout/TabBar';
+import useRequestedShop from './components/shop/useRequestedShop';
 import { navigationTheme } from './components/themes';
 import useLiveEvents from './config/useLiveEvents';
 import useAlerts from './components/alerts/useAlerts';
@@ -49,9 +50,15 @@ function LiveUpdates() {
   return null;
 }
 
+function RequestedShop({ canOpen }) {
+  useRequestedShop({ canOpen });
+  return null;
+}
+
 export default function Navigation({ onReady }) {
   const stage = useSelector(selectStage);
   const [canNavigate, setCanNavigate] = useState(false);
+  const isReady = stage === 'ready' && canNavigate;
 
   function handleReady() {
     setCanNavigate(true);
@@ -90,7 +97,8 @@ export default function Navigation({ onReady }) {
             </>
           )}
         </Stack.Navigator>
-        {stage === 'ready' && canNavigate && <LiveUpdates />}
+        {isReady && <LiveUpdates />}
+        <RequestedShop canOpen={isReady} />
       </NavigationContainer>
     </PositionProvider>
   );

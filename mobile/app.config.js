@@ -13,5 +13,19 @@ function checkApiUrl(text) {
 
 module.exports = () => {
   checkApiUrl(process.env.EXPO_PUBLIC_API_URL);
-  return describeApp({ id: 'app.hanip', assets: './assets' });
+  const app = describeApp({ id: 'app.hanip', assets: './assets' });
+
+  // The app opens shops' links, once the server's /.well-known/ files have vouched for it.
+  const { hostname } = new URL(process.env.EXPO_PUBLIC_API_URL);
+  const shopLinks = {
+    action: 'VIEW',
+    autoVerify: true,
+    category: ['BROWSABLE', 'DEFAULT'],
+    data: [{ scheme: 'https', host: hostname, pathPrefix: '/s/' }],
+  };
+  return {
+    ...app,
+    ios: { ...app.ios, associatedDomains: [`applinks:${hostname}`] },
+    android: { ...app.android, intentFilters: [shopLinks] },
+  };
 };

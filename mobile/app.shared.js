@@ -25,6 +25,7 @@ function describeApp({ id, assets }) {
   return {
     name: 'Hanip',
     slug: 'hanip',
+    scheme: 'hanip',
     version,
     platforms: ['ios', 'android'],
     orientation: 'portrait',

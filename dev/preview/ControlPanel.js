@@ -1,13 +1,19 @@
 import { useEffect } from 'react';
 import { setControl, shopWhereIStand, useControls } from '../stand-ins/controls';
 import AlertControls from './AlertControls';
+import LinkControls from './LinkControls';
 import { loadSetup } from './setup';
 
 const REFRESH_SHOPS_MS = 3000;
 
 const DISTANCES = { inside: 'At the shop', far: '500 m away' };
 const SIGNALS = { good: 'Good', weak: 'Weak', none: 'None' };
-const CODES = { own: 'The shop where I stand', none: 'No code', foreign: 'Not a Hanip code' };
+const CODES = {
+  own: 'The shop where I stand',
+  window: 'Its window poster',
+  none: 'No code',
+  foreign: 'Not a Hanip code',
+};
 const NETWORKS = { online: 'Online', offline: 'Offline' };
 const ANSWERS = { granted: 'Allowed', denied: 'Denied' };
 const CAMERA_ANSWERS = { undetermined: 'Not asked yet', ...ANSWERS };
@@ -63,6 +69,7 @@ export default function ControlPanel({ customer }) {
       </fieldset>
 
       <AlertControls />
+      <LinkControls />
     </div>
   );
 }

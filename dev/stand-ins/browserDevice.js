@@ -1,6 +1,7 @@
 import { camera, Scanner } from './camera';
 import { choose, confirm } from './confirm';
 import { watchControls } from './controls';
+import { links } from './links';
 import { location } from './location';
 import { Map } from './map/Map';
 import { Marker } from './map/Marker';
@@ -18,17 +19,6 @@ const tokenStore = {
   clear: async () => localStorage.removeItem(TOKEN_KEY),
   readEnded: async () => JSON.parse(localStorage.getItem(ENDED_KEY)) ?? [],
   writeEnded: async (tokens) => localStorage.setItem(ENDED_KEY, JSON.stringify(tokens)),
-};
-
-async function openSettings() {
-  window.alert('A phone would open its settings. Here, the controls set the permissions.');
-}
-
-const links = {
-  openSettings,
-  openLocationSettings: openSettings,
-  findMapApps: async () => ['naver', 'kakao', 'apple'],
-  openDirections: async ({ name }) => window.alert(`A phone would open that maps app at ${name}.`),
 };
 
 // The same parts as mobile/device/index.js, for a browser.

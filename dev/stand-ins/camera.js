@@ -1,3 +1,4 @@
+import { shopLink } from '@hanip/rules';
 import QRCode from 'qrcode';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -45,6 +46,7 @@ function permission() {
 
 function codeInView(controls) {
   if (controls.code === 'own') return shopWhereIStand(controls)?.qrPayload;
+  if (controls.code === 'window') return shopLink(controls.siteUrl, controls.shopId);
   if (controls.code === 'foreign') return 'WIFI:T:nopass;S:Guests;;';
   return controls.shops.find((shop) => shop.id === controls.code)?.qrPayload;
 }

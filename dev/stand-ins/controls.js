@@ -3,6 +3,7 @@ import { useSyncExternalStore } from 'react';
 // What the preview's controls are set to. They and the app are separate pages of one site, so
 // they meet in localStorage.
 const DEFAULTS = {
+  siteUrl: null,
   shops: [],
   shopId: null,
   distance: 'inside',
@@ -15,6 +16,7 @@ const DEFAULTS = {
   sentAlert: null,
   shownAlert: null,
   tappedAlert: null,
+  tappedLink: null,
 };
 
 const listeners = new Set();
@@ -50,6 +52,18 @@ export function watchControls(select, handler) {
   const stop = subscribe(check);
   check();
   return stop;
+}
+
+// For a control that stands for an event: hands over each value once, and clears it.
+export function takeEach(name, handler) {
+  return watchControls(
+    (current) => current[name],
+    (value) => {
+      if (!value) return;
+      setControl(name, null);
+      handler(value);
+    },
+  );
 }
 
 export function shopWhereIStand({ shops, shopId }) {

@@ -1,4 +1,4 @@
-import { getControls, setControl, watchControls } from './controls';
+import { getControls, setControl, takeEach } from './controls';
 import { createFakePush } from './fakePush';
 import { network } from './network';
 
@@ -15,15 +15,4 @@ export function connectPush(devServices) {
     register: async () => (getControls().notifications === 'denied' ? null : service.register()),
     dismissAll: async () => setControl('shownAlert', null),
   };
-}
-
-function takeEach(name, handler) {
-  watchControls(
-    (controls) => controls[name],
-    (alert) => {
-      if (!alert) return;
-      setControl(name, null);
-      handler(alert);
-    },
-  );
 }

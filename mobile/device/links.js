@@ -1,6 +1,14 @@
 import { applicationId } from 'expo-application';
-import { canOpenURL, openSettings, openURL, sendIntent } from 'expo-linking';
-import { Platform } from 'react-native';
+import {
+  addEventListener,
+  canOpenURL,
+  clearInitialURL,
+  getLinkingURL,
+  openSettings,
+  openURL,
+  sendIntent,
+} from 'expo-linking';
+import { Platform, Share } from 'react-native';
 
 // Google Maps has no walking routes in Korea, so most people use one of these. The native build
 // must declare each scheme, or the phone reports its app as missing.
@@ -39,4 +47,21 @@ export const links = {
   },
 
   openDirections: (place, app) => openURL(DIRECTIONS_URLS[app](place)),
+
+  // A link goes inside the message, since Android's sheet ignores a separate `url`.
+  share: (message) => Share.share({ message }),
+
+  onOpen(handler) {
+    function open({ url }) {
+      // The library keeps the link, and would give it to the next subscriber too.
+      clearInitialURL();
+      handler(url);
+    }
+
+    const subscription = addEventListener('url', open);
+    // A link that started the app came before any listener.
+    const url = getLinkingURL();
+    if (url) open({ url });
+    return () => subscription.remove();
+  },
 };

@@ -7,6 +7,7 @@ import IconButton from '../components/IconButton';
 import DarkScreen from '../components/layout/DarkScreen';
 import Header from '../components/layout/Header';
 import { colors } from '../components/themes';
+import { showToast } from '../components/Toasts';
 import useLinks from '../components/useLinks';
 import CooldownPanel from '../components/verify/CooldownPanel';
 import ProblemPanel from '../components/verify/ProblemPanel';
@@ -34,9 +35,19 @@ export default function VerifyVisitView({ navigation, route }) {
     });
   }
 
+  // With no shop under the scanner to go back to, popTo puts one in the scanner's place.
+  function showPostersShop(posterShopId) {
+    navigation.popTo('ShopDetail', { shopId: posterShopId });
+    showToast(t('verify.windowPoster'));
+  }
+
   const showReward = (visitId) => replaceWith('Reward', { visitId });
   const otherShops = () => navigation.popTo('Tabs', { screen: 'Map' });
-  const verification = useVerification({ shopId, onVerified: showReward });
+  const verification = useVerification({
+    shopId,
+    onVerified: showReward,
+    onWindowPoster: showPostersShop,
+  });
   const { canScan, problem, progress, scanAgain, tryAgain } = verification;
   const Panel = problem?.kind === 'COOLDOWN' ? CooldownPanel : ProblemPanel;
 

@@ -1,7 +1,15 @@
 import { links } from '@hanip/mobile/device/links';
-import { Linking, Platform } from 'react-native';
+import { Linking, Platform, Share } from 'react-native';
 
 jest.mock('expo-application', () => ({ applicationId: 'kr.hanip' }));
+
+// The link that the library's native side is keeping.
+let mockKeptLink = null;
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  getLinkingURL: () => mockKeptLink,
+  clearInitialURL: () => (mockKeptLink = null),
+}));
 
 const PLACE = { name: 'Moon', lat: 37.5, lng: 126.9 };
 
@@ -65,4 +73,32 @@ test('on iOS, which has no link to that switch, leads to the settings', async ()
   await links.openLocationSettings();
 
   expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+test("hands a message to the phone's share sheet", async () => {
+  jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
+
+  await links.share('Moon on Hanip');
+
+  expect(Share.share).toHaveBeenCalledWith({ message: 'Moon on Hanip' });
+});
+
+test('gives the link that started the app to the first subscriber only', () => {
+  const handler = jest.fn();
+  mockKeptLink = 'hanip://s/1';
+
+  links.onOpen(handler);
+  links.onOpen(handler);
+
+  expect(handler.mock.calls).toEqual([['hanip://s/1']]);
+});
+
+test('gives a link that is opened while the app runs', () => {
+  const handler = jest.fn();
+  links.onOpen(handler);
+  const [, listener] = Linking.addEventListener.mock.lastCall;
+
+  listener({ url: 'hanip://s/2' });
+
+  expect(handler.mock.calls).toEqual([['hanip://s/2']]);
 });

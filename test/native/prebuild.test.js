@@ -4,6 +4,7 @@ import { cp, mkdtemp, readFile, rm, symlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
+import { APP_SCHEME } from '@hanip/rules';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 const ROOT = path.resolve(import.meta.dirname, '../..');
@@ -49,6 +50,18 @@ describe('the iOS project', () => {
     );
   });
 
+  test("opens the server's links", async () => {
+    expect(await generated('ios/Hanip/Hanip.entitlements')).toContain(
+      '<key>com.apple.developer.associated-domains</key><array><string>applinks:api.example.com</string>',
+    );
+  });
+
+  test("opens the app's scheme", async () => {
+    expect(await generated(INFO_PLIST)).toContain(
+      `<key>CFBundleURLSchemes</key><array><string>${APP_SCHEME}</string>`,
+    );
+  });
+
   test('gives a reason for motion data', async () => {
     expect(await generated(INFO_PLIST)).toContain(
       '<key>NSMotionUsageDescription</key><string>Hanip ',
@@ -77,6 +90,21 @@ describe('the Android project', () => {
     expect(queries).toContain(
       `<action android:name="android.intent.action.VIEW"/><data android:scheme="${scheme}"/>`,
     );
+  });
+
+  test("opens shops' links, verified with the server", async () => {
+    const [filter] = (await generated(MANIFEST)).match(
+      /<intent-filter android:autoVerify="true".*?<\/intent-filter>/,
+    );
+
+    expect(filter).toContain(
+      '<data android:scheme="https" android:host="api.example.com" android:pathPrefix="/s/"/>',
+    );
+    expect(filter).toContain('android.intent.category.BROWSABLE');
+  });
+
+  test("opens the app's scheme", async () => {
+    expect(await generated(MANIFEST)).toContain(`<data android:scheme="${APP_SCHEME}"/>`);
   });
 
   test('has a Korean launcher name', async () => {

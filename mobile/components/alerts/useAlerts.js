@@ -8,7 +8,7 @@ import { showToast } from '../Toasts';
 import useDevice from '../../hooks/useDevice';
 import useOpenShop from '../shop/useOpenShop';
 
-// Call it only once a shop can be opened: the tap that started the app is delivered just once.
+// Registers this phone for alerts, and shows those that arrive while the app is open.
 export default function useAlerts() {
   const { t } = useTranslation();
   const { push } = useDevice();
@@ -22,8 +22,6 @@ export default function useAlerts() {
   useEffect(() => {
     if (pushToken && isOnline) savePushToken(pushToken);
   }, [pushToken, readAt, isOnline, savePushToken]);
-
-  useEffect(() => push.onOpen(({ shopId }) => openShop(shopId)), [push, openShop]);
 
   useEffect(
     () =>

@@ -48,5 +48,5 @@ export default function Header({ title, look = 'plain', closes, action, style })
 
 const styles = StyleSheet.create({
   title: { flex: 1 },
-  action: { width: TOUCH_TARGET },
+  action: { minWidth: TOUCH_TARGET },
 });

@@ -6,6 +6,7 @@ import { useShopReviews } from '../../api/reviews';
 import BookmarkButton from '../bookmarks/BookmarkButton';
 import Card from '../Card';
 import Header from '../layout/Header';
+import Row from '../layout/Row';
 import RatingSummary from '../review/RatingSummary';
 import ReviewCard from '../review/ReviewCard';
 import ReviewInvitation from '../review/ReviewInvitation';
@@ -17,6 +18,7 @@ import useLoadMore from '../states/useLoadMore';
 import usePullToRefresh from '../states/usePullToRefresh';
 import { GUTTER, HEADER_HEIGHT, radii } from '../themes';
 import { useCarouselHeight } from './PhotoCarousel';
+import ShareButton from './ShareButton';
 import ShopOverview from './ShopOverview';
 
 // The shop's count includes the reviews that are hidden from this reader.
@@ -83,7 +85,10 @@ export default function ShopPage({ query }) {
         title={isPastPhoto && shop.name}
         action={
           !query.isPlaceholderData && (
-            <BookmarkButton shop={shop} fill={isPastPhoto ? 'chip' : 'white'} />
+            <Row gap={8}>
+              {!isPastPhoto && <ShareButton shop={shop} />}
+              <BookmarkButton shop={shop} fill={isPastPhoto ? 'chip' : 'white'} />
+            </Row>
           )
         }
         style={styles.header}

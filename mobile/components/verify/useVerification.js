@@ -1,5 +1,5 @@
 import { useIsOnline } from '@hanip/client';
-import { shopIdInQrPayload } from '@hanip/rules';
+import { shopIdInLink, shopIdInQrPayload } from '@hanip/rules';
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useVerifyVisit } from '../../api/visits';
@@ -10,7 +10,7 @@ import useScanPermissions from './useScanPermissions';
 
 // From a scanned code to a verified visit, or to the problem that stopped it. With no `shopId`,
 // the visit is to whichever shop the code names.
-export default function useVerification({ shopId, onVerified }) {
+export default function useVerification({ shopId, onVerified, onWindowPoster }) {
   const { haptics } = useDevice();
   const isOnline = useIsOnline();
   const permissions = useScanPermissions();
@@ -32,7 +32,9 @@ export default function useVerification({ shopId, onVerified }) {
   function handleScan(qrPayload) {
     if (scan.current || !isOnline || !permissions.hasLocation) return;
     scan.current = { shopId: shopId ?? shopIdInQrPayload(qrPayload), qrPayload };
-    if (scan.current.shopId) submit();
+    const linkedShopId = shopIdInLink(qrPayload);
+    if (linkedShopId) onWindowPoster(linkedShopId);
+    else if (scan.current.shopId) submit();
     else setFailure({ kind: 'NOT_HANIP_CODE' });
   }
 

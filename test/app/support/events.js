@@ -48,6 +48,10 @@ export function tapAlert(shop) {
   return fromPhone('alertTapped', { shopId: shop.id });
 }
 
+export function openLink(link) {
+  return fromPhone('linkOpened', link);
+}
+
 // Presses a button of the system's alert.
 export function answerQuestion(label) {
   const { confirmLabel, cancelLabel, resolve } = phone.question;

@@ -24,8 +24,9 @@ export class Phone extends EventEmitter {
   token = null;
   endedTokens = [];
   pushToken = 'this-phone';
-  // The alert that was tapped to start the app.
+  // The alert or the link that was tapped to start the app.
   launchingAlert = null;
+  launchingLink = null;
   // What the system's alert is asking, if it is showing.
   question = null;
   // What the system is offering to choose from, if anything.
@@ -72,6 +73,12 @@ export class Phone extends EventEmitter {
       openLocationSettings: jest.fn(async () => {}),
       findMapApps: async () => this.mapApps,
       openDirections: jest.fn(async () => {}),
+      share: jest.fn(async () => {}),
+      onOpen: (handler) => {
+        const { launchingLink } = this;
+        this.launchingLink = null;
+        return this.follow('linkOpened', handler, launchingLink);
+      },
     },
     confirm: jest.fn(
       (question) => new Promise((resolve) => (this.question = { ...question, resolve })),
