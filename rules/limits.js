@@ -49,3 +49,4 @@ export const OPERATOR_IDLE_MINUTES = 30;
 export const MAX_REASON_LENGTH = 500;
 export const MAX_CONSOLE_SEARCH_LENGTH = 254;
 export const MAX_REGION_FILE_MEGABYTES = 50;
+export const MAX_NAME_PROPERTIES = 4;

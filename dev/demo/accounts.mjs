@@ -4,14 +4,21 @@ import { PASSWORD } from './data/people.mjs';
 
 const passwordHash = hashSync(PASSWORD);
 
-// Gives { id, api }. The account is written directly, which spends none of the limit on codes.
-export async function signIn({ settings, database }, { role, email, displayName }) {
+// The account is written directly, which spends none of the limit on codes.
+export async function saveAccount({ database }, { role, email, displayName }) {
   await database.query(
     `INSERT INTO users (role, address, email, display_name, password_hash)
      VALUES ($1, $2, $2, $3, $4)
      ON CONFLICT (role, address) DO UPDATE SET password_hash = $4`,
     [role, email, displayName, passwordHash],
   );
+}
+
+// Gives { id, api }.
+export async function signIn(demo, person) {
+  const { settings } = demo;
+  const { role, email } = person;
+  await saveAccount(demo, person);
 
   const guest = connectApi(settings);
   const { token, user } = await guest.post('/auth/login', { role, email, password: PASSWORD });

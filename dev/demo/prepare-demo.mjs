@@ -1,6 +1,6 @@
 import { DEFAULT_CENTRE } from '@hanip/rules';
-import { signIn } from './accounts.mjs';
-import { NEIGHBOURS, TEST_CUSTOMER, TEST_OWNER } from './data/people.mjs';
+import { saveAccount, signIn } from './accounts.mjs';
+import { NEIGHBOURS, TEST_CUSTOMER, TEST_OPERATOR, TEST_OWNER } from './data/people.mjs';
 import { CROWDED_BLOCK, NEARBY_SHOP, SHOPS } from './data/shops.mjs';
 import { addCustomerHistory, addShopHistory } from './history.mjs';
 import { renewOffers } from './offers.mjs';
@@ -21,6 +21,7 @@ export async function prepareDemo(demo, { shopAt, reset }) {
 
   // This restores a test login that was deleted or given another password.
   await Promise.all([signIn(demo, TEST_CUSTOMER), signIn(demo, TEST_OWNER)]);
+  await saveAccount(demo, TEST_OPERATOR);
 
   const nearbyShop = shopAt && (await placeShop(demo, NEARBY_SHOP, shopAt));
   await renewOffers(demo, [...SHOPS, ...CROWDED_BLOCK, NEARBY_SHOP]);

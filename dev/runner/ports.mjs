@@ -6,6 +6,7 @@ const PORTS = [
   { name: 'api', variable: 'PORT', usual: 3000 },
   { name: 'expo', variable: 'EXPO_PORT', usual: 8081 },
   { name: 'ownerCenter', variable: 'OWNER_CENTER_PORT', usual: 5173 },
+  { name: 'console', variable: 'CONSOLE_PORT', usual: 5174 },
   { name: 'inbox', variable: 'INBOX_PORT', usual: 1080 },
   { name: 'smtp', variable: 'SMTP_PORT', usual: 1025 },
   { name: 'services', variable: 'SERVICES_PORT', usual: 8088 },

@@ -47,6 +47,9 @@ export async function runWithPrograms(settings, whenAnswering) {
 
 function listPrograms({ ports, urls, server }) {
   const expo = urls.phone ? { host: 'lan' } : { host: 'localhost', env: EXPO_OFFLINE_SETTINGS };
+  const viteSettings = { API_URL: urls.api, VITE_SITE_URL: urls.site };
+  const vite = (script, port) =>
+    `npm run ${script} --silent --workspace web -- --port ${port} --strictPort --host 127.0.0.1`;
   return [
     {
       name: 'server',
@@ -61,9 +64,10 @@ function listPrograms({ ports, urls, server }) {
     {
       name: 'owner center',
       // The public pages link to the server's own copy, so that is built first.
-      command: `npm run build --silent --workspace web -- --logLevel warn && npm run dev --silent --workspace web -- --port ${ports.ownerCenter} --strictPort --host 127.0.0.1`,
-      env: { API_URL: urls.api, VITE_SITE_URL: urls.site },
+      command: `npm run build:owner-center --silent --workspace web -- --logLevel warn && ${vite('dev', ports.ownerCenter)}`,
+      env: viteSettings,
     },
+    { name: 'console', command: vite('dev:console', ports.console), env: viteSettings },
     {
       name: 'inbox',
       command: `maildev --silent --ip 127.0.0.1 --smtp ${ports.smtp} --web ${ports.inbox}`,
@@ -72,7 +76,13 @@ function listPrograms({ ports, urls, server }) {
 }
 
 function waitForAnswers({ urls }) {
-  const resources = [`${urls.api}/health`, `${urls.preview}/status`, urls.ownerCenter, urls.inbox];
+  const resources = [
+    `${urls.api}/health`,
+    `${urls.preview}/status`,
+    urls.ownerCenter,
+    urls.console,
+    urls.inbox,
+  ];
   return waitOn({ resources, timeout: 5 * MINUTE_MS, proxy: false }).catch((error) => {
     throw new SetupError(error.message);
   });

@@ -25,6 +25,7 @@ export async function readSettings({ phone = false } = {}) {
     site: `http://${address}:${ports.api}`,
     preview: `http://${LOOPBACK}:${ports.expo}`,
     ownerCenter: `http://${LOOPBACK}:${ports.ownerCenter}/owner-center/`,
+    console: `http://${LOOPBACK}:${ports.console}/operator-console/`,
     inbox: `http://${LOOPBACK}:${ports.inbox}`,
     services: `http://${LOOPBACK}:${ports.services}`,
     phone: phone ? `exp://${address}:${ports.expo}` : null,

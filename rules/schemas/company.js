@@ -4,7 +4,7 @@ import { MAX_ADDRESS_LENGTH } from '../limits.js';
 import { emailStartSchema } from './accounts.js';
 import { lineField, nameField } from './fields.js';
 
-const MAX_LINK_LENGTH = 500;
+export const MAX_LINK_LENGTH = 500;
 const MAX_FINGERPRINTS = 10;
 
 function blankOr(field) {

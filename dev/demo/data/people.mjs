@@ -16,6 +16,13 @@ export const TEST_OWNER = {
   displayName: 'Morning Moon',
 };
 
+export const TEST_OPERATOR = {
+  role: 'operator',
+  email: 'operator@example.com',
+  password: PASSWORD,
+  displayName: 'Operator',
+};
+
 const MOODS = ['Hungry', 'Sleepy', 'Sunny', 'Curious', 'Mapo', 'Yeonnam', 'Weekend', 'Midnight'];
 const HABITS = ['walker', 'owl', 'reader', 'cyclist', 'busker'];
 

@@ -10,9 +10,11 @@ const ENTRIES_PER_INSERT = 1000;
 export class Actor {
   hasRecorded = false;
 
-  constructor(database, { kind, name, origin }) {
+  // `who` is { kind, name, origin }.
+  constructor(database, who) {
     this.database = database;
-    this.signature = { actorKind: kind, actorName: name, origin };
+    this.who = who;
+    this.signature = { actorKind: who.kind, actorName: who.name, origin: who.origin };
   }
 
   // Takes the change's own transaction, so that neither exists without the other.

@@ -19,7 +19,12 @@ export class CompanyService {
   }
 
   // Takes what companySchema gives.
-  async update(manager, changes) {
-    await manager.update(Company, COMPANY_ID, { id: COMPANY_ID, ...changes });
+  async update(actor, changes) {
+    await this.companies.manager.transaction(async (manager) => {
+      await manager.update(Company, COMPANY_ID, { id: COMPANY_ID, ...changes });
+      const details = { fields: Object.keys(changes), values: changes };
+      await actor.recordChange(manager, { action: 'company.edited', details });
+    });
+    return this.find();
   }
 }

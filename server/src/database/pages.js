@@ -1,7 +1,7 @@
 import { idField } from '@hanip/rules';
 import * as z from 'zod';
 
-const PAGE_SIZE = 20;
+export const PAGE_SIZE = 20;
 // The extra row tells whether there is another page.
 export const ROWS_FOR_PAGE = PAGE_SIZE + 1;
 

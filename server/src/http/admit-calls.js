@@ -14,7 +14,8 @@ const NEVER_QUEUED = [
   // A busy server must not be taken for a dead one.
   /^(GET|HEAD) \/health$/,
   // These wait on a mail server or a slow phone, and have limits of their own.
-  /^POST \/auth\//,
+  /^POST (\/operator)?\/auth\//,
+  /^POST \/operator\/regions\/(properties|preview|import)$/,
   /^POST \/media$/,
 ];
 

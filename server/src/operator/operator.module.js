@@ -1,15 +1,26 @@
 import { Module } from '@nestjs/common';
 import { AccountsModule } from '../accounts/accounts.module.js';
 import { ActivityModule } from '../activity/activity.module.js';
+import { CompanyModule } from '../company/company.module.js';
+import { OffersModule } from '../offers/offers.module.js';
 import { ActivityController } from './console/activity.controller.js';
+import { CompanyController } from './console/company.controller.js';
 import { OperatorAuthController } from './console/operator-auth.controller.js';
+import { RegionDirectory } from './console/regions/region-directory.js';
+import { ConsoleRegionsController } from './console/regions/regions.controller.js';
 import { SignInController } from './console/sign-in.controller.js';
 import { OperatorAuthService } from './operator-auth.service.js';
 import { OperatorsService } from './operators.service.js';
 
 @Module({
-  imports: [AccountsModule, ActivityModule],
-  controllers: [ActivityController, OperatorAuthController, SignInController],
-  providers: [OperatorAuthService, OperatorsService],
+  imports: [AccountsModule, ActivityModule, CompanyModule, OffersModule],
+  controllers: [
+    ActivityController,
+    OperatorAuthController,
+    SignInController,
+    CompanyController,
+    ConsoleRegionsController,
+  ],
+  providers: [OperatorAuthService, OperatorsService, RegionDirectory],
 })
 export class OperatorModule {}

@@ -1,10 +1,10 @@
 import { readFile, stat } from 'node:fs/promises';
-import { lineField } from '@hanip/rules';
-import { AppError } from '../common/errors.js';
-import { readPolygons } from './region-shape.js';
+import { lineField, MAX_REGION_FILE_MEGABYTES } from '@hanip/rules';
+import { badFile, readPolygons } from './region-shape.js';
 
-const MAX_FILE_MEGABYTES = 50;
-const regionName = lineField({ max: 200 });
+const MAX_PART_LENGTH = 200;
+const MAX_PROPERTIES_SHOWN = 200;
+const regionName = lineField({ max: MAX_PART_LENGTH });
 
 // Reads a GeoJSON file into one { name, polygon, featureCount } for each distinct name.
 // A feature's name is the values of its `nameProperties`, with spaces between them.
@@ -28,23 +28,40 @@ export async function readRegionFile(file, nameProperties) {
   }));
 }
 
+// The properties that could name the regions: those with text or a number in every feature.
+export async function readProperties(file) {
+  const features = featuresOf(await readJson(file));
+  const canName = (value) => ['string', 'number'].includes(typeof value);
+
+  const properties = Object.keys(features[0]?.properties ?? {}).flatMap((key) => {
+    const values = features.map((feature) => feature?.properties?.[key]);
+    if (!values.every(canName)) return [];
+    const example = String(values[0]).slice(0, MAX_PART_LENGTH);
+    return { key, example, valueCount: new Set(values).size };
+  });
+  if (properties.length === 0) {
+    throw badFile('noProperties', 'No property has a value in every feature.');
+  }
+  return { featureCount: features.length, properties: properties.slice(0, MAX_PROPERTIES_SHOWN) };
+}
+
 async function readJson(file) {
   try {
     const { size } = await stat(file);
-    if (size > MAX_FILE_MEGABYTES * 1_000_000) {
-      throw new Error(`it is over the limit of ${MAX_FILE_MEGABYTES} MB`);
+    if (size > MAX_REGION_FILE_MEGABYTES * 1_000_000) {
+      throw new Error(`it is over the limit of ${MAX_REGION_FILE_MEGABYTES} MB`);
     }
     return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(await readFile(file)));
   } catch (error) {
-    throw new AppError('INVALID', `Can't read ${file} as GeoJSON in UTF-8: ${error.message}`);
+    throw badFile('notGeoJson', `Can't read ${file} as GeoJSON in UTF-8: ${error.message}`);
   }
 }
 
 function featuresOf(geoJson) {
   const features = geoJson?.type === 'Feature' ? [geoJson] : geoJson?.features;
   if (Array.isArray(features) && features.length > 0) return features;
-  throw new AppError(
-    'INVALID',
+  throw badFile(
+    'noFeatures',
     'The file has no features. Expected a Feature or a FeatureCollection.',
   );
 }
@@ -53,17 +70,19 @@ function readName(properties, key, label) {
   const value = properties[key];
   if (value === undefined) {
     const existing = Object.keys(properties).join(', ') || 'none';
-    throw new AppError(
-      'INVALID',
+    throw badFile(
+      'unnamed',
       `${label} has no property "${key}". Choose one with --name-property. It has: ${existing}.`,
+      label,
     );
   }
 
   const { data: name } = regionName.safeParse(typeof value === 'number' ? String(value) : value);
   if (!name)
-    throw new AppError(
-      'INVALID',
+    throw badFile(
+      'unnamed',
       `${label} has no usable name: "${key}" is ${JSON.stringify(value)}.`,
+      label,
     );
   return name;
 }

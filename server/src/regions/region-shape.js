@@ -11,19 +11,29 @@ const COORDINATES = new Map([
   ['MultiPolygon', z.array(polygon).min(1)],
 ]);
 
+// The command line prints the message. The console words the problem, in its own language.
+export function badFile(problem, message, feature) {
+  return new AppError('INVALID', message, { fields: { file: problem }, feature });
+}
+
 // Gives a feature's geometry as the coordinates of a MultiPolygon. Rings may wind either way.
 export function readPolygons(geometry, label) {
   const schema = COORDINATES.get(geometry?.type);
   if (!schema) {
     const found = geometry?.type ?? 'no geometry';
-    throw new AppError('INVALID', `${label} must be a Polygon or a MultiPolygon. Found: ${found}.`);
+    throw badFile(
+      'notPolygon',
+      `${label} must be a Polygon or a MultiPolygon. Found: ${found}.`,
+      label,
+    );
   }
 
   const { data: polygons } = schema.safeParse(geometry.coordinates);
   if (!polygons) {
-    throw new AppError(
-      'INVALID',
+    throw badFile(
+      'notPolygon',
       `${label} must have rings of three or more [longitude, latitude] points.`,
+      label,
     );
   }
 
@@ -44,8 +54,8 @@ function isLongitudeLatitude(x, y) {
 function checkDegrees([x, y], label) {
   if (isLongitudeLatitude(x, y)) return;
 
-  const cause = isLongitudeLatitude(y, x)
-    ? 'has latitude first. GeoJSON puts longitude first: swap the axes'
-    : 'is in projected metres, not degrees. Export the file as WGS 84 (EPSG:4326)';
-  throw new AppError('INVALID', `${label}: the point [${x}, ${y}] ${cause}.`);
+  const [problem, cause] = isLongitudeLatitude(y, x)
+    ? ['latitudeFirst', 'has latitude first. GeoJSON puts longitude first: swap the axes']
+    : ['projected', 'is in projected metres, not degrees. Export the file as WGS 84 (EPSG:4326)'];
+  throw badFile(problem, `${label}: the point [${x}, ${y}] ${cause}.`, label);
 }

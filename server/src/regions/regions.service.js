@@ -121,6 +121,9 @@ function wouldMove(names) {
 }
 
 function regionsNamed(typedName, regions) {
+  const exact = regions.find((region) => region.name === typedName);
+  if (exact) return [exact];
+
   const name = tidyLine(typedName).toLowerCase();
   const matches = regions.filter((region) => region.name.toLowerCase() === name);
   if (matches.length > 0) return matches;

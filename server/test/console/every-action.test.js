@@ -11,8 +11,13 @@ const validCalls = consoleCalls(stack);
 const UNRECORDED = [
   'DELETE /operator/sign-in',
   'GET /operator/activity',
+  'GET /operator/company',
+  'GET /operator/regions',
+  'GET /operator/regions/:id',
   'POST /operator/auth/login/start',
   'POST /operator/auth/password/start',
+  'POST /operator/regions/preview',
+  'POST /operator/regions/properties',
   'POST /operator/sign-in/renew',
 ];
 

@@ -1,6 +1,6 @@
 import { DAY_MS, DEFAULT_CENTRE } from '@hanip/rules';
 import { expect, test } from '@playwright/test';
-import { TEST_CUSTOMER, TEST_OWNER } from '../../../dev/demo/data/people.mjs';
+import { TEST_CUSTOMER, TEST_OPERATOR, TEST_OWNER } from '../../../dev/demo/data/people.mjs';
 import { CROWDED_BLOCK } from '../../../dev/demo/data/shops.mjs';
 import { prepareDemo } from '../../../dev/demo/prepare-demo.mjs';
 import { bodyOf } from '../../../server/test/support/client.js';
@@ -41,6 +41,14 @@ test('the test customer can collect a free item at Morning Moon', async () => {
   const visit = await customer.redeemedVisit(await testOwnersShop('Morning Moon'));
 
   expect(visit).toMatchObject({ serviceItemName: 'Americano', status: 'redeemed' });
+});
+
+test('a demo that has no test operator gains one at its next start', async () => {
+  await stack.database.query("DELETE FROM users WHERE role = 'operator'");
+
+  await startDemo();
+
+  expect((await stack.guest.post('/operator/auth/login/start', TEST_OPERATOR)).status).toBe(204);
 });
 
 test('a second start keeps a visit made since the first', async () => {

@@ -1,4 +1,4 @@
-import { MAX_REASON_LENGTH, reasonSchema } from '@hanip/rules';
+import { MAX_REASON_LENGTH, optionalReasonSchema, reasonSchema } from '@hanip/rules';
 import { Text, Textarea } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import Field from '../../shared/components/forms/Field';
@@ -16,10 +16,11 @@ export default function ReasonDialog({ opened, title, onClose, ...form }) {
   );
 }
 
-function ReasonForm({ message, hint, action, draftKey, send, onSent }) {
+function ReasonForm({ message, hint, action, isOptional = false, draftKey, send, onSent }) {
   const { t } = useTranslation();
+  const schema = isOptional ? optionalReasonSchema : reasonSchema;
   const defaultValues = { reason: '' };
-  const form = useWebForm({ schema: reasonSchema, defaultValues, draftKey, send, onSent });
+  const form = useWebForm({ schema, defaultValues, draftKey, send, onSent });
 
   return (
     <Form form={form} submitLabel={action}>
@@ -27,7 +28,7 @@ function ReasonForm({ message, hint, action, draftKey, send, onSent }) {
       <Field
         as={Textarea}
         name="reason"
-        label={t('reason.label')}
+        label={t(isOptional ? 'reason.optionalLabel' : 'reason.label')}
         description={hint ?? t('reason.hint')}
         maxCharacters={MAX_REASON_LENGTH}
         rows={3}

@@ -30,6 +30,13 @@ export class OperatorConsole extends OwnerCenter {
     await this.page.keyboard.press('Enter');
   }
 
+  async chooseRegionFile(content) {
+    const chooser = this.page.waitForEvent('filechooser');
+    await this.button('Choose a file').click();
+    const file = { name: 'regions.geojson', mimeType: 'application/geo+json' };
+    await (await chooser).setFiles({ ...file, buffer: Buffer.from(content) });
+  }
+
   async signIn({ email, password }, inbox) {
     await this.fill({ 'Email address': email, Password: password });
     await this.button('Continue').click();

@@ -2,6 +2,7 @@ import { Divider, NavLink, VisuallyHidden } from '@mantine/core';
 import { mdiLogout } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { NavLink as RouterLink } from 'react-router';
+import LanguageSwitch from '../../../shared/components/frame/LanguageSwitch';
 import Icon from '../../../shared/components/Icon';
 import Tag from '../../../shared/components/Tag';
 import { formatNumber } from '../../../shared/config/format';
@@ -29,6 +30,7 @@ export default function Navigation({ onNavigate }) {
         />
       ))}
       <Divider my="xs" />
+      <LanguageSwitch classNames={classes} />
       <NavLink
         component="button"
         label={t('frame.signOut')}
