@@ -63,8 +63,7 @@ function listPrograms({ ports, urls, server }) {
     },
     {
       name: 'owner center',
-      // The public pages link to the server's own copy, so that is built first.
-      command: `npm run build:owner-center --silent --workspace web -- --logLevel warn && ${vite('dev', ports.ownerCenter)}`,
+      command: vite('dev', ports.ownerCenter),
       env: viteSettings,
     },
     { name: 'console', command: vite('dev:console', ports.console), env: viteSettings },
