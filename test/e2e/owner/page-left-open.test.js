@@ -18,7 +18,7 @@ async function typeReply({ center, stack }) {
   const review = await customer.visitAndReview(shop);
   await center.openShop(shop, '/reviews');
   await center.button('Reply').click();
-  await center.fill({ 'Your reply': 'Sorry about the wait' });
+  await center.field('Your reply').pressSequentially('Sorry about the wait');
   return { customer, review };
 }
 

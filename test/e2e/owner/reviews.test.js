@@ -104,3 +104,12 @@ test('a deleted reply leaves the review', async ({ center, stack }) => {
   await expect(center.announced('Reply deleted.')).toBeVisible();
   expect(await customer.reviewsOf(shop)).toMatchObject([{ reply: null }]);
 });
+
+test("an author's avatar shows a whole flag", async ({ center, page, stack }) => {
+  const shop = await stack.offeringShop();
+  await (await stack.signedInCustomer({ displayName: '🇰🇷 Minji' })).visitAndReview(shop);
+
+  await center.openShop(shop, '/reviews');
+
+  await expect(page.getByText('🇰🇷', { exact: true })).toBeVisible();
+});

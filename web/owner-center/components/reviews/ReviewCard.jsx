@@ -21,7 +21,8 @@ const FOLDED_HEIGHT = 160;
 
 export default function ReviewCard({ review, children }) {
   const { t } = useTranslation();
-  const [initial] = review.authorName;
+  // A flag or an emoji is several code points, and must stay whole.
+  const [{ segment: initial }] = new Intl.Segmenter().segment(review.authorName);
   const item = review.serviceItemName;
 
   return (

@@ -26,7 +26,7 @@ export default function ReviewList({ shop, reviews, hasNextPage }) {
   // Stored like the draft, since the review may be deleted while the owner is on another page.
   function remember(review) {
     const others = withDrafts.filter(({ id }) => id !== review.id);
-    useStore.setState({ answeredReviews: [...others, review] });
+    useStore.setState({ answeredReviews: [...others, { ...review, shopId: shop.id }] });
   }
 
   return [...reviews, ...kept].sort(newestFirst).map((review) =>
