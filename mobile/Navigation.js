@@ -3,6 +3,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
+import AgreementCheck from './components/auth/AgreementCheck';
 import TabBar from './components/layout/TabBar';
 import useRequestedShop from './components/shop/useRequestedShop';
 import { navigationTheme } from './components/themes';
@@ -10,16 +11,18 @@ import useLiveEvents from './config/useLiveEvents';
 import useAlerts from './components/alerts/useAlerts';
 import { PositionProvider } from './components/location/usePosition';
 import { selectStage } from './redux/slices/account.slice';
+import AgreementsView from './views/AgreementsView';
 import BookmarksView from './views/BookmarksView';
 import CreateAccountView from './views/CreateAccountView';
+import DeclineView from './views/DeclineView';
 import DeleteAccountView from './views/DeleteAccountView';
 import HiddenAuthorsView from './views/HiddenAuthorsView';
 import HistoryView from './views/HistoryView';
+import LocationUsesView from './views/LocationUsesView';
 import MapView from './views/MapView';
 import MenuView from './views/MenuView';
 import PermissionsView from './views/PermissionsView';
 import PhotosView from './views/PhotosView';
-import PrivacyView from './views/PrivacyView';
 import ResetPasswordView from './views/ResetPasswordView';
 import RewardView from './views/RewardView';
 import SettingsView from './views/SettingsView';
@@ -76,6 +79,12 @@ export default function Navigation({ onReady }) {
               <Stack.Screen name="ResetPassword" component={ResetPasswordView} />
             </>
           )}
+          {stage === 'agreements' && (
+            <>
+              <Stack.Screen name="Agreements" component={AgreementsView} />
+              <Stack.Screen name="Decline" component={DeclineView} />
+            </>
+          )}
           {stage === 'permissions' && (
             <Stack.Screen name="Permissions" component={PermissionsView} />
           )}
@@ -87,8 +96,7 @@ export default function Navigation({ onReady }) {
               <Stack.Screen name="WriteReview" component={WriteReviewView} />
               <Stack.Screen name="Settings" component={SettingsView} />
               <Stack.Screen name="HiddenAuthors" component={HiddenAuthorsView} />
-              <Stack.Screen name="Privacy" component={PrivacyView} />
-              <Stack.Screen name="DeleteAccount" component={DeleteAccountView} />
+              <Stack.Screen name="LocationUses" component={LocationUsesView} />
               <Stack.Group screenOptions={{ animation: 'fade', gestureEnabled: false }}>
                 <Stack.Screen name="VerifyVisit" component={VerifyVisitView} />
                 <Stack.Screen name="Reward" component={RewardView} />
@@ -96,7 +104,15 @@ export default function Navigation({ onReady }) {
               </Stack.Group>
             </>
           )}
+          {stage !== 'signedOut' && (
+            <Stack.Screen
+              name="DeleteAccount"
+              component={DeleteAccountView}
+              navigationKey={stage}
+            />
+          )}
         </Stack.Navigator>
+        {stage !== 'signedOut' && <AgreementCheck />}
         {isReady && <LiveUpdates />}
         <RequestedShop canOpen={isReady} />
       </NavigationContainer>

@@ -1,3 +1,4 @@
+import { REQUIRED_CONSENTS } from '@hanip/rules';
 import { hashSync } from '@node-rs/argon2';
 import axios from 'axios';
 import { PASSWORD } from './data/people.mjs';
@@ -23,6 +24,15 @@ export async function signIn(demo, person) {
   const guest = connectApi(settings);
   const { token, user } = await guest.post('/auth/login', { role, email, password: PASSWORD });
   return { id: user.id, api: connectApi(settings, { Authorization: `Bearer ${token}` }) };
+}
+
+// A customer who has agreed is left alone, so that their own choices about alerts outlast a restart.
+export async function agreeToAll({ api }) {
+  const { hasAgreed } = await api.get('/me');
+  if (hasAgreed) return;
+
+  const kinds = [...REQUIRED_CONSENTS.customer, 'notifyEnabled', 'nightAlerts'];
+  await api.post('/me/agreements', Object.fromEntries(kinds.map((kind) => [kind, true])));
 }
 
 // An axios client whose calls give the reply's body.

@@ -1,5 +1,5 @@
 import { DEFAULT_CENTRE } from '@hanip/rules';
-import { saveAccount, signIn } from './accounts.mjs';
+import { agreeToAll, saveAccount, signIn } from './accounts.mjs';
 import { NEIGHBOURS, TEST_CUSTOMER, TEST_OPERATOR, TEST_OWNER } from './data/people.mjs';
 import { CROWDED_BLOCK, NEARBY_SHOP, SHOPS } from './data/shops.mjs';
 import { addCustomerHistory, addShopHistory } from './history.mjs';
@@ -20,7 +20,8 @@ export async function prepareDemo(demo, { shopAt, reset }) {
   await seedOnce(demo, { reset }, PARTS);
 
   // This restores a test login that was deleted or given another password.
-  await Promise.all([signIn(demo, TEST_CUSTOMER), signIn(demo, TEST_OWNER)]);
+  const [customer] = await Promise.all([signIn(demo, TEST_CUSTOMER), signIn(demo, TEST_OWNER)]);
+  await agreeToAll(customer);
   await saveAccount(demo, TEST_OPERATOR);
 
   const nearbyShop = shopAt && (await placeShop(demo, NEARBY_SHOP, shopAt));

@@ -63,7 +63,7 @@ export function createFakePush({ devServices, network }) {
 export function scriptedAlert({ id, name, serviceItemName }) {
   return {
     shopId: id,
-    title: name,
+    title: '(광고) Hanip ad · Turn off in Settings',
     body: `${name} is offering ${serviceItemName ?? 'a free item'} now`,
   };
 }

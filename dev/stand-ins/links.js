@@ -5,6 +5,7 @@ async function openSettings() {
 }
 
 export const links = {
+  openPage: async (url) => window.open(url, '_blank', 'noopener'),
   openSettings,
   openLocationSettings: openSettings,
   findMapApps: async () => ['naver', 'kakao', 'apple'],

@@ -24,9 +24,13 @@ export function useVerifyCode(purpose) {
   });
 }
 
-export function useMe() {
+export function useMe(options) {
   const { api } = useServices();
-  return useQuery({ queryKey: keys.me, queryFn: ({ signal }) => api.get('/me', { signal }) });
+  return useQuery({
+    queryKey: keys.me,
+    queryFn: ({ signal }) => api.get('/me', { signal }),
+    ...options,
+  });
 }
 
 export function useUpdateMe() {
@@ -38,6 +42,21 @@ export function useUpdateMe() {
     onSuccess(user) {
       queryClient.setQueryData(keys.me, user);
       refresh(queryClient, [keys.me, keys.reviews]);
+    },
+  });
+}
+
+export function useAgree({ onAgreed }) {
+  const { api } = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (choices) => api.post('/me/agreements', choices),
+    async onSuccess(user, choices) {
+      // A read that is still on its way would bring the agreements back.
+      await queryClient.cancelQueries({ queryKey: keys.me });
+      queryClient.setQueryData(keys.me, user);
+      refresh(queryClient, [keys.me]);
+      onAgreed(choices);
     },
   });
 }

@@ -2,6 +2,7 @@
 export const keys = {
   me: ['me'],
   pushToken: ['pushToken'],
+  locationUses: ['locationUses'],
   lastMap: ['lastMap'],
   areas: ['areas'],
   area: (bbox, category) => ['areas', bbox, category],

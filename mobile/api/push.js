@@ -4,7 +4,7 @@ import { keys } from './keys';
 
 // The phone's push token, or null while it refuses notifications. As a query, it is read again
 // whenever the app returns from the phone's settings.
-export function usePushToken() {
+export function usePushToken(options) {
   const { device } = useServices();
   return useQuery({
     queryKey: keys.pushToken,
@@ -12,6 +12,7 @@ export function usePushToken() {
     networkMode: 'always',
     refetchOnReconnect: true,
     retry: false,
+    ...options,
   });
 }
 

@@ -12,8 +12,8 @@ const READING_MS = 4000;
 const ACTING_MS = 8000;
 const NO_MOTION = { type: 'timing', duration: 0 };
 
-// An action is { title, onPress }. With `onAnyTap`, a tap on the message takes it too.
-// `error` is the failure that the message reports, if any.
+// An action is { title, onPress }. With `onAnyTap`, a tap on the message takes it too, and a
+// `caption` stands above the message. `error` is the failure that the message reports, if any.
 export function showToast(message, action, error) {
   AccessibilityInfo.announceForAccessibility(message);
   Toast.show({
@@ -46,14 +46,21 @@ function Notice({ isVisible, text1: message, props: { action, error } }) {
 
   return (
     <View style={styles.toast}>
-      <Text
-        size="small"
-        color="white"
-        onPress={action?.onAnyTap ? act : undefined}
-        style={styles.message}
-      >
-        {message}
-      </Text>
+      <View style={styles.words}>
+        {action?.caption && (
+          <Text size="caption" color="outline" style={styles.caption}>
+            {action.caption}
+          </Text>
+        )}
+        <Text
+          size="small"
+          color="white"
+          onPress={action?.onAnyTap ? act : undefined}
+          style={styles.message}
+        >
+          {message}
+        </Text>
+      </View>
       {action && <LinkButton title={action.title} color="gold" onPress={act} />}
     </View>
   );
@@ -85,5 +92,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.ink,
     boxShadow: shadows.floating,
   },
-  message: { flex: 1, paddingVertical: 14 },
+  words: { flex: 1 },
+  caption: { marginTop: 12, marginBottom: -12 },
+  message: { paddingVertical: 14 },
 });

@@ -50,7 +50,7 @@ export default function createAccount({
     // A reply that came late for the last account may have been cached since it left.
     queryClient.clear();
     queryClient.setQueryData(keys.me, reply.user);
-    store.dispatch(signedIn(reply.user.id));
+    store.dispatch(signedIn(reply.user));
   }
 
   async function signOut() {

@@ -28,6 +28,8 @@ const DIRECTIONS_URLS = {
 };
 
 export const links = {
+  openPage: (url) => openURL(url),
+
   openSettings: () => openSettings(),
 
   // The switch for the whole phone is not on the app's own page. Only Android can open it.

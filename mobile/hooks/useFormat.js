@@ -52,6 +52,7 @@ export default function useFormat() {
     day,
     age,
     distance,
+    date: (time) => local(time).format('ll'),
     time: timeInSentence,
     timeWithSeconds: (time) => local(time).format('LTS'),
     dayAndTime: (time) => t('formats.dayAndTime', { day: day(time), time: timeOfDay(time) }),

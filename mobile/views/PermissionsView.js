@@ -1,19 +1,26 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useDispatch } from 'react-redux';
-import AuthScreen from '../components/auth/AuthScreen';
 import NearbyPicture from '../components/auth/NearbyPicture';
-import Button from '../components/Button';
+import WelcomeStep from '../components/auth/WelcomeStep';
 import Explanation from '../components/Explanation';
+import IrreversibleButton from '../components/IrreversibleButton';
 import { useLocationPermission } from '../components/permissions';
-import Text from '../components/Text';
 import { useErrorToast } from '../components/Toasts';
 import useDevice from '../hooks/useDevice';
 import { permissionsSeen } from '../redux/slices/account.slice';
 
 const HEIGHT_WITH_PICTURE = 800;
 
-// Whatever the answers, the map comes next: it and Settings say what a refusal has turned off.
+const PERMISSION_ICONS = {
+  location: 'map-marker-radius-outline',
+  camera: 'camera-outline',
+  photos: 'image-outline',
+  alerts: 'bell-outline',
+};
+
+// Lists every permission, and asks for location and notifications. The others wait until they are
+// needed. Whatever the answers, the map comes next: it and Settings say what a refusal turned off.
 export default function PermissionsView() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
@@ -27,31 +34,26 @@ export default function PermissionsView() {
     dispatch(permissionsSeen());
   }
 
+  // It appears where "Agree and continue" was, so it must not take the second tap of a double tap.
+  const button = (
+    <IrreversibleButton
+      title={t('permissions.continue')}
+      busy={location.wasAsked}
+      onPress={() => location.ask(undefined, { onSettled: askForAlerts })}
+    />
+  );
+
   return (
-    <AuthScreen title={t('permissions.title')}>
+    <WelcomeStep title={t('permissions.title')} lead={t('permissions.optional')} actions={button}>
       {height >= HEIGHT_WITH_PICTURE && <NearbyPicture />}
-      <Explanation
-        icon="map-marker-radius-outline"
-        title={t('permissions.locationTitle')}
-        detail={t('permissions.locationReason')}
-      />
-      <Explanation
-        icon="bell-outline"
-        title={t('permissions.alertsTitle')}
-        detail={t('permissions.alertsReason')}
-      />
-      <Text centred size="small" color="quiet" style={styles.footnote}>
-        {t('permissions.later')}
-      </Text>
-      <Button
-        title={t('permissions.continue')}
-        busy={location.wasAsked}
-        onPress={() => location.ask(undefined, { onSettled: askForAlerts })}
-      />
-    </AuthScreen>
+      {Object.entries(PERMISSION_ICONS).map(([name, icon]) => (
+        <Explanation
+          key={name}
+          icon={icon}
+          title={t(`permissions.${name}Title`)}
+          detail={t(`permissions.${name}Reason`)}
+        />
+      ))}
+    </WelcomeStep>
   );
 }
-
-const styles = StyleSheet.create({
-  footnote: { marginTop: 'auto' },
-});

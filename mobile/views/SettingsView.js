@@ -6,17 +6,19 @@ import Icon from '../components/Icon';
 import Header from '../components/layout/Header';
 import Screen from '../components/layout/Screen';
 import ScrollingBody from '../components/layout/ScrollingBody';
-import AlertsRow from '../components/settings/AlertsRow';
+import AlertSwitches from '../components/settings/AlertSwitches';
 import Profile from '../components/settings/Profile';
-import SettingsRow from '../components/settings/SettingsRow';
-import SignOutRow from '../components/settings/SignOutRow';
+import SettingsRow, { SettingsGroup } from '../components/settings/SettingsRow';
+import WaysOut from '../components/settings/WaysOut';
 import QueryFallback from '../components/states/QueryFallback';
 import SkeletonRows from '../components/states/SkeletonRows';
 import Text from '../components/Text';
+import useLinks from '../components/useLinks';
 import { version } from '../package.json';
 
 export default function SettingsView({ navigation }) {
   const { t } = useTranslation();
+  const { openDocument } = useLinks();
   const me = useMe();
 
   return (
@@ -33,8 +35,14 @@ export default function SettingsView({ navigation }) {
             />
           )}
         </Card>
-        <Card style={styles.group}>
-          {me.data && <AlertsRow user={me.data} />}
+        {me.data && <AlertSwitches />}
+        <SettingsGroup>
+          <SettingsRow
+            icon="map-marker-outline"
+            title={t('locationUses.title')}
+            accessory={<Icon name="chevron-right" color="quiet" />}
+            onPress={() => navigation.navigate('LocationUses')}
+          />
           <SettingsRow
             icon="eye-off-outline"
             title={t('hiddenAuthors.title')}
@@ -43,20 +51,12 @@ export default function SettingsView({ navigation }) {
           />
           <SettingsRow
             icon="shield-check-outline"
-            title={t('privacy.title')}
-            accessory={<Icon name="chevron-right" color="quiet" />}
-            onPress={() => navigation.navigate('Privacy')}
+            title={t('settings.privacy')}
+            accessory={<Icon name="open-in-new" size={20} color="quiet" />}
+            onPress={() => openDocument('privacy')}
           />
-        </Card>
-        <Card style={styles.group}>
-          <SignOutRow />
-          <SettingsRow
-            icon="trash-can-outline"
-            title={t('settings.deleteAccount')}
-            color="bad"
-            onPress={() => navigation.navigate('DeleteAccount')}
-          />
-        </Card>
+        </SettingsGroup>
+        <WaysOut />
         <Text centred size="caption" color="quiet" style={styles.version}>
           {t('settings.version', { version })}
         </Text>
@@ -66,6 +66,5 @@ export default function SettingsView({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  group: { gap: 0, paddingHorizontal: 0, paddingVertical: 2 },
   version: { marginTop: 8 },
 });

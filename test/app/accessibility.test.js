@@ -34,6 +34,8 @@ const SCREENS = [
   ['Create account', launch, ['Create an account']],
   ['Reset password', launch, ['Forgot password?']],
   ['the code step', askForPhoneCode, []],
+  ['Agreements', launchWithoutAgreeing, []],
+  ["If you don't agree", launchWithoutAgreeing, ["I don't agree"]],
   ['the permissions step', signInForTheFirstTime, []],
   ['Map', launchWithoutLocation, []],
   ['Shop Detail', openShop, []],
@@ -48,7 +50,7 @@ const SCREENS = [
   ['Settings', launchAtSettings, []],
   ['the name dialog', launchAtSettings, ['Change name']],
   ['the account deletion dialog', launchAtSettings, ['Delete account']],
-  ['What we keep', launchAtSettings, ['What we keep about you']],
+  ['Location use', launchAtSettings, ['Location use']],
 ];
 
 async function askForPhoneCode() {
@@ -61,6 +63,11 @@ async function askForPhoneCode() {
 async function signInForTheFirstTime() {
   await launch();
   await signInAs(customer);
+}
+
+function launchWithoutAgreeing() {
+  customer.hasAgreed = false;
+  return launchSignedIn();
 }
 
 function launchWithoutLocation() {

@@ -21,10 +21,12 @@ test.each([true, false])('turns alerts from %s to the opposite', async (wasOn) =
   customer.notifyEnabled = wasOn;
   await launchAtSettings();
 
-  await tap(screen.getByRole('switch', { checked: wasOn }));
+  await tap(screen.getByRole('switch', { name: 'Bookmark alerts', checked: wasOn }));
 
   expect(customer.notifyEnabled).toBe(!wasOn);
-  expect(screen.getByRole('switch', { checked: !wasOn })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('switch', { name: 'Bookmark alerts', checked: !wasOn }),
+  ).toBeOnTheScreen();
 });
 
 test('rolls back when the change cannot be saved', async () => {
@@ -82,7 +84,7 @@ test('stays off in a build without push, and says why', async () => {
 test("follows a drag of the system's switch", async () => {
   await launchAtSettings();
 
-  await fire(screen.UNSAFE_getByType(Switch), 'valueChange', false);
+  await fire(screen.UNSAFE_getAllByType(Switch)[0], 'valueChange', false);
 
   expect(customer.notifyEnabled).toBe(false);
 });

@@ -19,9 +19,9 @@ import {
 
 let shop;
 
-// The tab bar and Shop Detail fetch visits ahead, so a screen has to wait only if that failed.
-async function withoutVisitsFetched(approach) {
-  const calls = ['GET /visits', 'GET /visits/:id'];
+// The account and its visits are fetched ahead, so a screen has to wait only if that failed.
+async function withNothingFetchedAhead(approach) {
+  const calls = ['GET /me', 'GET /visits', 'GET /visits/:id'];
   calls.forEach((call) => traffic.fail(call));
   await approach();
   calls.forEach((call) => traffic.mend(call));
@@ -39,14 +39,14 @@ const SCREENS = [
   {
     name: 'Reward',
     call: 'GET /visits/:id',
-    approach: () => withoutVisitsFetched(() => launchAtShop(shop)),
+    approach: () => withNothingFetchedAhead(() => launchAtShop(shop)),
     open: () => press('Show my reward'),
     content: 'Show this code to the staff',
   },
   {
     name: 'Write Review',
     call: 'GET /visits/:id',
-    approach: () => withoutVisitsFetched(() => launchAtShop(shop)),
+    approach: () => withNothingFetchedAhead(() => launchAtShop(shop)),
     open: () => press('Edit review'),
     content: 'How was it?',
   },
@@ -60,14 +60,14 @@ const SCREENS = [
   {
     name: 'History',
     call: 'GET /visits',
-    approach: () => withoutVisitsFetched(launchSignedIn),
+    approach: () => withNothingFetchedAhead(launchSignedIn),
     open: () => openTab('History'),
     content: 'Americano · Today, 2:30 PM',
   },
   {
     name: 'Settings',
     call: 'GET /me',
-    approach: launchSignedIn,
+    approach: () => withNothingFetchedAhead(launchSignedIn),
     open: () => press('Settings'),
     content: 'Bagel Fan',
   },

@@ -4,10 +4,11 @@ import {
   customer,
   fill,
   fire,
-  heading,
   launchAtSettings,
+  phone,
   press,
   screen,
+  server,
   traffic,
 } from './support';
 
@@ -18,12 +19,12 @@ test('shows who is signed in', async () => {
   expect(screen.getByText(customer.email)).toBeOnTheScreen();
 });
 
-test('says what we keep', async () => {
+test('leads to the privacy policy', async () => {
   await launchAtSettings();
 
   await press('What we keep about you');
 
-  expect(heading('Your location')).toBeOnTheScreen();
+  expect(phone.device.links.openPage).toHaveBeenCalledWith(`${server.url}/privacy`);
 });
 
 describe('changing the name', () => {

@@ -4,7 +4,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import stored from '../fixtures/1.0/phone.json';
 import {
   GANGNAM,
+  agreeToAll,
   customer,
+  heading,
   launch,
   openTab,
   phone,
@@ -12,9 +14,11 @@ import {
   pins,
   press,
   records,
+  restart,
   savedReviews,
   screen,
   tapPin,
+  traffic,
 } from './support';
 
 let mockSecureStore;
@@ -35,11 +39,25 @@ beforeEach(async () => {
   phone.device.tokenStore = tokenStore;
 
   customer.id = userId;
+  customer.hasAgreed = false;
   records.signIn(customer, stored.secureStore.sessionToken);
 });
 
-test('the customer is still signed in', async () => {
+async function launchAndAgree() {
   await launch();
+  await agreeToAll();
+}
+
+test('the agreements come first, before the server has answered', async () => {
+  traffic.hold('GET /me');
+
+  await launch();
+
+  expect(heading('Welcome to Hanip')).toBeOnTheScreen();
+});
+
+test('the customer is still signed in', async () => {
+  await launchAndAgree();
 
   await press('Settings');
 
@@ -58,7 +76,7 @@ test('a sign-out that the server had not heard of reaches it', async () => {
 test('with location off, the map opens on the last area viewed', async () => {
   phone.locationAccess = { status: 'denied', canAskAgain: false };
 
-  await launch();
+  await launchAndAgree();
 
   const centre = { latitude: GANGNAM.lat, longitude: GANGNAM.lng };
   expect(screen.getByTestId('map')).toHaveProp('initialRegion', expect.objectContaining(centre));
@@ -66,9 +84,11 @@ test('with location off, the map opens on the last area viewed', async () => {
 
 test('offline, the last map is shown', async () => {
   phone.position = { ...phone.position, ...GANGNAM };
+  traffic.fail('GET /shops');
+  await launchAndAgree();
   phone.isOnline = false;
 
-  await launch();
+  await restart();
 
   expect(pins()).toEqual(['Butter Lane, Americano']);
 });
@@ -78,7 +98,7 @@ describe('the draft of a new review', () => {
 
   beforeEach(async () => {
     records.addRedeemedVisit(customer, records.addShop(), { id: visitId });
-    await launch();
+    await launchAndAgree();
     await openTab('History');
     await press('Review');
   });
@@ -101,7 +121,7 @@ test("the draft of an edit is in its form, with the review's photo and a new one
   const visit = records.addRedeemedVisit(customer, shop, { id: reviewedVisitId });
   records.addReview(visit, { photoKeys: [reviewPhotoKey] });
   phone.position = { ...phone.position, ...GANGNAM };
-  await launch();
+  await launchAndAgree();
   await tapPin(shop);
 
   await press('Edit review');

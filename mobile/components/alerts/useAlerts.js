@@ -25,12 +25,13 @@ export default function useAlerts() {
 
   useEffect(
     () =>
-      push.onReceive(({ shopId, body }) => {
+      push.onReceive(({ shopId, title, body }) => {
         refresh(queryClient, affectedBy.offers);
         showToast(body, {
           title: t('bookmarks.viewShop'),
           onPress: () => openShop(shopId),
           onAnyTap: true,
+          caption: title,
         });
       }),
     [push, queryClient, openShop, t],

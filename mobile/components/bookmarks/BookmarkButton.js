@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useIsBookmarked, useSetBookmark } from '../../api/bookmarks';
+import useAlertsOffer from '../alerts/useAlertsOffer';
 import IconButton from '../IconButton';
 import { useErrorToast } from '../Toasts';
 
@@ -7,6 +8,11 @@ export default function BookmarkButton({ shop, fill }) {
   const { t } = useTranslation();
   const isBookmarked = useIsBookmarked(shop);
   const setBookmark = useSetBookmark({ onError: useErrorToast() });
+  const offerAlerts = useAlertsOffer();
+
+  const add = () =>
+    setBookmark.mutate({ shopId: shop.id, bookmarked: true }, { onSuccess: offerAlerts });
+  const remove = () => setBookmark.mutate({ shopId: shop.id, bookmarked: false });
 
   return (
     <IconButton
@@ -14,7 +20,7 @@ export default function BookmarkButton({ shop, fill }) {
       label={isBookmarked ? t('shop.removeBookmark') : t('shop.bookmark')}
       color={isBookmarked ? 'orange' : 'text'}
       fill={fill}
-      onPress={() => setBookmark.mutate({ shopId: shop.id, bookmarked: !isBookmarked })}
+      onPress={isBookmarked ? remove : add}
     />
   );
 }

@@ -1,6 +1,7 @@
-import { useIsForeground } from '@hanip/client';
+import { useIsForeground, useIsOnline } from '@hanip/client';
 import { isAccurate, metresBetween } from '@hanip/rules';
 import { createContext, useContext, useEffect, useRef, useState } from 'react';
+import { useRecordLocationUse } from '../../api/location';
 import useDevice from '../../hooks/useDevice';
 import { useLocationPermission } from '../permissions';
 
@@ -15,9 +16,16 @@ export function PositionProvider({ isEnabled, children }) {
   const { location } = useDevice();
   const { granted } = useLocationPermission();
   const isForeground = useIsForeground();
+  const isOnline = useIsOnline();
+  const { mutate: recordUse } = useRecordLocationUse();
   const [position, setPosition] = useState(null);
   const lastAccurate = useRef(null);
   const isAllowed = isEnabled && granted;
+
+  // Korean law wants each use of a position on record.
+  useEffect(() => {
+    if (isAllowed && isForeground && isOnline) recordUse();
+  }, [recordUse, isAllowed, isForeground, isOnline]);
 
   useEffect(() => {
     if (!isAllowed || !isForeground) return;

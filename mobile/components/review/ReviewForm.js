@@ -18,6 +18,7 @@ import useVisitStatus from '../reward/useVisitStatus';
 import Banner from '../states/Banner';
 import Text from '../Text';
 import PhotosField from './PhotosField';
+import ReviewRulesLink from './ReviewRulesLink';
 import ReviewTextField from './ReviewTextField';
 import StarsField from './StarsField';
 import UploadProgress from './UploadProgress';
@@ -129,6 +130,7 @@ export default function ReviewForm({ visit, onSaved, onFailed, onClose }) {
           isLocked={isLocked || picker.isBusy}
           onRemove={draft.removePhoto}
         />
+        <ReviewRulesLink />
       </ScrollingBody>
       {refusal ? (
         <ActionBar>

@@ -1,22 +1,33 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import Card from '../Card';
 import Icon from '../Icon';
 import Text from '../Text';
 import { GUTTER } from '../themes';
 import Touchable from '../Touchable';
 
-export default function SettingsRow({ icon, title, color = 'text', accessory, ...props }) {
+export default function SettingsRow({ icon, title, detail, color = 'text', accessory, ...props }) {
   return (
-    <Touchable aria-label={title} style={styles.row} {...props}>
+    <Touchable aria-label={title} accessibilityHint={detail} style={styles.row} {...props}>
       <Icon name={icon} color={color} />
-      <Text color={color} style={styles.title}>
-        {title}
-      </Text>
+      <View style={styles.words}>
+        <Text color={color}>{title}</Text>
+        {detail && (
+          <Text size="caption" color="quiet">
+            {detail}
+          </Text>
+        )}
+      </View>
       {accessory}
     </Touchable>
   );
 }
 
+export function SettingsGroup({ children }) {
+  return <Card style={styles.group}>{children}</Card>;
+}
+
 const styles = StyleSheet.create({
+  group: { gap: 0, paddingHorizontal: 0, paddingVertical: 2 },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -24,5 +35,5 @@ const styles = StyleSheet.create({
     minHeight: 54,
     paddingHorizontal: GUTTER,
   },
-  title: { flex: 1, paddingVertical: 8 },
+  words: { flex: 1, paddingVertical: 8 },
 });

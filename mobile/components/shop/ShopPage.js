@@ -10,6 +10,7 @@ import Row from '../layout/Row';
 import RatingSummary from '../review/RatingSummary';
 import ReviewCard from '../review/ReviewCard';
 import ReviewInvitation from '../review/ReviewInvitation';
+import ReviewRulesLink from '../review/ReviewRulesLink';
 import EmptyState from '../states/EmptyState';
 import NextPage from '../states/NextPage';
 import QueryFallback from '../states/QueryFallback';
@@ -71,7 +72,12 @@ export default function ShopPage({ query }) {
           listRef.current.scrollToOffset({ offset: overviewHeight - headerHeight })
         }
       />
-      {shop.ratingCount > 0 && <RatingSummary shop={shop} style={styles.spaced} />}
+      {shop.ratingCount > 0 && (
+        <>
+          <RatingSummary shop={shop} style={styles.spaced} />
+          <ReviewRulesLink style={styles.rules} />
+        </>
+      )}
       {shop.reviewableVisitId && (
         <ReviewInvitation visitId={shop.reviewableVisitId} style={styles.spaced} />
       )}
@@ -120,5 +126,6 @@ export default function ShopPage({ query }) {
 const styles = StyleSheet.create({
   header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
   content: { paddingBottom: GUTTER },
+  rules: { alignSelf: 'flex-end', marginBottom: -12, paddingHorizontal: 2 * GUTTER },
   spaced: { marginTop: 12, marginHorizontal: GUTTER },
 });

@@ -41,7 +41,8 @@ export function getFix({ accuracy = 10 } = {}) {
 
 export function receiveAlert(shop) {
   const body = `${shop.name} is offering ${shop.offer.serviceItemName} now`;
-  return fromPhone('alertReceived', { shopId: shop.id, title: 'Hanip', body });
+  const title = '(광고) Hanip ad · Turn off in Settings';
+  return fromPhone('alertReceived', { shopId: shop.id, title, body });
 }
 
 export function tapAlert(shop) {

@@ -19,7 +19,7 @@ export async function rememberSignIn() {
   const store = createStore();
   persistStore(store);
   await settle();
-  store.dispatch(signedIn(customer.id));
+  store.dispatch(signedIn({ id: customer.id, hasAgreed: customer.hasAgreed }));
   store.dispatch(permissionsSeen());
   await settle();
 }

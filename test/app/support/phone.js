@@ -69,6 +69,7 @@ export class Phone extends EventEmitter {
       writeEnded: async (tokens) => (this.endedTokens = tokens),
     },
     links: {
+      openPage: jest.fn(async () => {}),
       openSettings: jest.fn(async () => {}),
       openLocationSettings: jest.fn(async () => {}),
       findMapApps: async () => this.mapApps,

@@ -11,6 +11,11 @@ export async function signInAs({ email, password }) {
   await press('Sign in');
 }
 
+export async function agreeToAll() {
+  await press('Agree to all', 'checkbox');
+  await press('Agree and continue');
+}
+
 export function openTab(name) {
   return press(name, 'tab');
 }

@@ -26,7 +26,7 @@ test('a newcomer creates an account with the code from their mail', async ({ sta
   await phone.fill('6-digit code', await stack.inbox.nextCodeFor(account.email));
   await phone.press('Create account');
 
-  await expect(phone.heading('Before you start')).toBeVisible();
+  await expect(phone.heading('Welcome to Hanip')).toBeVisible();
   expect((await stack.logIn(account)).body.user).toMatchObject({ displayName: 'Night owl' });
 });
 
@@ -40,7 +40,27 @@ test('a phone number signs in with the code that was texted to it', async ({ sta
   await phone.fill('6-digit code', await stack.inbox.nextCodeFor(number));
   await phone.press('Sign in');
 
-  await expect(phone.heading('Before you start')).toBeVisible();
+  await expect(phone.heading('Welcome to Hanip')).toBeVisible();
+});
+
+test('a newcomer agrees, passes the permission step and reaches the map', async ({
+  stack,
+  phone,
+  page,
+}) => {
+  const account = { email: unusedEmail(), password: 'a long enough password' };
+  await stack.signUp(account);
+  await phone.open();
+  await phone.fill('Email address', account.email);
+  await phone.fill('Password', account.password);
+  await phone.press('Sign in');
+
+  await page.getByRole('checkbox', { name: 'Agree to all' }).click();
+  await phone.press('Agree and continue');
+  await phone.press('Continue');
+
+  await expect(phone.button('Settings')).toBeVisible();
+  expect((await stack.logIn(account)).body.user).toMatchObject({ hasAgreed: true });
 });
 
 test('a forgotten password is reset with the code from the mail', async ({ stack, phone }) => {

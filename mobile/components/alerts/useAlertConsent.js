@@ -1,33 +1,37 @@
 import { useTranslation } from 'react-i18next';
-import { Switch, View } from 'react-native';
-import { useUpdateMe } from '../../api/accounts';
+import { useMe, useUpdateMe } from '../../api/accounts';
 import { usePushToken } from '../../api/push';
 import useDevice from '../../hooks/useDevice';
 import useConfirm from '../modals/useConfirm';
-import { colors } from '../themes';
 import { showToast, useErrorToast } from '../Toasts';
 import useLinks from '../useLinks';
-import SettingsRow from './SettingsRow';
+import useConsentNotice from './useConsentNotice';
 
-// Shows the customer's consent to alerts, unless the phone refuses them.
-export default function AlertsRow({ user }) {
+// The app keeps both queries fresh, so each row of a list can read them without asking again.
+const AS_CACHED = { refetchOnMount: false, retryOnMount: false };
+
+// The customer's consent to alerts, which reads as off while the phone refuses them.
+export default function useAlertConsent() {
   const { t } = useTranslation();
   const { push } = useDevice();
   const { openSettings } = useLinks();
   const confirm = useConfirm();
   const showError = useErrorToast();
+  const showNotice = useConsentNotice();
+  const { data: user } = useMe(AS_CACHED);
+  const pushToken = usePushToken(AS_CACHED);
   const updateMe = useUpdateMe();
-  const pushToken = usePushToken();
 
-  const { notifyEnabled } = updateMe.isPending ? updateMe.variables : user;
+  const { notifyEnabled, nightAlerts } = { ...user, ...(updateMe.isPending && updateMe.variables) };
   // A time-out is only a poor connection: the token that the server has still works.
   const hasNoPush = pushToken.isLoadingError && pushToken.error.name !== 'TimeoutError';
   const isOn = notifyEnabled && pushToken.data !== null && !hasNoPush;
 
-  async function toggle() {
+  async function choose(choices) {
     try {
-      await updateMe.mutateAsync({ notifyEnabled: !isOn });
-      if (!isOn) await askPhoneForAlerts();
+      await updateMe.mutateAsync(choices);
+      showNotice(choices);
+      if (choices.notifyEnabled) await askPhoneForAlerts();
     } catch (error) {
       showError(error);
     }
@@ -47,24 +51,12 @@ export default function AlertsRow({ user }) {
     if (wantsSettings) openSettings();
   }
 
-  // The whole row works as the switch too, and is the one that a screen reader finds.
-  return (
-    <SettingsRow
-      role="switch"
-      aria-checked={isOn}
-      icon="bell-outline"
-      title={t('settings.alerts')}
-      onPress={toggle}
-      accessory={
-        <View aria-hidden>
-          <Switch
-            value={isOn}
-            onValueChange={toggle}
-            trackColor={{ false: colors.outline, true: colors.orange }}
-            thumbColor={colors.white}
-          />
-        </View>
-      }
-    />
-  );
+  return {
+    isOn,
+    isOnAtNight: isOn && nightAlerts,
+    canTurnOn: Boolean(user) && !isOn && !hasNoPush,
+    turnOn: () => choose({ notifyEnabled: true }),
+    turnOff: () => choose({ notifyEnabled: false }),
+    toggleNight: () => choose({ nightAlerts: !nightAlerts }),
+  };
 }
