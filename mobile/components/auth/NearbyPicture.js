@@ -1,6 +1,11 @@
 import { StyleSheet } from 'react-native';
 import Halo from '../Halo';
-import CategoryDisc from '../map/CategoryDisc';
+import { categoryIcons, colors, shadows } from '../themes';
+
+function CategoryDisc({ category, style }) {
+  const icon = categoryIcons[category];
+  return <Halo icon={icon} size={40} fill="orange" color="ink" style={[styles.disc, style]} />;
+}
 
 // The customer, with shops all around.
 export default function NearbyPicture() {
@@ -16,6 +21,7 @@ export default function NearbyPicture() {
 
 const styles = StyleSheet.create({
   picture: { alignSelf: 'center', marginTop: 'auto', marginBottom: 12 },
+  disc: { borderWidth: 2, borderColor: colors.white, boxShadow: shadows.pin },
   topLeft: { position: 'absolute', top: 6, left: 6 },
   right: { position: 'absolute', top: 44, right: -14 },
   bottomLeft: { position: 'absolute', bottom: -6, left: 26 },
