@@ -2,6 +2,7 @@ import layOutLabels from '@hanip/mobile/components/map/layOutLabels';
 
 const CENTRE = { lat: 37.5563, lng: 126.9236 };
 const MAP_WIDTH = 390;
+const MAP_HEIGHT = 380;
 const METRES_PER_LAT = 111_320;
 const METRES_PER_LNG = METRES_PER_LAT * Math.cos((CENTRE.lat * Math.PI) / 180);
 
@@ -11,13 +12,19 @@ function shopAt(id, east, north, width = 130) {
   return { id, east, north, width, lat, lng: CENTRE.lng + east / METRES_PER_LNG };
 }
 
-function layOut(shops, { metresPerPoint = 2.6, pannedEast = 0, previous } = {}) {
+function placesOf(shops, { metresPerPoint = 2.6, pannedEast = 0, previous } = {}) {
   const viewport = {
     latitude: CENTRE.lat,
     longitude: CENTRE.lng + pannedEast / METRES_PER_LNG,
+    latitudeDelta: (MAP_HEIGHT * metresPerPoint) / METRES_PER_LAT,
     longitudeDelta: (MAP_WIDTH * metresPerPoint) / METRES_PER_LNG,
   };
   return layOutLabels(shops, { viewport, mapWidth: MAP_WIDTH, previous });
+}
+
+// The places of the labels, without those of the dots.
+function layOut(shops, options) {
+  return new Map([...placesOf(shops, options)].filter(([, place]) => place.side));
 }
 
 function sidesOf(shops, options) {
@@ -33,6 +40,14 @@ test("a label turns away from the map's edge", () => {
   expect(sidesOf([shopAt('edge', 450, 0)])).toEqual(['left']);
 });
 
+test('a label turns away from the Scan button', () => {
+  expect(sidesOf([shopAt('beside it', 0, -420)])).toEqual(['left']);
+});
+
+test('a label does not turn from the Scan button to run off the map', () => {
+  expect(sidesOf([shopAt('wide', -250, -420, 160)])).toEqual(['right']);
+});
+
 test('of two shops with room for one label, the nearer gets it', () => {
   expect(sidesOf([shopAt('near', 0, 0), shopAt('far', 0, 60)])).toEqual(['right', 'dot']);
 });
@@ -41,6 +56,27 @@ test('zooming in gives a dot its label', () => {
   const shops = [shopAt('near', 0, 0), shopAt('far', 0, 60)];
 
   expect(sidesOf(shops, { metresPerPoint: 1 })).toEqual(['right', 'right']);
+});
+
+test("dots that a label's disc would hide stand around its rim", () => {
+  const shops = [0, 1, 2, 3].map((floor) => shopAt(floor, 0, 0));
+  const metresPerPoint = 20;
+
+  const [, ...dots] = placesOf(shops, { metresPerPoint }).values();
+
+  const pointsFromDisc = dots.map(({ lat, lng }) => [
+    ((lng - CENTRE.lng) * METRES_PER_LNG) / metresPerPoint,
+    ((lat - CENTRE.lat) * METRES_PER_LAT) / metresPerPoint,
+  ]);
+  const near = (...point) => point.map((points) => expect.closeTo(points, 1));
+  expect(pointsFromDisc).toEqual([near(-21, 0), near(0, 21), near(0, -21)]);
+});
+
+test('a dot on a rim gets its label when that label goes', () => {
+  const shops = [shopAt('first', 0, 0), shopAt('second', 0, 0)];
+  const previous = placesOf(shops, { metresPerPoint: 20 });
+
+  expect(sidesOf(shops.slice(1), { metresPerPoint: 20, previous })).toEqual(['right']);
 });
 
 describe('eight shops at one coordinate', () => {

@@ -31,10 +31,12 @@ export default function ShopMap({ ref, camera, shops, padding }) {
         style={StyleSheet.absoluteFill}
       >
         {inStableOrder.map((shop) => {
-          const { side, lat = shop.lat } = places.get(shop.id) ?? {};
+          const { side, lat = shop.lat, lng = shop.lng } = places.get(shop.id) ?? {};
           // A marker is drawn once, so it needs a new key when anything it shows changes.
           const key = [shop.id, shop.name, shop.serviceItemName, shop.category, side].join();
-          return <ShopPin key={key} shop={shop} lat={lat} side={side} onOpen={openShop} />;
+          return (
+            <ShopPin key={key} shop={shop} lat={lat} lng={lng} side={side} onOpen={openShop} />
+          );
         })}
       </Map>
     </View>

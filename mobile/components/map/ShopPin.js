@@ -33,10 +33,10 @@ export function labelWidth({ name, serviceItemName }) {
 }
 
 // A label on `side`, or a dot without one.
-function ShopPin({ shop, lat, side, onOpen }) {
+function ShopPin({ shop, lat, lng, side, onOpen }) {
   const { Marker } = useDevice();
   const marker = {
-    coordinate: { latitude: lat, longitude: shop.lng },
+    coordinate: { latitude: lat, longitude: lng },
     accessibilityLabel: `${shop.name}, ${shop.serviceItemName}`,
     onPress: () => onOpen(shop.id),
   };
