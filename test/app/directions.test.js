@@ -34,6 +34,14 @@ describe('with Naver Map and Kakao Map installed', () => {
     expect(phone.device.links.openDirections).toHaveBeenCalledWith(DESTINATION, app);
   });
 
+  test('are offered once on a double tap', async () => {
+    const firstSheet = phone.choice;
+
+    await press('Get directions');
+
+    expect(phone.choice).toBe(firstSheet);
+  });
+
   test('open nothing on Cancel', async () => {
     await chooseOption('Cancel');
 

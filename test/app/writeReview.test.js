@@ -174,6 +174,15 @@ describe('the form', () => {
     expect(screen.getByText('Hanip needs camera access to take a photo.')).toBeOnTheScreen();
   });
 
+  test('offers the sources of a photo once on a double tap', async () => {
+    await press('Add a photo');
+    const firstSheet = phone.choice;
+
+    await press('Add a photo');
+
+    expect(phone.choice).toBe(firstSheet);
+  });
+
   test('says so when a photo cannot be read', async () => {
     phone.device.photos.keep.mockRejectedValueOnce(new Error('Could not decode the image'));
 

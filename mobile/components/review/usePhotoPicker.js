@@ -3,6 +3,7 @@ import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import useDevice from '../../hooks/useDevice';
 import useServices from '../../hooks/useServices';
+import { useChoose } from '../modals/useConfirm';
 import { showToast } from '../Toasts';
 import useLinks from '../useLinks';
 
@@ -13,6 +14,7 @@ export default function usePhotoPicker(photos, onChange) {
   const { t } = useTranslation();
   const { storePersistor } = useServices();
   const device = useDevice();
+  const choose = useChoose();
   const { openSettings } = useLinks();
   // Adding goes on when the form is closed, and must lock the form that is opened next too.
   const isBusy = useIsMutating({ mutationKey }) > 0;
@@ -57,10 +59,9 @@ export default function usePhotoPicker(photos, onChange) {
       { label: t('writeReview.fromCamera'), pick: takePhoto },
       { label: t('writeReview.fromGallery'), pick: () => device.photos.pickFromGallery(room) },
     ];
-    const index = await device.choose({
+    const index = await choose({
       title: t('writeReview.addPhoto'),
       labels: sources.map((source) => source.label),
-      cancelLabel: t('common.cancel'),
     });
     if (index !== null) picking.mutate(sources[index].pick);
   }

@@ -8,6 +8,7 @@ import Icon from '../Icon';
 import Row from '../layout/Row';
 import useIsShortScreen from '../layout/useIsShortScreen';
 import useDistanceTo from '../location/useDistanceTo';
+import { useChoose } from '../modals/useConfirm';
 import Text from '../Text';
 import { showToast } from '../Toasts';
 
@@ -27,14 +28,14 @@ function RatingChip({ shop, onPress }) {
 
 function DirectionsChip({ shop: { name, lat, lng } }) {
   const { t } = useTranslation();
-  const { links, choose } = useDevice();
+  const { links } = useDevice();
+  const choose = useChoose();
 
   async function openDirections() {
     const place = { name, lat, lng };
     const apps = await links.findMapApps(place);
     const labels = apps.map((app) => t(`shop.mapApps.${app}`));
-    const question = { title: t('shop.directions'), labels, cancelLabel: t('common.cancel') };
-    const index = apps.length === 1 ? 0 : await choose(question);
+    const index = apps.length === 1 ? 0 : await choose({ title: t('shop.directions'), labels });
     if (index !== null) await links.openDirections(place, apps[index]);
   }
 
