@@ -27,7 +27,7 @@ export default function DeleteAccountView() {
 
   return (
     <Screen fill="ground">
-      <Header title={t('settings.deleteAccount')} />
+      <Header title={t('settings.deleteAccount')} canLeave={!deletion.isPending} />
       <ScrollingBody>
         <Card>
           <Explanation

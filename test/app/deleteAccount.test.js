@@ -1,3 +1,4 @@
+import { BackHandler } from 'react-native';
 import {
   button,
   choosePhotos,
@@ -35,7 +36,13 @@ async function confirmDeletion() {
   await press('Delete');
 }
 
+function pressPhonesBackButton() {
+  const [, goBack] = BackHandler.addEventListener.mock.lastCall;
+  return happen(goBack);
+}
+
 beforeEach(async () => {
+  jest.spyOn(BackHandler, 'addEventListener');
   records.addVisit(customer, records.addShop());
   await launchAtReviewForm();
   await fillReview({ text: TEXT });
@@ -56,8 +63,11 @@ describe('deleting the account', () => {
     expect(signedInUser()).toBe(customer);
   });
 
-  test('can be called off', async () => {
-    await press('Back');
+  test.each([
+    ['Back', () => press('Back')],
+    ["the phone's back button", pressPhonesBackButton],
+  ])('can be called off with %s', async (_way, goBack) => {
+    await goBack();
 
     expect(screen.queryByRole('checkbox')).toBeNull();
     expect(signedInUser()).toBe(customer);
@@ -67,11 +77,19 @@ describe('deleting the account', () => {
     traffic.hold('GET /me');
     await confirmDeletion();
 
-    await press('Back');
+    await pressPhonesBackButton();
     expect(button('Delete')).toBeBusy();
 
     await releaseReplies();
     expect(screen.getByText(DELETED)).toBeOnTheScreen();
+  });
+
+  test('shows Back as unavailable while its request is on the way', async () => {
+    traffic.hold('GET /me');
+
+    await confirmDeletion();
+
+    expect(button('Back')).toBeDisabled();
   });
 
   test('goes ahead once confirmed, and says so on the sign-in screen', async () => {

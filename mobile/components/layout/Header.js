@@ -12,7 +12,7 @@ const LOOKS = {
   overDark: { button: 'scrim', content: 'white' },
 };
 
-export default function Header({ title, look = 'plain', closes, action, style }) {
+export default function Header({ title, look = 'plain', closes, canLeave = true, action, style }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { button, content } = LOOKS[look];
@@ -24,7 +24,9 @@ export default function Header({ title, look = 'plain', closes, action, style })
         label={closes ? t('common.close') : t('common.back')}
         color={content}
         fill={button}
+        disabled={!canLeave}
         onPress={() => navigation.goBack()}
+        style={!canLeave && styles.faded}
       />
       <View style={styles.title}>
         {title && (
@@ -47,6 +49,7 @@ export default function Header({ title, look = 'plain', closes, action, style })
 }
 
 const styles = StyleSheet.create({
+  faded: { opacity: 0.4 },
   title: { flex: 1 },
   action: { minWidth: TOUCH_TARGET },
 });
