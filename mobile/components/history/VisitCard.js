@@ -70,6 +70,6 @@ export default function VisitCard({ visit }) {
 }
 
 const styles = StyleSheet.create({
-  outcome: { alignItems: 'flex-end', gap: 2 },
+  outcome: { alignItems: 'flex-end', gap: 2, marginLeft: 'auto' },
   missed: { textDecorationLine: 'line-through' },
 });

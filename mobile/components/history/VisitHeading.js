@@ -29,5 +29,5 @@ const styles = StyleSheet.create({
   photo: { width: 46, height: 46, borderRadius: radii.round },
   // With large text, the children drop below the words.
   besidePhoto: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
-  words: { flexGrow: 1, flexBasis: 120 },
+  words: { flexGrow: 1, flexBasis: 100 },
 });
