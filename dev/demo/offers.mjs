@@ -4,11 +4,12 @@ import { findShop } from './shops.mjs';
 const HALF_HOUR_MS = HOUR_MS / 2;
 
 export async function renewOffers(demo, plans) {
-  const offeringPlans = plans.filter((plan) => plan.offer);
-  const shops = await Promise.all(offeringPlans.map((plan) => findShop(demo, plan)));
+  // One at a time, since the server on a slow computer turns away a burst of calls.
+  for (const plan of plans.filter(({ offer }) => offer)) {
+    const shop = await findShop(demo, plan);
+    if (!needsOffer(shop)) continue;
 
-  // A shop may have been suspended since, or its region closed. That is no reason not to start.
-  for (const shop of shops.filter(needsOffer)) {
+    // A shop may have been suspended since, or its region closed. That is no reason not to start.
     await startOffer(shop).catch((error) => {
       console.warn(`${shop.name} has no offer. ${error.message}`);
     });
