@@ -1,7 +1,7 @@
 import { DEFAULT_CENTRE } from '@hanip/rules';
 import { agreeToAll, saveAccount, signIn } from './accounts.mjs';
 import { NEIGHBOURS, TEST_CUSTOMER, TEST_OPERATOR, TEST_OWNER } from './data/people.mjs';
-import { CROWDED_BLOCK, NEARBY_SHOP, SHOPS } from './data/shops.mjs';
+import { CROWDED_BLOCK, FORMER_POSITIONS, NEARBY_SHOP, SHOPS } from './data/shops.mjs';
 import { addCustomerHistory, addShopHistory } from './history.mjs';
 import { renewOffers } from './offers.mjs';
 import { openRegionAround } from './regions.mjs';
@@ -12,6 +12,7 @@ import { approveShops, placeShop, registerShop } from './shops.mjs';
 // A demo gains a new part at its next start. The names are stored, so never change one.
 const PARTS = [
   { name: 'neighbourhood', seed: seedNeighbourhood },
+  { name: 'shop positions', seed: moveFromFormerPositions },
   { name: 'crowded block', seed: seedCrowdedBlock },
 ];
 
@@ -44,6 +45,22 @@ async function seedNeighbourhood(demo) {
   for (const shop of shops) await addShopHistory(demo, shop, neighbours);
   await addCustomerHistory(demo, customer, shops);
   await backdateReviews(demo, shops);
+}
+
+// In SQL, because a shop that its owner moves must be approved again. The map reads an
+// offer's own copy of the position, so that moves too.
+async function moveFromFormerPositions({ database }) {
+  for (const [name, former] of Object.entries(FORMER_POSITIONS)) {
+    const { lat, lng } = SHOPS.find((plan) => plan.name === name);
+    await database.query(
+      `WITH moved AS (
+         UPDATE shops SET lat = $1, lng = $2 WHERE name = $3 AND lat = $4 AND lng = $5 RETURNING id
+       )
+       UPDATE service_sessions SET lat = $1, lng = $2
+       WHERE status = 'active' AND shop_id IN (SELECT id FROM moved)`,
+      [lat, lng, name, former.lat, former.lng],
+    );
+  }
 }
 
 async function seedCrowdedBlock(demo) {

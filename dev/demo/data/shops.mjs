@@ -64,6 +64,15 @@ export const SHOPS = [
   ...OTHER_SHOPS,
 ];
 
+// Where version 1.0 put these shops. There, the opening view's edges and buttons hide their labels.
+export const FORMER_POSITIONS = {
+  'Mandu House': { lat: 37.5541, lng: 126.9206 },
+  'Sugar Attic': { lat: 37.5538, lng: 126.9262 },
+  'Half Moon Pizza': { lat: 37.5615, lng: 126.9287 },
+  'Patty Club': { lat: 37.5537, lng: 126.9311 },
+  'Little Tide': { lat: 37.5594, lng: 126.9161 },
+};
+
 // A short pan north of the opening view, packed like a real street. Four buildings hold several.
 export const CROWDED_BLOCK = [
   shop('Third Floor Tea', 'cafe', menus.TEA, '51 Yeonnam-ro', 37.5632, 126.924, offer(4, 3)),

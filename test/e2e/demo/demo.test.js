@@ -82,6 +82,27 @@ test('the crowded block has its 25 offers once, though its seed was cut short', 
   expect(namesOf(pins)).toEqual(namesOf(CROWDED_BLOCK));
 });
 
+for (const [outcome, name, lngBefore, lngAfter] of [
+  ['moves a shop from where version 1.0 put it', 'Patty Club', 126.9311, 126.932],
+  ['leaves a shop where its owner has put it', 'Little Tide', 126.917, 126.917],
+]) {
+  test(`a start on an older demo ${outcome}`, async () => {
+    await stack.database.query("DELETE FROM demo_seed WHERE part = 'shop positions'");
+    await stack.database.query(
+      `WITH moved AS (UPDATE shops SET lng = $2 WHERE name = $1 RETURNING id)
+       UPDATE service_sessions SET lng = $2 WHERE shop_id IN (SELECT id FROM moved)`,
+      [name, lngBefore],
+    );
+
+    await startDemo();
+
+    const customer = await signIn(TEST_CUSTOMER);
+    const pins = await bodyOf(customer.get('/shops?bbox=126.91,37.55,126.94,37.56'));
+    const pin = pins.find((other) => other.name === name);
+    expect([pin.lng, (await customer.detailOf(pin)).lng]).toEqual([lngAfter, lngAfter]);
+  });
+}
+
 test('a shop placed on the other side of the world can be visited', async () => {
   const buenosAires = { lat: -34.6037, lng: -58.3816 };
   await startDemo({ shopAt: buenosAires });
