@@ -1,7 +1,7 @@
 // A slot is a weekly quiet hour, { weekday (0 is Sunday), start, end }, in Seoul time as "HH:mm".
 // Each week's occurrence of a slot is a run, { startsAt, endsAt }.
 import { isOfferActive } from './offers.js';
-import { DAY_MS, HOUR_MS, MINUTE_MS, timeAfter } from './time.js';
+import { dateInSeoul, DAY_MS, HOUR_MS, MINUTE_MS, timeAfter } from './time.js';
 
 const WEEK_MS = 7 * DAY_MS;
 // Korea has no daylight saving time, so every week starts a whole number of weeks from this one.
@@ -40,23 +40,26 @@ export function comingRun(slot, now = new Date()) {
   return { startsAt: timeAfter(endsAt, -slotLength(slot)), endsAt };
 }
 
-// The slot's first run that is still owed an offer, given its shop's recent offers. An offer's
-// `skipRunsUntil` is never in the future, so a run whose start is still ahead is always owed one.
-export function owedRun(slot, { offers }, now = new Date()) {
-  const run = comingRun(slot, now);
-  const isSkipped = offers.some(
-    ({ skipRunsUntil }) => skipRunsUntil && run.startsAt <= skipRunsUntil,
-  );
-  return isSkipped ? comingRun(slot, run.endsAt) : run;
+// The slot's first run that is still owed an offer, given its shop's recent offers and days off.
+// An offer's `skipRunsUntil` is never in the future, so it can't skip a run whose start is still
+// ahead. A run that passes midnight belongs to the day that it starts on.
+export function owedRun(slot, { offers, daysOff }, now = new Date()) {
+  const isSkipped = ({ startsAt }) =>
+    daysOff.includes(dateInSeoul(startsAt)) ||
+    offers.some(({ skipRunsUntil }) => skipRunsUntil && startsAt <= skipRunsUntil);
+
+  let run = comingRun(slot, now);
+  while (isSkipped(run)) run = comingRun(slot, run.endsAt);
+  return run;
 }
 
 // The offer that a shop's quiet hours will start next, as { slot, startsAt, endsAt }, or null.
 // It is due when `startsAt` is `now`. A run waits for a live offer, and starts on the minute after.
-export function nextRun({ slots, offers }, now = new Date()) {
+export function nextRun({ slots, offers, daysOff = [] }, now = new Date()) {
   const liveOffer = offers.find((offer) => isOfferActive(offer, now));
   const freeAt = liveOffer ? new Date(Math.ceil(liveOffer.endsAt / MINUTE_MS) * MINUTE_MS) : now;
   const [first] = slots
-    .map((slot) => ({ slot, ...owedRun(slot, { offers }, freeAt) }))
+    .map((slot) => ({ slot, ...owedRun(slot, { offers, daysOff }, freeAt) }))
     .sort((one, other) => one.startsAt - other.startsAt);
   return first ? { ...first, startsAt: new Date(Math.max(first.startsAt, freeAt)) } : null;
 }

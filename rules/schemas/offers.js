@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { MAX_OFFER_MS, MAX_OFFER_QUANTITY, MAX_SLOTS } from '../limits.js';
+import { MAX_DAYS_OFF, MAX_OFFER_MS, MAX_OFFER_QUANTITY, MAX_SLOTS } from '../limits.js';
 import { slotLength, slotsOverlap } from '../slots.js';
 import { idField } from './fields.js';
 
@@ -31,3 +31,7 @@ export const scheduleSchema = z.object({
     .max(MAX_SLOTS, { error: 'tooManySlots', abort: true })
     .refine((slots) => !slotsOverlap(slots), 'slotsOverlap'),
 });
+
+const dates = z.array(z.iso.date('invalidDate')).max(MAX_DAYS_OFF, 'tooManyDaysOff');
+
+export const daysOffSchema = z.object({ dates, knownDates: dates.optional() });

@@ -45,7 +45,8 @@ export class NextRunsService {
     const approved = await manager.findBy(Shop, { id: Any(scheduledIds), status: 'approved' });
     const shops = await this.regions.filterServed(manager, approved);
     return shops.map((shop) => {
-      const { slot, startsAt, endsAt } = nextRun(schedules.get(shop.id), now);
+      const schedule = { ...schedules.get(shop.id), daysOff: shop.daysOff };
+      const { slot, startsAt, endsAt } = nextRun(schedule, now);
       return { shop, item: slot.menuItem, quantity: slot.quantity, startsAt, endsAt };
     });
   }

@@ -17,6 +17,6 @@ import { Slot } from './slot.entity.js';
   imports: [TypeOrmModule.forFeature([Offer, Shop, Slot]), LiveModule, RegionsModule],
   controllers: [OffersController, ScheduleController],
   providers: [CoverageService, NextRunsService, OffersService, QuietHoursStarter, ScheduleService],
-  exports: [CoverageService, NextRunsService, OffersService],
+  exports: [CoverageService, NextRunsService, OffersService, ScheduleService],
 })
 export class OffersModule {}

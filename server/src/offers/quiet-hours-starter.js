@@ -49,7 +49,7 @@ export class QuietHoursStarter {
   }
 
   async startBatch(manager, shopIds) {
-    await lockShops(manager, shopIds);
+    const shops = await lockShops(manager, shopIds);
     await this.regions.keepOpen(manager);
 
     const now = new Date();
@@ -58,17 +58,19 @@ export class QuietHoursStarter {
       .filter((run) => run.startsAt <= now)
       .map((run) => ({ ...run, startedAt: now, isScheduled: true }));
     await this.offers.createAll(manager, newOffers);
-    await this.moveDueTimes(manager, shopIds);
+    await this.moveDueTimes(manager, shops);
     return newOffers;
   }
 
   // A run that couldn't start, perhaps because another offer is on, stays due for the next minute.
-  async moveDueTimes(manager, shopIds) {
+  async moveDueTimes(manager, shops) {
+    const shopIds = shops.map((shop) => shop.id);
     const slots = await findDueSlots(manager, { shopId: Any(shopIds) });
     const recentOffers = await this.offers.findRecent(manager, shopIds);
     const dueTimes = slots.map((slot) => {
       const offers = recentOffers.filter((offer) => offer.shopId === slot.shopId);
-      return owedRun(slot, { offers }).startsAt;
+      const { daysOff } = shops.find((shop) => shop.id === slot.shopId);
+      return owedRun(slot, { offers, daysOff }).startsAt;
     });
     await manager.query(SET_DUE_TIMES_SQL, [slots.map((slot) => slot.id), dueTimes]);
   }

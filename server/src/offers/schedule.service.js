@@ -46,6 +46,12 @@ export class ScheduleService {
     this.live.shopChanged(shopId);
     return this.findOne(shopId);
   }
+
+  // Has QuietHoursStarter look at the shop's slots again, since a run that it passed over may be owed.
+  async recheck(manager, shopId) {
+    await manager.update(Slot, { shopId }, { dueAt: new Date() });
+    await this.jobs.send(manager, QUEUES.startQuietHours);
+  }
 }
 
 function presentSlot({ weekday, start, end, menuItemId, quantity }) {

@@ -20,6 +20,8 @@ export const Shop = new EntitySchema({
     photoKeys: { type: 'uuid', array: true, default: '{}' },
     status: { type: 'text', default: 'pending' },
     wasApproved: { type: 'boolean', default: false },
+    // The days, as "YYYY-MM-DD" in Seoul, on which quiet hours start no offer.
+    daysOff: { type: 'text', array: true, default: '{}' },
     ratingAvg: { type: 'double precision', default: 0 },
     ratingCount: { type: 'integer', default: 0 },
     requestId: { type: 'uuid', nullable: true },

@@ -6,6 +6,8 @@ import { MediaModule } from '../media/media.module.js';
 import { OffersModule } from '../offers/offers.module.js';
 import { RegionsModule } from '../regions/regions.module.js';
 import { ApprovalsService } from './approvals.service.js';
+import { DaysOffController } from './days-off.controller.js';
+import { DaysOffService } from './days-off.service.js';
 import { MapService } from './map.service.js';
 import { MenuItem } from './menu-item.entity.js';
 import { MenuController } from './menu.controller.js';
@@ -26,9 +28,10 @@ import { ShopsService } from './shops.service.js';
     RegionsModule,
     OffersModule,
   ],
-  controllers: [MenuController, OwnerShopsController, ShopsController],
+  controllers: [DaysOffController, MenuController, OwnerShopsController, ShopsController],
   providers: [
     ApprovalsService,
+    DaysOffService,
     MapService,
     MenuService,
     OwnerShopsService,
