@@ -46,6 +46,11 @@ describe('the home page', () => {
     expect((await homePage()).links).toEqual({
       'About Hanip': '/',
       'For shop owners': '/owner-center/',
+      Support: '/support',
+      'Terms of service': '/terms',
+      'Location terms': '/location-terms',
+      'Privacy policy': '/privacy',
+      'Owners&#x27; terms': '/owner-terms',
       'Open the owner center': '/owner-center/',
       'hello@example.com': 'mailto:hello@example.com',
     });

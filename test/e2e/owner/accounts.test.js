@@ -20,9 +20,23 @@ test('a new owner signs up with a mailed code and is asked for their shop', asyn
 
   const code = await stack.inbox.nextCodeFor(email);
   await center.fill({ '6-digit code': code, 'Your name': 'Barista', Password: 'slow afternoons' });
+  await center.page.getByLabel("I agree to the owners' terms").check();
   await center.button('Create account').click();
 
   await expect(center.heading('Register your shop')).toBeVisible();
+  const login = await stack.logIn({ email, password: 'slow afternoons', role: 'owner' });
+  expect(login.body.user).toMatchObject({ hasAgreed: true });
+});
+
+test("there is no signing up without the owners' terms", async ({ center, stack }) => {
+  const email = unusedEmail();
+  await askForCode(center, 'Create an account', email);
+  const code = await stack.inbox.nextCodeFor(email);
+  await center.fill({ '6-digit code': code, 'Your name': 'Barista', Password: 'slow afternoons' });
+
+  await center.button('Create account').click();
+
+  await expect(center.page.getByText('Tick this to create your account.')).toBeVisible();
 });
 
 test('a wrong code is refused beside its field, and the rest stays typed', async ({

@@ -1,4 +1,4 @@
-import { signUpSchema } from '@hanip/rules';
+import { ownerSignUpFormSchema } from '@hanip/rules';
 import { mdiAccountOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import CodeFlow from '../../shared/components/auth/CodeFlow';
@@ -6,14 +6,15 @@ import PasswordField from '../../shared/components/auth/PasswordField';
 import useCodeFlow from '../../shared/components/auth/useCodeFlow';
 import Field from '../../shared/components/forms/Field';
 import { useSendCode, useVerifyCode } from '../api/accounts';
+import TermsField from '../components/forms/TermsField';
 
 export default function SignUpView() {
   const { t } = useTranslation();
   const flow = useCodeFlow({
     sendCode: useSendCode('signup'),
     verifyCode: useVerifyCode('signup'),
-    schema: signUpSchema,
-    defaultValues: { displayName: '', password: '' },
+    schema: ownerSignUpFormSchema,
+    defaultValues: { displayName: '', password: '', ownerTerms: false },
   });
 
   return (
@@ -30,6 +31,7 @@ export default function SignUpView() {
         autoComplete="name"
       />
       <PasswordField label={t('auth.password')} isNew />
+      <TermsField />
     </CodeFlow>
   );
 }

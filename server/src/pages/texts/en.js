@@ -18,6 +18,12 @@ export const en = {
   about: 'About Hanip',
   contact: 'Contact',
   privacyOfficer: 'Privacy officer',
+  support: 'Support',
+  terms: 'Terms of service',
+  locationTerms: 'Location terms',
+  privacy: 'Privacy policy',
+  ownerTerms: "Owners' terms",
+  inEffect: (day) => `In effect from ${day}`,
   tryAgain: 'Try again',
 
   categories: {

@@ -18,6 +18,12 @@ export const ko = {
   about: '한입 소개',
   contact: '문의',
   privacyOfficer: '개인정보 보호책임자',
+  support: '고객 지원',
+  terms: '이용약관',
+  locationTerms: '위치기반서비스 이용약관',
+  privacy: '개인정보 처리방침',
+  ownerTerms: '사장님 이용약관',
+  inEffect: (day) => `${day} 시행`,
   tryAgain: '다시 시도',
 
   categories: {

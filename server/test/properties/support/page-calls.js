@@ -13,6 +13,11 @@ export function pageCalls({ approvedShop, database, guest }) {
 
   return {
     'GET /': () => ({ caller: guest }),
+    'GET /terms': () => ({ caller: guest }),
+    'GET /location-terms': () => ({ caller: guest }),
+    'GET /privacy': () => ({ caller: guest }),
+    'GET /owner-terms': () => ({ caller: guest }),
+    'GET /support': () => ({ caller: guest }),
     'GET /s/:id': async () => ({ caller: guest, ids: { id: (await approvedShop()).id } }),
     'GET /.well-known/apple-app-site-association': withAppIds,
     'GET /.well-known/assetlinks.json': withAppIds,
