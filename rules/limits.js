@@ -18,6 +18,11 @@ export const EVENT_SPREAD_MS = 500;
 // From this many items left, an offer is marked as nearly gone, and each visit is announced.
 export const FEW_LEFT = 5;
 
+export const MAX_SEARCH_LENGTH = 60;
+export const MAX_UPCOMING_SHOPS = 50;
+export const UPCOMING_METRES = 3000;
+export const UPCOMING_DAYS = 7;
+
 export const MAX_DISTANCE_METRES = 100;
 export const MAX_ACCURACY_METRES = 100;
 export const VISIT_COOLDOWN_MS = 6 * HOUR_MS;
@@ -38,6 +43,7 @@ export const ALERT_COOLDOWN_MS = 6 * HOUR_MS;
 export const MAX_SHOPS_PER_OWNER = 20;
 export const MAX_SHOP_PHOTOS = 10;
 export const MAX_ADDRESS_LENGTH = 200;
+export const MAX_SHOP_NOTE_LENGTH = 200;
 export const MAX_MENU_ITEMS = 200;
 export const MAX_PRICE_KRW = 10_000_000;
 

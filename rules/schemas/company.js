@@ -2,15 +2,10 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import * as z from 'zod';
 import { MAX_ADDRESS_LENGTH } from '../limits.js';
 import { emailStartSchema } from './accounts.js';
-import { lineField, nameField } from './fields.js';
+import { blankOr, lineField, nameField } from './fields.js';
 
 export const MAX_LINK_LENGTH = 500;
 const MAX_FINGERPRINTS = 10;
-
-function blankOr(field) {
-  const blankToNull = (typed) => (typeof typed === 'string' && typed.trim() === '' ? null : typed);
-  return z.preprocess(blankToNull, field.nullable());
-}
 
 // Kept as it was typed, since people read it and nothing dials it.
 const phone = nameField.refine(

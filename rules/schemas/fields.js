@@ -32,6 +32,11 @@ export function paragraphField(lengths) {
   return typedText(tidyText, lengths);
 }
 
+export function blankOr(field) {
+  const blankToNull = (typed) => (typeof typed === 'string' && typed.trim() === '' ? null : typed);
+  return z.preprocess(blankToNull, field.nullable());
+}
+
 export const nameField = lineField({ max: MAX_NAME_LENGTH });
 export const idField = z.guid().toLowerCase();
 export const latitudeField = z.number('invalidPosition').min(-90).max(90);

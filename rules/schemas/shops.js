@@ -1,8 +1,16 @@
 import * as z from 'zod';
 import { CATEGORIES } from '../categories.js';
-import { MAX_ADDRESS_LENGTH, MAX_MENU_ITEMS, MAX_PRICE_KRW, MAX_SHOP_PHOTOS } from '../limits.js';
-import { withoutInvisibles } from '../text.js';
 import {
+  MAX_ADDRESS_LENGTH,
+  MAX_MENU_ITEMS,
+  MAX_PRICE_KRW,
+  MAX_SHOP_NOTE_LENGTH,
+  MAX_SHOP_PHOTOS,
+} from '../limits.js';
+import { withoutInvisibles } from '../text.js';
+import { businessNumberField, shopPhoneField } from './business.js';
+import {
+  blankOr,
   idField,
   latitudeField,
   lineField,
@@ -25,12 +33,18 @@ const photoKeys = photoKeysField(MAX_SHOP_PHOTOS);
 // A form that is sent again with the same requestId, after a lost reply, adds nothing twice.
 const requestId = idField.optional();
 
+const note = lineField({ max: MAX_SHOP_NOTE_LENGTH });
+
 const shop = z.object({
   name: nameField,
   category: z.enum(CATEGORIES, 'required'),
   addressText: lineField({ max: MAX_ADDRESS_LENGTH }),
   lat: latitudeField,
   lng: longitudeField,
+  phone: blankOr(shopPhoneField).optional(),
+  hoursText: blankOr(note).optional(),
+  entranceNote: blankOr(note).optional(),
+  businessNumber: blankOr(businessNumberField).optional(),
 });
 
 export const newShopSchema = shop.extend({ photoKeys: photoKeys.default([]), requestId });

@@ -90,6 +90,9 @@ describe.each(bothServers())('the $name server', (server) => {
     expectReply(await customer.get(`/shops/${shop.id}`), 200, {
       ...basicsOf(shop),
       addressText: '12 Wausan-ro, Mapo-gu',
+      phone: null,
+      hoursText: null,
+      entranceNote: null,
       regionId: anId,
       photoUrls: [`/media/${key}`],
       menu: [

@@ -36,6 +36,9 @@ export function shopReply(records, shop, user) {
     ...shopBasics(records, shop),
     ...cooldownAfterVisit(visits[0]),
     addressText: shop.addressText,
+    phone: shop.phone,
+    hoursText: shop.hoursText,
+    entranceNote: shop.entranceNote,
     regionId: records.region.id,
     photoUrls: shop.photoKeys.map(photoUrl),
     menu: shop.menu.map((item) => ({

@@ -116,6 +116,7 @@ export class OwnerShopsService {
     const nextByShop = await this.nextRuns.findNext([shop.id]);
     return {
       ...presentShop(shop),
+      businessNumber: shop.businessNumber,
       status: shop.status,
       regionOpen: region.enabled,
       photoKeys: shop.photoKeys,

@@ -1,9 +1,21 @@
 import { photoUrl, thumbUrl } from '../media/photo-urls.js';
 
 export function presentShop(shop) {
-  const { id, name, category, lat, lng, addressText, regionId, ratingAvg, ratingCount } = shop;
-  const photoUrls = shop.photoKeys.map(photoUrl);
-  return { id, name, category, lat, lng, addressText, photoUrls, regionId, ratingAvg, ratingCount };
+  return {
+    id: shop.id,
+    name: shop.name,
+    category: shop.category,
+    lat: shop.lat,
+    lng: shop.lng,
+    addressText: shop.addressText,
+    phone: shop.phone,
+    hoursText: shop.hoursText,
+    entranceNote: shop.entranceNote,
+    photoUrls: shop.photoKeys.map(photoUrl),
+    regionId: shop.regionId,
+    ratingAvg: shop.ratingAvg,
+    ratingCount: shop.ratingCount,
+  };
 }
 
 export function presentMenuItem({ id, shopId, name, priceKrw, photoKey }) {

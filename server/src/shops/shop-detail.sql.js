@@ -25,6 +25,7 @@ const REVIEWABLE_VISIT_ID = `
 // Takes a shop's id, a customer's, and expiryCutoff(). Gives one row, if the shop was ever approved.
 export const SHOP_DETAIL_SQL = `
   SELECT id, name, category, lat, lng, address_text AS "addressText", photo_keys AS "photoKeys",
+    phone, hours_text AS "hoursText", entrance_note AS "entranceNote",
     region_id AS "regionId", rating_avg AS "ratingAvg", rating_count AS "ratingCount",
     (SELECT coalesce(json_agg(item), '[]') FROM (${MENU}) item) AS menu,
     (SELECT to_json(offer) FROM (${OFFER}) offer) AS offer,

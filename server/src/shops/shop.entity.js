@@ -15,6 +15,11 @@ export const Shop = new EntitySchema({
     name: { type: 'text' },
     category: { type: 'text' },
     addressText: { type: 'text' },
+    phone: { type: 'text', nullable: true },
+    hoursText: { type: 'text', nullable: true },
+    entranceNote: { type: 'text', nullable: true },
+    // For the owner and the operator only.
+    businessNumber: { type: 'text', nullable: true },
     lat: { type: 'double precision' },
     lng: { type: 'double precision' },
     photoKeys: { type: 'uuid', array: true, default: '{}' },

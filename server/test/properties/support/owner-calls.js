@@ -12,7 +12,13 @@ export function ownerCalls({ offeringShop, signedInCustomer }) {
 
   async function shopForm({ owner, name, category, addressText }) {
     const photoKeys = [await owner.uploadedPhoto()];
-    return { body: { name, category, addressText, ...DEFAULT_CENTRE, photoKeys } };
+    const details = {
+      phone: '02-000-0100',
+      hoursText: '10 AM to 9 PM',
+      entranceNote: 'B1',
+      businessNumber: '123-45-67891',
+    };
+    return { body: { name, category, addressText, ...DEFAULT_CENTRE, photoKeys, ...details } };
   }
 
   async function itemForm({ owner, menuItem }) {

@@ -8,6 +8,7 @@ import Form from '../../../shared/components/forms/Form';
 import useWebForm from '../../../shared/components/forms/useWebForm';
 import askToConfirm from '../../../shared/components/modals/askToConfirm';
 import { useIsUploading } from '../../api/photos';
+import OptionalShopFields from './OptionalShopFields';
 import { formatPosition, needsApprovalAgain, typedPosition } from './position';
 import PositionField from './PositionField';
 import ShopPhotosField, { NO_PHOTO_EDIT } from './ShopPhotosField';
@@ -16,10 +17,19 @@ const schema = newShopSchema
   .omit({ lat: true, lng: true })
   .extend({ position: typedPosition, knownPhotoKeys: shopChangesSchema.shape.knownPhotoKeys });
 
+const TEXTS = [
+  'name',
+  'category',
+  'addressText',
+  'entranceNote',
+  'hoursText',
+  'phone',
+  'businessNumber',
+];
+
 function valuesOf(shop) {
-  if (!shop) return { name: '', category: '', addressText: '', position: '', ...NO_PHOTO_EDIT };
-  const { name, category, addressText } = shop;
-  return { name, category, addressText, position: formatPosition(shop), ...NO_PHOTO_EDIT };
+  const texts = Object.fromEntries(TEXTS.map((name) => [name, shop?.[name] ?? '']));
+  return { ...texts, position: shop ? formatPosition(shop) : '', ...NO_PHOTO_EDIT };
 }
 
 // With no shop, it registers a new one.
@@ -68,6 +78,7 @@ export default function ShopForm({ shop, submitLabel, send, onSent }) {
           autoComplete="street-address"
         />
         <PositionField shop={shop} />
+        <OptionalShopFields />
         <ShopPhotosField savedKeys={shop?.photoKeys ?? []} />
       </Form>
     </Paper>
