@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { describe, expect, onTestFinished, test } from 'vitest';
@@ -12,21 +13,22 @@ const CROWD = 30;
 const { database, guest, offeringShop, server, signedInCustomer } = stackForThisFile();
 
 // Runs act() while a crowd's calls are stuck at a locked table. Gives its reply and the crowd's.
-async function amidStuckCrowd(method, stuckCount, act) {
+async function amidStuckCrowd(method, path, stuckCount, act) {
   const caller = await signedInCustomer();
   const holder = await database.pool.connect();
   await holder.query('BEGIN; LOCK TABLE hidden_authors');
   const release = () => holder.query('COMMIT').finally(holder.release);
 
   const [crowdReplies, reply] = await Promise.all([
-    inParallel(CROWD, () => caller.call(method, '/hidden-authors')),
+    inParallel(CROWD, () => caller.call(method, path)),
     database.stuckCalls(stuckCount).then(act).finally(release),
   ]);
   return { reply, crowdReplies };
 }
 
-const amidReads = (act) => amidStuckCrowd('GET', READS_AT_ONCE, act);
-const amidChanges = (act) => amidStuckCrowd('DELETE', CHANGES_AT_ONCE, act);
+const amidReads = (act) => amidStuckCrowd('GET', '/hidden-authors', READS_AT_ONCE, act);
+const amidChanges = (act) =>
+  amidStuckCrowd('DELETE', `/hidden-authors/${randomUUID()}`, CHANGES_AT_ONCE, act);
 
 describe.each([
   ['reads', amidReads],
