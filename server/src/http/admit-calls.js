@@ -3,7 +3,6 @@
 import { REQUEST_TIMEOUT_MS, SECOND_MS } from '@hanip/rules';
 import onHeaders from 'on-headers';
 import pLimit from 'p-limit';
-import { AppError } from '../common/errors.js';
 
 const NEVER_QUEUED = [
   // What a customer and the staff need to hand an item over.
@@ -29,8 +28,11 @@ const CHANGES = {
   maxWaitMs: REQUEST_TIMEOUT_MS - 2 * SECOND_MS,
 };
 
-const BUSY = new AppError('UNAVAILABLE', 'The server is busy. Try again shortly.', {
-  retryAfterSeconds: 1,
+const RETRY_AFTER_SECONDS = 1;
+const BUSY_JSON = JSON.stringify({
+  code: 'UNAVAILABLE',
+  message: 'The server is busy. Try again shortly.',
+  retryAfterSeconds: RETRY_AFTER_SECONDS,
 });
 
 export function admitCalls(request, response, next) {
@@ -38,18 +40,13 @@ export function admitCalls(request, response, next) {
   if (NEVER_QUEUED.some((pattern) => pattern.test(call))) return next();
 
   const { limit, maxWaiting, maxWaitMs } = request.method === 'GET' ? READS : CHANGES;
-  if (limit.pendingCount >= maxWaiting) return next(BUSY);
+  if (limit.pendingCount >= maxWaiting) return refuse(response);
 
-  let isRefused = false;
-  const deadline = setTimeout(() => {
-    isRefused = true;
-    next(BUSY);
-  }, maxWaitMs);
-
+  const deadline = setTimeout(() => refuse(response), maxWaitMs);
   limit(async () => {
     clearTimeout(deadline);
-    const hasHungUp = response.closed;
-    if (isRefused || hasHungUp) return;
+    // While it waited, the call was refused or its caller hung up.
+    if (response.headersSent || response.closed) return;
 
     // The turn ends when the reply is ready, however long the caller then takes to download it.
     await new Promise((endTurn) => {
@@ -58,4 +55,10 @@ export function admitCalls(request, response, next) {
       next();
     });
   });
+}
+
+// Not an AppError, whose way to the error filter passes every route. In a crowd, whatever a refusal
+// costs is taken from the calls that are served.
+function refuse(response) {
+  response.status(503).type('json').set('Retry-After', RETRY_AFTER_SECONDS).end(BUSY_JSON);
 }
