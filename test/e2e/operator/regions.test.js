@@ -35,7 +35,7 @@ test('closing a region says how many shops it affects', async ({ desk, page, sta
 
   await desk.button('Close…').click();
 
-  await expect(page.getByRole('dialog')).toContainText('1 approved shop');
+  await expect(page.getByRole('dialog')).toContainText('Approved shops affected: 1.');
 });
 
 test("a file that isn't GeoJSON is refused in words", async ({ allowInConsole, desk, stack }) => {

@@ -1,4 +1,4 @@
-import { Button, ColorSwatch, Group, Spoiler, Text } from '@mantine/core';
+import { Button, ColorSwatch, Group } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
@@ -9,6 +9,7 @@ import Facts from '../lists/Facts';
 import ReasonDialog from '../ReasonDialog';
 import Outlines from './Outlines';
 
+const NAMES_SHOWN_AT_FIRST = 8;
 const CHANGE_COLOURS = { added: colours.good, reshaped: colours.bad, unchanged: colours.quiet };
 
 // What importing would do. `previewed` is the file and the name properties that gave this plan.
@@ -62,6 +63,8 @@ export default function ImportPreview({ plan, previewed }) {
 
 function Names({ names, colour }) {
   const { t } = useTranslation();
+  const [showsAll, { open: showAll }] = useDisclosure();
+  const shown = showsAll ? names : names.slice(0, NAMES_SHOWN_AT_FIRST);
 
   return (
     <>
@@ -69,9 +72,12 @@ function Names({ names, colour }) {
         {colour && <ColorSwatch color={colour} size={12} withShadow={false} />}
         {formatNumber(names.length)}
       </Group>
-      <Spoiler maxHeight={44} showLabel={t('lists.showAll')} hideLabel={t('lists.showFewer')}>
-        <Text inherit>{names.join(', ')}</Text>
-      </Spoiler>
+      <div>{shown.join(', ')}</div>
+      {shown.length < names.length && (
+        <Button variant="subtle" size="sm" px="xs" ml={-10} onClick={showAll}>
+          {t('lists.showAll')}
+        </Button>
+      )}
     </>
   );
 }
