@@ -45,7 +45,6 @@ export default function PermissionsView() {
 
   return (
     <WelcomeStep title={t('permissions.title')} lead={t('permissions.optional')} actions={button}>
-      {height >= HEIGHT_WITH_PICTURE && <NearbyPicture />}
       {Object.entries(PERMISSION_ICONS).map(([name, icon]) => (
         <Explanation
           key={name}
@@ -54,6 +53,7 @@ export default function PermissionsView() {
           detail={t(`permissions.${name}Reason`)}
         />
       ))}
+      {height >= HEIGHT_WITH_PICTURE && <NearbyPicture />}
     </WelcomeStep>
   );
 }

@@ -230,6 +230,14 @@ describe('the permissions step', () => {
     expect(phone.device.push.requestPermission).not.toHaveBeenCalled();
   });
 
+  test.each(['Your location', 'Camera', 'Photos', 'Notifications'])(
+    'lists %s as optional',
+    (name) => {
+      expect(heading(name)).toBeOnTheScreen();
+      expect(screen.getByText(/^All four are optional/)).toBeOnTheScreen();
+    },
+  );
+
   test('asks for notifications only once location has been answered', async () => {
     const answerLocation = leavePending(phone.device.location.requestAccess);
 

@@ -7,7 +7,7 @@ export const en = ({ cooldown, kept }) => ({
       facts: [
         [
           'Your account',
-          'Your email address or phone number, display name and scrambled password, to sign you in. Also each agreement that you gave or declined, with its version and time.',
+          'Your email address or phone number, display name, language and scrambled password, to sign you in and tell you of our decisions. Also each agreement that you gave or declined, with its version and time.',
         ],
         [
           'Your visits',
@@ -117,7 +117,7 @@ export const ko = ({ cooldown, kept }) => ({
       facts: [
         [
           '계정',
-          '로그인을 위해 이메일 주소 또는 휴대폰 번호, 닉네임, 암호화한 비밀번호를 보관합니다. 동의와 거부 내역도 버전, 일시와 함께 보관합니다.',
+          '로그인과 처리 결과 안내를 위해 이메일 주소 또는 휴대폰 번호, 닉네임, 언어, 암호화한 비밀번호를 보관합니다. 동의와 거부 내역도 버전, 일시와 함께 보관합니다.',
         ],
         [
           '방문',

@@ -23,6 +23,7 @@ export const en = {
   locationTerms: 'Location terms',
   privacy: 'Privacy policy',
   ownerTerms: "Owners' terms",
+  reachUs: 'How to reach us',
   inEffect: (day) => `In effect from ${day}`,
   tryAgain: 'Try again',
 

@@ -23,6 +23,7 @@ export const ko = {
   locationTerms: '위치기반서비스 이용약관',
   privacy: '개인정보 처리방침',
   ownerTerms: '사장님 이용약관',
+  reachUs: '연락처',
   inEffect: (day) => `${day} 시행`,
   tryAgain: '다시 시도',
 
