@@ -16,6 +16,7 @@ export * from './visits.js';
 export * from './schemas/accounts.js';
 export * from './schemas/alerts.js';
 export * from './schemas/company.js';
+export * from './schemas/counters.js';
 export * from './schemas/fields.js';
 export * from './schemas/map.js';
 export * from './schemas/offers.js';

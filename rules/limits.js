@@ -51,7 +51,10 @@ export const MAX_OFFER_MS = 12 * HOUR_MS;
 export const MAX_OFFER_QUANTITY = 1000;
 export const MAX_SLOTS = 70;
 export const MAX_DAYS_OFF = 366;
+
 export const MAX_COUNTERS = 10;
+// A counter device sees the arrivals of this long.
+export const COUNTER_HISTORY_MS = 24 * HOUR_MS;
 
 export const OPERATOR_IDLE_MINUTES = 30;
 export const MAX_REASON_LENGTH = 500;

@@ -22,12 +22,16 @@ import {
 // 4500, 4,500, ₩4,500 or 4500원. The won key of a Korean keyboard types a backslash on Windows.
 const TYPED_PRICE = /^[₩\\]? ?(\d+|\d{1,3}(?:[, ]\d{3})+) ?(?:원|won|krw)?$/i;
 
-function readPrice(price) {
-  if (typeof price !== 'string') return price;
-  const amount = withoutInvisibles(price).normalize('NFKC').trim().match(TYPED_PRICE)?.[1];
-  return amount ? Number(amount.replace(/\D/g, '')) : price;
+function readPrice(typed) {
+  if (typeof typed !== 'string') return typed;
+  const amount = withoutInvisibles(typed).normalize('NFKC').trim().match(TYPED_PRICE)?.[1];
+  return amount ? Number(amount.replace(/\D/g, '')) : typed;
 }
 
+const price = z.preprocess(
+  readPrice,
+  z.int('invalidPrice').min(0).max(MAX_PRICE_KRW, 'priceTooHigh'),
+);
 const photoKeys = photoKeysField(MAX_SHOP_PHOTOS);
 
 // A form that is sent again with the same requestId, after a lost reply, adds nothing twice.
@@ -52,16 +56,16 @@ export const shopChangesSchema = shop.extend({ photoKeys, knownPhotoKeys: photoK
 
 export const menuItemSchema = z.object({
   name: nameField,
-  priceKrw: z.preprocess(
-    readPrice,
-    z.int('invalidPrice').min(0).max(MAX_PRICE_KRW, 'priceTooHigh'),
-  ),
+  priceKrw: price,
+  hasAlcohol: z.boolean().optional(),
   photoKey: idField.nullish(),
 });
 
 export const newMenuItemSchema = menuItemSchema.extend({ requestId });
 export const menuItemChangesSchema = menuItemSchema.partial();
 export const menuOrderSchema = z.object({ itemIds: z.array(idField).max(MAX_MENU_ITEMS) });
+
+export const spentSchema = z.object({ spentKrw: price.nullable() });
 
 export const RESULT_PERIODS = [7, 30];
 

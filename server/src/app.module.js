@@ -7,6 +7,7 @@ import { AlertsModule } from './alerts/alerts.module.js';
 import { BookmarksModule } from './bookmarks/bookmarks.module.js';
 import { CommonModule } from './common/common.module.js';
 import { CompanyModule } from './company/company.module.js';
+import { CountersModule } from './counters/counters.module.js';
 import { DatabaseModule } from './database/database.module.js';
 import { JobsModule } from './jobs/jobs.module.js';
 import { LiveModule } from './live/live.module.js';
@@ -36,6 +37,7 @@ import { VisitsModule } from './visits/visits.module.js';
     MailModule,
     AccountsModule,
     LiveModule,
+    CountersModule,
     MediaModule,
     RegionsModule,
     OffersModule,

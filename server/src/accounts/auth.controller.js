@@ -72,7 +72,7 @@ export class AuthController {
   }
 
   @Post('logout')
-  @Allow('customer', 'owner')
+  @Allow('customer', 'owner', 'counter')
   @HttpCode(204)
   @Bind(CurrentSignIn())
   logOut(signIn) {

@@ -3,6 +3,7 @@ import { DAY_MS, MINUTE_MS, OPERATOR_IDLE_MINUTES, SIGN_IN_DAYS, timeAfter } fro
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Subject } from 'rxjs';
 import { DataSource, LessThan } from 'typeorm';
+import { unauthorized } from '../common/errors.js';
 import { randomSecret } from '../common/random.js';
 import { deleteReturning } from '../database/delete-returning.js';
 import { lockUser } from '../database/locks.js';
@@ -40,12 +41,30 @@ export class SignInsService {
     return { token, user: await this.users.present(manager, user) };
   }
 
+  // Gives the id of a counter's sign-in, whose token nobody has until issueToken(). It leaves the
+  // owner locked, and fails if a password reset has just signed them out.
+  async reserve(manager, { id, userId }, { shopId, expiresAt }) {
+    await lockUser(manager, userId);
+    if (!(await manager.existsBy(SignIn, { id }))) throw unauthorized();
+    const tokenHash = hashToken(randomSecret(32));
+    const signIn = await manager.save(SignIn, { userId, shopId, tokenHash, expiresAt });
+    return signIn.id;
+  }
+
+  async issueToken(manager, id) {
+    const token = randomSecret(32);
+    const expiresAt = expiryFor({ role: 'counter' });
+    await manager.update(SignIn, id, { tokenHash: hashToken(token), expiresAt });
+    return token;
+  }
+
   // Every call starts with this, so it is a prepared statement, which TypeORM can't make.
   async findByToken(token) {
     const { rows } = await poolOf(this.database).query({
       name: 'find-sign-in',
       text: `
-        SELECT sign_ins.id, users.id AS "userId", users.role
+        SELECT sign_ins.id, users.id AS "userId", sign_ins.shop_id AS "shopId",
+          CASE WHEN sign_ins.shop_id IS NULL THEN users.role ELSE 'counter' END AS role
         FROM sign_ins JOIN users ON users.id = sign_ins.user_id
         WHERE sign_ins.token_hash = $1 AND sign_ins.expires_at > now()`,
       values: [hashToken(token)],

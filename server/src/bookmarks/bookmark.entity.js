@@ -15,6 +15,7 @@ export const Bookmark = new EntitySchema({
   },
   uniques: [{ columns: ['userId', 'shopId'] }],
   indices: [
+    { name: 'bookmarks_by_shop_and_time', columns: ['shopId', 'createdAt'] },
     // (shopId, id) INCLUDE (userId)
     { name: 'bookmarks_by_shop', synchronize: false },
   ],

@@ -50,7 +50,9 @@ export class LiveGateway {
   }
 
   async roomsOf(signIn) {
-    const rooms = [signInRoom(signIn.id), userRoom(signIn.userId)];
+    const rooms = [signInRoom(signIn.id)];
+    // The sockets in an owner's room join each new shop's, which a counter must not hear.
+    if (signIn.role !== 'counter') rooms.push(userRoom(signIn.userId));
     if (signIn.role === 'customer') return rooms;
 
     const shops = await this.shops.findBy(whereManagedBy(signIn));

@@ -14,7 +14,7 @@ import { CurrentShop } from '../common/parameters.js';
 import { OffersService } from './offers.service.js';
 
 @Controller('owner/shops/:id/session')
-@Allow('owner')
+@Allow('owner', 'counter')
 @Dependencies(OffersService)
 export class OffersController {
   constructor(offers) {

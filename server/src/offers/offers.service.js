@@ -117,6 +117,10 @@ export class OffersService {
     await manager.update(Offer, offer.id, withRemaining(offer.remaining - 1));
   }
 
+  isOnOffer(manager, item) {
+    return manager.existsBy(Offer, { shopId: item.shopId, menuItemId: item.id, ...whereLive() });
+  }
+
   // A live offer follows its menu item. Visits keep the copy that they were made with.
   async correctItem(manager, item) {
     const where = { shopId: item.shopId, menuItemId: item.id, ...whereLive() };
@@ -154,6 +158,7 @@ export class OffersService {
     checkEnd({ startedAt, endsAt });
     const item = await manager.findOneBy(MenuItem, { id: menuItemId, shopId: shop.id });
     if (!item) throw notFound();
+    if (item.hasAlcohol) throw invalid({ menuItemId: 'hasAlcohol' });
     if (shop.status !== 'approved') throw new AppError('NOT_APPROVED', "The shop isn't approved.");
     await this.regions.requireOpenAt(manager, shop);
 

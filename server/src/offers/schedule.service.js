@@ -2,7 +2,7 @@ import { comingRun } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { getRepositoryToken } from '@nestjs/typeorm';
 import { Any, DataSource } from 'typeorm';
-import { notFound } from '../common/errors.js';
+import { invalid, notFound } from '../common/errors.js';
 import { lockShop } from '../database/locks.js';
 import { JobSender } from '../jobs/job-sender.js';
 import { QUEUES } from '../jobs/queues.js';
@@ -32,8 +32,9 @@ export class ScheduleService {
     await this.database.transaction(async (manager) => {
       await lockShop(manager, shopId);
       const itemIds = [...new Set(slots.map((slot) => slot.menuItemId))];
-      const countOnMenu = await manager.countBy(MenuItem, { id: Any(itemIds), shopId });
-      if (countOnMenu < itemIds.length) throw notFound();
+      const items = await manager.findBy(MenuItem, { id: Any(itemIds), shopId });
+      if (items.length < itemIds.length) throw notFound();
+      if (items.some((item) => item.hasAlcohol)) throw invalid({ slots: 'hasAlcohol' });
 
       const rows = slots.map((slot) => ({ ...slot, shopId, dueAt: comingRun(slot).startsAt }));
       await manager.delete(Slot, { shopId });

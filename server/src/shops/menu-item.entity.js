@@ -8,6 +8,8 @@ export const MenuItem = new EntitySchema({
     shopId: { type: 'uuid' },
     name: { type: 'text' },
     priceKrw: { type: 'integer' },
+    // Such an item is shown on the menu, and never given away.
+    hasAlcohol: { type: 'boolean', default: false },
     photoKey: { type: 'uuid', nullable: true },
     // Null until the owner reorders the menu. Such items come last, oldest first.
     position: { type: 'integer', nullable: true },

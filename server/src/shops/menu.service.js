@@ -2,12 +2,13 @@ import { MAX_MENU_ITEMS } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { getRepositoryToken } from '@nestjs/typeorm';
 import { DataSource } from 'typeorm';
-import { AppError, limitReached, notFound } from '../common/errors.js';
+import { AppError, invalid, limitReached, notFound } from '../common/errors.js';
 import { isForeignKeyViolation } from '../database/database-errors.js';
 import { lockShop } from '../database/locks.js';
 import { LiveGateway } from '../live/live.gateway.js';
 import { PhotosService } from '../media/photos.service.js';
 import { OffersService } from '../offers/offers.service.js';
+import { Slot } from '../offers/slot.entity.js';
 import { MenuItem } from './menu-item.entity.js';
 import { presentOwnMenuItem } from './present-shop.js';
 
@@ -84,8 +85,16 @@ export class MenuService {
 
   async applyChanges(manager, shop, item, changes) {
     const edited = { ...item, ...changes };
+    if (changes.hasAlcohol) await this.refuseIfGivenAway(manager, item);
     await this.offers.correctItem(manager, edited);
     return this.save(manager, shop, edited);
+  }
+
+  async refuseIfGivenAway(manager, item) {
+    if (await this.offers.isOnOffer(manager, item)) throw invalid({ hasAlcohol: 'itemOnOffer' });
+    if (await manager.existsBy(Slot, { menuItemId: item.id })) {
+      throw invalid({ hasAlcohol: 'itemInQuietHours' });
+    }
   }
 
   async save(manager, shop, fields) {

@@ -1,8 +1,9 @@
 import { newShopSchema, shopChangesSchema } from '@hanip/rules';
 import { Bind, Body, Controller, Dependencies, Get, HttpCode, Patch, Post } from '@nestjs/common';
 import { Allow } from '../common/access.js';
-import { CurrentShop, CurrentUserId } from '../common/parameters.js';
+import { CurrentShop, CurrentSignIn, CurrentUserId } from '../common/parameters.js';
 import { OwnerShopsService } from './owner-shops.service.js';
+import { presentToCounter } from './present-shop.js';
 import { QrService } from './qr.service.js';
 import { NotWhileSuspended } from './suspension.js';
 
@@ -28,9 +29,11 @@ export class OwnerShopsController {
   }
 
   @Get(':id')
-  @Bind(CurrentShop())
-  findOne(shop) {
-    return this.ownerShops.present(shop);
+  @Allow('owner', 'counter')
+  @Bind(CurrentSignIn(), CurrentShop())
+  async findOne({ role }, shop) {
+    const ownersView = await this.ownerShops.present(shop);
+    return role === 'owner' ? ownersView : presentToCounter(ownersView);
   }
 
   @Patch(':id')

@@ -23,5 +23,24 @@ export function presentMenuItem({ id, shopId, name, priceKrw, photoKey }) {
 }
 
 export function presentOwnMenuItem(item) {
-  return { ...presentMenuItem(item), requestId: item.requestId };
+  return { ...presentMenuItem(item), hasAlcohol: item.hasAlcohol, requestId: item.requestId };
+}
+
+// Takes the shop as its owner sees it. Each field is named, so a new one reaches no counter unasked.
+export function presentToCounter(shop) {
+  return {
+    id: shop.id,
+    name: shop.name,
+    status: shop.status,
+    regionOpen: shop.regionOpen,
+    menu: shop.menu.map(({ id, name, priceKrw, hasAlcohol }) => ({
+      id,
+      name,
+      priceKrw,
+      hasAlcohol,
+    })),
+    session: shop.session,
+    lastSession: shop.lastSession,
+    next: shop.next,
+  };
 }

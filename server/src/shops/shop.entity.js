@@ -2,7 +2,7 @@ import { EntitySchema } from 'typeorm';
 
 // Finds the shops that a sign-in may call /owner/shops/:id for, and hears the live events of.
 export function whereManagedBy(signIn) {
-  return { ownerId: signIn.userId };
+  return { ...(signIn.shopId && { id: signIn.shopId }), ownerId: signIn.userId };
 }
 
 export const Shop = new EntitySchema({

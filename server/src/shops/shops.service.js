@@ -23,8 +23,12 @@ export class ShopsService {
     return this.findOneBy({ id, wasApproved: true });
   }
 
-  findManagedBy(signIn, id) {
-    return this.findOneBy({ id, ...whereManagedBy(signIn) });
+  // Two conditions, since a counter's names an id too.
+  async findManagedBy(signIn, id) {
+    const query = this.shops.createQueryBuilder().where({ id }).andWhere(whereManagedBy(signIn));
+    const shop = await query.getOne();
+    if (!shop) throw notFound();
+    return shop;
   }
 
   async findOneBy(where) {

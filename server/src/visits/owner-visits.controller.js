@@ -1,7 +1,7 @@
-import { resultsQuerySchema } from '@hanip/rules';
-import { Bind, Controller, Dependencies, Get, Patch, Query } from '@nestjs/common';
+import { resultsQuerySchema, spentSchema } from '@hanip/rules';
+import { Bind, Body, Controller, Dependencies, Get, Patch, Put, Query } from '@nestjs/common';
 import { Allow } from '../common/access.js';
-import { CurrentShop, Cursor, IdParam } from '../common/parameters.js';
+import { CurrentShop, CurrentSignIn, Cursor, IdParam } from '../common/parameters.js';
 import { ArrivalsService } from './arrivals.service.js';
 import { ResultsService } from './results.service.js';
 
@@ -15,15 +15,24 @@ export class OwnerVisitsController {
   }
 
   @Get('visits')
-  @Bind(CurrentShop(), Cursor())
-  findPage(shop, cursor) {
-    return this.arrivals.findPage(shop.id, cursor);
+  @Allow('owner', 'counter')
+  @Bind(CurrentSignIn(), CurrentShop(), Cursor())
+  findPage(signIn, shop, cursor) {
+    return this.arrivals.findPage(signIn, shop.id, cursor);
   }
 
   @Patch('visits/:visitId/redeem')
-  @Bind(CurrentShop(), IdParam('visitId'))
-  redeem(shop, visitId) {
-    return this.arrivals.redeem(shop.id, visitId);
+  @Allow('owner', 'counter')
+  @Bind(CurrentSignIn(), CurrentShop(), IdParam('visitId'))
+  redeem(signIn, shop, visitId) {
+    return this.arrivals.redeem(signIn, shop.id, visitId);
+  }
+
+  @Put('visits/:visitId/spent')
+  @Allow('owner', 'counter')
+  @Bind(CurrentSignIn(), CurrentShop(), IdParam('visitId'), Body({ schema: spentSchema }))
+  noteSpent(signIn, shop, visitId, { spentKrw }) {
+    return this.arrivals.noteSpent(signIn, shop.id, visitId, spentKrw);
   }
 
   @Get('results')

@@ -25,5 +25,6 @@ export function presentVisit(visit) {
 // A visit as the shop sees it. A customer who deleted their account has no name.
 export function presentArrival(visit) {
   const displayName = visit.user?.displayName ?? null;
-  return { ...presentReward(visit), displayName, visitNumber: visit.visitNumber };
+  const { visitNumber, spentKrw } = visit;
+  return { ...presentReward(visit), displayName, visitNumber, spentKrw };
 }

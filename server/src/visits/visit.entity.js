@@ -18,6 +18,8 @@ export const Visit = new EntitySchema({
     verifiedAt: { type: 'timestamptz', precision: 3 },
     redeemedAt: { type: 'timestamptz', nullable: true },
     redeemedBy: { type: 'text', nullable: true },
+    // What the customer also bought, if the staff noted it.
+    spentKrw: { type: 'integer', nullable: true },
     reviewRemoved: { type: 'boolean', default: false },
     // Where the customer stood, until PositionSweeper blanks it.
     lat: { type: 'double precision', nullable: true, select: false },
@@ -36,8 +38,8 @@ export const Visit = new EntitySchema({
     { name: 'visits_with_position', columns: ['verifiedAt'], where: 'lat IS NOT NULL' },
     // (userId, shopId, verifiedAt) INCLUDE (status, priceKrw)
     { name: 'visits_by_user_and_shop', synchronize: false },
-    // (shopId, verifiedAt, id) INCLUDE (status, priceKrw, visitNumber)
-    { name: 'visits_by_shop', synchronize: false },
+    // (shopId, verifiedAt, id) INCLUDE all that ResultsService reads
+    { name: 'visits_by_shop_and_time', synchronize: false },
   ],
   checks: [
     { name: 'visits_status_check', expression: `status IN ('verified', 'redeemed', 'expired')` },

@@ -19,6 +19,7 @@ const PUBLIC = [
   'GET /s/:id',
   'GET /support',
   'GET /terms',
+  'POST /auth/counter',
   'POST /auth/login',
   'POST /auth/phone/start',
   'POST /auth/phone/verify',
@@ -32,6 +33,16 @@ const PUBLIC = [
   'POST /operator/auth/password/verify',
 ];
 const FOR_EITHER_ROLE = ['GET /me', 'PATCH /me', 'POST /auth/logout', 'POST /media'];
+const FOR_COUNTERS = [
+  'DELETE /owner/shops/:id/session',
+  'GET /owner/shops/:id',
+  'GET /owner/shops/:id/visits',
+  'PATCH /owner/shops/:id/session',
+  'PATCH /owner/shops/:id/visits/:visitId/redeem',
+  'POST /auth/logout',
+  'POST /owner/shops/:id/session',
+  'PUT /owner/shops/:id/visits/:visitId/spent',
+];
 const FOR_ANYONES_ID = [
   'DELETE /hidden-authors/:id',
   'GET /shops/:id',
@@ -81,6 +92,7 @@ test('every private route but those for either role refuses the wrong one', asyn
 test.each([
   ['a customer', ({ customer }) => customer],
   ['an owner', ({ shop }) => shop.owner],
+  ['a counter', ({ counter }) => counter],
 ])("every one of the console's routes refuses %s", async (_, callerOf) => {
   const scene = await createScene(stack);
 
@@ -97,6 +109,29 @@ test("every private route outside the console refuses an operator's token", asyn
 
   const open = await routesNotAnswering(403, privateRoutes(), (route) =>
     callRoute(operator, route, scene),
+  );
+
+  expect(open).toEqual([]);
+});
+
+test("every private route but Today's refuses a counter", async () => {
+  const scene = await createScene(stack);
+
+  const open = await routesNotAnswering(403, privateRoutes(), async (route) => {
+    const isSigningOut = route === 'POST /auth/logout';
+    return callRoute(isSigningOut ? await scene.shop.pairedCounter() : scene.counter, route, scene);
+  });
+
+  expect(open).toEqual(FOR_COUNTERS);
+});
+
+test("a counter can't reach another shop of its owner's", async () => {
+  const scene = await createScene(stack);
+  const otherShop = await approvedShop({ owner: scene.shop.owner });
+  const counter = await otherShop.pairedCounter();
+
+  const open = await routesNotAnswering(404, FOR_COUNTERS.filter(isForOwners), (route) =>
+    callRoute(counter, route, scene),
   );
 
   expect(open).toEqual([]);
@@ -131,10 +166,10 @@ test("every route that takes an id finds the caller's own", async () => {
   expect(found).toEqual(routes.toSorted());
 });
 
-test("an owner can't reach another shop's item, visit or review through their own", async () => {
-  const { shop: otherShop, visit, review } = await createScene(stack);
+test("an owner can't reach another shop's counter, item, visit or review through their own", async () => {
+  const { shop: otherShop, counter, visit, review } = await createScene(stack);
   const shop = await approvedShop();
-  const mixedIds = { shop, menuItem: otherShop.menuItem, visit, review };
+  const mixedIds = { shop, counter, menuItem: otherShop.menuItem, visit, review };
   const routes = [
     ...privateRoutes().filter((route) => /:.*:/.test(route)),
     'POST /owner/shops/:id/session',

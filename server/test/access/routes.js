@@ -26,20 +26,21 @@ export async function createScene({ offeringShop, signedInCustomer }) {
   const photoKeys = [await customer.uploadedPhoto()];
   const { body: review } = await customer.submitReview(visit, { photoKeys }).expect(201);
   await customer.bookmark(shop);
-  return { shop, customer, position, visit, review };
+  return { shop, customer, counter: await shop.pairedCounter(), position, visit, review };
 }
 
 // Calls a route with the scene's ids, and with input that passes validation where it takes an id.
 export function callRoute(
   client,
   route,
-  { shop, customer, visit, review, menuItem = shop.menuItem },
+  { shop, counter, customer, visit, review, menuItem = shop.menuItem },
 ) {
   const [method, pattern] = route.split(' ');
   const path = pattern
     .replace(/(?<=^\/operator\/.*):\w+/g, randomUUID())
     .replace(/(?<=\/(shops|s)\/):\w+/, shop.id)
     .replace(/(?<=menu\/):\w+/, menuItem.id)
+    .replace(/(?<=counters\/):\w+/, counter.id)
     .replace(/(?<=visits\/):\w+/, visit.id)
     .replace(/(?<=reviews\/):\w+/, review.id)
     .replace(/(?<=hidden-authors\/):\w+/, customer?.id)
@@ -53,6 +54,8 @@ export function callRoute(
   return client.call(method, path, {
     name: 'Scone',
     priceKrw: 3800,
+    spentKrw: 5000,
+    dates: [],
     menuItemId: menuItem.id,
     itemIds: [menuItem.id],
     endsAt: timeAfter(new Date(), 2 * HOUR_MS),

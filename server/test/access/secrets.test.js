@@ -23,7 +23,7 @@ test.each([
   ["a password's hash", [], () => '$argon2'],
 ])('of all reads, %s shows only in %j', async (_, routes, secretOf) => {
   const scene = await createScene(stack);
-  const readers = [scene.customer, scene.shop.owner];
+  const readers = [scene.customer, scene.shop.owner, scene.counter];
 
   expect(await readsThatShow(secretOf(scene), readers, scene)).toEqual(routes);
 });

@@ -1,5 +1,5 @@
 import { HOUR_MS, timeAfter } from '@hanip/rules';
-import { bodyOf } from './client.js';
+import { bodyOf, Client } from './client.js';
 
 // A shop as the API gave it to its owner, with its `owner`, `qrPayload` and first `menuItem`.
 export class Shop {
@@ -11,7 +11,7 @@ export class Shop {
     return `${this.path}/menu/${this.menuItem.id}`;
   }
 
-  // These two give the reply, whatever it is.
+  // These three give the reply, whatever it is.
 
   requestOffer(changes) {
     return this.owner.post(`${this.path}/session`, {
@@ -24,6 +24,10 @@ export class Shop {
   requestSchedule(times) {
     const slots = times.map((slot) => ({ menuItemId: this.menuItem.id, ...slot }));
     return this.owner.put(`${this.path}/schedule`, { slots });
+  }
+
+  noteSpent(visit, spentKrw) {
+    return this.owner.put(`${this.path}/visits/${visit.id}/spent`, { spentKrw });
   }
 
   // The rest give the reply's body, and throw on a refusal.
@@ -40,6 +44,18 @@ export class Shop {
   addMenuItem(changes) {
     const item = { name: 'Americano', priceKrw: 4500, ...changes };
     return bodyOf(this.owner.post(`${this.path}/menu`, item));
+  }
+
+  addCounter(name = 'Tablet') {
+    return bodyOf(this.owner.post(`${this.path}/counters`, { name }));
+  }
+
+  // Gives a client with the counter's `id` and token.
+  async pairedCounter(name) {
+    const { server } = this.owner;
+    const { id, pairingCode } = await this.addCounter(name);
+    const { token } = await bodyOf(new Client(server).post('/auth/counter', { pairingCode }));
+    return new Client(server, { id, token });
   }
 
   change(changes) {

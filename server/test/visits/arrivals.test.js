@@ -27,6 +27,7 @@ test("the owner sees an arrival's name and code, and no address or position", as
       expiresAt: visit.expiresAt,
       redeemedAt: null,
       redeemedBy: null,
+      spentKrw: null,
     },
   ]);
 });
