@@ -1,5 +1,6 @@
 // Ordinary calls run only a few at a time, and the rest wait their turn or are refused. So however
 // large a crowd is, the event loop and the database pool have room for the calls at the counter.
+import { setImmediate as nextLoopPass } from 'node:timers/promises';
 import { REQUEST_TIMEOUT_MS, SECOND_MS } from '@hanip/rules';
 import onHeaders from 'on-headers';
 import pLimit from 'p-limit';
@@ -28,6 +29,11 @@ const CHANGES = {
   maxWaitMs: REQUEST_TIMEOUT_MS - 2 * SECOND_MS,
 };
 
+// Node accepts one new connection in each pass of its event loop. Calls start no faster than that,
+// or a crowd's connections would pile up unseen in the kernel, ahead of the counter's.
+const oneAtATime = pLimit(1);
+const loopPassOfItsOwn = () => oneAtATime(nextLoopPass);
+
 const RETRY_AFTER_SECONDS = 1;
 const BUSY_JSON = JSON.stringify({
   code: 'UNAVAILABLE',
@@ -45,6 +51,7 @@ export function admitCalls(request, response, next) {
   const deadline = setTimeout(() => refuse(response), maxWaitMs);
   limit(async () => {
     clearTimeout(deadline);
+    await loopPassOfItsOwn();
     // While it waited, the call was refused or its caller hung up.
     if (response.headersSent || response.closed) return;
 
