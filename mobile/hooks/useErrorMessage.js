@@ -9,6 +9,7 @@ export default function useErrorMessage() {
   return (error) =>
     t([`errors.${error.code}`, 'errors.UNKNOWN'], {
       context: error.details?.reason,
+      contactEmail: error.details?.contactEmail,
       wait: format.wait(error.details?.remainingSeconds ?? 0),
       minutes: Math.ceil(error.details?.retryAfterSeconds / 60),
     });

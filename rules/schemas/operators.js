@@ -26,6 +26,11 @@ export const activityFilterSchema = z.object({
   show: z.enum(['all', 'changes']).default('all'),
 });
 
+export const accountFilterSchema = z.object({
+  show: z.enum(['customer', 'owner', 'banned']).default('customer'),
+  q: optionalText(consoleSearchField),
+});
+
 export const regionFilterSchema = z.object({
   state: z.enum(['all', 'open', 'closed']).default('all'),
   q: optionalText(consoleSearchField),

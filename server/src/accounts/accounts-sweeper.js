@@ -2,18 +2,27 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { RateLimitsService } from '../common/rate-limits.service.js';
 import { JobRunner } from '../jobs/job-runner.js';
 import { QUEUES } from '../jobs/queues.js';
+import { BansService } from './bans.service.js';
 import { CodesService } from './codes.service.js';
 import { SignInsService } from './sign-ins.service.js';
 import { SignUpBlocksService } from './sign-up-blocks.service.js';
 
 @Injectable()
-@Dependencies(JobRunner, SignInsService, CodesService, SignUpBlocksService, RateLimitsService)
+@Dependencies(
+  JobRunner,
+  SignInsService,
+  CodesService,
+  SignUpBlocksService,
+  BansService,
+  RateLimitsService,
+)
 export class AccountsSweeper {
-  constructor(jobRunner, signIns, codes, signUpBlocks, rateLimits) {
+  constructor(jobRunner, signIns, codes, signUpBlocks, bans, rateLimits) {
     this.jobRunner = jobRunner;
     this.signIns = signIns;
     this.codes = codes;
     this.signUpBlocks = signUpBlocks;
+    this.bans = bans;
     this.rateLimits = rateLimits;
   }
 
@@ -22,6 +31,7 @@ export class AccountsSweeper {
       await this.signIns.endExpired();
       await this.codes.deleteExpired();
       await this.signUpBlocks.deleteExpired();
+      await this.bans.deleteExpired();
       await this.rateLimits.deleteExpired();
     });
   }

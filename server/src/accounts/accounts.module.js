@@ -1,8 +1,10 @@
 import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
+import { CompanyModule } from '../company/company.module.js';
 import { MailModule } from '../mail/mail.module.js';
 import { AccountsSweeper } from './accounts-sweeper.js';
 import { AuthController } from './auth.controller.js';
+import { BansService } from './bans.service.js';
 import { CodesService } from './codes.service.js';
 import { ConsentsService } from './consents.service.js';
 import { EmailAuthService } from './email-auth.service.js';
@@ -15,10 +17,11 @@ import { User } from './user.entity.js';
 import { UsersService } from './users.service.js';
 
 @Module({
-  imports: [TypeOrmModule.forFeature([OneTimeCode, SignUpBlock, User]), MailModule],
+  imports: [TypeOrmModule.forFeature([OneTimeCode, SignUpBlock, User]), CompanyModule, MailModule],
   controllers: [AuthController],
   providers: [
     AccountsSweeper,
+    BansService,
     CodesService,
     ConsentsService,
     EmailAuthService,
@@ -27,6 +30,13 @@ import { UsersService } from './users.service.js';
     SignUpBlocksService,
     UsersService,
   ],
-  exports: [CodesService, EmailAuthService, SignInsService, SignUpBlocksService, UsersService],
+  exports: [
+    BansService,
+    CodesService,
+    EmailAuthService,
+    SignInsService,
+    SignUpBlocksService,
+    UsersService,
+  ],
 })
 export class AccountsModule {}

@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
+import { lockUser } from '../database/locks.js';
 import { CodesService } from './codes.service.js';
 import { SignInsService } from './sign-ins.service.js';
 import { UsersService } from './users.service.js';
@@ -39,7 +40,9 @@ export class PhoneAuthService {
 
     const fields = { ...identity, phone, displayName: randomDisplayName(language) };
     return this.database.transaction(async (manager) => {
-      const user = knownUser ?? (await this.users.create(manager, fields));
+      const user = knownUser
+        ? await lockUser(manager, knownUser.id)
+        : await this.users.create(manager, fields);
       return this.signIns.create(manager, user);
     });
   }

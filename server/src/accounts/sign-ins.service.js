@@ -8,6 +8,7 @@ import { randomSecret } from '../common/random.js';
 import { deleteReturning } from '../database/delete-returning.js';
 import { lockUser } from '../database/locks.js';
 import { poolOf } from '../database/pool.js';
+import { BansService } from './bans.service.js';
 import { SignIn } from './sign-in.entity.js';
 import { UsersService } from './users.service.js';
 
@@ -21,17 +22,20 @@ function hashToken(token) {
 }
 
 @Injectable()
-@Dependencies(DataSource, UsersService)
+@Dependencies(DataSource, UsersService, BansService)
 export class SignInsService {
   // Emits the id of each sign-in that ends.
   ended = new Subject();
 
-  constructor(database, users) {
+  constructor(database, users, bans) {
     this.database = database;
     this.users = users;
+    this.bans = bans;
   }
 
+  // The caller has locked or just made the user, so that a ban can't miss the new sign-in.
   async create(manager, user) {
+    await this.bans.refuseSignInIfBanned(manager, user);
     const token = randomSecret(32);
     await manager.insert(SignIn, {
       userId: user.id,

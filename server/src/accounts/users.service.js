@@ -5,6 +5,7 @@ import { AppError, unauthorized } from '../common/errors.js';
 import { RateLimitsService } from '../common/rate-limits.service.js';
 import { isUniqueViolation } from '../database/database-errors.js';
 import { lockUser } from '../database/locks.js';
+import { BansService } from './bans.service.js';
 import { ConsentsService } from './consents.service.js';
 import { SignUpBlocksService } from './sign-up-blocks.service.js';
 import { User } from './user.entity.js';
@@ -14,14 +15,16 @@ import { User } from './user.entity.js';
   DataSource,
   getRepositoryToken(User),
   SignUpBlocksService,
+  BansService,
   ConsentsService,
   RateLimitsService,
 )
 export class UsersService {
-  constructor(database, users, signUpBlocks, consents, rateLimits) {
+  constructor(database, users, signUpBlocks, bans, consents, rateLimits) {
     this.database = database;
     this.users = users;
     this.signUpBlocks = signUpBlocks;
+    this.bans = bans;
     this.consents = consents;
     this.rateLimits = rateLimits;
   }
@@ -32,6 +35,8 @@ export class UsersService {
   }
 
   async create(manager, fields) {
+    await this.bans.refuseSignUpIfBanned(manager, fields);
+
     const accountExists = new AppError(
       'ACCOUNT_EXISTS',
       'This mailbox already has an account, under this or another spelling of its address.',
@@ -53,6 +58,7 @@ export class UsersService {
   // Bookmarks, push tokens, reports, sent alerts, consents and location uses go by cascade.
   async remove(manager, id) {
     await manager.delete(User, id);
+    await this.bans.keepAfterDeletion(manager, id);
   }
 
   async findProfile(id) {

@@ -13,8 +13,8 @@ export class CompanyService {
   }
 
   // What hasn't been entered is null, but there is always a `contactEmail` to write to.
-  async find() {
-    const company = await this.companies.findOneByOrFail({ id: COMPANY_ID });
+  async find(manager = this.companies.manager) {
+    const company = await manager.findOneByOrFail(Company, { id: COMPANY_ID });
     return { ...company, contactEmail: company.supportEmail ?? this.senderEmail };
   }
 

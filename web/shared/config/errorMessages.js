@@ -10,6 +10,7 @@ export function errorMessage({ code, details = {} }) {
   if (details.fields) return fieldErrorMessage(Object.values(details.fields)[0]);
 
   return i18n.t([`errors.${code}`, 'errors.UNKNOWN'], {
+    contactEmail: details.contactEmail,
     limit: details.limit,
     minutes: Math.ceil(details.retryAfterSeconds / 60),
   });
