@@ -16,6 +16,8 @@ function insert(rows, fields) {
 export class Records {
   region = { id: randomUUID(), name: 'Mainland', west: 126.5, south: 34.5, east: 129.5, north: 38 };
   users = [];
+  // They stay here after their account is deleted.
+  bannedUsers = [];
   shops = [];
   visits = [];
   reviews = [];
@@ -53,6 +55,11 @@ export class Records {
     for (const [token, signIn] of this.signIns) {
       if (signIn.user === user) this.signIns.delete(token);
     }
+  }
+
+  ban(user) {
+    this.bannedUsers.push(user);
+    this.endSignInsOf(user);
   }
 
   addLocationUse(user, purpose) {

@@ -22,7 +22,17 @@ export function signInRoutes(records) {
   const router = Router();
   const userWithEmail = (email) => records.users.find((user) => user.email === email);
   const addNewcomer = (fields) => records.addUser({ ...fields, hasAgreed: false });
-  const signIn = (user) => ({ token: records.signIn(user), user: userReply(user) });
+
+  function refuseIfBanned(person) {
+    const addressOf = ({ email, phone }) => mailboxOf(email) ?? phone;
+    const isBanned = records.bannedUsers.some((user) => addressOf(user) === addressOf(person));
+    if (isBanned) refuse(403, 'BANNED', { contactEmail: 'help@example.com' });
+  }
+
+  function signIn(user) {
+    refuseIfBanned(user);
+    return { token: records.signIn(user), user: userReply(user) };
+  }
 
   function spendCode(address, purpose, code) {
     const sent = records.codes.get(address);
@@ -53,6 +63,7 @@ export function signInRoutes(records) {
   router.post('/auth/signup/verify', (request, response) => {
     const { email, code, password, displayName } = parse(signUpSchema, request.body);
     spendCode(email, 'signup', code);
+    refuseIfBanned({ email });
     const isTaken = records.users.some((user) => mailboxOf(user.email) === mailboxOf(email));
     if (isTaken) refuse(409, 'ACCOUNT_EXISTS');
     response.status(201).json(signIn(addNewcomer({ email, password, displayName })));
@@ -62,6 +73,7 @@ export function signInRoutes(records) {
     const { email, code, password } = parse(resetSchema, request.body);
     spendCode(email, 'reset', code);
     const user = userWithEmail(email) ?? unauthorized();
+    refuseIfBanned(user);
     user.password = password;
     records.endSignInsOf(user);
     response.json(signIn(user));
