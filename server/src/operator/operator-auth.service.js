@@ -6,6 +6,12 @@ import { Actor } from '../activity/actor.js';
 
 const role = 'operator';
 
+// Sign-in codes are counted under the operator's id. Anyone can ask for other codes to their
+// address, and could otherwise keep them out by using its allowance up.
+function signInIdentity({ id }) {
+  return { role, address: id };
+}
+
 // An operator signs in with a password and then a mailed code. Nothing else gives them a token.
 // A caller's `ip` is what the rate limits count, and `origin` the whole address, for Activity.
 @Injectable()
@@ -28,15 +34,16 @@ export class OperatorAuthService {
   }
 
   async startSignIn(form, caller) {
-    const { address, email } = await this.emailAuth.checkPassword({ ...form, role }, caller.ip);
-    const request = { ...caller, identity: { role, address }, recipient: { email } };
+    const operator = await this.emailAuth.checkPassword({ ...form, role }, caller.ip);
+    const recipient = { email: operator.email };
+    const request = { ...caller, identity: signInIdentity(operator), recipient };
     await this.codes.send('operatorSignIn', request);
   }
 
   // Takes the password again, so that the mail alone is of no use to anyone else.
   async finishSignIn(form, { ip, origin }) {
     const operator = await this.emailAuth.checkPassword({ ...form, role }, ip);
-    const identity = { role, address: operator.address };
+    const identity = signInIdentity(operator);
     await this.codes.consume('operatorSignIn', { identity, ip, code: form.code });
 
     return this.database.transaction(async (manager) => {

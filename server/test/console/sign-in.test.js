@@ -112,6 +112,14 @@ test('after ten wrong passwords even the right one is locked out', async () => {
   expect(reply).toBeRefused(429, 'RATE_LIMITED');
 });
 
+test("using up an address's other codes doesn't keep its operator out", async () => {
+  const staff = await signedInOperator();
+  for (let request = 0; request < 5; request += 1) await mailedCode('password', staff);
+  await guest.post('/operator/auth/password/start', { email: staff.email }).expect(429);
+
+  expect(await isSignedIn(await signIn(staff))).toBe(true);
+});
+
 test('a sign-in ends after 30 minutes, although its page kept reading', async () => {
   const staff = await signIn(await signedInOperator());
 
