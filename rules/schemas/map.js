@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { CATEGORIES } from '../categories.js';
-import { MAX_MAP_SHOPS } from '../limits.js';
-import { latitudeField, longitudeField } from './fields.js';
+import { MAX_MAP_SHOPS, MAX_SEARCH_LENGTH } from '../limits.js';
+import { blankOr, latitudeField, lineField, longitudeField } from './fields.js';
 
 // Not z.coerce, which reads an empty string as 0.
 const numberInText = z.string().trim().min(1, 'required').transform(Number);
@@ -35,3 +35,8 @@ export const mapQuerySchema = z.object({
 });
 
 export const regionCheckSchema = z.object({ lat: latitude, lng: longitude });
+
+export const upcomingQuerySchema = regionCheckSchema;
+export const searchQuerySchema = upcomingQuerySchema.extend({
+  q: blankOr(lineField({ max: MAX_SEARCH_LENGTH })).optional(),
+});

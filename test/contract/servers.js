@@ -19,6 +19,10 @@ function realServer() {
     offeringShop,
     codeSentTo: (address) => inbox.nextCodeFor(address),
     endOffer: (shop) => shop.endOffer(),
+    planOffer(shop) {
+      const inThreeDays = (new Date().getDay() + 3) % 7;
+      return bodyOf(shop.requestSchedule([{ weekday: inThreeDays, start: '15:00', end: '17:00' }]));
+    },
     ageVisit: (visit, milliseconds) => age.visit(visit, milliseconds),
     async addShopPhoto(shop) {
       const key = await shop.owner.uploadedPhoto();
@@ -59,6 +63,7 @@ function fakeServer() {
       records.endOffer(shop);
       live.announceOfferOf(shop);
     },
+    planOffer: (shop) => records.planOffer(shop),
     ageVisit({ id }, milliseconds) {
       const visit = findById(records.visits, id);
       visit.verifiedAt = new Date(visit.verifiedAt - milliseconds);

@@ -1,5 +1,12 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { CODE_DIGITS, DEFAULT_CENTRE, HOUR_MS, STAFF_CODE_DIGITS, timeAfter } from '@hanip/rules';
+import {
+  CODE_DIGITS,
+  DAY_MS,
+  DEFAULT_CENTRE,
+  HOUR_MS,
+  STAFF_CODE_DIGITS,
+  timeAfter,
+} from '@hanip/rules';
 
 function randomDigits(length) {
   return String(randomInt(10 ** length)).padStart(length, '0');
@@ -84,7 +91,9 @@ export class Records {
       menu: [{ id: randomUUID(), name: 'Americano', priceKrw: 4500 }],
       secret: randomUUID(),
       wasApproved: true,
+      listed: true,
       offer: null,
+      next: null,
       ...changes,
     });
   }
@@ -109,6 +118,13 @@ export class Records {
       remaining: quantity,
       ...changes,
     };
+  }
+
+  // What the shop's quiet hours will start next. Nothing here starts it.
+  planOffer(shop, { startsAt = timeAfter(new Date(), DAY_MS), ...changes } = {}) {
+    const [{ name: serviceItemName, priceKrw }] = shop.menu;
+    const endsAt = timeAfter(startsAt, 2 * HOUR_MS);
+    shop.next = { serviceItemName, priceKrw, startsAt, endsAt, ...changes };
   }
 
   endOffer(shop) {

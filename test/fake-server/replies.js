@@ -29,6 +29,15 @@ export function pinReply(records, shop) {
   };
 }
 
+function listingOf(shop, user) {
+  const { listed, next } = shop;
+  return { listed, next: listed ? next : null, bookmarked: user.bookmarks.has(shop) };
+}
+
+export function cardReply(records, shop, user) {
+  return { ...pinReply(records, shop), ...listingOf(shop, user) };
+}
+
 export function shopReply(records, shop, user) {
   const visits = visitsOf(records, user).filter((visit) => visit.shop === shop);
   const reviewable = visits.find((visit) => isReviewable(visit) && !reviewOf(records, visit));
@@ -48,7 +57,7 @@ export function shopReply(records, shop, user) {
       photoUrl: thumbUrl(item.photoKey),
     })),
     session: activeOfferOf(shop),
-    bookmarked: user.bookmarks.has(shop),
+    ...listingOf(shop, user),
     reviewableVisitId: reviewable?.id ?? null,
   };
 }

@@ -4,31 +4,30 @@ import { getRepositoryToken } from '@nestjs/typeorm';
 import { DataSource } from 'typeorm';
 import { limitReached } from '../common/errors.js';
 import { lockUser } from '../database/locks.js';
-import { OFFERING_NOW } from '../offers/offer.entity.js';
-import { SHOP_CARD_COLUMNS } from '../shops/shop-card.sql.js';
+import { ShopCardsService } from '../shops/shop-cards.service.js';
 import { ShopsService } from '../shops/shops.service.js';
 import { Bookmark } from './bookmark.entity.js';
 
 @Injectable()
-@Dependencies(DataSource, getRepositoryToken(Bookmark), ShopsService)
+@Dependencies(DataSource, getRepositoryToken(Bookmark), ShopsService, ShopCardsService)
 export class BookmarksService {
-  constructor(database, bookmarks, shops) {
+  constructor(database, bookmarks, shops, cards) {
     this.database = database;
     this.bookmarks = bookmarks;
     this.shops = shops;
+    this.cards = cards;
   }
 
-  // In SQL, so that this list and the map share one definition of a shop's card.
-  findAll(userId) {
-    return this.database.query(
-      `SELECT ${SHOP_CARD_COLUMNS}
-       FROM bookmarks
-       JOIN shops shop ON shop.id = bookmarks.shop_id
-       LEFT JOIN service_sessions offer ON offer.shop_id = shop.id AND ${OFFERING_NOW}
-       WHERE bookmarks.user_id = $1
-       ORDER BY offer.id IS NULL, bookmarks.id DESC`,
-      [userId],
-    );
+  // The offering shops come first, and then the latest bookmarks.
+  async findAll(userId) {
+    const bookmarks = await this.bookmarks.find({
+      select: { shopId: true },
+      where: { userId },
+      order: { id: 'DESC' },
+    });
+    const shopIds = bookmarks.map(({ shopId }) => shopId);
+    const cards = await this.cards.findAll(userId, shopIds);
+    return [...cards.filter((card) => card.endsAt), ...cards.filter((card) => !card.endsAt)];
   }
 
   async create(userId, shopId) {

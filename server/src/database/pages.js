@@ -5,15 +5,27 @@ export const PAGE_SIZE = 20;
 // The extra row tells whether there is another page.
 export const ROWS_FOR_PAGE = PAGE_SIZE + 1;
 
-// A cursor is the last row's time and id, so the last page costs no more than the first.
-const lastRow = z
-  .string()
-  .regex(/^\d{1,13}_[^_]+$/, 'Expected the nextCursor of a page')
-  .transform((cursor) => cursor.split('_'))
-  .pipe(z.tuple([z.string(), idField]))
-  .transform(([time, id]) => ({ cursorTime: new Date(Number(time)), cursorId: id }));
+// A cursor is the last row's time or distance, and its id. So a list that changes between two pages
+// repeats no row, and the last page by time costs no more than the first.
+function cursorField(pattern, read) {
+  const lastRow = z
+    .string()
+    .regex(pattern, 'Expected the nextCursor of a page')
+    .transform((cursor) => cursor.split('_'))
+    .pipe(z.tuple([z.string().transform(Number), idField]))
+    .transform(read);
+  return z.preprocess((cursor) => cursor || undefined, lastRow.optional());
+}
 
-export const cursorSchema = z.preprocess((cursor) => cursor || undefined, lastRow.optional());
+export const cursorSchema = cursorField(/^\d{1,13}_[^_]+$/, ([time, id]) => ({
+  cursorTime: new Date(time),
+  cursorId: id,
+}));
+
+export const distanceCursorSchema = cursorField(
+  /^\d{1,3}(\.\d+)?(e-\d\d?)?_[^_]+$/,
+  ([distance, id]) => ({ distance, id }),
+);
 
 // For a prepared statement, which can't leave its cursor's condition out.
 export const FIRST_PAGE = {

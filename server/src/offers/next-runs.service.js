@@ -1,53 +1,73 @@
 import { nextRun } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { Any, DataSource } from 'typeorm';
-import { RegionsService } from '../regions/regions.service.js';
-import { Shop } from '../shops/shop.entity.js';
-import { OffersService } from './offers.service.js';
-import { Slot } from './slot.entity.js';
+import { DataSource } from 'typeorm';
+import { RegionOutlines } from '../regions/region-outlines.js';
+import { recentOffersCutoff } from './offer.entity.js';
+import { scheduleColumn } from './schedule.sql.js';
+
+const SHOPS_SQL = `
+  SELECT id, lat, lng, was_approved AS "wasApproved", ${scheduleColumn('$2')}
+  FROM shops shop WHERE id = ANY($1)`;
 
 // What shops' quiet hours will start next. The screens and QuietHoursStarter both ask here, so
 // what is promised is what starts.
 @Injectable()
-@Dependencies(DataSource, OffersService, RegionsService)
+@Dependencies(DataSource, RegionOutlines)
 export class NextRunsService {
-  constructor(database, offers, regions) {
+  constructor(database, outlines) {
     this.database = database;
-    this.offers = offers;
-    this.regions = regions;
+    this.outlines = outlines;
   }
 
   // Maps each shop's id to the API's `next`, which is null if nothing will start.
   async findNext(shopIds) {
-    const runs = await this.findRuns(this.database.manager, shopIds, new Date());
-    const nextByShop = new Map(shopIds.map((id) => [id, null]));
-    for (const { shop, item, startsAt, endsAt } of runs) {
-      const { name: serviceItemName, priceKrw } = item;
-      nextByShop.set(shop.id, { serviceItemName, priceKrw, startsAt, endsAt });
-    }
-    return nextByShop;
+    const shops = await this.withNext(await findShops(this.database.manager, shopIds));
+    return new Map(shops.map(({ id, next }) => [id, next]));
+  }
+
+  // Takes shops that were read with scheduleColumn(), and gives them with `next` in its place.
+  async withNext(shops) {
+    const runs = await this.runsOf(this.database.manager, shops, new Date());
+    return shops.map(({ schedule, ...shop }, index) => ({
+      ...shop,
+      next: presentRun(runs[index]),
+    }));
   }
 
   // Gives { shop, item, quantity, startsAt, endsAt } for each shop that has slots and may offer.
   async findRuns(manager, shopIds, now) {
-    const slots = await manager.find(Slot, {
-      where: { shopId: Any(shopIds) },
-      relations: { menuItem: true },
-    });
-    if (slots.length === 0) return [];
+    const runs = await this.runsOf(manager, await findShops(manager, shopIds), now);
+    return runs.filter((run) => run !== null);
+  }
 
-    const schedules = new Map(slots.map(({ shopId }) => [shopId, { slots: [], offers: [] }]));
-    const scheduledIds = [...schedules.keys()];
-    const offers = await this.offers.findRecent(manager, scheduledIds);
-    for (const slot of slots) schedules.get(slot.shopId).slots.push(slot);
-    for (const offer of offers) schedules.get(offer.shopId).offers.push(offer);
-
-    const approved = await manager.findBy(Shop, { id: Any(scheduledIds), status: 'approved' });
-    const shops = await this.regions.filterServed(manager, approved);
+  // Gives each shop's next run, or null.
+  async runsOf(manager, shops, now) {
+    const regions = shops.flatMap(({ schedule }) => schedule?.regions ?? []);
+    await this.outlines.load(manager, regions);
     return shops.map((shop) => {
-      const schedule = { ...schedules.get(shop.id), daysOff: shop.daysOff };
-      const { slot, startsAt, endsAt } = nextRun(schedule, now);
-      return { shop, item: slot.menuItem, quantity: slot.quantity, startsAt, endsAt };
+      const willRun = shop.schedule && this.outlines.anyContains(shop.schedule.regions, shop);
+      return willRun ? nextRunOf(shop, now) : null;
     });
   }
+}
+
+function findShops(manager, shopIds) {
+  return manager.query(SHOPS_SQL, [shopIds, recentOffersCutoff()]);
+}
+
+function nextRunOf(shop, now) {
+  const offers = shop.schedule.offers.map((offer) => ({
+    ...offer,
+    endsAt: new Date(offer.endsAt),
+    skipRunsUntil: offer.skipRunsUntil && new Date(offer.skipRunsUntil),
+  }));
+  const { slot, startsAt, endsAt } = nextRun({ ...shop.schedule, offers }, now);
+  const { itemId, name, priceKrw, photoKey, quantity } = slot;
+  return { shop, item: { id: itemId, name, priceKrw, photoKey }, quantity, startsAt, endsAt };
+}
+
+function presentRun(run) {
+  if (!run) return null;
+  const { item, startsAt, endsAt } = run;
+  return { serviceItemName: item.name, priceKrw: item.priceKrw, startsAt, endsAt };
 }

@@ -1,7 +1,14 @@
+import { MAX_OFFER_MS, timeAfter } from '@hanip/rules';
 import { EntitySchema } from 'typeorm';
 
 // isOfferActive() of rules/ in SQL, for a query that calls this table `offer`.
 export const OFFERING_NOW = `offer.status = 'active' AND offer.ends_at > (SELECT now())`;
+
+// No offer that started before this can bear on a run of quiet hours that is under way: the run began
+// up to one offer's length ago, and an offer that was on then began up to another before.
+export function recentOffersCutoff() {
+  return timeAfter(new Date(), -2 * MAX_OFFER_MS);
+}
 
 // A stretch of time in which a shop gives one menu item away. The API calls it a session.
 // It copies its item's name, price and photo and its shop's position, which keeps the map quick.
@@ -43,6 +50,8 @@ export const Offer = new EntitySchema({
     { name: 'service_sessions_by_menu_item', columns: ['menuItemId'] },
     // GiST over the positions of the active offers.
     { name: 'service_sessions_on_map', synchronize: false },
+    // GIN over search_suffixes() of the active offers' items.
+    { name: 'service_sessions_search', synchronize: false },
   ],
   checks: [
     { name: 'service_sessions_remaining_check', expression: 'remaining >= 0' },

@@ -1,4 +1,4 @@
-import { findEndProblem, isOfferActive, MAX_OFFER_MS, timeAfter } from '@hanip/rules';
+import { findEndProblem, isOfferActive } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { getRepositoryToken } from '@nestjs/typeorm';
 import { Any, DataSource, IsNull, LessThanOrEqual, MoreThan, MoreThanOrEqual, Not } from 'typeorm';
@@ -12,7 +12,7 @@ import { RegionsService } from '../regions/regions.service.js';
 import { MenuItem } from '../shops/menu-item.entity.js';
 import { Shop } from '../shops/shop.entity.js';
 import { Visit } from '../visits/visit.entity.js';
-import { Offer } from './offer.entity.js';
+import { Offer, recentOffersCutoff } from './offer.entity.js';
 import { presentOffer } from './present-offer.js';
 
 @Injectable()
@@ -50,10 +50,8 @@ export class OffersService {
     return manager.findOne(Offer, { where: { shopId }, order: { startedAt: 'DESC' } });
   }
 
-  // Every offer that can bear on a run under way: the run began up to one offer's length ago, and
-  // an offer that was on then began up to another before.
   findRecent(manager, shopIds) {
-    const since = timeAfter(new Date(), -2 * MAX_OFFER_MS);
+    const since = recentOffersCutoff();
     return manager.findBy(Offer, { shopId: Any(shopIds), startedAt: MoreThan(since) });
   }
 

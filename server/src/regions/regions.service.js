@@ -11,11 +11,7 @@ import { Region } from './region.entity.js';
 // offer for as long as an import writes.
 const OPEN_REGIONS_LOCK = `hashtext('open regions')`;
 
-const BOUNDS_HOLD_A_POINT = `
-  box(point(west, south), point(east, north)) @> ANY (ARRAY(
-    SELECT box(point(lng, lat))
-    FROM unnest(CAST(:lngs AS float8[]), CAST(:lats AS float8[])) AS points (lng, lat)
-  ))`;
+const BOUNDS_HOLD_POINT = 'box(point(west, south), point(east, north)) @> box(point(:lng, :lat))';
 
 @Injectable()
 @Dependencies(getRepositoryToken(Region))
@@ -25,18 +21,13 @@ export class RegionsService {
   }
 
   async check(point) {
-    const region = firstContaining(await findAround(this.regions.manager, [point]), point);
+    const region = firstContaining(await findAround(this.regions.manager, point), point);
     return { enabled: region?.enabled ?? false, name: region?.name ?? null };
-  }
-
-  async filterServed(manager, points) {
-    const regions = await findAround(manager, points);
-    return points.filter((point) => firstContaining(regions, point)?.enabled);
   }
 
   async requireOpenAt(manager, point) {
     await this.keepOpen(manager);
-    const region = firstContaining(await findAround(manager, [point]), point);
+    const region = firstContaining(await findAround(manager, point), point);
     if (region?.enabled) return region;
 
     throw new AppError('REGION_CLOSED', "Service isn't available in this area yet.");
@@ -101,13 +92,11 @@ function lockAgainstChanges(manager) {
   return manager.query('LOCK TABLE regions IN SHARE ROW EXCLUSIVE MODE');
 }
 
-// The regions whose bounding box holds any of the points, open ones first.
-function findAround(manager, points) {
-  const lngs = points.map(({ lng }) => lng);
-  const lats = points.map(({ lat }) => lat);
+// The regions whose bounding box holds the point, open ones first.
+function findAround(manager, { lat, lng }) {
   return manager
     .createQueryBuilder(Region, 'region')
-    .where(BOUNDS_HOLD_A_POINT, { lngs, lats })
+    .where(BOUNDS_HOLD_POINT, { lng, lat })
     .orderBy({ 'region.enabled': 'DESC', 'region.name': 'ASC' })
     .getMany();
 }

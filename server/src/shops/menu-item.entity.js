@@ -19,5 +19,9 @@ export const MenuItem = new EntitySchema({
   relations: {
     shop: { type: 'many-to-one', target: 'Shop' },
   },
-  indices: [{ name: 'menu_items_by_shop', columns: ['shopId'] }],
+  indices: [
+    { name: 'menu_items_by_shop', columns: ['shopId'] },
+    // GIN over search_suffixes() of the name.
+    { name: 'menu_items_search', synchronize: false },
+  ],
 });

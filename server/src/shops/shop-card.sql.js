@@ -1,4 +1,4 @@
-// A shop as the map and the bookmark list show it, from the tables aliased `shop` and `offer`.
+// A shop as the map and the lists show it, from the tables aliased `shop` and `offer`.
 export const SHOP_CARD_COLUMNS = `
   shop.id,
   shop.name,

@@ -1,3 +1,6 @@
+import { scheduleColumn } from '../offers/schedule.sql.js';
+import { LISTED } from './shop.entity.js';
+
 const MENU = `
   SELECT id, shop_id AS "shopId", name, price_krw AS "priceKrw", photo_key AS "photoKey"
   FROM menu_items WHERE shop_id = shop.id
@@ -22,7 +25,8 @@ const REVIEWABLE_VISIT_ID = `
     AND NOT EXISTS (SELECT FROM reviews WHERE visit_id = visits.id)
   ORDER BY verified_at DESC LIMIT 1`;
 
-// Takes a shop's id, a customer's, and expiryCutoff(). Gives one row, if the shop was ever approved.
+// Takes a shop's id, a customer's, expiryCutoff() and recentOffersCutoff(). Gives one row, if the shop
+// was ever approved.
 export const SHOP_DETAIL_SQL = `
   SELECT id, name, category, lat, lng, address_text AS "addressText", photo_keys AS "photoKeys",
     phone, hours_text AS "hoursText", entrance_note AS "entranceNote",
@@ -31,5 +35,7 @@ export const SHOP_DETAIL_SQL = `
     (SELECT to_json(offer) FROM (${OFFER}) offer) AS offer,
     EXISTS (SELECT FROM bookmarks WHERE user_id = $2 AND shop_id = shop.id) AS bookmarked,
     (SELECT to_json(visit) FROM (${LAST_VISIT}) visit) AS "lastVisit",
-    (${REVIEWABLE_VISIT_ID}) AS "reviewableVisitId"
+    (${REVIEWABLE_VISIT_ID}) AS "reviewableVisitId",
+    ${LISTED} AS listed,
+    ${scheduleColumn('$4')}
   FROM shops shop WHERE id = $1 AND was_approved`;

@@ -5,6 +5,9 @@ export function whereManagedBy(signIn) {
   return { ...(signIn.shopId && { id: signIn.shopId }), ownerId: signIn.userId };
 }
 
+// Whether customers can find the shop, for a query that calls this table `shop`.
+export const LISTED = `shop.status = 'approved'`;
+
 export const Shop = new EntitySchema({
   name: 'Shop',
   tableName: 'shops',
@@ -36,7 +39,13 @@ export const Shop = new EntitySchema({
     owner: { type: 'many-to-one', target: 'User' },
     region: { type: 'many-to-one', target: 'Region' },
   },
-  indices: [{ name: 'shops_by_owner', columns: ['ownerId'] }],
+  indices: [
+    { name: 'shops_by_owner', columns: ['ownerId'] },
+    // GiST over the positions of the listed shops.
+    { name: 'shops_by_position', synchronize: false },
+    // GIN over search_suffixes() of the name.
+    { name: 'shops_search', synchronize: false },
+  ],
   checks: [
     { name: 'shops_status_check', expression: `status IN ('pending', 'approved', 'suspended')` },
   ],

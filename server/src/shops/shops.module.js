@@ -15,6 +15,8 @@ import { MenuService } from './menu.service.js';
 import { OwnerShopsController } from './owner-shops.controller.js';
 import { OwnerShopsService } from './owner-shops.service.js';
 import { QrService } from './qr.service.js';
+import { SearchService } from './search.service.js';
+import { ShopCardsService } from './shop-cards.service.js';
 import { ShopQr } from './shop-qr.entity.js';
 import { Shop } from './shop.entity.js';
 import { ShopsController } from './shops.controller.js';
@@ -36,8 +38,10 @@ import { ShopsService } from './shops.service.js';
     MenuService,
     OwnerShopsService,
     QrService,
+    SearchService,
+    ShopCardsService,
     ShopsService,
   ],
-  exports: [ShopsService],
+  exports: [ShopCardsService, ShopsService],
 })
 export class ShopsModule {}

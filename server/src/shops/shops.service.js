@@ -4,6 +4,8 @@ import { getRepositoryToken } from '@nestjs/typeorm';
 import { DataSource } from 'typeorm';
 import { notFound } from '../common/errors.js';
 import { poolOf } from '../database/pool.js';
+import { NextRunsService } from '../offers/next-runs.service.js';
+import { recentOffersCutoff } from '../offers/offer.entity.js';
 import { presentOffer } from '../offers/present-offer.js';
 import { expiryCutoff } from '../visits/visit.entity.js';
 import { presentMenuItem, presentShop } from './present-shop.js';
@@ -11,11 +13,12 @@ import { SHOP_DETAIL_SQL } from './shop-detail.sql.js';
 import { Shop, whereManagedBy } from './shop.entity.js';
 
 @Injectable()
-@Dependencies(DataSource, getRepositoryToken(Shop))
+@Dependencies(DataSource, getRepositoryToken(Shop), NextRunsService)
 export class ShopsService {
-  constructor(database, shops) {
+  constructor(database, shops, nextRuns) {
     this.database = database;
     this.shops = shops;
+    this.nextRuns = nextRuns;
   }
 
   // A shop that was once approved still opens from a customer's history and bookmarks.
@@ -42,15 +45,17 @@ export class ShopsService {
     const { rows } = await poolOf(this.database).query({
       name: 'shop-detail',
       text: SHOP_DETAIL_SQL,
-      values: [shopId, userId, expiryCutoff()],
+      values: [shopId, userId, expiryCutoff(), recentOffersCutoff()],
     });
-    const [shop] = rows;
+    const [shop] = await this.nextRuns.withNext(rows);
     if (!shop) throw notFound();
 
     return {
       ...presentShop(shop),
       menu: shop.menu.map(presentMenuItem),
       session: isOfferActive(shop.offer) ? presentOffer(withDates(shop.offer)) : null,
+      next: shop.next,
+      listed: shop.listed,
       bookmarked: shop.bookmarked,
       ...cooldownAfterVisit(shop.lastVisit),
       reviewableVisitId: shop.reviewableVisitId,

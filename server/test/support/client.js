@@ -58,11 +58,11 @@ export class Client {
   }
 
   // Gives the items of each page of a list, first to last.
-  async pagesOf(path) {
+  async pagesOf(path, query) {
     const pages = [];
     let cursor;
     do {
-      const page = await bodyOf(this.get(path, { cursor }));
+      const page = await bodyOf(this.get(path, { ...query, cursor }));
       pages.push(page.items);
       cursor = page.nextCursor;
     } while (cursor);

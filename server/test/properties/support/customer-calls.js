@@ -29,6 +29,10 @@ export function customerCalls({ offeringShop, signedInCustomer }) {
     'GET /shops': plain({
       query: { bbox: bboxAround(DEFAULT_CENTRE), limit: 200, category: 'cafe' },
     }),
+    'GET /shops/search': plain({
+      query: { ...DEFAULT_CENTRE, q: '카페', cursor: `0.001_${randomUUID()}` },
+    }),
+    'GET /shops/upcoming': plain({ query: DEFAULT_CENTRE }),
     'GET /shops/:id': atShop(({ id }) => ({ ids: { id } })),
     'GET /shops/:id/reviews': atShop(({ id }) => ({ ids: { id }, ...LATER_PAGE })),
     'GET /bookmarks': plain(),

@@ -1,0 +1,28 @@
+import { OPEN_REGIONS_AROUND_SHOP } from '../regions/region-outlines.js';
+
+const SLOTS = `
+  SELECT weekday, start_time AS start, end_time AS end, quantity, item.id AS "itemId", item.name,
+    item.price_krw AS "priceKrw", item.photo_key AS "photoKey"
+  FROM slots JOIN menu_items item ON item.id = slots.menu_item_id
+  WHERE slots.shop_id = shop.id`;
+
+const offersSince = (cutoff) => `
+  SELECT status, ends_at AS "endsAt", skip_runs_until AS "skipRunsUntil"
+  FROM service_sessions WHERE shop_id = shop.id AND started_at > ${cutoff}`;
+
+// All that decides the next run of the shop aliased `shop`, as one JSON column, so that a query about
+// shops needs no other for it. Null for a shop with no quiet hours, or one that may not offer.
+// `cutoff` is the query's placeholder for recentOffersCutoff().
+export function scheduleColumn(cutoff) {
+  return `(
+    SELECT json_build_object(
+      'slots', json_agg(slot),
+      'daysOff', shop.days_off,
+      'offers', (SELECT coalesce(json_agg(recent), '[]') FROM (${offersSince(cutoff)}) recent),
+      'regions', (${OPEN_REGIONS_AROUND_SHOP})
+    )
+    FROM (${SLOTS}) slot
+    WHERE shop.status = 'approved'
+    HAVING count(*) > 0
+  ) AS schedule`;
+}
