@@ -2,15 +2,18 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
 import { ALLOWED_ROLES } from '../common/access.js';
 import { AppError, unauthorized } from '../common/errors.js';
+import { readLanguage } from '../common/parameters.js';
 import { SignInsService } from './sign-ins.service.js';
+import { UsersService } from './users.service.js';
 
 // Lets in only the callers that a route's @Allow names, and puts their sign-in on the request.
 @Injectable()
-@Dependencies(Reflector, SignInsService)
+@Dependencies(Reflector, SignInsService, UsersService)
 export class AuthGuard {
-  constructor(reflector, signIns) {
+  constructor(reflector, signIns, users) {
     this.reflector = reflector;
     this.signIns = signIns;
+    this.users = users;
   }
 
   async canActivate(context) {
@@ -28,6 +31,20 @@ export class AuthGuard {
     }
 
     request.signIn = signIn;
+    await this.rememberLanguage(request, signIn);
     return true;
+  }
+
+  // Reads don't count, or two devices that poll in different languages would write by turns.
+  // Nor does a counter, which is in someone else's hands.
+  async rememberLanguage(request, signIn) {
+    if (
+      request.method === 'GET' ||
+      signIn.role === 'counter' ||
+      !request.headers['accept-language']
+    )
+      return;
+    const language = readLanguage(request);
+    if (language !== signIn.language) await this.users.setLanguage(signIn.userId, language);
   }
 }

@@ -67,7 +67,7 @@ export class SignInsService {
     const { rows } = await poolOf(this.database).query({
       name: 'find-sign-in',
       text: `
-        SELECT sign_ins.id, users.id AS "userId", sign_ins.shop_id AS "shopId",
+        SELECT sign_ins.id, users.id AS "userId", users.language, sign_ins.shop_id AS "shopId",
           CASE WHEN sign_ins.shop_id IS NULL THEN users.role ELSE 'counter' END AS role
         FROM sign_ins JOIN users ON users.id = sign_ins.user_id
         WHERE sign_ins.token_hash = $1 AND sign_ins.expires_at > now()`,

@@ -26,6 +26,8 @@ export const User = new EntitySchema({
     phone: { type: 'text', nullable: true },
     passwordHash: { type: 'text', nullable: true },
     displayName: { type: 'text' },
+    // For mail: that of the last change that the account sent. Null until it sends one.
+    language: { type: 'text', nullable: true },
     notifyEnabled: { type: 'boolean', default: true },
     nightAlerts: { type: 'boolean', default: true },
     createdAt: { type: 'timestamptz', precision: 3, createDate: true },

@@ -61,6 +61,10 @@ export class UsersService {
     await this.bans.keepAfterDeletion(manager, id);
   }
 
+  async setLanguage(id, language) {
+    await this.users.update(id, { language });
+  }
+
   async findProfile(id) {
     const user = await this.users.findOneBy({ id });
     if (!user) throw unauthorized();

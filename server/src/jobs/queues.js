@@ -7,6 +7,14 @@ export const QUEUES = {
   sendAlerts: { name: 'send-alerts', ...UNTIL_DONE },
   announceShops: { name: 'announce-shops', ...UNTIL_DONE },
   removePhotoFiles: { name: 'remove-photo-files', ...UNTIL_DONE, retryBackoff: true },
+  // Its tries span two days or more, and each may wait out several of the mail server's time-outs.
+  sendMail: {
+    name: 'send-mail',
+    expireInSeconds: 60,
+    retryLimit: 16,
+    retryDelay: 3,
+    retryBackoff: true,
+  },
 
   startQuietHours: { name: 'start-quiet-hours', ...EVERY_MINUTE },
   endOffers: { name: 'end-offers', ...EVERY_MINUTE },

@@ -45,7 +45,6 @@ export class MeController {
   }
 
   @Delete()
-  @Allow('customer')
   @HttpCode(204)
   @Bind(CurrentUserId())
   remove(userId) {

@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import { ApprovalsService } from '../shops/approvals.service.js';
+import { whyWaiting } from '../shops/check-queue.js';
 import { printLine, printTable, readIds, reasonOption } from './terminal.js';
 import { withService } from './with-service.js';
 
@@ -7,10 +8,10 @@ export const shopsCommand = new Command('shops').description('approve and suspen
 
 shopsCommand
   .command('pending')
-  .description('show the shops that wait for approval')
+  .description('show the new, moved and renamed shops that wait for approval')
   .action(async () => {
     const shops = await withService(ApprovalsService, (approvals, actor) =>
-      approvals.findPending(actor),
+      approvals.findWaiting(actor),
     );
     printShops(shops, 'No shops are waiting for approval.');
   });
@@ -34,20 +35,20 @@ shopsCommand
   .action(async (words, { reason }) => {
     const ids = readIds(words);
     const shops = await withService(ApprovalsService, (approvals, actor) =>
-      approvals.approve(actor, ids, reason),
+      approvals.decide(actor, ids, { status: 'approved', reason }),
     );
     for (const { name } of shops) printLine(`Approved ${name}`);
   });
 
 shopsCommand
   .command('suspend')
-  .description("end these shops' offers and block new ones")
+  .description("end these shops' offers, block new ones, and tell their owners the reason")
   .argument('<ids...>')
   .addOption(reasonOption)
   .action(async (words, { reason }) => {
     const ids = readIds(words);
     const shops = await withService(ApprovalsService, (approvals, actor) =>
-      approvals.suspend(actor, ids, reason),
+      approvals.decide(actor, ids, { status: 'suspended', reason }),
     );
     for (const { name } of shops) printLine(`Suspended ${name}`);
   });
@@ -56,8 +57,8 @@ function printShops(shops, emptyMessage) {
   const rows = shops.map((shop) => [
     [`${shop.name} (${shop.category})`, shop.id],
     [shop.addressText, `${shop.lat}, ${shop.lng}`],
-    [shop.owner.displayName, shop.owner.email],
-    shop.status,
+    shop.owner ? [shop.owner.displayName, shop.owner.email] : 'deleted',
+    [shop.status, whyWaiting(shop) ?? ''],
   ]);
   printTable(['Shop', 'Address', 'Owner', 'Status'], rows, emptyMessage);
 }

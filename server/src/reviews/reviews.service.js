@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { isReviewable } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { Any, DataSource } from 'typeorm';
+import { Any, DataSource, IsNull, Not } from 'typeorm';
 import { User } from '../accounts/user.entity.js';
 import { AppError, notFound } from '../common/errors.js';
 import { lockShop, lockShops, lockUser } from '../database/locks.js';
@@ -92,6 +92,10 @@ export class ReviewsService {
     return presentReview(review, review.userId);
   }
 
+  async deleteReplies(manager, shopIds) {
+    await manager.update(Review, { shopId: Any(shopIds), reply: Not(IsNull()) }, { reply: null });
+  }
+
   // Brings the ratings up to date, and tells open pages through a job, as commands have no sockets.
   async updateShops(manager, shopIds) {
     if (shopIds.length === 0) return;
@@ -102,6 +106,7 @@ export class ReviewsService {
 
 // An owner may also have a customer account, under any spelling of the same mailbox.
 async function refuseOwner(manager, shop, author) {
+  if (!shop.ownerId) return;
   if (await manager.existsBy(User, { id: shop.ownerId, mailbox: author.mailbox })) {
     throw new AppError(
       'OWN_SHOP',

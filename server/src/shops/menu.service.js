@@ -2,15 +2,19 @@ import { MAX_MENU_ITEMS } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { getRepositoryToken } from '@nestjs/typeorm';
 import { DataSource } from 'typeorm';
+import { recordOwnersChange } from '../activity/actor.js';
 import { AppError, invalid, limitReached, notFound } from '../common/errors.js';
 import { isForeignKeyViolation } from '../database/database-errors.js';
-import { lockShop } from '../database/locks.js';
 import { LiveGateway } from '../live/live.gateway.js';
 import { PhotosService } from '../media/photos.service.js';
 import { OffersService } from '../offers/offers.service.js';
 import { Slot } from '../offers/slot.entity.js';
+import { standingAfterEdit } from './check-queue.js';
 import { MenuItem } from './menu-item.entity.js';
 import { presentOwnMenuItem } from './present-shop.js';
+import { entryAbout } from './shop-activity.js';
+import { Shop } from './shop.entity.js';
+import { lockShopForEdit } from './suspension.js';
 
 @Injectable()
 @Dependencies(DataSource, getRepositoryToken(MenuItem), PhotosService, OffersService, LiveGateway)
@@ -23,8 +27,8 @@ export class MenuService {
     this.live = live;
   }
 
-  findAll(shopId) {
-    return this.items.find({
+  findAll(shopId, manager = this.items.manager) {
+    return manager.find(MenuItem, {
       where: { shopId },
       order: { position: 'ASC', createdAt: 'ASC', id: 'ASC' },
     });
@@ -74,11 +78,21 @@ export class MenuService {
     );
   }
 
+  // The caller has locked the shop, and discards the photo.
+  async detachPhoto(manager, shopId, photoKey) {
+    const item = await manager.findOneBy(MenuItem, { shopId, photoKey });
+    if (!item) throw notFound();
+    await manager.update(MenuItem, item.id, { photoKey: null });
+    await this.offers.correctItem(manager, { ...item, photoKey: null });
+  }
+
   // Runs the change with the shop locked, then tells the owner's open pages.
   async changeMenu(shopId, change) {
-    const result = await this.database.transaction(async (manager) =>
-      change(manager, await lockShop(manager, shopId)),
-    );
+    const result = await this.database.transaction(async (manager) => {
+      const shop = await lockShopForEdit(manager, shopId);
+      if (shop.status === 'sentBack') await returnToQueue(manager, shop);
+      return change(manager, shop);
+    });
     this.live.shopChanged(shopId);
     return result;
   }
@@ -103,6 +117,11 @@ export class MenuService {
     await this.photos.attach(manager, { holderId: item.id, uploaderId: shop.ownerId, keys });
     return presentOwnMenuItem(item);
   }
+}
+
+async function returnToQueue(manager, shop) {
+  await manager.update(Shop, shop.id, standingAfterEdit(shop, shop));
+  await recordOwnersChange(manager, entryAbout(shop, 'edited', { details: { fields: ['menu'] } }));
 }
 
 async function findItem(manager, shopId, id) {

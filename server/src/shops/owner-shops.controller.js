@@ -1,7 +1,18 @@
 import { newShopSchema, shopChangesSchema } from '@hanip/rules';
-import { Bind, Body, Controller, Dependencies, Get, HttpCode, Patch, Post } from '@nestjs/common';
+import {
+  Bind,
+  Body,
+  Controller,
+  Delete,
+  Dependencies,
+  Get,
+  HttpCode,
+  Patch,
+  Post,
+} from '@nestjs/common';
 import { Allow } from '../common/access.js';
 import { CurrentShop, CurrentSignIn, CurrentUserId } from '../common/parameters.js';
+import { ClosureService } from './closure.service.js';
 import { OwnerShopsService } from './owner-shops.service.js';
 import { presentToCounter } from './present-shop.js';
 import { QrService } from './qr.service.js';
@@ -9,10 +20,11 @@ import { NotWhileSuspended } from './suspension.js';
 
 @Controller('owner/shops')
 @Allow('owner')
-@Dependencies(OwnerShopsService, QrService)
+@Dependencies(OwnerShopsService, ClosureService, QrService)
 export class OwnerShopsController {
-  constructor(ownerShops, qr) {
+  constructor(ownerShops, closure, qr) {
     this.ownerShops = ownerShops;
+    this.closure = closure;
     this.qr = qr;
   }
 
@@ -41,6 +53,13 @@ export class OwnerShopsController {
   @Bind(CurrentShop(), Body({ schema: shopChangesSchema }))
   update(shop, changes) {
     return this.ownerShops.update(shop.id, changes);
+  }
+
+  @Delete(':id')
+  @HttpCode(204)
+  @Bind(CurrentShop())
+  close(shop) {
+    return this.closure.closeOne(shop.id);
   }
 
   @Get(':id/qr')

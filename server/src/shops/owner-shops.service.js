@@ -2,22 +2,25 @@ import { isDeepStrictEqual } from 'node:util';
 import { MAX_SHOP_PHOTOS, MAX_SHOPS_PER_OWNER, mergePhotoKeys } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { getRepositoryToken } from '@nestjs/typeorm';
-import { DataSource } from 'typeorm';
+import { DataSource, Not } from 'typeorm';
 import { recordOwnersChange } from '../activity/actor.js';
 import { Bookmark } from '../bookmarks/bookmark.entity.js';
 import { invalid, limitReached } from '../common/errors.js';
-import { lockShop, lockUser } from '../database/locks.js';
+import { lockUser } from '../database/locks.js';
 import { LiveGateway } from '../live/live.gateway.js';
 import { PhotosService } from '../media/photos.service.js';
 import { NextRunsService } from '../offers/next-runs.service.js';
 import { OffersService } from '../offers/offers.service.js';
 import { presentOffer } from '../offers/present-offer.js';
 import { RegionsService } from '../regions/regions.service.js';
+import { Visit, whereRewardIsOpen } from '../visits/visit.entity.js';
+import { hasMoved, standingAfterEdit } from './check-queue.js';
 import { MenuService } from './menu.service.js';
 import { presentOwnMenuItem, presentShop } from './present-shop.js';
 import { QrService } from './qr.service.js';
+import { entryAbout } from './shop-activity.js';
 import { Shop } from './shop.entity.js';
-import { refuseIfSuspended } from './suspension.js';
+import { lockShopForEdit } from './suspension.js';
 
 // Shops as their owners register, edit and see them.
 @Injectable()
@@ -48,14 +51,14 @@ export class OwnerShopsService {
   }
 
   async findAll(ownerId) {
-    const shops = await this.shops.find({ where: { ownerId }, order: { createdAt: 'ASC' } });
+    const shops = await this.shops.find({ where: whereOpen(ownerId), order: { createdAt: 'ASC' } });
     return Promise.all(shops.map((shop) => this.present(shop)));
   }
 
   async create(ownerId, form) {
     const { shop, isRepeat } = await this.database.transaction(async (manager) => {
       await lockUser(manager, ownerId);
-      const shops = await manager.findBy(Shop, { ownerId });
+      const shops = await manager.findBy(Shop, whereOpen(ownerId));
       const earlier = shops.find(({ requestId }) => requestId === form.requestId);
       if (earlier) return { shop: earlier, isRepeat: true };
       if (shops.length >= MAX_SHOPS_PER_OWNER) throw limitReached(MAX_SHOPS_PER_OWNER, 'shops');
@@ -63,43 +66,37 @@ export class OwnerShopsService {
       const region = await this.regions.requireOpenAt(manager, form);
       const created = await this.save(manager, { ...form, ownerId, regionId: region.id });
       await this.qr.issue(manager, created.id);
-      await record(manager, 'shop.registered', created);
+      await recordOwnersChange(manager, entryAbout(created, 'registered'));
       return { shop: created, isRepeat: false };
     });
 
     this.live.shopCreated(shop);
     if (!isRepeat) return this.present(shop);
 
-    // The owner may have changed the form before sending it again after a lost reply. This path
-    // names no shop, so ShopGuard hasn't checked it.
-    refuseIfSuspended(shop);
+    // The owner may have changed the form before sending it again after a lost reply.
     return this.update(shop.id, form);
   }
 
   async update(id, { photoKeys, knownPhotoKeys, ...changes }) {
     const [before, after] = await this.database.transaction(async (manager) => {
-      const shop = await lockShop(manager, id);
+      const shop = await lockShopForEdit(manager, id);
       const edited = { ...shop, ...changes };
       if (photoKeys) edited.photoKeys = editedPhotoKeys(shop.photoKeys, photoKeys, knownPhotoKeys);
-      const changed = Object.keys(shop).filter((key) => !isDeepStrictEqual(shop[key], edited[key]));
-      if (changed.length > 0) await record(manager, 'shop.edited', edited, { fields: changed });
+      const fields = Object.keys(shop).filter((key) => !isDeepStrictEqual(shop[key], edited[key]));
+      if (fields.length === 0) return [shop, shop];
+      await recordOwnersChange(manager, entryAbout(edited, 'edited', { details: { fields } }));
 
-      const hasMoved = edited.lat !== shop.lat || edited.lng !== shop.lng;
-      const fields = hasMoved ? await this.move(manager, edited) : edited;
-      return [shop, await this.save(manager, fields)];
+      if (hasMoved(shop, edited)) {
+        const region = await this.regions.requireOpenAt(manager, edited);
+        edited.regionId = region.id;
+        await this.offers.endWhere(manager, { shopId: id });
+      }
+      return [shop, await this.save(manager, { ...edited, ...standingAfterEdit(shop, edited) })];
     });
 
     // If the shop moved, the maps that showed its pin are those around its old position.
     this.live.offerChanged(before);
     return this.present(after);
-  }
-
-  // The operator approved the old position, so the new one waits for approval too.
-  async move(manager, shop) {
-    const region = await this.regions.requireOpenAt(manager, shop);
-    await this.offers.endWhere(manager, { shopId: shop.id });
-    const status = shop.status === 'suspended' ? 'suspended' : 'pending';
-    return { ...shop, regionId: region.id, status };
   }
 
   async save(manager, fields) {
@@ -118,6 +115,7 @@ export class OwnerShopsService {
       ...presentShop(shop),
       businessNumber: shop.businessNumber,
       status: shop.status,
+      statusReason: shop.statusReason,
       regionOpen: region.enabled,
       photoKeys: shop.photoKeys,
       requestId: shop.requestId,
@@ -126,8 +124,23 @@ export class OwnerShopsService {
       lastSession: presentOffer(offer ?? (await this.offers.findLatest(shop.id))),
       next: nextByShop.get(shop.id),
       bookmarkCount: await this.bookmarks.countBy({ shopId: shop.id }),
+      openRewards: await this.countOpenRewards(shop.id),
     };
   }
+
+  countOpenRewards(shopId) {
+    return this.database
+      .createQueryBuilder(Visit, 'visit')
+      .select('visit.serviceItemName', 'serviceItemName')
+      .addSelect('count(*)', 'count')
+      .where({ shopId, ...whereRewardIsOpen() })
+      .groupBy('visit.serviceItemName')
+      .getRawMany();
+  }
+}
+
+function whereOpen(ownerId) {
+  return { ownerId, status: Not('closed') };
 }
 
 // A caller that doesn't say which photos it knew of replaces them all.
@@ -135,8 +148,4 @@ function editedPhotoKeys(current, wanted, known = current) {
   const keys = mergePhotoKeys({ known, wanted, current });
   if (keys.length > MAX_SHOP_PHOTOS) throw invalid({ photoKeys: 'tooManyPhotos' });
   return keys;
-}
-
-function record(manager, action, { id, name }, details) {
-  return recordOwnersChange(manager, { action, subjectId: id, subjectName: name, details });
 }

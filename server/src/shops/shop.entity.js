@@ -1,8 +1,12 @@
-import { EntitySchema } from 'typeorm';
+import { EntitySchema, Not } from 'typeorm';
 
 // Finds the shops that a sign-in may call /owner/shops/:id for, and hears the live events of.
 export function whereManagedBy(signIn) {
-  return { ...(signIn.shopId && { id: signIn.shopId }), ownerId: signIn.userId };
+  return {
+    ...(signIn.shopId && { id: signIn.shopId }),
+    ownerId: signIn.userId,
+    status: Not('closed'),
+  };
 }
 
 // Whether customers can find the shop, for a query that calls this table `shop`.
@@ -13,7 +17,8 @@ export const Shop = new EntitySchema({
   tableName: 'shops',
   columns: {
     id: { type: 'uuid', primary: true, generated: 'uuid' },
-    ownerId: { type: 'uuid' },
+    // Null once the owner's account is deleted, which closes the shop.
+    ownerId: { type: 'uuid', nullable: true },
     regionId: { type: 'uuid' },
     name: { type: 'text' },
     category: { type: 'text' },
@@ -27,7 +32,13 @@ export const Shop = new EntitySchema({
     lng: { type: 'double precision' },
     photoKeys: { type: 'uuid', array: true, default: '{}' },
     status: { type: 'text', default: 'pending' },
+    // Why the operator sent the shop back, suspended or closed it.
+    statusReason: { type: 'text', nullable: true },
+    // When it got its status, or began to wait for the operator.
+    statusSince: { type: 'timestamptz', precision: 3, default: () => 'now()' },
     wasApproved: { type: 'boolean', default: false },
+    // The name, address and position that were last approved, while any of them differs.
+    approvedDetails: { type: 'jsonb', nullable: true },
     // The days, as "YYYY-MM-DD" in Seoul, on which quiet hours start no offer.
     daysOff: { type: 'text', array: true, default: '{}' },
     ratingAvg: { type: 'double precision', default: 0 },
@@ -41,12 +52,21 @@ export const Shop = new EntitySchema({
   },
   indices: [
     { name: 'shops_by_owner', columns: ['ownerId'] },
+    { name: 'shops_by_status', columns: ['status', 'statusSince', 'id'] },
+    {
+      name: 'shops_to_check',
+      columns: ['statusSince', 'id'],
+      where: `status = 'pending' OR (status = 'approved' AND approved_details IS NOT NULL)`,
+    },
     // GiST over the positions of the listed shops.
     { name: 'shops_by_position', synchronize: false },
     // GIN over search_suffixes() of the name.
     { name: 'shops_search', synchronize: false },
   ],
   checks: [
-    { name: 'shops_status_check', expression: `status IN ('pending', 'approved', 'suspended')` },
+    {
+      name: 'shops_status_check',
+      expression: `status IN ('pending', 'sentBack', 'approved', 'suspended', 'closed')`,
+    },
   ],
 });

@@ -1,11 +1,15 @@
 import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
+import { AccountsModule } from '../accounts/accounts.module.js';
 import { Bookmark } from '../bookmarks/bookmark.entity.js';
+import { CompanyModule } from '../company/company.module.js';
 import { LiveModule } from '../live/live.module.js';
+import { MailModule } from '../mail/mail.module.js';
 import { MediaModule } from '../media/media.module.js';
 import { OffersModule } from '../offers/offers.module.js';
 import { RegionsModule } from '../regions/regions.module.js';
 import { ApprovalsService } from './approvals.service.js';
+import { ClosureService } from './closure.service.js';
 import { DaysOffController } from './days-off.controller.js';
 import { DaysOffService } from './days-off.service.js';
 import { MapService } from './map.service.js';
@@ -18,6 +22,7 @@ import { QrService } from './qr.service.js';
 import { SearchService } from './search.service.js';
 import { ShopCardsService } from './shop-cards.service.js';
 import { ShopQr } from './shop-qr.entity.js';
+import { ShopStatusService } from './shop-status.service.js';
 import { Shop } from './shop.entity.js';
 import { ShopsController } from './shops.controller.js';
 import { ShopsService } from './shops.service.js';
@@ -25,6 +30,9 @@ import { ShopsService } from './shops.service.js';
 @Module({
   imports: [
     TypeOrmModule.forFeature([Bookmark, MenuItem, Shop, ShopQr]),
+    CompanyModule,
+    AccountsModule,
+    MailModule,
     LiveModule,
     MediaModule,
     RegionsModule,
@@ -33,6 +41,7 @@ import { ShopsService } from './shops.service.js';
   controllers: [DaysOffController, MenuController, OwnerShopsController, ShopsController],
   providers: [
     ApprovalsService,
+    ClosureService,
     DaysOffService,
     MapService,
     MenuService,
@@ -41,7 +50,15 @@ import { ShopsService } from './shops.service.js';
     SearchService,
     ShopCardsService,
     ShopsService,
+    ShopStatusService,
   ],
-  exports: [ShopCardsService, ShopsService],
+  exports: [
+    ApprovalsService,
+    ClosureService,
+    MenuService,
+    ShopCardsService,
+    ShopsService,
+    ShopStatusService,
+  ],
 })
 export class ShopsModule {}

@@ -32,7 +32,7 @@ const PUBLIC = [
   'POST /operator/auth/password/start',
   'POST /operator/auth/password/verify',
 ];
-const FOR_EITHER_ROLE = ['GET /me', 'PATCH /me', 'POST /auth/logout', 'POST /media'];
+const FOR_EITHER_ROLE = ['DELETE /me', 'GET /me', 'PATCH /me', 'POST /auth/logout', 'POST /media'];
 const FOR_COUNTERS = [
   'DELETE /owner/shops/:id/session',
   'GET /owner/shops/:id',

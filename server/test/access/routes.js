@@ -2,11 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { HOUR_MS, timeAfter } from '@hanip/rules';
 import { bboxAround } from '../support/places.js';
 
+// These leave nothing for the routes after them to find.
+const LAST_ROUTES = ['DELETE /owner/shops/:id', 'DELETE /me'];
+
 // Nest lists its routes as it starts. Each is given as 'GET /shops/:id'.
 export function routesOf(server) {
   const lines = [...server.log.matchAll(/Mapped \{(\S+), (\w+)\}/g)];
   if (lines.length === 0) throw new Error('The server listed no routes.');
-  return lines.map(([, path, method]) => `${method} ${path}`);
+  const routes = lines.map(([, path, method]) => `${method} ${path}`);
+  return routes.toSorted((a, b) => LAST_ROUTES.indexOf(a) - LAST_ROUTES.indexOf(b));
 }
 
 export function isForOwners(route) {

@@ -37,6 +37,7 @@ export function ownerCalls({ offeringShop, signedInCustomer }) {
     'POST /owner/shops': atShop(shopForm),
     'GET /owner/shops/:id': atShop(),
     'PATCH /owner/shops/:id': atShop(shopForm),
+    'DELETE /owner/shops/:id': atShop(),
     'POST /owner/shops/:id/menu': atShop(itemForm),
     'PUT /owner/shops/:id/menu/order': atShop(({ menuItem }) => ({
       body: { itemIds: [menuItem.id] },

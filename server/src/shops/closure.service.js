@@ -1,0 +1,61 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { Any, DataSource } from 'typeorm';
+import { SignInsService } from '../accounts/sign-ins.service.js';
+import { recordOwnersChange } from '../activity/actor.js';
+import { lockShop, lockShops } from '../database/locks.js';
+import { MenuItem } from './menu-item.entity.js';
+import { entryAbout } from './shop-activity.js';
+import { ShopStatusService } from './shop-status.service.js';
+import { Shop } from './shop.entity.js';
+
+// A small shop's phone and business number are its owner's own.
+const WITHOUT_OWNER = {
+  ownerId: null,
+  phone: null,
+  businessNumber: null,
+  statusReason: null,
+  photoKeys: [],
+};
+
+// Shops that their owners close. The rows stay, for customers' history and reviews.
+@Injectable()
+@Dependencies(DataSource, ShopStatusService, SignInsService)
+export class ClosureService {
+  constructor(database, statuses, signIns) {
+    this.database = database;
+    this.statuses = statuses;
+    this.signIns = signIns;
+  }
+
+  async closeOne(id) {
+    await this.database.transaction(async (manager) =>
+      this.close(manager, [await lockShop(manager, id)]),
+    );
+    await this.endCounters([id]);
+  }
+
+  // Once the closing has committed.
+  endCounters(shopIds) {
+    return this.signIns.end({ shopId: Any(shopIds) });
+  }
+
+  // For an account that is being deleted. Gives the ids of every shop that it had.
+  async closeAndDisown(manager, ownerId) {
+    const owned = await manager.findBy(Shop, { ownerId });
+    const ids = owned.map(({ id }) => id);
+    const shops = await lockShops(manager, ids);
+    const stillOpen = shops.filter(({ status }) => status !== 'closed');
+    await this.close(manager, stillOpen);
+
+    const disowned = ids.map((id) => ({ id, ...WITHOUT_OWNER }));
+    await manager.save(Shop, disowned);
+    await manager.update(MenuItem, { shopId: Any(ids) }, { photoKey: null });
+    return ids;
+  }
+
+  async close(manager, shops) {
+    await this.statuses.change(manager, shops, 'closed');
+    const entries = shops.map((shop) => entryAbout(shop, 'closedByOwner'));
+    await recordOwnersChange(manager, entries);
+  }
+}

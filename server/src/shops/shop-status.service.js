@@ -1,0 +1,26 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { Any } from 'typeorm';
+import { OffersService } from '../offers/offers.service.js';
+import { Shop } from './shop.entity.js';
+import { refuseIfClosed } from './suspension.js';
+
+// Gives shops a new status, with all that follows from it.
+@Injectable()
+@Dependencies(OffersService)
+export class ShopStatusService {
+  constructor(offers) {
+    this.offers = offers;
+  }
+
+  // The caller has locked the shops. Their owners can read the reason.
+  async change(manager, shops, status, reason = null) {
+    shops.forEach(refuseIfClosed);
+    const ids = shops.map(({ id }) => id);
+    const approval = status === 'approved' && { wasApproved: true, approvedDetails: null };
+    const changes = { status, statusReason: reason, statusSince: new Date(), ...approval };
+
+    await manager.update(Shop, { id: Any(ids) }, changes);
+    if (status !== 'approved') await this.offers.endWhere(manager, { shopId: Any(ids) });
+    await this.offers.queueAnnouncement(manager, ids);
+  }
+}
