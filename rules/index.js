@@ -23,5 +23,6 @@ export * from './schemas/offers.js';
 export * from './schemas/operators.js';
 export * from './schemas/phone.js';
 export * from './schemas/reviews.js';
+export * from './schemas/shop-decisions.js';
 export * from './schemas/shops.js';
 export * from './schemas/visits.js';

@@ -3,24 +3,37 @@ import { AccountsModule } from '../accounts/accounts.module.js';
 import { ActivityModule } from '../activity/activity.module.js';
 import { CompanyModule } from '../company/company.module.js';
 import { OffersModule } from '../offers/offers.module.js';
+import { ShopsModule } from '../shops/shops.module.js';
 import { ActivityController } from './console/activity.controller.js';
 import { CompanyController } from './console/company.controller.js';
 import { OperatorAuthController } from './console/operator-auth.controller.js';
+import { OverviewController } from './console/overview.controller.js';
+import { OverviewService } from './console/overview.service.js';
 import { RegionDirectory } from './console/regions/region-directory.js';
 import { ConsoleRegionsController } from './console/regions/regions.controller.js';
+import { ShopDirectory } from './console/shops/shop-directory.js';
+import { ConsoleShopsController } from './console/shops/shops.controller.js';
 import { SignInController } from './console/sign-in.controller.js';
 import { OperatorAuthService } from './operator-auth.service.js';
 import { OperatorsService } from './operators.service.js';
 
 @Module({
-  imports: [AccountsModule, ActivityModule, CompanyModule, OffersModule],
+  imports: [AccountsModule, ActivityModule, CompanyModule, OffersModule, ShopsModule],
   controllers: [
     ActivityController,
     OperatorAuthController,
     SignInController,
     CompanyController,
     ConsoleRegionsController,
+    ConsoleShopsController,
+    OverviewController,
   ],
-  providers: [OperatorAuthService, OperatorsService, RegionDirectory],
+  providers: [
+    OperatorAuthService,
+    OperatorsService,
+    RegionDirectory,
+    ShopDirectory,
+    OverviewService,
+  ],
 })
 export class OperatorModule {}

@@ -52,6 +52,12 @@ export const Shop = new EntitySchema({
   },
   indices: [
     { name: 'shops_by_owner', columns: ['ownerId'] },
+    { name: 'shops_by_creation', columns: ['createdAt'] },
+    {
+      name: 'shops_by_business_number',
+      columns: ['businessNumber'],
+      where: 'business_number IS NOT NULL',
+    },
     { name: 'shops_by_status', columns: ['status', 'statusSince', 'id'] },
     {
       name: 'shops_to_check',

@@ -34,6 +34,7 @@ export const Visit = new EntitySchema({
   },
   indices: [
     { name: 'visits_by_user', columns: ['userId', 'verifiedAt', 'id'] },
+    { name: 'visits_by_time', columns: ['verifiedAt'] },
     { name: 'visits_open', columns: ['shopId'], where: `status = 'verified'` },
     { name: 'visits_with_position', columns: ['verifiedAt'], where: 'lat IS NOT NULL' },
     // (userId, shopId, verifiedAt) INCLUDE (status, priceKrw)
