@@ -1,11 +1,15 @@
 import { createBrowserRouter } from 'react-router';
-import GuestFrame from '../shared/components/frame/GuestFrame';
+import GuestFrame, { GuestLayout } from '../shared/components/frame/GuestFrame';
 import RootFrame from '../shared/components/frame/RootFrame';
 import CrashView from '../shared/views/CrashView';
+import CounterFrame from './components/counters/CounterFrame';
 import OwnerFrame from './components/frame/OwnerFrame';
 import ShopFrame from './components/frame/ShopFrame';
+import CountersView from './views/CountersView';
+import DisconnectedView from './views/DisconnectedView';
 import HomeView from './views/HomeView';
 import MenuView from './views/MenuView';
+import PairView from './views/PairView';
 import PosterView from './views/PosterView';
 import QuietHoursView from './views/QuietHoursView';
 import RegisterShopView from './views/RegisterShopView';
@@ -21,6 +25,7 @@ const guestRoutes = [
   { path: 'sign-in', Component: SignInView },
   { path: 'sign-up', Component: SignUpView },
   { path: 'reset-password', Component: ResetPasswordView },
+  { path: 'disconnected', Component: DisconnectedView },
 ];
 
 const shopRoutes = [
@@ -28,6 +33,7 @@ const shopRoutes = [
   { path: 'menu', Component: MenuView },
   { path: 'quiet-hours', Component: QuietHoursView },
   { path: 'poster', Component: PosterView },
+  { path: 'counters', Component: CountersView },
   { path: 'reviews', Component: ReviewsView },
   { path: 'results', Component: ResultsView },
   { path: 'details', Component: ShopDetailsView },
@@ -45,6 +51,8 @@ const root = {
   ErrorBoundary: CrashView,
   children: [
     { Component: GuestFrame, children: guestRoutes },
+    { Component: GuestLayout, children: [{ path: 'pair', Component: PairView }] },
+    { Component: CounterFrame, children: [{ path: 'counter', Component: TodayView }] },
     { Component: OwnerFrame, children: ownerRoutes },
   ],
 };

@@ -2,6 +2,9 @@ import { SHOP_TIME_ZONE } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 
+// $1 is the shop, $2 the number of days up to and including today, and $3 the time zone.
+const PERIOD = `SELECT date_trunc('day', now(), $3) - ($2::int - 1) * interval '24 hours' AS start`;
+
 const TOTALS = `
   coalesce(sum(visits), 0)::int AS visits,
   coalesce(sum(first_visits), 0)::int AS "newCustomers",
@@ -9,13 +12,10 @@ const TOTALS = `
   coalesce(sum(spent_krw), 0)::bigint AS "spentKrw",
   coalesce(sum(noted_visits), 0)::int AS "notedVisits"`;
 
-// In SQL, so that the totals share their passes over the shop's visits. Read only columns that
+// In SQL, so that every total comes from one pass over the shop's visits. Read only columns that
 // visits_by_shop_and_time holds, or a busy shop's results take a table read for each visit.
-// $1 is the shop, $2 the number of days up to and including today, and $3 the time zone.
-const RESULTS_SQL = `
-  WITH period AS (
-    SELECT date_trunc('day', now(), $3) - ($2::int - 1) * interval '24 hours' AS start
-  ),
+const VISITS_SQL = `
+  WITH period AS (${PERIOD}),
   counted AS (
     SELECT
       date_bin('1 hour', verified_at, 'epoch') AS hour,
@@ -28,10 +28,6 @@ const RESULTS_SQL = `
     FROM visits
     WHERE shop_id = $1 AND verified_at >= (SELECT start FROM period)
     GROUP BY 1, 2
-  ),
-  returned AS (
-    SELECT DISTINCT user_id FROM visits
-    WHERE shop_id = $1 AND verified_at >= (SELECT start FROM period) AND visit_number > 1
   ),
   offered AS (
     SELECT service_item_name AS name FROM service_sessions
@@ -55,14 +51,20 @@ const RESULTS_SQL = `
   )
   SELECT
     ${TOTALS},
-    (SELECT count(user_id) FROM returned) AS "returningCustomers",
-    (
-      SELECT count(*) FROM bookmarks WHERE shop_id = $1 AND created_at >= (SELECT start FROM period)
-    ) AS "newBookmarks",
     (SELECT coalesce(json_agg(by_item ORDER BY visits DESC, name), '[]') FROM by_item) AS "byItem",
     (SELECT json_agg(by_day ORDER BY date) FROM by_day) AS "byDay",
     (SELECT json_agg(by_hour ORDER BY hour) FROM by_hour) AS "byHour"
   FROM counted`;
+
+const CUSTOMERS_SQL = `
+  WITH returned AS (
+    SELECT DISTINCT user_id FROM visits
+    WHERE shop_id = $1 AND verified_at >= (${PERIOD}) AND visit_number > 1
+  )
+  SELECT
+    count(user_id) AS "returningCustomers",
+    (SELECT count(*) FROM bookmarks WHERE shop_id = $1 AND created_at >= (${PERIOD})) AS "newBookmarks"
+  FROM returned`;
 
 @Injectable()
 @Dependencies(DataSource)
@@ -72,7 +74,11 @@ export class ResultsService {
   }
 
   async summarise(shopId, days) {
-    const [results] = await this.database.query(RESULTS_SQL, [shopId, days, SHOP_TIME_ZONE]);
-    return results;
+    const values = [shopId, days, SHOP_TIME_ZONE];
+    const [[visits], [customers]] = await Promise.all([
+      this.database.query(VISITS_SQL, values),
+      this.database.query(CUSTOMERS_SQL, values),
+    ]);
+    return { ...visits, ...customers };
   }
 }

@@ -101,6 +101,25 @@ test('a row keeps its place when its customer marks it received', async ({ cente
   await expect(arrivals(center)).toContainText(['Redeemed', 'Handed over']);
 });
 
+test("a hand-over and its noted sale leave the next customer's button in place", async ({
+  center,
+  stack,
+}) => {
+  const { shop, customer } = await openWithNoArrivals({ center, stack });
+  const { code } = await customer.visit(shop);
+  await (await stack.signedInCustomer()).visit(shop);
+  const [first, second] = [0, 1].map((index) => arrivals(center).nth(index).getByRole('button'));
+  const place = await second.boundingBox();
+
+  await first.click();
+  await center.button(/Add sale/).click();
+  await center.fill({ [`Also spent by ${code}`]: '12000원' });
+  await center.button('Save').click();
+
+  await expect(first).toContainText('₩12,000');
+  expect(await second.boundingBox()).toEqual(place);
+});
+
 test('a redeemed visit says when it was marked, and by whom', async ({ center, stack }) => {
   const { shop, customer } = await openWithNoArrivals({ center, stack });
 

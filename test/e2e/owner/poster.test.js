@@ -63,6 +63,15 @@ test('the code in a picture of the poster verifies a visit', async ({ center, pa
   expect(reply.body).toMatchObject({ status: 'verified', serviceItemName: 'Americano' });
 });
 
+test("the window poster's code is the shop's public link", async ({ center, stack }) => {
+  const shop = await stack.approvedShop();
+  await center.openShop(shop, '/poster');
+
+  await center.choose('For the window');
+
+  expect(await scan(await savedImage(center))).toBe(`${stack.server.url}/s/${shop.id}`);
+});
+
 test('the poster prints on exactly one A4 page', async ({ center, page, stack }) => {
   await center.openShop(await stack.approvedShop(), '/poster');
   await expect(posterOn(page)).toBeVisible();

@@ -9,7 +9,7 @@ async function shopWithVisits(stack) {
   const shop = await stack.offeringShop({ menuItem: { priceKrw: 4500 } });
   const [regular, newcomer] = await stack.signedInCustomers(2);
   await stack.age.visit(await regular.redeemedVisit(shop), 10 * DAY_MS);
-  await regular.redeemedVisit(shop);
+  await shop.noteSpent(await regular.redeemedVisit(shop), 7000);
   await newcomer.visitAndReview(shop, { stars: 4 });
   return shop;
 }
@@ -36,9 +36,10 @@ test("the totals are the last 7 days'", async ({ center, page, stack }) => {
     'visits',
     'new customer',
     'rating',
-    'given away',
+    'came back',
+    'new bookmarks',
   ]);
-  await expect(page.getByRole('definition')).toHaveText(['2', '1', '4.0', '₩4,500']);
+  await expect(page.getByRole('definition')).toHaveText(['2', '1', '4.0', '1', '0']);
 });
 
 test('"30 days" takes in the older visits', async ({ center, page, stack }) => {
@@ -46,7 +47,19 @@ test('"30 days" takes in the older visits', async ({ center, page, stack }) => {
 
   await center.choose('30 days');
 
-  await expect(page.getByRole('definition')).toHaveText(['3', '2', '4.0', '₩9,000']);
+  await expect(page.getByRole('definition')).toHaveText(['3', '2', '4.0', '1', '0']);
+  await expect(center.card('Does it pay?')).toContainText('Given away₩9,000');
+});
+
+test('sales stand beside the value given away, with how many visits have a figure', async ({
+  center,
+  stack,
+}) => {
+  await center.openShop(await shopWithVisits(stack), '/results');
+
+  await expect(center.card('Does it pay?')).toContainText(
+    'Given away₩4,500Also spent₩7,000Noted for 1 of 2 visits',
+  );
 });
 
 test('a visit is charted under its day in Seoul', async ({ center, page, stack }) => {

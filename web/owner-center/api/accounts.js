@@ -1,10 +1,13 @@
+import { createApiClient } from '@hanip/client';
 import { useMutation } from '@tanstack/react-query';
 import { api } from '../../shared/api/client';
+import i18n from '../../shared/config/i18n';
 import { useStore } from '../../shared/config/store';
 
 const SIGNED_OUT = {
   token: null,
   owner: null,
+  counter: null,
   lastShopId: null,
   printedPosters: {},
   drafts: {},
@@ -40,6 +43,27 @@ export function useVerifyCode(purpose) {
   return useMutation({
     mutationFn: (form) => postAsOwner(`/auth/${purpose}/verify`, form),
     onSuccess: storeSignIn,
+  });
+}
+
+// Unlike `api`, it signs nobody out of this browser when a call is refused.
+function apiWithToken(token) {
+  return createApiClient({ i18n, getToken: () => token, onTokenRefused() {} });
+}
+
+// Makes this browser a counter device. Whoever was signed in is signed out, once the code has worked.
+export function usePairCounter() {
+  const endSignIn = useMutation({
+    mutationFn: (token) => apiWithToken(token).post('/auth/logout'),
+  });
+
+  return useMutation({
+    mutationFn: (pairingCode) => apiWithToken(null).post('/auth/counter', { pairingCode }),
+    onSuccess({ token, counter }) {
+      const lastToken = useStore.getState().token;
+      useStore.setState({ ...SIGNED_OUT, token, counter });
+      if (lastToken) endSignIn.mutate(lastToken);
+    },
   });
 }
 

@@ -26,6 +26,12 @@ export function useHandOver(shopId, visitId) {
   );
 }
 
+export function useNoteSpent(shopId, visitId) {
+  return useWrite('toasts.spentSaved', (form) =>
+    api.put(shopPath(shopId, `/visits/${visitId}/spent`), form),
+  );
+}
+
 export function useResults(shopId, days) {
   return useRead(shopPath(shopId, '/results'), { params: { days } });
 }

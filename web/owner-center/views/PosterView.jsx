@@ -1,5 +1,5 @@
-import { LANGUAGES } from '@hanip/rules';
-import { Button, Group, Stack } from '@mantine/core';
+import { LANGUAGES, shopLink } from '@hanip/rules';
+import { Button, Group, Stack, Text } from '@mantine/core';
 import { useWindowEvent } from '@mantine/hooks';
 import { mdiPrinterOutline, mdiTrayArrowDown } from '@mdi/js';
 import { useMutation } from '@tanstack/react-query';
@@ -12,12 +12,17 @@ import Page from '../../shared/components/Page';
 import QueryState from '../../shared/components/QueryState';
 import Section from '../../shared/components/Section';
 import { showErrorToast } from '../../shared/components/toasts';
+import { SITE_URL } from '../../shared/config/site';
 import { useStore } from '../../shared/config/store';
 import { fetchCurrentQr, useQr } from '../api/qr';
 import useCurrentShop from '../components/frame/useCurrentShop';
 import PosterImage from '../components/poster/PosterImage';
+import PublicLink from '../components/poster/PublicLink';
 import ReplaceCode from '../components/poster/ReplaceCode';
 import ChecklistLink from '../components/today/ChecklistLink';
+
+// The counter's poster holds the secret that verifies a visit. The window's holds only a public link.
+const KINDS = ['counter', 'window'];
 
 export default function PosterView() {
   const { t, i18n } = useTranslation();
@@ -25,11 +30,17 @@ export default function PosterView() {
   const qrQuery = useQr(shop.id);
   const poster = useRef(null);
 
+  const [kind, setKind] = useState(KINDS[0]);
+  const kinds = KINDS.map((value) => ({ value, label: t(`poster.${value}.name`) }));
+  const isForWindow = kind === 'window';
+  const publicLink = shopLink(SITE_URL, shop.id);
+
   // The poster is for customers, who may not read the owner's language.
   const [language, setLanguage] = useState(i18n.language);
   const languages = LANGUAGES.map((lng) => ({ value: lng, label: t('languageName', { lng }) }));
 
   function tickOffInChecklist() {
+    if (isForWindow) return;
     useStore.setState(({ printedPosters }) => ({
       printedPosters: { ...printedPosters, [shop.id]: true },
     }));
@@ -38,14 +49,14 @@ export default function PosterView() {
 
   // The code may have been replaced on another device since this page last heard.
   async function drawWithCurrentCode() {
-    const { payload } = await fetchCurrentQr(shop.id);
+    const payload = isForWindow ? publicLink : (await fetchCurrentQr(shop.id)).payload;
     return poster.current.redraw(payload);
   }
 
   function save(imageUrl) {
     const link = document.createElement('a');
     link.href = imageUrl;
-    link.download = `${t('poster.fileName', { name: shop.name })}.png`;
+    link.download = `${t(`poster.${kind}.fileName`, { name: shop.name })}.png`;
     link.click();
     tickOffInChecklist();
   }
@@ -71,23 +82,41 @@ export default function PosterView() {
   );
 
   return (
-    <Page title={t('poster.title')} intro={t('poster.intro')} action={qrQuery.data && actions}>
+    <Page title={t('poster.title')} action={qrQuery.data && actions}>
       <ChecklistLink shop={shop} />
+      <Stack gap={6} className="screen-only">
+        <Chips
+          role="group"
+          aria-label={t('poster.kind')}
+          options={kinds}
+          value={kind}
+          onChange={setKind}
+        />
+        <Text size="sm" c="dimmed">
+          {t(`poster.${kind}.intro`)}
+        </Text>
+      </Stack>
       <QueryState query={qrQuery} skeletonHeights={[480]}>
         {(qr) => (
           <Columns>
             <PosterImage
+              key={kind}
               ref={poster}
-              headline={t('poster.headline', { lng: language })}
-              payload={qr.payload}
+              kind={kind}
+              headline={t(`poster.${kind}.headline`, { lng: language })}
+              payload={isForWindow ? publicLink : qr.payload}
               shopName={shop.name}
-              steps={t('poster.steps', { lng: language })}
+              steps={t(`poster.${kind}.steps`, { lng: language, site: new URL(SITE_URL).host })}
             />
             <Stack gap="sm" className="screen-only">
               <Section title={t('poster.language')}>
                 <Chips options={languages} value={language} onChange={setLanguage} />
               </Section>
-              <ReplaceCode shop={shop} qr={qr} />
+              {isForWindow ? (
+                <PublicLink shop={shop} link={publicLink} />
+              ) : (
+                <ReplaceCode shop={shop} qr={qr} />
+              )}
             </Stack>
           </Columns>
         )}

@@ -9,6 +9,8 @@ import QueryState from '../../shared/components/QueryState';
 import { useSlots } from '../api/schedule';
 import useCurrentShop from '../components/frame/useCurrentShop';
 import MenuNeeded from '../components/menu/MenuNeeded';
+import offerableItems from '../components/menu/offerableItems';
+import DaysOff from '../components/quiet-hours/DaysOff';
 import NextRun from '../components/quiet-hours/NextRun';
 import SlotGroupForm from '../components/quiet-hours/SlotGroupForm';
 import SlotGroupList from '../components/quiet-hours/SlotGroupList';
@@ -22,7 +24,7 @@ export default function QuietHoursView() {
   const slotsQuery = useSlots(shop.id);
   const editor = useEditor();
   const [hasEditedRunUnderWay, setHasEditedRunUnderWay] = useState(false);
-  const hasMenu = shop.menu.length > 0;
+  const hasMenu = offerableItems(shop).length > 0;
 
   function finishEditing() {
     const group = editor.subject;
@@ -42,6 +44,7 @@ export default function QuietHoursView() {
       <QueryState query={slotsQuery} skeletonHeights={[140, 140]}>
         {(slots) => <SlotGroupList shop={shop} slots={slots} onEdit={editor.edit} />}
       </QueryState>
+      <DaysOff shop={shop} />
       <Dialog
         opened={editor.isOpen}
         title={t(editor.subject ? 'quietHours.edit' : 'quietHours.add')}

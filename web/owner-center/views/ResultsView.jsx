@@ -4,12 +4,15 @@ import { mdiChartBar } from '@mdi/js';
 import { lazy, Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Chips from '../../shared/components/Chips';
+import Columns from '../../shared/components/Columns';
 import EmptyState from '../../shared/components/EmptyState';
 import Page from '../../shared/components/Page';
 import QueryState from '../../shared/components/QueryState';
 import Skeletons from '../../shared/components/Skeletons';
 import { useResults } from '../api/visits';
 import useCurrentShop from '../components/frame/useCurrentShop';
+import Items from '../components/results/Items';
+import Sales from '../components/results/Sales';
 import Totals from '../components/results/Totals';
 
 // The chart library is large, and no other page needs it.
@@ -46,6 +49,12 @@ export default function ResultsView() {
         {(results) => (
           <>
             <Totals shop={shop} results={results} />
+            {results.byItem.length > 0 && (
+              <Columns>
+                <Sales results={results} />
+                <Items items={results.byItem} />
+              </Columns>
+            )}
             <Suspense fallback={<Skeletons heights={[240, 240]} />}>
               {results.visits === 0 ? emptyState : <Charts results={results} />}
             </Suspense>

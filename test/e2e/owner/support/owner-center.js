@@ -24,6 +24,15 @@ export class OwnerCenter {
     return this.openAs(shop.owner, `/shops/${shop.id}${page}`);
   }
 
+  // Pairs the browser with the shop, and gives the counter's { id }.
+  async openAsCounter(shop) {
+    const { id, pairingCode } = await shop.addCounter();
+    await this.open(`/pair#${pairingCode}`);
+    await this.page.getByRole('button').first().click();
+    await this.page.waitForURL('**/counter');
+    return { id };
+  }
+
   // News reaches a page in two ways. Each of these takes one away, before the page is opened.
 
   cutSocket() {

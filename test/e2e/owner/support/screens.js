@@ -105,6 +105,32 @@ export const SCREENS = {
     await center.openShop(await newShop(stack), '/poster');
     return center.page.getByRole('figure');
   },
+  async 'window poster'({ center, stack, text }) {
+    await center.openShop(await newShop(stack), '/poster');
+    await center.choose(text.poster.window.name);
+    return center.button(text.link.copy);
+  },
+  async 'days off'({ center, stack, text }) {
+    await center.openShop(await stack.approvedShop(), '/quiet-hours');
+    await center.button(text.daysOff.choose).click();
+    await center.page.locator('[aria-current=date]').click();
+    return center.button(text.common.save);
+  },
+  async 'new counter'({ center, stack, text }) {
+    await center.openShop(await newShop(stack), '/counters');
+    await center.button(text.counters.add).click();
+    await center.field(text.counters.name).fill(LONG_NAME);
+    await center.button(text.counters.showCode).click();
+    return center.button(text.link.copy);
+  },
+  async pairing({ center, stack, text }) {
+    await center.openAs(await stack.signedInOwner(), '/pair#code');
+    return center.button(text.pair.signOutAndConnect);
+  },
+  async "counter's Today"({ center, stack, text }) {
+    await center.openAsCounter(await busyShop(stack));
+    return center.button(text.arrivals.handOver);
+  },
   async confirmation({ center, stack, text }) {
     await center.openShop(await newShop(stack), '/poster');
     await center.button(text.poster.replace).click();

@@ -5,6 +5,7 @@ import { useLiveUpdates } from '../../../shared/api/queries';
 import ConnectionBanner from '../../../shared/components/frame/ConnectionBanner';
 import Wordmark from '../../../shared/components/Wordmark';
 import { useStore } from '../../../shared/config/store';
+import useIsCounter from '../counters/useIsCounter';
 import BottomTabs from './BottomTabs';
 import Navigation from './Navigation';
 import classes from './OwnerFrame.module.css';
@@ -15,9 +16,11 @@ export default function OwnerFrame() {
   const { t } = useTranslation();
   const token = useStore((state) => state.token);
   const owner = useStore((state) => state.owner);
+  const isCounter = useIsCounter();
   const { pathname } = useLocation();
   useLiveUpdates('shop:changed');
 
+  if (isCounter) return <Navigate to="/counter" replace />;
   // An owner whose sign-in expired comes back to the page they were on.
   if (!token) return <Navigate to="/sign-in" state={owner && { returnTo: pathname }} replace />;
 

@@ -6,6 +6,7 @@ import {
   mdiStarOutline,
   mdiStoreEditOutline,
   mdiStorefrontOutline,
+  mdiTabletCellphone,
 } from '@mdi/js';
 
 // A phone has a tab for each of these, and lists the others under More.
@@ -19,5 +20,6 @@ export const MAIN_PAGES = [
 export const OTHER_PAGES = [
   { path: '/menu', title: 'menu.title', icon: mdiSilverwareForkKnife },
   { path: '/poster', title: 'poster.title', icon: mdiQrcode },
+  { path: '/counters', title: 'counters.title', icon: mdiTabletCellphone },
   { path: '/details', title: 'shop.detailsTitle', icon: mdiStoreEditOutline },
 ];

@@ -28,6 +28,11 @@ export default function MenuItemCard({ item, isLocked, onEdit }) {
       <Text fw={700} px="sm">
         {formatWon(item.priceKrw)}
       </Text>
+      {item.hasAlcohol && (
+        <Text size="xs" c="dimmed" px="sm">
+          {t('menu.hasAlcohol')}
+        </Text>
+      )}
       <Group justify="flex-end" mt="auto" p={2} mih={10}>
         {!isLocked && (
           <EditAndRemove

@@ -1,4 +1,5 @@
 import { menuItemSchema, photoKeysField } from '@hanip/rules';
+import { Switch } from '@mantine/core';
 import { mdiCurrencyKrw, mdiSilverwareForkKnife } from '@mdi/js';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,9 +14,10 @@ import PhotosField from '../forms/PhotosField';
 const schema = menuItemSchema.extend({ photoKeys: photoKeysField(1) });
 
 function valuesOf(item) {
-  if (!item) return { name: '', priceKrw: '', photoKeys: [] };
+  if (!item) return { name: '', priceKrw: '', hasAlcohol: false, photoKeys: [] };
   const photoKeys = item.photoKey ? [item.photoKey] : [];
-  return { name: item.name, priceKrw: formatNumber(item.priceKrw), photoKeys };
+  const { name, hasAlcohol } = item;
+  return { name, priceKrw: formatNumber(item.priceKrw), hasAlcohol, photoKeys };
 }
 
 function toRequest({ photoKeys, ...fields }) {
@@ -54,7 +56,27 @@ export default function MenuItemForm({ shop, item, onSaved }) {
         inputMode="numeric"
         autoComplete="off"
       />
+      <Field
+        as={SwitchInput}
+        name="hasAlcohol"
+        label={t('menu.hasAlcohol')}
+        description={t('menu.alcoholHint')}
+      />
       <PhotosField label={t('menu.photo')} max={1} keys={photos.value} onChange={photos.onChange} />
     </Form>
+  );
+}
+
+function SwitchInput({ value, onChange, label, description, error, ref }) {
+  return (
+    <Switch
+      ref={ref}
+      size="md"
+      checked={value}
+      label={label}
+      description={description}
+      error={error && <span role="alert">{error}</span>}
+      onChange={onChange}
+    />
   );
 }

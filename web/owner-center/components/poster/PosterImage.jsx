@@ -4,19 +4,19 @@ import drawPoster from './drawPoster';
 import classes from './PosterImage.module.css';
 
 // The ref's `redraw(payload)` resolves with the picture's address once it is on the page.
-export default function PosterImage({ headline, payload, shopName, steps, ref }) {
+export default function PosterImage({ kind, headline, payload, shopName, steps, ref }) {
   const { t } = useTranslation();
   const image = useRef(null);
 
   const show = useCallback(
     async (shownPayload) => {
       const element = image.current;
-      const url = await drawPoster({ headline, payload: shownPayload, shopName, steps });
+      const url = await drawPoster({ kind, headline, payload: shownPayload, shopName, steps });
       // Setting the same address again would interrupt a decode() that a print is waiting for.
       if (element.src !== url) element.src = url;
       return element;
     },
-    [headline, shopName, steps],
+    [kind, headline, shopName, steps],
   );
 
   useEffect(() => {

@@ -11,16 +11,17 @@ const HEIGHT = 2970;
 const PIXELS_PER_UNIT = 300 / 254;
 const CARD = { top: 900, width: 1420, height: 1600, radius: 100 };
 const CODE = { top: 930, side: 1300 };
+const STEP = { maxSize: 80, maxWidth: 1900 };
 const PIN_SIDE = 200;
 const ICON_VIEW_BOX = 24;
 const ONE_LINE_NAME_LENGTH = 16;
 
 const titleFont = (size) => `600 ${size}px ${theme.headings.fontFamily}`;
-const textFont = (weight) => `${weight} 80px ${theme.fontFamily}`;
+const textFont = (weight, size) => `${weight} ${size}px ${theme.fontFamily}`;
 
 // Gives the poster as a PNG's data address. The screen, the printer and the saved file all get this
-// one picture. In `steps`, <strong> marks bold words.
-export default async function drawPoster({ headline, payload, shopName, steps }) {
+// one picture. Its `kind` is 'counter' or 'window'. In `steps`, <strong> marks bold words.
+export default async function drawPoster({ kind, headline, payload, shopName, steps }) {
   // If the title font can't be fetched, the system's is used.
   await Promise.allSettled([document.fonts.load(titleFont(100))]);
   const code = await QRCode.toCanvas(payload, { width: CODE.side * PIXELS_PER_UNIT });
@@ -29,7 +30,7 @@ export default async function drawPoster({ headline, payload, shopName, steps })
   canvas.width = Math.round(WIDTH * PIXELS_PER_UNIT);
   canvas.height = Math.round(HEIGHT * PIXELS_PER_UNIT);
   const context = canvas.getContext('2d');
-  context.fillStyle = colours.gold;
+  context.fillStyle = kind === 'window' ? brandGradient(context) : colours.gold;
   context.fillRect(0, 0, canvas.width, canvas.height);
   context.scale(PIXELS_PER_UNIT, PIXELS_PER_UNIT);
 
@@ -46,6 +47,15 @@ export default async function drawPoster({ headline, payload, shopName, steps })
   steps.split('\n').forEach((line, index) => drawStep(context, line, 2640 + index * 115));
 
   return canvas.toDataURL();
+}
+
+function brandGradient(context) {
+  const { width, height } = context.canvas;
+  const gradient = context.createLinearGradient(width / 4, 0, (width * 3) / 4, height);
+  gradient.addColorStop(0, colours.orange);
+  gradient.addColorStop(0.45, colours.amber);
+  gradient.addColorStop(1, colours.tomato);
+  return gradient;
 }
 
 function drawWordmark(context, middle) {
@@ -84,8 +94,13 @@ function splitName(name) {
 }
 
 function drawStep(context, line, middle) {
-  const runs = line.split(/<\/?strong>/).map((text, index) => {
-    const font = textFont(index % 2 === 0 ? 'normal' : 'bold');
+  const texts = line.split(/<\/?strong>/);
+  context.font = textFont('bold', STEP.maxSize);
+  const size =
+    STEP.maxSize * Math.min(1, STEP.maxWidth / context.measureText(texts.join('')).width);
+
+  const runs = texts.map((text, index) => {
+    const font = textFont(index % 2 === 0 ? 'normal' : 'bold', size);
     context.font = font;
     return { text, font, width: context.measureText(text).width };
   });

@@ -6,6 +6,7 @@ import useWebForm from '../../../shared/components/forms/useWebForm';
 import { useChangeSlots } from '../../api/schedule';
 import FreeItemField from '../forms/FreeItemField';
 import QuantityField from '../forms/QuantityField';
+import offerableItems from '../menu/offerableItems';
 import classes from './SlotGroupForm.module.css';
 import { slotGroupSchema, slotsWith, slotsWithEdit, WEEKDAYS } from './slotGroups';
 
@@ -19,11 +20,12 @@ function valuesOf({ weekdays, start, end, menuItemId, quantity }) {
 export default function SlotGroupForm({ shop, group, onSaved }) {
   const { t } = useTranslation();
   const changeSlots = useChangeSlots(shop.id);
+  const items = offerableItems(shop);
   const days = WEEKDAYS.map((day) => ({ value: String(day), label: t(`weekdays.${day}`) }));
 
   const form = useWebForm({
     schema: slotGroupSchema,
-    defaultValues: valuesOf(group ?? { ...NEW_GROUP, menuItemId: shop.menu[0].id }),
+    defaultValues: valuesOf(group ?? { ...NEW_GROUP, menuItemId: items[0].id }),
     draftKey: `quietHours/${shop.id}/${group?.id ?? 'new'}`,
     send: (edited) =>
       changeSlots.send((slots) =>
@@ -44,7 +46,7 @@ export default function SlotGroupForm({ shop, group, onSaved }) {
         <Field name="start" type="time" label={t('quietHours.start')} />
         <Field name="end" type="time" label={t('quietHours.end')} />
       </div>
-      <FreeItemField menu={shop.menu} />
+      <FreeItemField menu={items} />
       <QuantityField />
     </Form>
   );

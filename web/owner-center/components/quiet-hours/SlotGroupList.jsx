@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import Columns from '../../../shared/components/Columns';
 import EmptyState from '../../../shared/components/EmptyState';
 import MenuNeeded from '../menu/MenuNeeded';
+import offerableItems from '../menu/offerableItems';
 import SlotGroupCard from './SlotGroupCard';
 import { toSlotGroups } from './slotGroups';
 
 export default function SlotGroupList({ shop, slots, onEdit }) {
   const { t } = useTranslation();
 
-  if (shop.menu.length === 0) return <MenuNeeded shop={shop} />;
+  if (offerableItems(shop).length === 0) return <MenuNeeded shop={shop} />;
   if (slots.length === 0) {
     return (
       <Paper>

@@ -1,11 +1,11 @@
 .totals {
   display: grid;
-  grid-template-columns: repeat(3, 1fr);
+  grid-template-columns: repeat(6, 1fr);
   gap: 0.5rem;
   margin: 0;
 
   @media (width >= 62em) {
-    grid-template-columns: repeat(4, 1fr);
+    grid-template-columns: repeat(5, 1fr);
     gap: 1rem;
   }
 }
@@ -27,10 +27,12 @@
     font: 600 1.75rem / 1.35 var(--mantine-font-family-headings);
   }
 
-  /* A sum of won is too wide for a third of a phone. */
+  /* A phone has a row of three and a row of two. */
   @media (width < 62em) {
-    &:last-child {
-      grid-column: 1 / -1;
+    grid-column: span 2;
+
+    &:nth-child(n + 4) {
+      grid-column: span 3;
     }
   }
 }

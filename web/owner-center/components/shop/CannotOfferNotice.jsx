@@ -1,6 +1,7 @@
 import { mdiMapMarkerOffOutline, mdiPauseCircleOutline, mdiTimerSand } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import Notice from '../../../shared/components/Notice';
+import useIsCounter from '../counters/useIsCounter';
 
 const LOOKS = {
   pending: { tone: 'note', icon: mdiTimerSand },
@@ -22,12 +23,13 @@ export function whyShopCannotOffer(shop) {
 
 export default function CannotOfferNotice({ shop }) {
   const { t } = useTranslation();
+  const isCounter = useIsCounter();
   const reason = whyShopCannotOffer(shop);
   if (!reason) return null;
 
   return (
     <Notice {...LOOKS[reason]} title={t(`cannotOffer.${reason}.title`)}>
-      {t(`cannotOffer.${reason}.advice`)}
+      {t(isCounter ? 'counter.cannotOffer' : `cannotOffer.${reason}.advice`)}
     </Notice>
   );
 }

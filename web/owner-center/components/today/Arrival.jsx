@@ -1,14 +1,14 @@
 import { visitStatus } from '@hanip/rules';
-import { Button, Text } from '@mantine/core';
+import { Button, Text, UnstyledButton } from '@mantine/core';
 import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import Tag from '../../../shared/components/Tag';
 import colours from '../../../shared/components/themes/colours';
-import { formatPastTime, formatTime, joinFacts } from '../../../shared/config/format';
+import { formatPastTime, formatTime, formatWon, joinFacts } from '../../../shared/config/format';
 import { useHandOver } from '../../api/visits';
 import classes from './Arrivals.module.css';
 
-export default function Arrival({ shop, visit, now, isLocked }) {
+export default function Arrival({ shop, visit, now, isQueued, isLocked, onNoteSpent }) {
   const { t } = useTranslation();
   const codeId = useId();
   const handOver = useHandOver(shop.id, visit.id);
@@ -23,7 +23,7 @@ export default function Arrival({ shop, visit, now, isLocked }) {
       : t('arrivals.visit', { count: visit.visitNumber, ordinal: true });
 
   return (
-    <li className={classes.arrival}>
+    <li className={classes.arrival} data-queued={isQueued} data-status={status}>
       <span id={codeId} className={classes.code}>
         {visit.code}
       </span>
@@ -48,7 +48,7 @@ export default function Arrival({ shop, visit, now, isLocked }) {
           </Text>
         )}
       </div>
-      {isWaiting ? (
+      {isWaiting && (
         <Button
           size="sm"
           className={classes.handOver}
@@ -59,9 +59,22 @@ export default function Arrival({ shop, visit, now, isLocked }) {
         >
           {t('arrivals.handOver')}
         </Button>
-      ) : (
+      )}
+      {status === 'redeemed' && (
+        <UnstyledButton
+          className={`${classes.status} mantine-active`}
+          aria-describedby={codeId}
+          onClick={onNoteSpent}
+        >
+          <Tag tone="good">{t('arrivals.redeemed')}</Tag>
+          <Text span size="xs" fw={700} c={colours.link} td="underline">
+            {visit.spentKrw === null ? t('spent.add') : formatWon(visit.spentKrw)}
+          </Text>
+        </UnstyledButton>
+      )}
+      {status === 'expired' && (
         <div className={classes.status}>
-          <Tag tone={status === 'redeemed' ? 'good' : 'quiet'}>{t(`arrivals.${status}`)}</Tag>
+          <Tag tone="quiet">{t('arrivals.expired')}</Tag>
         </div>
       )}
     </li>

@@ -5,11 +5,15 @@ import { mdiRoomServiceOutline } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../../shared/components/EmptyState';
+import Dialog from '../../../shared/components/modals/Dialog';
+import useEditor from '../../../shared/components/modals/useEditor';
 import MoreButton from '../../../shared/components/MoreButton';
 import QueryState from '../../../shared/components/QueryState';
 import Section from '../../../shared/components/Section';
 import Arrival from './Arrival';
 import classes from './Arrivals.module.css';
+import ChimeSwitch from './ChimeSwitch';
+import SpentForm from './SpentForm';
 
 const LATEST_SHOWN = 4;
 const SERVED_ROW_STAYS_MS = MINUTE_MS;
@@ -31,6 +35,7 @@ export default function Arrivals({ shop, query, now }) {
 function ArrivalList({ shop, query, now }) {
   const { t } = useTranslation();
   const [showsAll, setShowsAll] = useState(false);
+  const spentEditor = useEditor();
 
   const visits = query.data;
   const waiting = visits.filter((visit) => visitStatus(visit, now) === 'verified');
@@ -70,13 +75,19 @@ function ArrivalList({ shop, query, now }) {
             shop={shop}
             visit={visit}
             now={now}
+            isQueued={queue.includes(visit)}
             isLocked={queueIds !== settledQueueIds}
+            onNoteSpent={() => spentEditor.edit(visit)}
           />
         ))}
       </ul>
       {(hasHidden || query.hasNextPage) && (
         <MoreButton loading={query.isFetchingNextPage} onClick={showMore} />
       )}
+      <ChimeSwitch newestVisitId={visits[0]?.id} />
+      <Dialog opened={spentEditor.isOpen} title={t('spent.title')} onClose={spentEditor.close}>
+        <SpentForm shop={shop} visit={spentEditor.subject} onSaved={spentEditor.close} />
+      </Dialog>
     </>
   );
 }

@@ -16,6 +16,11 @@
   min-height: 3.75rem;
   padding-block: 0.5rem;
   border-top: 1px solid var(--hanip-line);
+
+  /* Room for the lines that a hand-over adds, so that it moves no other row of the queue. */
+  &[data-queued='true'] {
+    min-height: 5.75rem;
+  }
 }
 
 .code {
@@ -34,7 +39,23 @@
 }
 
 .status {
+  display: grid;
   grid-area: status;
+  place-content: center end;
+  justify-items: end;
+  gap: 0.25rem;
+  /* As wide as the largest figure, so that noting one rewraps nothing. */
+  min-width: 5.5rem;
+  min-height: 2.75rem;
+  white-space: nowrap;
+}
+
+.chime {
+  align-items: center;
+  justify-content: space-between;
+  min-height: 3.25rem;
+  margin-bottom: -0.5rem;
+  border-top: 1px solid var(--hanip-line);
 }
 
 .handOver {
@@ -43,7 +64,11 @@
 }
 
 @container (width < 20rem) {
-  .arrival {
+  .arrival[data-queued='true'] {
+    min-height: 7rem;
+  }
+
+  .arrival[data-status='verified'] {
     grid-template-areas:
       'code name status'
       'code facts facts'

@@ -5,6 +5,7 @@ import { Link } from 'react-router';
 import Icon from '../../../shared/components/Icon';
 import Section from '../../../shared/components/Section';
 import { useStore } from '../../../shared/config/store';
+import offerableItems from '../menu/offerableItems';
 import classes from './Checklist.module.css';
 
 // A shop is being set up until its first offer.
@@ -19,7 +20,7 @@ export default function Checklist({ shop }) {
 
   const steps = [
     { name: 'register', isDone: true },
-    { name: 'menu', isDone: shop.menu.length > 0, to: 'menu' },
+    { name: 'menu', isDone: offerableItems(shop).length > 0, to: 'menu' },
     { name: 'approval', isDone: shop.status === 'approved' },
     { name: 'poster', isDone: hasPrinted, to: 'poster' },
     { name: 'offer', isDone: false },

@@ -9,15 +9,17 @@ import { formatLength } from '../../../shared/config/format';
 import { useStartOffer } from '../../api/offers';
 import FreeItemField from '../forms/FreeItemField';
 import QuantityField from '../forms/QuantityField';
+import offerableItems from '../menu/offerableItems';
 import { offerFormSchema, UNTIL } from './offerForm';
 
 const USUAL_MINUTES = [30, 60, 120];
 
 export default function NewOffer({ shop }) {
   const { t } = useTranslation();
+  const items = offerableItems(shop);
   const form = useWebForm({
     schema: offerFormSchema,
-    defaultValues: { menuItemId: shop.menu[0].id, duration: '60', until: '', quantity: '' },
+    defaultValues: { menuItemId: items[0].id, duration: '60', until: '', quantity: '' },
     send: useStartOffer(shop.id).send,
   });
   const duration = useWatch({ control: form.methods.control, name: 'duration' });
@@ -36,7 +38,7 @@ export default function NewOffer({ shop }) {
           : t('offer.intro')}
       </Text>
       <Form form={form} submitLabel={t('offer.start')}>
-        <FreeItemField menu={shop.menu} />
+        <FreeItemField menu={items} />
         <ChipsField name="duration" label={t('offer.duration')} options={durations} />
         {duration === UNTIL && (
           <Field

@@ -5,15 +5,16 @@ import { useTranslation } from 'react-i18next';
 import Icon from '../../../shared/components/Icon';
 import { formatLength, joinFacts } from '../../../shared/config/format';
 import { useStartOffer } from '../../api/offers';
+import offerableItems from '../menu/offerableItems';
 import { endAfterMinutes, plannedMinutes } from './offerForm';
 
-// Shows only while the last offer's item is still on the menu.
+// Shows only while the last offer's item can still be offered.
 export default function RepeatOffer({ shop }) {
   const { t } = useTranslation();
   const summaryId = useId();
   const startOffer = useStartOffer(shop.id);
 
-  const item = shop.menu.find(({ id }) => id === shop.lastSession?.menuItemId);
+  const item = offerableItems(shop).find(({ id }) => id === shop.lastSession?.menuItemId);
   if (!item) return null;
 
   const { quantity } = shop.lastSession;

@@ -7,11 +7,16 @@ import classes from './GuestFrame.module.css';
 import LanguageSwitch from './LanguageSwitch';
 
 export default function GuestFrame() {
-  const { t } = useTranslation();
   const token = useStore((state) => state.token);
   const { state } = useLocation();
 
   if (token) return <Navigate to={state?.returnTo ?? '/'} replace />;
+  return <GuestLayout />;
+}
+
+// The frame's look alone, for a page that opens whether or not someone is signed in.
+export function GuestLayout() {
+  const { t } = useTranslation();
 
   return (
     <div className={classes.frame}>

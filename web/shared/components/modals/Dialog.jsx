@@ -2,7 +2,7 @@ import { Modal } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import CloseOnBack from './CloseOnBack';
 
-export default function Dialog({ opened, title, onClose, children }) {
+export default function Dialog({ opened, title, onClose, children, ...props }) {
   const { t } = useTranslation();
 
   return (
@@ -11,6 +11,7 @@ export default function Dialog({ opened, title, onClose, children }) {
       title={title}
       closeButtonProps={{ 'aria-label': t('common.close') }}
       onClose={onClose}
+      {...props}
     >
       {opened && <CloseOnBack onClose={onClose} />}
       {children}

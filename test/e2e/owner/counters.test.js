@@ -1,0 +1,86 @@
+import { OwnerCenter } from './support/owner-center.js';
+import { expect, test } from './support/test.js';
+
+test("the owner's link gives another device Today, and no other page", async ({
+  browser,
+  center,
+  stack,
+}) => {
+  await center.openShop(await stack.offeringShop(), '/counters');
+  await center.button('Add device').click();
+  await center.fill({ 'Device name': 'Tablet' });
+  await center.button('Show QR code').click();
+  const tablet = new OwnerCenter(await browser.newPage(), center.origin);
+
+  await tablet.page.goto(await center.field('Link').inputValue());
+  await tablet.button('Connect this device').click();
+
+  await expect(tablet.card('On the map now')).toBeVisible();
+  await expect(tablet.page.getByRole('link')).toHaveCount(0);
+  await expect(center.announced('The device is connected')).toBeVisible();
+  await tablet.page.close();
+});
+
+test('a counter hands an item over', async ({ center, stack }) => {
+  const [shop, customer] = [await stack.offeringShop(), await stack.signedInCustomer()];
+  await center.openAsCounter(shop);
+  await customer.visit(shop);
+
+  await center.button('Handed over').click();
+
+  await expect(center.card('At the counter')).toContainText('Marked by the shop');
+});
+
+test("a removed counter's page stops at once", async ({ center, stack, allowInConsole }) => {
+  allowInConsole('401');
+  const shop = await stack.offeringShop();
+  await center.stopPolling();
+  const { id } = await center.openAsCounter(shop);
+  const { code } = await (await stack.signedInCustomer()).visit(shop);
+  await expect(center.card('At the counter')).toContainText(code);
+
+  await shop.owner.delete(`${shop.path}/counters/${id}`).expect(204);
+
+  await expect(center.heading('This device is disconnected')).toBeVisible();
+});
+
+test.describe('in a browser where the owner is signed in', () => {
+  const DRAFTS = { 'menu/any/new': { changes: { name: 'Scone' } } };
+
+  test('a link only says what connecting would cost', async ({ center, stack }) => {
+    const shop = await stack.approvedShop();
+    const { pairingCode } = await shop.addCounter();
+
+    await center.openAs(shop.owner, `/pair#${pairingCode}`, DRAFTS);
+
+    await expect(center.announced(shop.owner.email)).toContainText('You have unsaved changes.');
+    expect(await shop.read('/counters')).toMatchObject([{ paired: false }]);
+  });
+
+  test("connecting ends the owner's sign-in", async ({ center, stack }) => {
+    const shop = await stack.approvedShop();
+    const { pairingCode } = await shop.addCounter();
+    await center.openAs(shop.owner, `/pair#${pairingCode}`);
+
+    await center.button('Sign out and connect').click();
+
+    await expect.poll(async () => (await shop.owner.get('/me')).status).toBe(401);
+    await expect(center.button('Start free service')).toBeVisible();
+  });
+
+  test('a link that has run out leaves them signed in', async ({
+    center,
+    stack,
+    allowInConsole,
+  }) => {
+    allowInConsole('401');
+    const shop = await stack.offeringShop();
+    await center.openAs(shop.owner, '/pair#expired');
+    await center.button('Sign out and connect').click();
+    await expect(center.announced('This link has been used or has run out.')).toBeVisible();
+
+    await center.link('Cancel').click();
+
+    await expect(center.link('Results')).toBeVisible();
+  });
+});

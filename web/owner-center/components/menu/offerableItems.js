@@ -1,0 +1,3 @@
+export default function offerableItems(shop) {
+  return shop.menu.filter((item) => !item.hasAlcohol);
+}
