@@ -3,8 +3,8 @@
 // limits after a refusal are left untouched.
 import { isKoreanPhone } from '@hanip/rules';
 
-export function sendingLimits({ identity: { address }, recipient: { phone }, ip }) {
-  const limits = { codesPerAddressAndIp: [address, ip], codesPerIp: ip, codesPerAddress: address };
+export function sendingLimits({ mailbox, recipient: { phone }, ip }) {
+  const limits = { codesPerAddressAndIp: [mailbox, ip], codesPerIp: ip, codesPerAddress: mailbox };
   if (phone && !isKoreanPhone(phone)) limits.textsAbroadPerDay = 'everyone';
   if (phone) limits.textsPerDay = 'everyone';
   return limits;

@@ -5,7 +5,7 @@ import { AppError } from '../common/errors.js';
 import { KeyedHasher } from '../common/keyed-hasher.js';
 import { CompanyService } from '../company/company.service.js';
 import { Ban } from './ban.entity.js';
-import { mailboxSql } from './user.entity.js';
+import { findMailbox } from './find-mailbox.js';
 
 // A ban stops its account from signing in, and its mailbox or number from signing up in that role.
 @Injectable()
@@ -37,7 +37,7 @@ export class BansService {
   }
 
   async findByIdentity(manager, { role, address }) {
-    const [{ mailbox }] = await manager.query(`SELECT ${mailboxSql('$1')} AS mailbox`, [address]);
+    const mailbox = await findMailbox(manager, address);
     return manager.findBy(Ban, { mailboxHash: this.hash(role, mailbox) });
   }
 

@@ -9,6 +9,7 @@ import { RateLimitsService } from '../common/rate-limits.service.js';
 import { codeMail, noAccountMail } from '../mail/mail-texts.js';
 import { Mailer } from '../mail/mailer.js';
 import { sendingLimits, wrongCodeLimits } from './account-limits.js';
+import { findMailbox } from './find-mailbox.js';
 import { OneTimeCode } from './one-time-code.entity.js';
 
 const MAX_TRIES = 5;
@@ -73,7 +74,8 @@ export class CodesService {
   }
 
   async deliver(request, mail) {
-    const limits = sendingLimits(request);
+    const mailbox = await findMailbox(this.codes.manager, request.identity.address);
+    const limits = sendingLimits({ ...request, mailbox });
     await this.rateLimits.consume(limits);
     try {
       await this.mailer.send(request.recipient, mail);

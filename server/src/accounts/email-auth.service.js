@@ -10,6 +10,7 @@ import { lockUser } from '../database/locks.js';
 import { wrongPasswordLimits } from './account-limits.js';
 import { CodesService } from './codes.service.js';
 import { ConsentsService } from './consents.service.js';
+import { findMailbox } from './find-mailbox.js';
 import { SignInsService } from './sign-ins.service.js';
 import { User } from './user.entity.js';
 import { UsersService } from './users.service.js';
@@ -70,8 +71,20 @@ export class EmailAuthService {
     return this.database.transaction((manager) => this.signIn(manager, user));
   }
 
+  // Any spelling of a mailbox leads to its account, and spends that account's tries. Accounts made
+  // by 1.0 may share a mailbox, so the one with the typed address comes first.
+  async findIdentity(form) {
+    const { manager } = this.database;
+    const { role, address } = emailIdentity(form);
+    const mailbox = await findMailbox(manager, address);
+    const order = { createdAt: 'ASC' };
+    const accounts = await manager.find(User, { where: { role, mailbox }, order });
+    const account = accounts.find((user) => user.address === address) ?? accounts[0];
+    return { role, address: account?.address ?? mailbox };
+  }
+
   async checkPassword(form, ip) {
-    const identity = emailIdentity(form);
+    const identity = await this.findIdentity(form);
     // The try is counted first and refunded if it was right, so parallel guesses get no extra tries.
     const limits = wrongPasswordLimits({ identity, ip });
     await this.rateLimits.consume(limits);
@@ -92,7 +105,7 @@ export class EmailAuthService {
   }
 
   async startReset(form, caller) {
-    const identity = emailIdentity(form);
+    const identity = await this.findIdentity(form);
     const user = await this.users.findByIdentity(identity);
     // The code goes to the address that the account confirmed. The typed one only normalises to the
     // same, and may be someone else's mailbox.
@@ -108,7 +121,7 @@ export class EmailAuthService {
 
   // Gives what `finish(manager, user)` does, which runs in the same transaction.
   async replacePassword(form, ip, finish) {
-    const identity = emailIdentity(form);
+    const identity = await this.findIdentity(form);
     await this.codes.consume('reset', { identity, ip, code: form.code });
     const user = await this.users.findByIdentity(identity);
     if (!user) throw unauthorized('This account has been deleted.');

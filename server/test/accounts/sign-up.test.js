@@ -106,6 +106,14 @@ test('of sign-ups that race for one mailbox, one wins', async () => {
   expect(countStatuses(replies)).toEqual({ 201: 1, 409: 4 });
 });
 
+test('another spelling of the mailbox signs in to its account', async () => {
+  const { id, password } = await signedInCustomer({ email: 'park+1@hanmail.net' });
+
+  const login = await logIn({ email: 'park@daum.net', password });
+
+  expect(login.body.user.id).toBe(id);
+});
+
 test('accounts that already share a mailbox each keep signing in', async () => {
   const first = await signedInCustomer({ email: 'shared+1@example.com' });
   const second = await signedInCustomer({ email: 'shared+2@example.com' });

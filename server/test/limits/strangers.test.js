@@ -98,6 +98,31 @@ describe('from all IP addresses together, an account', () => {
   });
 });
 
+describe('a new +tag each time', () => {
+  const tagged = (email, index) => email.replace('@', `+${index}@`);
+
+  test('sends a mailbox no more than its 5 codes', async () => {
+    const email = unusedEmail();
+
+    const replies = await inTurn(6, (index) =>
+      guest.post('/auth/signup/start', { email: tagged(email, index) }),
+    );
+
+    expect(countStatuses(replies)).toEqual({ 204: 5, 429: 1 });
+  });
+
+  test.each([
+    ['an account', signedInCustomer],
+    ['a mailbox with no account', () => ({ email: unusedEmail() })],
+  ])('gives no more than 10 wrong passwords for %s', async (_, create) => {
+    const { email } = await create();
+
+    const replies = await inTurn(11, (index) => stranger.logIn(tagged(email, index)));
+
+    expect(countStatuses(replies)).toEqual({ 401: 10, 429: 1 });
+  });
+});
+
 describe('one IP address may enter', () => {
   test('10 wrong codes for an account', async () => {
     const email = unusedEmail();
