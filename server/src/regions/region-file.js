@@ -67,7 +67,9 @@ function featuresOf(geoJson) {
 }
 
 function readName(properties, key, label) {
-  const value = properties[key];
+  // A file saved on macOS may spell a Korean key in separate letters.
+  const isKey = ([name]) => name.normalize('NFC') === key.normalize('NFC');
+  const [, value] = Object.entries(properties).find(isKey) ?? [];
   if (value === undefined) {
     const existing = Object.keys(properties).join(', ') || 'none';
     throw badFile(

@@ -59,6 +59,19 @@ test('a preview says what would change, and changes nothing', async () => {
   expect(await regionsNamed(name)).toEqual([]);
 });
 
+test('a preview counts the offers that a smaller shape would end, and ends none', async () => {
+  const centre = unservedSpot();
+  const { name } = await region({ name: randomUUID(), ...boxAround(centre, 500) });
+  await offeringShop(centre);
+  const leftOut = await offeringShop(northOf(centre, 200));
+
+  const smaller = collection(area({ name }, squareAround(centre, 100)));
+  const plan = await bodyOf(sendFile('preview', smaller));
+
+  expect(plan).toMatchObject({ reshaped: [name], endedOfferCount: 1 });
+  expect(await leftOut.read()).toMatchObject({ regionOpen: true, session: leftOut.offer });
+});
+
 test("an import adds a closed region, in its operator's name", async () => {
   const city = randomUUID();
 

@@ -52,6 +52,14 @@ test('--name-property chooses what names a region', async () => {
   expect(await regionAt(CENTRE)).toMatchObject({ name: '서귀포시' });
 });
 
+test('--name-property finds a Korean key that was saved in separate letters', async () => {
+  const town = { ...TOWN, properties: { ['이름'.normalize('NFD')]: '서귀동' } };
+
+  await importRegions(stack, collection(town), '--name-property', '이름');
+
+  expect(await regionAt(CENTRE)).toMatchObject({ name: '서귀동' });
+});
+
 test('--name-property joins several properties', async () => {
   const content = collection({ ...TOWN, properties: { sidonm: '부산광역시', sggnm: '중구' } });
 
