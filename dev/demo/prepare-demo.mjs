@@ -8,12 +8,14 @@ import { openRegionAround } from './regions.mjs';
 import { backdateReviews } from './reviews.mjs';
 import { seedOnce } from './seed-once.mjs';
 import { approveShops, placeShop, registerShop } from './shops.mjs';
+import { seedWaitingShops } from './waiting-shops.mjs';
 
 // A demo gains a new part at its next start. The names are stored, so never change one.
 const PARTS = [
   { name: 'neighbourhood', seed: seedNeighbourhood },
   { name: 'shop positions', seed: moveFromFormerPositions },
   { name: 'crowded block', seed: seedCrowdedBlock },
+  { name: 'waiting shops', seed: seedWaitingShops },
 ];
 
 // Throughout this folder, `demo` is { settings, database }.
