@@ -57,7 +57,7 @@ export const en = ({ cooldown, kept }) => ({
         ],
         [
           "An owner's shops",
-          "A shop's name, address, menu, offers and replies stay as part of its customers' history. Its phone, business number and photos, which we use to check and show it, go with the owner's account.",
+          "A shop's name, address, menu and offers stay as part of its customers' history. Its phone, business number and photos, which we use to check and show it, go with the owner's account, as do its replies.",
         ],
       ],
     },
@@ -167,7 +167,7 @@ export const ko = ({ cooldown, kept }) => ({
         ],
         [
           '사장님의 가게',
-          '상호, 주소, 메뉴, 서비스 내역, 답글은 손님의 방문 기록과 함께 남습니다. 가게 심사와 소개에 쓰는 전화번호, 사업자등록번호, 사진은 계정과 함께 삭제합니다.',
+          '상호, 주소, 메뉴, 서비스 내역은 손님의 방문 기록과 함께 남습니다. 가게 심사와 소개에 쓰는 전화번호, 사업자등록번호, 사진과 리뷰에 단 답글은 계정과 함께 삭제합니다.',
         ],
       ],
     },
