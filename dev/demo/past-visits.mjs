@@ -1,19 +1,33 @@
 import { SHOP_TIME_ZONE } from '@hanip/rules';
 
-// The API can't write in the past, so these rows are inserted directly: an offer that ran from noon
-// to six some days ago, and a visit to it by each customer. Gives the visits as { id, customer }.
-export async function insertPastVisits({ database }, shop, { daysAgo, customers, status }) {
-  const [item] = shop.menu;
+// The API can't write in the past, so these rows are inserted directly: an offer that ran for six
+// hours some days ago, and a visit to it by each customer. Gives the visits as { id, customer }.
+export async function insertPastVisits(
+  { database },
+  shop,
+  { daysAgo, customers, status, item = shop.menu[0], startHour = 12 },
+) {
   const [offer] = await database.query(
     `INSERT INTO service_sessions
        (shop_id, lat, lng, menu_item_id, service_item_name, price_krw, status, started_at, ends_at)
-     SELECT $1, $2, $3, $4, $5, $6, 'ended', day + interval '12 hours', day + interval '18 hours'
+     SELECT $1, $2, $3, $4, $5, $6, 'ended', day + make_interval(hours => $9),
+       day + make_interval(hours => $9 + 6)
      FROM date_trunc('day', now() - make_interval(days => $7), $8) AS day
      RETURNING id`,
-    [shop.id, shop.lat, shop.lng, item.id, item.name, item.priceKrw, daysAgo, SHOP_TIME_ZONE],
+    [
+      shop.id,
+      shop.lat,
+      shop.lng,
+      item.id,
+      item.name,
+      item.priceKrw,
+      daysAgo,
+      SHOP_TIME_ZONE,
+      startHour,
+    ],
   );
 
-  // The mean of two random numbers makes the middle of the afternoon the busiest.
+  // The mean of two random numbers makes the middle of the offer the busiest.
   const visits = await database.query(
     `WITH arrivals AS (
        SELECT offer.*, customer_id,

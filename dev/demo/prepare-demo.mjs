@@ -4,6 +4,7 @@ import { NEIGHBOURS, TEST_CUSTOMER, TEST_OPERATOR, TEST_OWNER } from './data/peo
 import { CROWDED_BLOCK, FORMER_POSITIONS, NEARBY_SHOP, SHOPS } from './data/shops.mjs';
 import { addCustomerHistory, addShopHistory } from './history.mjs';
 import { renewOffers } from './offers.mjs';
+import { seedOwnerTools } from './owner-tools.mjs';
 import { openRegionAround } from './regions.mjs';
 import { backdateReviews } from './reviews.mjs';
 import { seedOnce } from './seed-once.mjs';
@@ -16,6 +17,7 @@ const PARTS = [
   { name: 'shop positions', seed: moveFromFormerPositions },
   { name: 'crowded block', seed: seedCrowdedBlock },
   { name: 'waiting shops', seed: seedWaitingShops },
+  { name: 'owner tools', seed: seedOwnerTools },
 ];
 
 // Throughout this folder, `demo` is { settings, database }.

@@ -112,3 +112,14 @@ test('a shop placed on the other side of the world can be visited', async () => 
 
   expect(reply.status).toBe(201);
 });
+
+test("the test owner's first shop has a counter, days off and sales of two items", async () => {
+  const [owner, shop] = [await signIn(TEST_OWNER), await testOwnersShop('Morning Moon')];
+  const read = (part) => bodyOf(owner.get(`/owner/shops/${shop.id}/${part}`));
+
+  expect(await read('counters')).toMatchObject([{ paired: true }]);
+  expect((await read('days-off')).dates).not.toEqual([]);
+  expect((await read('results?days=30')).byItem.filter((item) => item.spentKrw > 0)).toHaveLength(
+    2,
+  );
+});
