@@ -1,5 +1,5 @@
 import { LANGUAGES, shopLink } from '@hanip/rules';
-import { Button, Group, Stack, Text } from '@mantine/core';
+import { Button, Group, SegmentedControl, Stack, Text } from '@mantine/core';
 import { useWindowEvent } from '@mantine/hooks';
 import { mdiPrinterOutline, mdiTrayArrowDown } from '@mdi/js';
 import { useMutation } from '@tanstack/react-query';
@@ -11,6 +11,7 @@ import Icon from '../../shared/components/Icon';
 import Page from '../../shared/components/Page';
 import QueryState from '../../shared/components/QueryState';
 import Section from '../../shared/components/Section';
+import colours from '../../shared/components/themes/colours';
 import { showErrorToast } from '../../shared/components/toasts';
 import { SITE_URL } from '../../shared/config/site';
 import { useStore } from '../../shared/config/store';
@@ -85,10 +86,13 @@ export default function PosterView() {
     <Page title={t('poster.title')} action={qrQuery.data && actions}>
       <ChecklistLink shop={shop} />
       <Stack gap={6} className="screen-only">
-        <Chips
-          role="group"
+        <SegmentedControl
           aria-label={t('poster.kind')}
-          options={kinds}
+          radius="xl"
+          bg={colours.line}
+          maw={420}
+          styles={{ label: { paddingBlock: 12 } }}
+          data={kinds}
           value={kind}
           onChange={setKind}
         />

@@ -68,6 +68,17 @@
     min-height: 7rem;
   }
 
+  .arrival[data-status='redeemed'] {
+    grid-template-areas:
+      'code name status'
+      'facts facts status';
+    align-content: center;
+
+    & .name {
+      align-self: center;
+    }
+  }
+
   .arrival[data-status='verified'] {
     grid-template-areas:
       'code name status'
