@@ -5,6 +5,7 @@ import CrashView from '../shared/views/CrashView';
 import CounterFrame from './components/counters/CounterFrame';
 import OwnerFrame from './components/frame/OwnerFrame';
 import ShopFrame from './components/frame/ShopFrame';
+import AccountView from './views/AccountView';
 import CountersView from './views/CountersView';
 import DisconnectedView from './views/DisconnectedView';
 import HomeView from './views/HomeView';
@@ -41,6 +42,7 @@ const shopRoutes = [
 
 const ownerRoutes = [
   { index: true, Component: HomeView },
+  { path: 'account', Component: AccountView },
   { path: 'register', Component: RegisterShopView },
   { path: 'shops/:shopId', Component: ShopFrame, children: shopRoutes },
   { path: '*', Component: HomeView },

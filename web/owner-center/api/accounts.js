@@ -4,7 +4,7 @@ import { api } from '../../shared/api/client';
 import i18n from '../../shared/config/i18n';
 import { useStore } from '../../shared/config/store';
 
-const SIGNED_OUT = {
+export const SIGNED_OUT = {
   token: null,
   owner: null,
   counter: null,

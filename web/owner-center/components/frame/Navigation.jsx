@@ -1,5 +1,5 @@
 import { Divider, NavLink, Text } from '@mantine/core';
-import { mdiLogout } from '@mdi/js';
+import { mdiAccountOutline, mdiLogout } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { NavLink as RouterLink } from 'react-router';
 import LanguageSwitch from '../../../shared/components/frame/LanguageSwitch';
@@ -49,6 +49,14 @@ export default function Navigation({ label, pages, onNavigate }) {
       <Text size="xs" c="dimmed" px="sm" py={4}>
         {owner.email}
       </Text>
+      <NavLink
+        component={RouterLink}
+        to="/account"
+        label={t('account.title')}
+        leftSection={<Icon path={mdiAccountOutline} />}
+        className={classes.link}
+        onClick={onNavigate}
+      />
       <LanguageSwitch className={classes.link} />
       <NavLink
         component="button"
