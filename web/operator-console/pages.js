@@ -1,14 +1,31 @@
-import { mdiDomain, mdiHistory, mdiMapOutline } from '@mdi/js';
+import {
+  mdiDomain,
+  mdiHistory,
+  mdiMapOutline,
+  mdiStorefrontOutline,
+  mdiViewDashboardOutline,
+} from '@mdi/js';
 import RegionList from './components/regions/RegionList';
+import ShopList from './components/shops/ShopList';
 import ActivityView from './views/ActivityView';
 import CompanyView from './views/CompanyView';
+import OverviewView from './views/OverviewView';
 import RegionsView from './views/RegionsView';
+import ShopsView from './views/ShopsView';
 
 // The console's pages, in the navigation's order. A page is at /<name>/:id?, and its title is the
 // text <name>.title. It may also have:
-//   waitingPath    a call that gives { count }, shown beside its title in the navigation
+//   waitingPath    a call that gives { count }, shown beside its title in the navigation and on Overview
 //   SearchResults  a component that takes { q } and draws the page's part of a search
 export default [
+  { name: 'overview', icon: mdiViewDashboardOutline, View: OverviewView },
+  {
+    name: 'shops',
+    icon: mdiStorefrontOutline,
+    View: ShopsView,
+    waitingPath: '/operator/shops/waiting',
+    SearchResults: ShopList,
+  },
   { name: 'regions', icon: mdiMapOutline, View: RegionsView, SearchResults: RegionList },
   { name: 'activity', icon: mdiHistory, View: ActivityView },
   { name: 'company', icon: mdiDomain, View: CompanyView },

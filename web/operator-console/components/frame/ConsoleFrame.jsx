@@ -2,6 +2,7 @@ import { Box } from '@mantine/core';
 import { Navigate, Outlet, useLocation } from 'react-router';
 import ConnectionBanner from '../../../shared/components/frame/ConnectionBanner';
 import { useStore } from '../../../shared/config/store';
+import pages from '../../pages';
 import classes from './ConsoleFrame.module.css';
 import Navigation from './Navigation';
 import TopBar from './TopBar';
@@ -25,7 +26,7 @@ export default function ConsoleFrame() {
           <Navigation />
         </Box>
         <main className={classes.main}>
-          <Outlet />
+          <Outlet context={{ pages }} />
         </main>
       </div>
     </div>
