@@ -32,10 +32,11 @@ export function itemsOf({ pages }) {
 }
 
 // Reads one of the server's paged lists. Its data is the items of all the pages loaded so far.
-export function usePages(api, path, options) {
+export function usePages(api, path, { params, ...options } = {}) {
   return useInfiniteQuery({
     queryKey: [path],
-    queryFn: ({ pageParam: cursor, signal }) => api.get(path, { params: { cursor }, signal }),
+    queryFn: ({ pageParam: cursor, signal }) =>
+      api.get(path, { params: { ...params, cursor }, signal }),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     select: itemsOf,

@@ -25,6 +25,7 @@ import PermissionsView from './views/PermissionsView';
 import PhotosView from './views/PhotosView';
 import ResetPasswordView from './views/ResetPasswordView';
 import RewardView from './views/RewardView';
+import SearchView from './views/SearchView';
 import SettingsView from './views/SettingsView';
 import ShopDetailView from './views/ShopDetailView';
 import SignInView from './views/SignInView';
@@ -91,6 +92,7 @@ export default function Navigation({ onReady }) {
           {stage === 'ready' && (
             <>
               <Stack.Screen name="Tabs" component={Tabs} />
+              <Stack.Screen name="Search" component={SearchView} />
               <Stack.Screen name="ShopDetail" component={ShopDetailView} />
               <Stack.Screen name="Menu" component={MenuView} />
               <Stack.Screen name="WriteReview" component={WriteReviewView} />

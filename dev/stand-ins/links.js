@@ -10,6 +10,7 @@ export const links = {
   openLocationSettings: openSettings,
   findMapApps: async () => ['naver', 'kakao', 'apple'],
   openDirections: async ({ name }) => window.alert(`A phone would open that maps app at ${name}.`),
+  call: async (phone) => window.alert(`A phone would offer to call ${phone}.`),
   share: async (message) => window.alert(`A phone would open its share sheet with:\n\n${message}`),
   onOpen: (handler) => takeEach('tappedLink', handler),
 };

@@ -44,6 +44,13 @@ export function useSetBookmark({ onError }) {
     },
     onSuccess(_reply, { shopId, bookmarked }) {
       queryClient.setQueryData(keys.shop(shopId), (shop) => shop && { ...shop, bookmarked });
+      const mark = (shops) =>
+        shops?.map((shop) => (shop.id === shopId ? { ...shop, bookmarked } : shop));
+      queryClient.setQueriesData({ queryKey: keys.upcoming }, mark);
+      queryClient.setQueriesData({ queryKey: keys.searches }, (search) => {
+        const pages = search?.pages.map((page) => ({ ...page, items: mark(page.items) }));
+        return search && { ...search, pages };
+      });
       if (!bookmarked) {
         queryClient.setQueryData(keys.bookmarks, (shops) =>
           shops?.filter((shop) => shop.id !== shopId),
@@ -51,6 +58,7 @@ export function useSetBookmark({ onError }) {
       }
     },
     onError,
-    onSettled: () => refresh(queryClient, [keys.bookmarks, keys.shops]),
+    onSettled: () =>
+      refresh(queryClient, [keys.bookmarks, keys.shops, keys.searches, keys.upcoming]),
   });
 }

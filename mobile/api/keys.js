@@ -8,6 +8,10 @@ export const keys = {
   area: (bbox, category) => ['areas', bbox, category],
   regionChecks: ['regionChecks'],
   regionCheck: (point) => ['regionChecks', point],
+  searches: ['searches'],
+  search: (point, text) => ['searches', point, text],
+  upcoming: ['upcoming'],
+  upcomingAround: (point) => ['upcoming', point],
   shops: ['shops'],
   shop: (shopId) => ['shops', shopId],
   reviews: ['reviews'],
@@ -23,7 +27,7 @@ export const keys = {
 
 // What must be fetched again after each kind of change.
 export const affectedBy = {
-  offers: [keys.areas, keys.regionChecks, keys.shops, keys.bookmarks],
+  offers: [keys.areas, keys.regionChecks, keys.shops, keys.bookmarks, keys.searches, keys.upcoming],
   visits: [keys.visits, keys.shops],
   reviews: [keys.reviews, keys.shops, keys.visits, keys.areas],
 };

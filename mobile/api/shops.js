@@ -14,6 +14,7 @@ function detailFromPin({ photoUrl, serviceItemName, priceKrw, endsAt, remaining,
     ...shop,
     photoUrls: photoUrl ? [photoUrl] : [],
     menu: [],
+    listed: true,
     session: { status: 'active', serviceItemName, priceKrw, endsAt, remaining },
   };
 }

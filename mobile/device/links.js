@@ -50,6 +50,8 @@ export const links = {
 
   openDirections: (place, app) => openURL(DIRECTIONS_URLS[app](place)),
 
+  call: (phone) => openURL(`tel:${phone.replace(/[^+\d]/g, '')}`),
+
   // A link goes inside the message, since Android's sheet ignores a separate `url`.
   share: (message) => Share.share({ message }),
 

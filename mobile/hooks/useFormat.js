@@ -36,6 +36,15 @@ export default function useFormat() {
     return t('formats.timeOnDay', parts);
   }
 
+  // A time to come, which always names its day.
+  function start(time) {
+    const today = dayjs(serverNow());
+    const parts = { time: timeOfDay(time), day: local(time).format(t('formats.weekdayAndDate')) };
+    if (today.isSame(time, 'day')) return t('formats.startToday', parts);
+    if (today.add(1, 'day').isSame(time, 'day')) return t('formats.startTomorrow', parts);
+    return t('formats.dayAndTime', parts);
+  }
+
   function age(time) {
     const now = dayjs(serverNow());
     if (now.diff(time, 'minute') < 1) return t('formats.justNow');
@@ -52,6 +61,9 @@ export default function useFormat() {
     day,
     age,
     distance,
+    start,
+    span: ({ startsAt, endsAt }) =>
+      t('formats.span', { start: start(startsAt), end: timeOfDay(endsAt) }),
     date: (time) => local(time).format('ll'),
     time: timeInSentence,
     timeWithSeconds: (time) => local(time).format('LTS'),

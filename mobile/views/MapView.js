@@ -3,9 +3,9 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Row from '../components/layout/Row';
 import Screen from '../components/layout/Screen';
-import CategoryBar from '../components/map/CategoryBar';
 import LocateButton from '../components/map/LocateButton';
 import LocationBanner from '../components/map/LocationBanner';
+import MapHeader, { MAP_HEADER_HEIGHT } from '../components/map/MapHeader';
 import NoShops from '../components/map/NoShops';
 import RegionBanner from '../components/map/RegionBanner';
 import ScanButton from '../components/map/ScanButton';
@@ -14,7 +14,7 @@ import ShopSheet from '../components/map/ShopSheet';
 import useMapCamera from '../components/map/useMapCamera';
 import useOfferingShops from '../components/map/useOfferingShops';
 import StaleBanner from '../components/states/StaleBanner';
-import { GUTTER, HEADER_HEIGHT } from '../components/themes';
+import { GUTTER } from '../components/themes';
 import { centreOf } from '../config/viewports';
 
 const SHEET_SHARE = 0.42;
@@ -22,13 +22,14 @@ const GAP = 8;
 
 export default function MapView({ navigation }) {
   const { width, height } = useWindowDimensions();
-  // The category bar covers the top of the map, and the resting list its bottom.
-  const top = useSafeAreaInsets().top + HEADER_HEIGHT;
+  // The header covers the top of the map, and the resting list its bottom.
+  const top = useSafeAreaInsets().top + MAP_HEADER_HEIGHT;
   const bottom = Math.round(height * SHEET_SHARE);
   const openHeight = height - top - bottom;
 
   const mapRef = useRef(null);
   const camera = useMapCamera(mapRef, width / openHeight);
+  const centre = centreOf(camera.settledViewport);
   const [category, setCategory] = useState(null);
   const { query, shops, isCapped } = useOfferingShops(camera.settledViewport, category);
   const hasSomethingToShow = shops.length > 0 || query.data !== undefined;
@@ -45,7 +46,11 @@ export default function MapView({ navigation }) {
         shops={shops}
         padding={{ top, bottom, left: 0, right: 0 }}
       />
-      <CategoryBar selected={category} onSelect={setCategory} />
+      <MapHeader
+        category={category}
+        onSelectCategory={setCategory}
+        onSearch={() => navigation.navigate('Search')}
+      />
       <Row gap={GAP} style={[styles.buttons, { bottom: bottom + GAP }]}>
         <ScanButton onPress={() => navigation.navigate('VerifyVisit')} />
         <LocateButton onLocate={camera.centreOn} />
@@ -56,13 +61,20 @@ export default function MapView({ navigation }) {
         onLayout={(event) => setNoticesHeight(event.nativeEvent.layout.height)}
       >
         {hasSomethingToShow && <StaleBanner query={query} />}
-        <RegionBanner centre={centreOf(camera.settledViewport)} onGoTo={camera.centreOn} />
+        <RegionBanner centre={centre} onGoTo={camera.centreOn} />
         <LocationBanner openedOnLastViewport={camera.openedOnLastViewport} />
       </View>
       <ShopSheet
         shops={shops}
         isCapped={isCapped}
-        empty={<NoShops query={query} isFiltered={category !== null} sheetHeight={bottom} />}
+        empty={
+          <NoShops
+            query={query}
+            centre={centre}
+            isFiltered={category !== null}
+            sheetHeight={bottom}
+          />
+        }
         top={top + noticesRoom}
         restingHeight={bottom}
       />

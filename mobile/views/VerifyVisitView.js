@@ -10,11 +10,14 @@ import { colors } from '../components/themes';
 import { showToast } from '../components/Toasts';
 import useLinks from '../components/useLinks';
 import CooldownPanel from '../components/verify/CooldownPanel';
+import EndedPanel from '../components/verify/EndedPanel';
 import ProblemPanel from '../components/verify/ProblemPanel';
 import ScanHints from '../components/verify/ScanHints';
 import useVerification from '../components/verify/useVerification';
 import Viewfinder from '../components/verify/Viewfinder';
 import useDevice from '../hooks/useDevice';
+
+const PANELS = { COOLDOWN: CooldownPanel, SESSION_ENDED: EndedPanel, SOLD_OUT: EndedPanel };
 
 // Shop Detail opens this screen for its own shop. The map opens it with none, for any shop's code.
 export default function VerifyVisitView({ navigation, route }) {
@@ -49,7 +52,7 @@ export default function VerifyVisitView({ navigation, route }) {
     onWindowPoster: showPostersShop,
   });
   const { canScan, problem, progress, scanAgain, tryAgain } = verification;
-  const Panel = problem?.kind === 'COOLDOWN' ? CooldownPanel : ProblemPanel;
+  const Panel = PANELS[problem?.kind] ?? ProblemPanel;
 
   const torchButton = (
     <IconButton

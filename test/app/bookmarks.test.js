@@ -112,8 +112,8 @@ describe('the tab', () => {
     await launchAtTab('Bookmarks');
 
     expect(rows('bookmark-row')).toEqual([
-      ['Corner Cafe', 'Americano until 3:30 PM', 'offering now'],
-      ['Resting Cafe', 'Café · 400 m'],
+      ['Corner Cafe', 'Americano until 3:30 PM', 'offering now', '10 m'],
+      ['Resting Cafe', 'Café · no offer planned', '400 m'],
     ]);
   });
 

@@ -75,6 +75,15 @@ test('on iOS, which has no link to that switch, leads to the settings', async ()
   expect(Linking.openSettings).toHaveBeenCalled();
 });
 
+test.each([
+  ['02-000-0100', 'tel:020000100'],
+  ['+1 202 555 0142', 'tel:+12025550142'],
+])('calls %s as %s', async (phone, url) => {
+  await links.call(phone);
+
+  expect(Linking.openURL).toHaveBeenLastCalledWith(url);
+});
+
 test("hands a message to the phone's share sheet", async () => {
   jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
 

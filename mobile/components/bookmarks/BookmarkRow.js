@@ -1,41 +1,13 @@
-import { useIsBefore } from '@hanip/client';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import useDistanceTo from '../location/useDistanceTo';
-import useFormat from '../../hooks/useFormat';
 import Card from '../Card';
 import Icon from '../Icon';
 import Photo from '../Photo';
-import Tag from '../Tag';
+import ShopStatus from '../shop/ShopStatus';
 import Text from '../Text';
 import { GUTTER, categoryIcons, radii } from '../themes';
 import Touchable from '../Touchable';
 import SwipeToRemove from './SwipeToRemove';
-
-function Status({ shop }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const distance = useDistanceTo(shop);
-  const isOffering = useIsBefore(shop.endsAt);
-
-  if (!isOffering) {
-    return (
-      <Text size="small" color="quiet">
-        {format.facts(t(`categories.${shop.category}`), distance)}
-      </Text>
-    );
-  }
-  return (
-    <>
-      <Text size="small" color="quiet">
-        {t('offer.itemUntil', { item: shop.serviceItemName, time: format.time(shop.endsAt) })}
-      </Text>
-      <Tag dotted tone="good" style={styles.badge}>
-        {t('bookmarks.offeringNow')}
-      </Tag>
-    </>
-  );
-}
 
 export default function BookmarkRow({ shop, onPress, onRemove }) {
   const { t } = useTranslation();
@@ -60,7 +32,7 @@ export default function BookmarkRow({ shop, onPress, onRemove }) {
               <Text bold numberOfLines={2}>
                 {shop.name}
               </Text>
-              <Status shop={shop} />
+              <ShopStatus shop={shop} />
             </View>
             <Icon name="chevron-right" color="quiet" />
           </Touchable>

@@ -7,6 +7,7 @@ import Row from '../layout/Row';
 import Photo from '../Photo';
 import Text from '../Text';
 import { colors, radii } from '../themes';
+import nextOfferOf from './nextOfferOf';
 import OfferBadge from './OfferBadge';
 import StruckPrice from './StruckPrice';
 
@@ -16,14 +17,51 @@ export default function OfferCard({ offer, photoUrl }) {
   const { remaining } = offer;
 
   return (
-    <Row accessible testID="offer-card" style={styles.card}>
+    <FreeItem
+      testID="offer-card"
+      label={t('offer.freeNow')}
+      badge={<OfferBadge offer={offer} />}
+      offer={offer}
+      photoUrl={photoUrl}
+      when={format.facts(
+        t('offer.endsAt', { time: format.time(offer.endsAt) }),
+        remaining > FEW_LEFT && t('offer.left', { remaining }),
+      )}
+    />
+  );
+}
+
+// Draws nothing for a shop that has no offer planned.
+export function NextOfferCard({ shop }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const next = nextOfferOf(shop);
+  if (!next) return null;
+
+  const item = shop.menu.find(({ name }) => name === next.serviceItemName);
+  return (
+    <FreeItem
+      testID="next-offer-card"
+      label={t('offer.next')}
+      offer={next}
+      photoUrl={item?.photoUrl}
+      when={format.span(next)}
+    />
+  );
+}
+
+function FreeItem({ testID, label, badge, offer, photoUrl, when }) {
+  const { t } = useTranslation();
+
+  return (
+    <Row accessible testID={testID} style={styles.card}>
       <Photo path={photoUrl} fallbackIcon="gift-outline" iconSize={36} style={styles.photo} />
       <View style={styles.words}>
         <View style={[styles.line, styles.spread]}>
           <Text bold size="caption" color="link" style={styles.capitals}>
-            {t('offer.freeNow')}
+            {label}
           </Text>
-          <OfferBadge offer={offer} />
+          {badge}
         </View>
         <DisplayText size="tiny">{offer.serviceItemName}</DisplayText>
         <View style={styles.line}>
@@ -34,10 +72,7 @@ export default function OfferCard({ offer, photoUrl }) {
           <Text size="caption">{t('shop.noPurchase')}</Text>
         </View>
         <Text size="small" color="quiet">
-          {format.facts(
-            t('offer.endsAt', { time: format.time(offer.endsAt) }),
-            remaining > FEW_LEFT && t('offer.left', { remaining }),
-          )}
+          {when}
         </Text>
       </View>
     </Row>

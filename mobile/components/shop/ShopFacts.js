@@ -50,6 +50,21 @@ function DirectionsChip({ shop: { name, lat, lng } }) {
   );
 }
 
+function CallChip({ phone }) {
+  const { t } = useTranslation();
+  const { links } = useDevice();
+
+  return (
+    <Chip
+      aria-label={t('shop.callNumber', { phone })}
+      onPress={() => links.call(phone).catch(() => showToast(t('errors.CALL_FAILED', { phone })))}
+    >
+      <Icon name="phone" size={17} />
+      <Text size="small">{t('shop.call')}</Text>
+    </Chip>
+  );
+}
+
 export default function ShopFacts({ shop, onSeeReviews }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -67,6 +82,7 @@ export default function ShopFacts({ shop, onSeeReviews }) {
       <Row gap={8} style={styles.chips}>
         {shop.ratingCount > 0 && <RatingChip shop={shop} onPress={onSeeReviews} />}
         <DirectionsChip shop={shop} />
+        {shop.phone && <CallChip phone={shop.phone} />}
       </Row>
     </View>
   );

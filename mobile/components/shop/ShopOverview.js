@@ -1,16 +1,17 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Icon from '../Icon';
-import Row from '../layout/Row';
+import Banner from '../states/Banner';
 import StaleBanner from '../states/StaleBanner';
-import Text from '../Text';
 import { GUTTER, colors, radii } from '../themes';
 import MenuPreview from './MenuPreview';
-import OfferCard from './OfferCard';
+import OfferCard, { NextOfferCard } from './OfferCard';
 import PhotoCarousel from './PhotoCarousel';
 import ShopFacts from './ShopFacts';
+import ShopNotes from './ShopNotes';
 import useActiveOffer from './useActiveOffer';
 
 export default function ShopOverview({ query, onSeeReviews, onLayout }) {
+  const { t } = useTranslation();
   const shop = query.data;
   const offer = useActiveOffer(shop);
   const offeredItem = shop.menu.find((item) => item.id === offer?.menuItemId);
@@ -21,13 +22,13 @@ export default function ShopOverview({ query, onSeeReviews, onLayout }) {
       <View style={styles.panel}>
         <ShopFacts shop={shop} onSeeReviews={onSeeReviews} />
         <StaleBanner query={query} />
-        {offer && <OfferCard offer={offer} photoUrl={offeredItem?.photoUrl} />}
-        <Row gap={8}>
-          <Icon name="map-marker-outline" size={20} color="quiet" />
-          <Text selectable size="small" style={styles.address}>
-            {shop.addressText}
-          </Text>
-        </Row>
+        {!shop.listed && <Banner icon="store-off-outline" message={t('shop.unlisted')} />}
+        {offer ? (
+          <OfferCard offer={offer} photoUrl={offeredItem?.photoUrl} />
+        ) : (
+          <NextOfferCard shop={shop} />
+        )}
+        <ShopNotes shop={shop} isOffering={offer !== null} />
         {shop.menu.length > 0 && <MenuPreview shopId={shop.id} menu={shop.menu} />}
       </View>
     </View>
@@ -43,5 +44,4 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.panel,
     backgroundColor: colors.white,
   },
-  address: { flex: 1 },
 });

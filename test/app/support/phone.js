@@ -74,6 +74,7 @@ export class Phone extends EventEmitter {
       openLocationSettings: jest.fn(async () => {}),
       findMapApps: async () => this.mapApps,
       openDirections: jest.fn(async () => {}),
+      call: jest.fn(async () => {}),
       share: jest.fn(async () => {}),
       onOpen: (handler) => {
         const { launchingLink } = this;
