@@ -20,7 +20,7 @@ export const Slot = new EntitySchema({
     menuItem: { type: 'many-to-one', target: 'MenuItem' },
   },
   indices: [
-    { name: 'slots_by_shop_and_due_time', columns: ['shopId', 'dueAt'] },
+    { name: 'slots_by_shop_and_due_time', columns: ['shopId', 'dueAt', 'menuItemId'] },
     { name: 'slots_by_menu_item', columns: ['menuItemId'] },
     { name: 'slots_by_due_time', columns: ['dueAt'] },
   ],

@@ -1,4 +1,5 @@
 import { EntitySchema } from 'typeorm';
+import { NAME_KEY_COLUMN } from './shop.entity.js';
 
 export const MenuItem = new EntitySchema({
   name: 'MenuItem',
@@ -7,6 +8,7 @@ export const MenuItem = new EntitySchema({
     id: { type: 'uuid', primary: true, generated: 'uuid' },
     shopId: { type: 'uuid' },
     name: { type: 'text' },
+    nameKey: NAME_KEY_COLUMN,
     priceKrw: { type: 'integer' },
     // Such an item is shown on the menu, and never given away.
     hasAlcohol: { type: 'boolean', default: false },

@@ -13,7 +13,7 @@ import { ShopCardsService } from './shop-cards.service.js';
 
 // SQL chooses candidates, and some drop out once their next offer is known. So a list starts with
 // a few more than it needs, and starts over with several times as many if too few are left.
-const SPARE_CANDIDATES = 10;
+const SPARE_CANDIDATES = 5;
 const GROWTH = 3;
 
 const BEFORE_ALL = { distance: -1, id: FIRST_PAGE.cursorId };

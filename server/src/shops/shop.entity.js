@@ -12,6 +12,17 @@ export function whereManagedBy(signIn) {
 // Whether customers can find the shop, for a query that calls this table `shop`.
 export const LISTED = `shop.status = 'approved'`;
 
+// The name as Search compares it, which PostgreSQL keeps up to date.
+export const NAME_KEY_COLUMN = {
+  type: 'text',
+  nullable: true,
+  generatedType: 'STORED',
+  asExpression: 'search_key(name)',
+  select: false,
+  insert: false,
+  update: false,
+};
+
 export const Shop = new EntitySchema({
   name: 'Shop',
   tableName: 'shops',
@@ -21,6 +32,7 @@ export const Shop = new EntitySchema({
     ownerId: { type: 'uuid', nullable: true },
     regionId: { type: 'uuid' },
     name: { type: 'text' },
+    nameKey: NAME_KEY_COLUMN,
     category: { type: 'text' },
     addressText: { type: 'text' },
     phone: { type: 'text', nullable: true },

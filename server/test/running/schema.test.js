@@ -1,6 +1,7 @@
 import { DataSource } from 'typeorm';
 import { expect, onTestFinished, test } from 'vitest';
 import { databaseOptions } from '../../src/database/database-options.js';
+import { SearchFunctions1799375101000 } from '../../src/database/migrations/1799375101000-search-functions.js';
 import { Database } from '../support/database.js';
 
 // Every column, key, check and index of the tables $1, each as a line that starts with its name.
@@ -39,6 +40,8 @@ function handWrittenIndexes(source) {
 test('entities and migrations agree on every column, key, check and index', async () => {
   const [fromEntities, fromMigrations] = [await emptyDatabase(), await emptyDatabase()];
 
+  // Generated columns call these, and an entity can't declare a function.
+  await new SearchFunctions1799375101000().up(fromEntities);
   await fromEntities.synchronize();
   await fromMigrations.runMigrations();
 
