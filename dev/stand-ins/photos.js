@@ -1,10 +1,10 @@
-import { encodePhoto } from '@hanip/mobile/device/photoEncoder';
+import { encodePhoto, SMALLER_SIDE } from '@hanip/mobile/device/photoEncoder';
 import { pickFromGallery, takePhoto } from '@hanip/mobile/device/photoPicker';
 import { MAX_PHOTO_BYTES } from '@hanip/rules';
 import { del, entries, get, set } from 'idb-keyval';
 
-async function encodeToBlob(picked) {
-  const response = await fetch(await encodePhoto(picked));
+async function encodeToBlob(picked, maxSide) {
+  const response = await fetch(await encodePhoto(picked, maxSide));
   return response.blob();
 }
 
@@ -19,7 +19,7 @@ export async function openPhotos() {
 
     async keep(picked) {
       let blob = await encodeToBlob(picked);
-      if (blob.size > MAX_PHOTO_BYTES) blob = await encodeToBlob({ ...picked, isPng: false });
+      if (blob.size > MAX_PHOTO_BYTES) blob = await encodeToBlob(picked, SMALLER_SIDE);
       const uri = URL.createObjectURL(blob);
       const name = uri.split('/').pop();
       await set(name, new File([blob], name, { type: blob.type }));

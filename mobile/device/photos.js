@@ -1,6 +1,6 @@
 import { MAX_PHOTO_BYTES } from '@hanip/rules';
 import { File, Paths } from 'expo-file-system';
-import { encodePhoto } from './photoEncoder';
+import { encodePhoto, SMALLER_SIDE } from './photoEncoder';
 import { pickFromGallery, takePhoto } from './photoPicker';
 
 // The system may empty the cache at any time, so a draft's photos live in the documents folder.
@@ -15,8 +15,7 @@ export const photos = {
 
   async keep(picked) {
     let file = new File(await encodePhoto(picked));
-    if (file.size > MAX_PHOTO_BYTES)
-      file = new File(await encodePhoto({ ...picked, isPng: false }));
+    if (file.size > MAX_PHOTO_BYTES) file = new File(await encodePhoto(picked, SMALLER_SIDE));
     await file.move(Paths.document);
     return file.name;
   },

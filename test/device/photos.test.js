@@ -90,17 +90,17 @@ describe('encoding', () => {
   });
 
   test.each([
-    ['stays a PNG, so that its transparent parts are kept', MAX_PHOTO_BYTES, 'png'],
-    ['that is too large to upload becomes a JPEG', MAX_PHOTO_BYTES + 1, 'jpeg'],
-  ])('a PNG %s', async (_outcome, pngBytes, format) => {
-    const { uri } = cachePhoto({ width: 800, height: 600, pngBytes });
+    ['stays a PNG, so that its transparent parts are kept', MAX_PHOTO_BYTES, 1600],
+    ['that is too large to upload becomes a smaller PNG', MAX_PHOTO_BYTES + 1, 1100],
+  ])('a PNG %s', async (_outcome, pngBytes, width) => {
+    const { uri } = cachePhoto({ width: 1600, height: 1200, pngBytes });
     launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri, mimeType: 'image/png' }] });
 
     const [picked] = await photos.pickFromGallery(1);
     const name = await photos.keep(picked);
 
-    expect(await whatIsSent(name)).toMatchObject({ format });
-    expect(await photos.uploadPart(name)).toMatchObject({ type: `image/${format}` });
+    expect(await whatIsSent(name)).toMatchObject({ format: 'png', width });
+    expect(await photos.uploadPart(name)).toMatchObject({ type: 'image/png' });
   });
 
   test('a small HEIC photo with a JPEG name is sent as JPEG', async () => {
