@@ -64,6 +64,16 @@ describe('creating an account', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/Check the address/);
   });
 
+  test('says to check an address that is refused only when a new code is sent', async () => {
+    await askForCode();
+    const refusal = { status: 400, code: 'INVALID', fields: { email: 'refusedEmail' } };
+    traffic.fail('POST /auth/signup/start', refusal);
+
+    await press('Send a new code');
+
+    expect(screen.getByText(/Check the address/)).toBeOnTheScreen();
+  });
+
   test("drops a wrong code's error when a new code is sent", async () => {
     await askForCode();
     await enterWrongCode();
@@ -116,10 +126,10 @@ describe('asking for a text', () => {
     await press('Send code');
   }
 
-  test('shows the number as it was read', async () => {
+  test('shows the number as it was read, on one line', async () => {
     await askForText();
 
-    expect(screen.getByText(/we sent to 010-2345-6789/)).toBeOnTheScreen();
+    expect(screen.getByText(/we sent to 010\u20112345\u20116789/)).toBeOnTheScreen();
   });
 
   test("suggests email once the day's texts are used up", async () => {

@@ -14,7 +14,8 @@ import { showToast, useErrorToast } from '../Toasts';
 
 function SentNotice({ email, phone }) {
   const { t } = useTranslation();
-  const address = email ?? formatPhone(phone);
+  // Non-breaking hyphens and spaces keep a number on one line.
+  const address = email ?? formatPhone(phone).replace(/-/g, '\u2011').replace(/ /g, '\u00a0');
   const notice = t('auth.codeSent', { address, minutes: CODE_LIFETIME_MINUTES });
   useAnnouncement(notice);
   return (
@@ -62,7 +63,11 @@ export default function CodeForm({ purpose, addressName, defaultValues, start, v
         entry.expectNewCode(form);
         showToast(t('auth.resent'));
       },
-      onError: showError,
+      onError(error) {
+        const fault = error.details?.fields?.[addressName];
+        if (fault) showToast(t(`fieldErrors.${fault}`));
+        else showError(error);
+      },
     });
   }
 
