@@ -2,9 +2,10 @@ import { AppError, usePages } from '@hanip/client';
 import { UPLOAD_TIMEOUT_MS } from '@hanip/rules';
 import { useIsMutating, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import useServices from '../hooks/useServices';
-import { discardDraft } from '../redux/slices/drafts.slice';
+import { selectUserId } from '../redux/slices/account.slice';
+import { discardDraft, photoUploaded } from '../redux/slices/drafts.slice';
 import { affectedBy, keys, refresh } from './keys';
 
 export function useShopReviews(shopId) {
@@ -37,7 +38,7 @@ function matchesDraft(review, { stars, text, photos }) {
     review?.stars === stars &&
     review.text === text &&
     review.photoKeys.length === photos.length &&
-    photos.every((photo, index) => photo.name || photo.key === review.photoKeys[index])
+    photos.every((photo, index) => photo.key === review.photoKeys[index])
   );
 }
 
@@ -60,6 +61,8 @@ function useOwnReviewChange(visitId, mutationFn) {
 export function useSubmitReview(visit) {
   const { api, device } = useServices();
   const queryClient = useQueryClient();
+  const dispatch = useDispatch();
+  const userId = useSelector(selectUserId);
   const [progress, setProgress] = useState(null);
 
   async function upload(name, onProgress) {
@@ -70,17 +73,20 @@ export function useSubmitReview(visit) {
       timeout: UPLOAD_TIMEOUT_MS,
       onUploadProgress: (event) => onProgress(event.progress ?? 0),
     });
+    dispatch(photoUploaded({ userId, visitId: visit.id, name, key }));
     return key;
   }
 
-  // Gives the photos' keys, in order, uploading those that have none yet.
-  async function uploadAll(photos) {
+  // Gives the photos' keys, in order. It uploads each one that the review doesn't hold, since the
+  // server deletes the uploads of a try that failed.
+  async function uploadAll(photos, review) {
     const total = photos.length;
     const photoKeys = [];
     for (const [index, photo] of photos.entries()) {
       const onProgress = (sent) =>
         setProgress({ number: index + 1, total, fraction: (index + sent) / total });
-      photoKeys.push(photo.key ?? (await upload(photo.name, onProgress)));
+      const isSaved = review?.photoKeys.includes(photo.key);
+      photoKeys.push(isSaved ? photo.key : await upload(photo.name, onProgress));
     }
     return photoKeys;
   }
@@ -96,7 +102,8 @@ export function useSubmitReview(visit) {
       throw new AppError('REVIEW_CHANGED');
     }
 
-    const form = { stars: draft.stars, text: draft.text, photoKeys: await uploadAll(draft.photos) };
+    const photoKeys = await uploadAll(draft.photos, review);
+    const form = { stars: draft.stars, text: draft.text, photoKeys };
     if (review) return api.patch(`/reviews/${review.id}`, form);
     return api.post('/reviews', { ...form, visitId: visit.id });
   });

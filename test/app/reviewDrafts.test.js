@@ -190,6 +190,20 @@ describe('a submit', () => {
     expect(savedReviews()).toEqual([REVIEW]);
   });
 
+  test("made again after a lost reply and a restart doesn't mark the review as edited", async () => {
+    traffic.drop('POST /reviews');
+    await press('Submit review');
+    traffic.mend('POST /reviews');
+    await restart();
+    await openTab('History');
+    await press('Edit review');
+
+    await press('Save changes');
+
+    expect(screen.getByText('Thanks! Your review is saved.')).toBeOnTheScreen();
+    expect(records.reviews).toMatchObject([{ edited: false }]);
+  });
+
   test('is blocked offline', async () => {
     await goOffline();
 

@@ -2,7 +2,8 @@ import { createSlice } from '@reduxjs/toolkit';
 import { selectUserId } from './account.slice';
 
 // Review drafts, by author and then by visit. A draft is { stars, text, photos, basedOn }.
-// A photo is { name } while it is a file on this phone, or { key, thumbUrl } if the review has it.
+// A photo is { key, thumbUrl } if it came from the review. A file on this phone is { name }, and
+// gains the `key` of its latest upload.
 // `basedOn` is the `updatedAt` of the review that the draft edits, or null for a new review.
 export const draftsSlice = createSlice({
   name: 'drafts',
@@ -13,6 +14,10 @@ export const draftsSlice = createSlice({
       drafts[userId] ??= {};
       drafts[userId][visitId] = { ...initial, ...drafts[userId][visitId], ...changes };
     },
+    photoUploaded(drafts, { payload: { userId, visitId, name, key } }) {
+      const photo = drafts[userId]?.[visitId]?.photos.find((other) => other.name === name);
+      if (photo) photo.key = key;
+    },
     draftRemoved(drafts, { payload: { userId, visitId } }) {
       delete drafts[userId][visitId];
       if (Object.keys(drafts[userId]).length === 0) delete drafts[userId];
@@ -20,7 +25,7 @@ export const draftsSlice = createSlice({
   },
 });
 
-export const { draftChanged } = draftsSlice.actions;
+export const { draftChanged, photoUploaded } = draftsSlice.actions;
 const { draftRemoved } = draftsSlice.actions;
 
 // Drafts outlive a 401, so the phone may also hold those of another account.
