@@ -1,0 +1,107 @@
+import { expect, test } from 'vitest';
+import { EXPORT_PARTS } from '../../src/operator/console/accounts/account-export.js';
+import { createScene } from '../access/routes.js';
+import { bodyOf } from '../support/client.js';
+import { stackForThisFile } from '../support/vitest.js';
+
+const stack = stackForThisFile();
+const { database } = stack;
+
+async function exportOf({ id }) {
+  const operator = await stack.signedInOperator();
+  return operator.get(`/operator/accounts/${id}/export`).expect(200);
+}
+
+async function sceneWithReply() {
+  const scene = await createScene(stack);
+  const { shop, review } = scene;
+  await bodyOf(shop.owner.put(`${shop.path}/reviews/${review.id}/reply`, { text: 'Come again!' }));
+  return scene;
+}
+
+test('every column that refers to an account has a part in the export', async () => {
+  const references = await database.query(`
+    SELECT conrelid::regclass || '.' || replace(attname, '_', '') AS name
+    FROM pg_constraint JOIN pg_attribute ON attrelid = conrelid AND attnum = ANY(conkey)
+    WHERE confrelid = 'users'::regclass`);
+  const exported = Object.values(EXPORT_PARTS).flatMap(({ entity, where }) =>
+    Object.keys(where({ id: '', shopIds: [] })).map((column) =>
+      `${entity.options.tableName}.${column}`.toLowerCase(),
+    ),
+  );
+
+  const leftOut = references.map(({ name }) => name).filter((name) => !exported.includes(name));
+
+  // Whom a reader has hidden is that reader's business, and not the author's.
+  expect(leftOut).toEqual(['hidden_authors.authorid']);
+});
+
+test("a customer's export has what they did, and when operators looked", async () => {
+  const { customer, shop, visit, review } = await createScene(stack);
+
+  const { body } = await exportOf(customer);
+
+  expect(body).toMatchObject({
+    account: { id: customer.id, email: customer.email },
+    consents: expect.arrayContaining([expect.objectContaining({ kind: 'terms', agreed: true })]),
+    locationUses: [{ purpose: 'verification' }],
+    bookmarks: [{ shopName: shop.name }],
+    visits: [{ id: visit.id, shopName: shop.name }],
+    reviews: [{ text: review.text }],
+    photos: [{ url: review.photoUrls[0] }],
+    activity: [{ action: 'account.exported' }],
+  });
+});
+
+test("an owner's export has their shops, counters and replies", async () => {
+  const { shop } = await sceneWithReply();
+
+  const { body } = await exportOf(shop.owner);
+
+  expect(body).toMatchObject({
+    shops: [{ id: shop.id, addressText: shop.addressText }],
+    menuItems: [{ name: shop.menuItem.name }],
+    offers: [{ status: 'active' }],
+    counters: [{ name: 'Tablet' }],
+    replies: [{ reply: 'Come again!' }],
+  });
+});
+
+test("no export has a secret, or a visit's coordinates", async () => {
+  const { customer, shop, position } = await createScene(stack);
+  const pushToken = await customer.registerPhone();
+
+  const text = (await exportOf(customer)).text + (await exportOf(shop.owner)).text;
+
+  expect(text).not.toMatch(/argon2|"\w*(hash|secret|token|code)":/i);
+  for (const value of [pushToken, position.lat, position.lng]) {
+    expect(text).not.toContain(String(value));
+  }
+});
+
+test("a customer's and an owner's exports have nothing of each other's", async () => {
+  const { customer, shop, review } = await sceneWithReply();
+
+  const [customers, owners] = [await exportOf(customer), await exportOf(shop.owner)];
+
+  for (const value of [shop.owner.id, shop.owner.email, 'Come again!']) {
+    expect(customers.text).not.toContain(value);
+  }
+  for (const value of [customer.id, customer.email, review.text]) {
+    expect(owners.text).not.toContain(value);
+  }
+});
+
+test('a name stays text in the export, and stays out of its headers', async () => {
+  const displayName = '"; filename=a.html <script>한입</script>';
+  const customer = await stack.signedInCustomer({ displayName });
+
+  const { body, headers } = await exportOf(customer);
+
+  expect(body.account.displayName).toBe(displayName);
+  expect(headers).toMatchObject({
+    'content-type': 'application/json; charset=utf-8',
+    'content-disposition': `attachment; filename="hanip-${customer.id}.json"`,
+    'x-content-type-options': 'nosniff',
+  });
+});

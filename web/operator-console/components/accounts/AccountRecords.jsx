@@ -1,0 +1,112 @@
+import { Anchor, Group, Image, Stack, Text, Title } from '@mantine/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Link } from 'react-router';
+import Chips from '../../../shared/components/Chips';
+import Stars from '../../../shared/components/Stars';
+import { formatDateAndTime, joinFacts } from '../../../shared/config/format';
+import { useAccountRecords } from '../../api/accounts';
+import classes from '../lists/lists.module.css';
+import PagedList from '../lists/PagedList';
+
+const ROWS = { visits: VisitRow, reviews: ReviewRow, shops: ShopRow };
+
+// A customer's visits or reviews, or an owner's shops.
+export default function AccountRecords({ account }) {
+  const { t } = useTranslation();
+  const isOwner = account.role === 'owner';
+  const [kind, setKind] = useState(isOwner ? 'shops' : 'visits');
+  const records = useAccountRecords(account.id, kind);
+  const Row = ROWS[kind];
+
+  const options = ['visits', 'reviews'].map((value) => ({
+    value,
+    label: t(`accounts.${value}.title`),
+  }));
+  const empty = (
+    <Text size="sm" c="dimmed">
+      {t(`accounts.${kind}.empty`)}
+    </Text>
+  );
+
+  return (
+    <Stack component="section" gap="xs">
+      {isOwner ? (
+        <Title order={3} ff="text" fz="md" fw={700}>
+          {t('accounts.shops.title')}
+        </Title>
+      ) : (
+        <Chips
+          role="radiogroup"
+          aria-label={t('lists.show')}
+          options={options}
+          value={kind}
+          onChange={setKind}
+        />
+      )}
+      <PagedList query={records} empty={empty}>
+        {(record) => <Row record={record} />}
+      </PagedList>
+    </Stack>
+  );
+}
+
+function VisitRow({ record: visit }) {
+  const { t } = useTranslation();
+  const status = t(`accounts.visits.${visit.status}`, { context: visit.redeemedBy });
+
+  return (
+    <RowAtShop time={visit.verifiedAt} shopId={visit.shopId} shopName={visit.shopName}>
+      {joinFacts(visit.serviceItemName, status)}
+    </RowAtShop>
+  );
+}
+
+function ReviewRow({ record: review }) {
+  const { t } = useTranslation();
+
+  return (
+    <RowAtShop time={review.createdAt} shopId={review.shopId} shopName={review.shopName}>
+      <Stars rating={review.stars} />
+      {review.text}
+      <Group gap="xs">
+        {review.thumbUrls.map((url, index) => (
+          <a key={url} href={review.photoUrls[index]} target="_blank" rel="noreferrer">
+            <Image
+              src={url}
+              alt={t('accounts.reviews.photo', { number: index + 1 })}
+              w={64}
+              h={64}
+              mt={4}
+              radius="sm"
+            />
+          </a>
+        ))}
+      </Group>
+    </RowAtShop>
+  );
+}
+
+function ShopRow({ record: shop }) {
+  const { t } = useTranslation();
+
+  return (
+    <RowAtShop time={shop.createdAt} shopId={shop.id} shopName={shop.name}>
+      {joinFacts(shop.addressText, t(`accounts.shops.${shop.status}`))}
+    </RowAtShop>
+  );
+}
+
+function RowAtShop({ time, shopId, shopName, children }) {
+  return (
+    <div className={classes.fact}>
+      <time dateTime={time}>{formatDateAndTime(time)}</time>
+      <div>
+        <Anchor component={Link} to={`/shops/${shopId}`} inherit fw={700}>
+          {shopName}
+        </Anchor>
+        <div>{children}</div>
+      </div>
+    </div>
+  );
+}
