@@ -90,6 +90,43 @@ test('"Handed over" stays put when another customer arrives', async ({ center, s
   expect(await button.boundingBox()).toEqual(place);
 });
 
+test('"Handed over" pauses as the queue changes, and then works again', async ({
+  center,
+  stack,
+}) => {
+  const { shop, customer } = await openWithNoArrivals({ center, stack });
+  await customer.visit(shop);
+  const button = arrivals(center).filter({ hasText: 'Latte fan' }).getByRole('button');
+  await expect(button).toBeEnabled();
+  // The page records each state, because a slow test could miss a pause of one second.
+  const disabledStates = await button.evaluateHandle((element) => {
+    const states = [];
+    const observer = new MutationObserver(() => states.push(element.disabled));
+    observer.observe(element, { attributeFilter: ['disabled'] });
+    return states;
+  });
+
+  await (await stack.signedInCustomer()).visit(shop);
+
+  await expect.poll(() => disabledStates.jsonValue()).toEqual([true, false]);
+});
+
+test('"Handed over" stays put when the customer above marks their own item received', async ({
+  center,
+  stack,
+}) => {
+  const { shop, customer } = await openWithNoArrivals({ center, stack });
+  const visit = await customer.visit(shop);
+  await (await stack.signedInCustomer()).visit(shop);
+  const button = arrivals(center).nth(1).getByRole('button');
+  const place = await button.boundingBox();
+
+  await customer.patch(`/visits/${visit.id}/redeem`).expect(200);
+
+  await expect(arrivals(center).first()).toContainText('Marked by the customer');
+  expect(await button.boundingBox()).toEqual(place);
+});
+
 test('a row keeps its place when its customer marks it received', async ({ center, stack }) => {
   const { shop, customer } = await openWithNoArrivals({ center, stack });
   const nextInLine = await stack.signedInCustomer();
