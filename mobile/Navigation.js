@@ -16,6 +16,7 @@ import BookmarksView from './views/BookmarksView';
 import CreateAccountView from './views/CreateAccountView';
 import DeclineView from './views/DeclineView';
 import DeleteAccountView from './views/DeleteAccountView';
+import HelpView from './views/HelpView';
 import HiddenAuthorsView from './views/HiddenAuthorsView';
 import HistoryView from './views/HistoryView';
 import LocationUsesView from './views/LocationUsesView';
@@ -23,6 +24,7 @@ import MapView from './views/MapView';
 import MenuView from './views/MenuView';
 import PermissionsView from './views/PermissionsView';
 import PhotosView from './views/PhotosView';
+import ReportProblemView from './views/ReportProblemView';
 import ResetPasswordView from './views/ResetPasswordView';
 import RewardView from './views/RewardView';
 import SearchView from './views/SearchView';
@@ -99,6 +101,8 @@ export default function Navigation({ onReady }) {
               <Stack.Screen name="Settings" component={SettingsView} />
               <Stack.Screen name="HiddenAuthors" component={HiddenAuthorsView} />
               <Stack.Screen name="LocationUses" component={LocationUsesView} />
+              <Stack.Screen name="Help" component={HelpView} />
+              <Stack.Screen name="ReportProblem" component={ReportProblemView} />
               <Stack.Group screenOptions={{ animation: 'fade', gestureEnabled: false }}>
                 <Stack.Screen name="VerifyVisit" component={VerifyVisitView} />
                 <Stack.Screen name="Reward" component={RewardView} />

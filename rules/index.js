@@ -22,6 +22,7 @@ export * from './schemas/map.js';
 export * from './schemas/offers.js';
 export * from './schemas/operators.js';
 export * from './schemas/phone.js';
+export * from './schemas/problems.js';
 export * from './schemas/reviews.js';
 export * from './schemas/shop-decisions.js';
 export * from './schemas/shops.js';

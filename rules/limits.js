@@ -34,6 +34,9 @@ export const MIN_REVIEW_LENGTH = 10;
 export const MAX_REVIEW_LENGTH = 1000;
 export const MAX_REVIEW_PHOTOS = 3;
 
+export const MAX_PROBLEM_LENGTH = 1000;
+export const MAX_PROBLEMS_PER_DAY = 10;
+
 export const MAX_PHOTO_BYTES = 5 * 1024 * 1024;
 export const MAX_PHOTO_SIDE = 1600;
 
@@ -59,5 +62,6 @@ export const COUNTER_HISTORY_MS = 24 * HOUR_MS;
 export const OPERATOR_IDLE_MINUTES = 30;
 export const MAX_REASON_LENGTH = 500;
 export const MAX_CONSOLE_SEARCH_LENGTH = 254;
+export const MAX_REVIEW_MATCHES = 100;
 export const MAX_REGION_FILE_MEGABYTES = 50;
 export const MAX_NAME_PROPERTIES = 4;

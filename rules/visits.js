@@ -12,7 +12,7 @@ export function visitStatus(visit, now = new Date()) {
 }
 
 export function isReviewable(visit, now = new Date()) {
-  return visitStatus(visit, now) !== 'expired' && !visit.reviewRemoved;
+  return visitStatus(visit, now) !== 'expired' && !visit.reviewRemoved && !visit.reviewHiddenUntil;
 }
 
 // From a customer's latest visit to a shop, if any: when they may verify there again, and the

@@ -6,6 +6,7 @@ import { addCustomerHistory, addShopHistory } from './history.mjs';
 import { renewOffers } from './offers.mjs';
 import { seedOwnerTools } from './owner-tools.mjs';
 import { openRegionAround } from './regions.mjs';
+import { seedReports } from './reports.mjs';
 import { backdateReviews } from './reviews.mjs';
 import { seedOnce } from './seed-once.mjs';
 import { approveShops, placeShop, registerShop } from './shops.mjs';
@@ -18,6 +19,7 @@ const PARTS = [
   { name: 'crowded block', seed: seedCrowdedBlock },
   { name: 'waiting shops', seed: seedWaitingShops },
   { name: 'owner tools', seed: seedOwnerTools },
+  { name: 'reports', seed: seedReports },
 ];
 
 // Throughout this folder, `demo` is { settings, database }.

@@ -18,6 +18,8 @@ export const keys = {
   shopReviews: (shopId) => ['reviews', shopId],
   ownReview: (visitId) => ['ownReview', visitId],
   hiddenAuthors: ['hiddenAuthors'],
+  problems: ['problems'],
+  contact: ['contact'],
   bookmarks: ['bookmarks'],
   visits: ['visits'],
   history: ['visits', 'history'],

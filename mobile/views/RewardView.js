@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReward } from '../api/visits';
 import Card from '../components/Card';
+import ReportProblemLink from '../components/help/ReportProblemLink';
 import Header from '../components/layout/Header';
 import Screen from '../components/layout/Screen';
 import useIsShortScreen from '../components/layout/useIsShortScreen';
@@ -38,6 +39,7 @@ export default function RewardView({ route }) {
           ) : (
             <QueryFallback query={visit} skeleton={<RewardSkeleton />} />
           )}
+          {visit.data && <ReportProblemLink visit={visit.data} style={styles.report} />}
         </Card>
       </ScrollView>
       {visit.data && <RewardActions visit={visit.data} docked={isShortScreen} />}
@@ -58,5 +60,6 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
   },
   compact: { gap: 8, marginTop: 0, padding: 12 },
+  report: { marginVertical: -10 },
   skeleton: { alignItems: 'center', gap: 16 },
 });

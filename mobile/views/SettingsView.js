@@ -55,6 +55,12 @@ export default function SettingsView({ navigation }) {
             accessory={<Icon name="open-in-new" size={20} color="quiet" />}
             onPress={() => openDocument('privacy')}
           />
+          <SettingsRow
+            icon="lifebuoy"
+            title={t('help.title')}
+            accessory={<Icon name="chevron-right" color="quiet" />}
+            onPress={() => navigation.navigate('Help')}
+          />
         </SettingsGroup>
         <WaysOut />
         <Text centred size="caption" color="quiet" style={styles.version}>

@@ -37,6 +37,12 @@ export function blankOr(field) {
   return z.preprocess(blankToNull, field.nullable());
 }
 
+// Blank text counts as left out.
+export function optionalText(field) {
+  const isBlank = (typed) => typeof typed === 'string' && typed.trim() === '';
+  return z.preprocess((typed) => (isBlank(typed) ? undefined : typed), field.optional()).optional();
+}
+
 export const nameField = lineField({ max: MAX_NAME_LENGTH });
 export const idField = z.guid().toLowerCase();
 export const latitudeField = z.number('invalidPosition').min(-90).max(90);

@@ -1,13 +1,7 @@
 import * as z from 'zod';
 import { MAX_CONSOLE_SEARCH_LENGTH, MAX_NAME_PROPERTIES, MAX_REASON_LENGTH } from '../limits.js';
 import { emailStartSchema, loginSchema, resetSchema } from './accounts.js';
-import { codeField, idField, lineField, paragraphField } from './fields.js';
-
-// Blank text counts as left out.
-function optionalText(field) {
-  const isBlank = (typed) => typeof typed === 'string' && typed.trim() === '';
-  return z.preprocess((typed) => (isBlank(typed) ? undefined : typed), field.optional()).optional();
-}
+import { codeField, idField, lineField, optionalText, paragraphField } from './fields.js';
 
 export const operatorEmailSchema = emailStartSchema.pick({ email: true });
 export const operatorPasswordSchema = resetSchema.omit({ role: true });
@@ -40,3 +34,13 @@ export const regionFilterSchema = z.object({
 export const regionImportSchema = optionalReasonSchema.extend({
   nameProperties: z.array(z.string(), 'required').min(1, 'required').max(MAX_NAME_PROPERTIES),
 });
+
+export const reviewFilterSchema = z.object({
+  state: z.enum(['reported', 'hidden']).default('reported'),
+  shopId: idField.optional(),
+  q: optionalText(consoleSearchField),
+});
+
+// `version` is that of the review as the operator saw it. Taking anything down needs a reason.
+export const reviewDecisionSchema = optionalReasonSchema.extend({ version: z.hash('sha256') });
+export const reviewRestrictionSchema = reviewDecisionSchema.extend(reasonSchema.shape);

@@ -18,6 +18,7 @@ import { MediaModule } from './media/media.module.js';
 import { OffersModule } from './offers/offers.module.js';
 import { OperatorModule } from './operator/operator.module.js';
 import { PagesModule } from './pages/pages.module.js';
+import { ProblemsModule } from './problems/problems.module.js';
 import { RegionsModule } from './regions/regions.module.js';
 import { ReviewsModule } from './reviews/reviews.module.js';
 import { SettingsModule } from './settings/settings.module.js';
@@ -46,6 +47,7 @@ import { VisitsModule } from './visits/visits.module.js';
     LocationModule,
     VisitsModule,
     ReviewsModule,
+    ProblemsModule,
     AlertsModule,
     MeModule,
     PagesModule,

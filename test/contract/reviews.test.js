@@ -47,6 +47,7 @@ describe.each(bothServers())('the $name server', (server) => {
       serviceItemName: 'Americano',
       redeemed: false,
       edited: false,
+      hiddenUntil: null,
       reply: null,
       mine: true,
       visitId: visit.id,

@@ -1,6 +1,8 @@
+import { DAY_MS, REVIEW_HIDDEN_DAYS, timeAfter } from '@hanip/rules';
 import { afterAll, beforeAll } from 'vitest';
 import { Client, bodyOf } from '../../server/test/support/client.js';
 import { Customer } from '../../server/test/support/customer.js';
+import { decideOn } from '../../server/test/support/moderation.js';
 import { jpeg } from '../../server/test/support/photos.js';
 import { unusedSpot } from '../../server/test/support/places.js';
 import { stackForThisFile } from '../../server/test/support/vitest.js';
@@ -9,7 +11,8 @@ import { qrPayloadOf } from '../fake-server/queries.js';
 import { findById } from '../fake-server/refusals.js';
 
 function realServer() {
-  const { guest, signedInCustomer, withToken, offeringShop, inbox, age } = stackForThisFile();
+  const { guest, signedInCustomer, signedInOperator, withToken, offeringShop, inbox, age } =
+    stackForThisFile();
 
   return {
     name: 'real',
@@ -34,6 +37,7 @@ function realServer() {
       await bodyOf(shop.owner.patch(shop.menuItemPath, { photoKey }));
       return photoKey;
     },
+    hideReview: async (review) => decideOn(await signedInOperator(), review, 'hide'),
     replyTo: (review, shop, text) =>
       bodyOf(shop.owner.put(`${shop.path}/reviews/${review.id}/reply`, { text })),
   };
@@ -75,6 +79,10 @@ function fakeServer() {
     async addItemPhoto({ menuItem }) {
       menuItem.photoKey = records.addPhoto(null, await jpeg());
       return menuItem.photoKey;
+    },
+    hideReview({ visitId }) {
+      const until = timeAfter(new Date(), REVIEW_HIDDEN_DAYS * DAY_MS);
+      findById(records.visits, visitId).reviewHiddenUntil = until;
     },
     replyTo({ id }, _shop, text) {
       findById(records.reviews, id).reply = text;

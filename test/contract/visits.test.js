@@ -28,6 +28,7 @@ describe.each(bothServers())('the $name server', (server) => {
       priceKrw: 4500,
       review: null,
       reviewRemoved: false,
+      reviewHiddenUntil: null,
     });
   });
 

@@ -5,6 +5,7 @@ import { Live } from './live.js';
 import { Records } from './records.js';
 import { notFound, sendRefusal } from './refusals.js';
 import { accountRoutes, requireSignIn, signInRoutes } from './routes/accounts.js';
+import { helpRoutes } from './routes/help.js';
 import { reviewRoutes } from './routes/reviews.js';
 import { shopRoutes } from './routes/shops.js';
 import { visitRoutes } from './routes/visits.js';
@@ -34,6 +35,7 @@ export class FakeServer {
       })
       .use(express.json(), traffic.middleware, signInRoutes(records), requireSignIn(records))
       .use(accountRoutes(records), shopRoutes(records), visitRoutes(records), reviewRoutes(records))
+      .use(helpRoutes(records))
       .use(notFound, sendRefusal);
 
     // Idle connections stay open, so that no request can race with one being closed.

@@ -27,7 +27,7 @@ export function reviewsOf({ reviews }, shop) {
 }
 
 export function ratingOf(records, shop) {
-  const reviews = reviewsOf(records, shop);
+  const reviews = reviewsOf(records, shop).filter(({ visit }) => !visit.reviewHiddenUntil);
   const totalStars = reviews.reduce((total, review) => total + review.stars, 0);
   return { ratingAvg: totalStars / (reviews.length || 1), ratingCount: reviews.length };
 }

@@ -22,6 +22,7 @@ function insert(rows, fields) {
 // All that the server knows. Rows point straight at each other, and a test may change any of them.
 export class Records {
   region = { id: randomUUID(), name: 'Mainland', west: 126.5, south: 34.5, east: 129.5, north: 38 };
+  contact = { email: 'help@example.com', phone: null };
   users = [];
   // They stay here after their account is deleted.
   bannedUsers = [];
@@ -47,6 +48,7 @@ export class Records {
       locationUses: [],
       bookmarks: new Set(),
       reports: [],
+      problems: [],
       hiddenAuthors: new Set(),
       ...changes,
     });
@@ -143,6 +145,7 @@ export class Records {
       redeemedAt: null,
       redeemedBy: null,
       reviewRemoved: false,
+      reviewHiddenUntil: null,
       ...changes,
     });
   }
@@ -161,6 +164,19 @@ export class Records {
     const key = randomUUID();
     this.photos.set(key, { user, bytes });
     return key;
+  }
+
+  addProblem(user, shop, changes) {
+    return insert(user.problems, {
+      shopId: shop.id,
+      shopName: shop.name,
+      visitId: null,
+      kind: 'closed',
+      text: null,
+      answer: null,
+      answeredAt: null,
+      ...changes,
+    });
   }
 
   addReview(visit, changes) {

@@ -62,13 +62,20 @@ export function shopReply(records, shop, user) {
   };
 }
 
-function reviewBasics({ id, stars, text, photoKeys, updatedAt }) {
+function asShown(review) {
+  if (!review.visit.reviewHiddenUntil) return review;
+  const text = 'This review is hidden for now, after a report.';
+  return { ...review, stars: 0, text, photoKeys: [], reply: null };
+}
+
+function reviewBasics(review) {
+  const { id, stars, text, photoKeys, updatedAt } = asShown(review);
   const photoUrls = photoKeys.map(photoUrl);
   return { id, stars, text, photoKeys, photoUrls, thumbUrls: photoKeys.map(thumbUrl), updatedAt };
 }
 
 export function reviewReply(review, reader) {
-  const { visit, reply, edited, createdAt } = review;
+  const { visit, reply, edited, createdAt } = asShown(review);
   const mine = visit.user === reader;
   return {
     ...reviewBasics(review),
@@ -77,6 +84,7 @@ export function reviewReply(review, reader) {
     redeemed: visit.status === 'redeemed',
     edited,
     reply,
+    hiddenUntil: visit.reviewHiddenUntil,
     mine,
     visitId: mine ? visit.id : null,
     createdAt,
@@ -101,5 +109,6 @@ export function visitReply(records, visit) {
     redeemedBy: visit.redeemedBy,
     review: review && reviewBasics(review),
     reviewRemoved,
+    reviewHiddenUntil: visit.reviewHiddenUntil,
   };
 }

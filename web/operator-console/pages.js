@@ -1,16 +1,21 @@
 import {
   mdiDomain,
+  mdiFlagOutline,
   mdiHistory,
+  mdiLifebuoy,
   mdiMapOutline,
   mdiStorefrontOutline,
   mdiViewDashboardOutline,
 } from '@mdi/js';
 import RegionList from './components/regions/RegionList';
+import ReviewList from './components/reviews/ReviewList';
 import ShopList from './components/shops/ShopList';
 import ActivityView from './views/ActivityView';
 import CompanyView from './views/CompanyView';
 import OverviewView from './views/OverviewView';
+import ProblemsView from './views/ProblemsView';
 import RegionsView from './views/RegionsView';
+import ReviewsView from './views/ReviewsView';
 import ShopsView from './views/ShopsView';
 
 // The console's pages, in the navigation's order. A page is at /<name>/:id?, and its title is the
@@ -25,6 +30,19 @@ export default [
     View: ShopsView,
     waitingPath: '/operator/shops/waiting',
     SearchResults: ShopList,
+  },
+  {
+    name: 'problems',
+    icon: mdiLifebuoy,
+    View: ProblemsView,
+    waitingPath: '/operator/problems/waiting',
+  },
+  {
+    name: 'reviews',
+    icon: mdiFlagOutline,
+    View: ReviewsView,
+    waitingPath: '/operator/reviews/waiting',
+    SearchResults: ReviewList,
   },
   { name: 'regions', icon: mdiMapOutline, View: RegionsView, SearchResults: RegionList },
   { name: 'activity', icon: mdiHistory, View: ActivityView },

@@ -7,8 +7,10 @@ import { selectDraft } from '../../redux/slices/drafts.slice';
 import useOpenShop from '../shop/useOpenShop';
 import useVisitStatus from '../reward/useVisitStatus';
 import Card, { CardActions } from '../Card';
+import ReportProblemLink from '../help/ReportProblemLink';
 import Row from '../layout/Row';
 import LinkButton from '../LinkButton';
+import HiddenNotice from '../review/HiddenNotice';
 import Tag from '../Tag';
 import Text from '../Text';
 import Touchable from '../Touchable';
@@ -44,27 +46,29 @@ export default function VisitCard({ visit }) {
           </View>
         </VisitHeading>
       </Touchable>
-      {(isOpen || canReview || hasDraft) && (
-        <CardActions>
-          {isOpen && (
-            <LinkButton
-              icon="gift-outline"
-              title={t('history.showReward')}
-              onPress={() => navigation.navigate('Reward', { visitId: visit.id })}
-            />
-          )}
-          {(canReview || hasDraft) && (
-            <Row gap={6}>
-              <LinkButton
-                icon={visit.review || hasDraft ? 'pencil-outline' : 'star-outline'}
-                title={canReview ? reviewTitle : t('history.viewDraft')}
-                onPress={() => navigation.navigate('WriteReview', { visitId: visit.id })}
-              />
-              {canReview && hasDraft && <Tag tone="warm">{t('history.draft')}</Tag>}
-            </Row>
-          )}
-        </CardActions>
+      {visit.review && visit.reviewHiddenUntil && (
+        <HiddenNotice isMine until={visit.reviewHiddenUntil} />
       )}
+      <CardActions>
+        {isOpen && (
+          <LinkButton
+            icon="gift-outline"
+            title={t('history.showReward')}
+            onPress={() => navigation.navigate('Reward', { visitId: visit.id })}
+          />
+        )}
+        {(canReview || hasDraft) && (
+          <Row gap={6}>
+            <LinkButton
+              icon={visit.review || hasDraft ? 'pencil-outline' : 'star-outline'}
+              title={canReview ? reviewTitle : t('history.viewDraft')}
+              onPress={() => navigation.navigate('WriteReview', { visitId: visit.id })}
+            />
+            {canReview && hasDraft && <Tag tone="warm">{t('history.draft')}</Tag>}
+          </Row>
+        )}
+        <ReportProblemLink visit={visit} />
+      </CardActions>
     </Card>
   );
 }

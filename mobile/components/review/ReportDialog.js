@@ -5,31 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReportReview } from '../../api/reviews';
 import Choice from '../form/Choice';
-import ErrorText from '../form/ErrorText';
 import Form from '../form/Form';
+import RadioGroup from '../form/RadioGroup';
 import SubmitButton from '../form/SubmitButton';
 import { colors } from '../themes';
 import { showToast } from '../Toasts';
 import Dialog from '../modals/Dialog';
-
-function ReasonField() {
-  const { t } = useTranslation();
-  const { field, fieldState } = useController({ name: 'reason' });
-  return (
-    <View role="radiogroup">
-      {REPORT_REASONS.map((reason) => (
-        <Choice
-          key={reason}
-          role="radio"
-          label={t(`report.reasons.${reason}`)}
-          checked={field.value === reason}
-          onPress={() => field.onChange(reason)}
-        />
-      ))}
-      {fieldState.error && <ErrorText message={t('report.reasonRequired')} />}
-    </View>
-  );
-}
 
 function HideAuthorField({ author }) {
   const { t } = useTranslation();
@@ -68,7 +49,12 @@ export default function ReportDialog({ review, onClose }) {
       onClose={onClose}
     >
       <Form form={form} submit={submit}>
-        <ReasonField />
+        <RadioGroup
+          name="reason"
+          values={REPORT_REASONS}
+          labelOf={(reason) => t(`report.reasons.${reason}`)}
+          requiredMessage={t('report.reasonRequired')}
+        />
         <HideAuthorField author={review.authorName} />
         <SubmitButton title={t('report.send')} />
       </Form>

@@ -14,6 +14,7 @@ import Text from '../Text';
 import { colors, radii } from '../themes';
 import Touchable from '../Touchable';
 import FoldedText from './FoldedText';
+import HiddenNotice from './HiddenNotice';
 import PhotoTiles from './PhotoTiles';
 import ReportDialog from './ReportDialog';
 import Stars from './Stars';
@@ -65,12 +66,20 @@ function AuthorActions({ review }) {
 
   return (
     <CardActions>
-      <LinkButton
-        icon="pencil-outline"
-        title={t('reviews.edit')}
-        disabled={deletion.isPending}
-        onPress={() => navigation.navigate('WriteReview', { visitId: review.visitId })}
-      />
+      {review.hiddenUntil ? (
+        <LinkButton
+          icon="lifebuoy"
+          title={t('help.title')}
+          onPress={() => navigation.navigate('Help')}
+        />
+      ) : (
+        <LinkButton
+          icon="pencil-outline"
+          title={t('reviews.edit')}
+          disabled={deletion.isPending}
+          onPress={() => navigation.navigate('WriteReview', { visitId: review.visitId })}
+        />
+      )}
       <LinkButton
         icon="trash-can-outline"
         title={deletion.isPending ? t('reviews.deleting') : t('reviews.delete')}
@@ -86,6 +95,15 @@ function ReviewCard({ review, shopId, style }) {
   const { t } = useTranslation();
   const format = useFormat();
   const item = review.serviceItemName;
+
+  if (review.hiddenUntil) {
+    return (
+      <Card testID="review-card" style={style}>
+        <HiddenNotice until={review.hiddenUntil} isMine={review.mine} />
+        {review.mine && <AuthorActions review={review} />}
+      </Card>
+    );
+  }
 
   return (
     <Card testID="review-card" style={style}>

@@ -1,5 +1,5 @@
 import { useResetOnReconnect } from '@hanip/client';
-import { reviewFormSchema } from '@hanip/rules';
+import { MAX_REVIEW_LENGTH, MIN_REVIEW_LENGTH, reviewFormSchema } from '@hanip/rules';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -10,6 +10,7 @@ import useErrorMessage from '../../hooks/useErrorMessage';
 import useFormat from '../../hooks/useFormat';
 import Button from '../Button';
 import ErrorText from '../form/ErrorText';
+import TextArea from '../form/TextArea';
 import VisitHeading from '../history/VisitHeading';
 import ActionBar from '../layout/ActionBar';
 import ScrollingBody from '../layout/ScrollingBody';
@@ -19,18 +20,18 @@ import Banner from '../states/Banner';
 import Text from '../Text';
 import PhotosField from './PhotosField';
 import ReviewRulesLink from './ReviewRulesLink';
-import ReviewTextField from './ReviewTextField';
 import StarsField from './StarsField';
 import UploadProgress from './UploadProgress';
 import useDraft from './useDraft';
 import usePhotoPicker from './usePhotoPicker';
 
 // Refusals that no change to the draft can mend.
-const FINAL_REFUSALS = ['NO_VERIFIED_VISIT', 'OWN_SHOP', 'REVIEW_REMOVED'];
+const FINAL_REFUSALS = ['NO_VERIFIED_VISIT', 'OWN_SHOP', 'REVIEW_HIDDEN', 'REVIEW_REMOVED'];
 
 // The error that says why the visit can't be reviewed, or null if it can.
 function useFinalRefusal(visit, submitError) {
   const { canReview } = useVisitStatus(visit);
+  if (visit.reviewHiddenUntil) return { code: 'REVIEW_HIDDEN' };
   if (!canReview) return { code: visit.reviewRemoved ? 'REVIEW_REMOVED' : 'NO_VERIFIED_VISIT' };
   return FINAL_REFUSALS.includes(submitError?.code) ? submitError : null;
 }
@@ -120,8 +121,11 @@ export default function ReviewForm({ visit, onSaved, onFailed, onClose }) {
           />
         )}
         <StarsField {...fieldProps('stars')} />
-        <ReviewTextField
+        <TextArea
           {...fieldProps('text')}
+          label={t('writeReview.text')}
+          placeholder={t('writeReview.placeholder')}
+          limits={{ min: MIN_REVIEW_LENGTH, max: MAX_REVIEW_LENGTH }}
           note={draft.isStored && t('writeReview.draftSaved')}
         />
         <PhotosField

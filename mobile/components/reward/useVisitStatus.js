@@ -8,7 +8,7 @@ export default function useVisitStatus(visit) {
   return {
     status,
     isOpen: status === 'verified',
-    // A review written in time stays the author's to edit.
-    canReview: isReviewable(visit, now) || Boolean(visit.review),
+    // A review written in time stays the author's to edit, except while it is hidden.
+    canReview: visit.review ? !visit.reviewHiddenUntil : isReviewable(visit, now),
   };
 }

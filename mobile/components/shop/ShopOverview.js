@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import ReportProblemLink from '../help/ReportProblemLink';
 import Banner from '../states/Banner';
 import StaleBanner from '../states/StaleBanner';
 import { GUTTER, colors, radii } from '../themes';
@@ -30,6 +31,7 @@ export default function ShopOverview({ query, onSeeReviews, onLayout }) {
         )}
         <ShopNotes shop={shop} isOffering={offer !== null} />
         {shop.menu.length > 0 && <MenuPreview shopId={shop.id} menu={shop.menu} />}
+        <ReportProblemLink shop={shop} style={styles.report} />
       </View>
     </View>
   );
@@ -44,4 +46,5 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.panel,
     backgroundColor: colors.white,
   },
+  report: { marginVertical: -8 },
 });

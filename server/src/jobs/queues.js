@@ -19,10 +19,12 @@ export const QUEUES = {
   startQuietHours: { name: 'start-quiet-hours', ...EVERY_MINUTE },
   endOffers: { name: 'end-offers', ...EVERY_MINUTE },
   expireVisits: { name: 'expire-visits', ...EVERY_MINUTE },
+  unhideReviews: { name: 'unhide-reviews', ...EVERY_MINUTE },
   sweepAccounts: { name: 'sweep-accounts', ...EVERY_MINUTE },
   sweepPhotos: { name: 'sweep-photos', ...EVERY_MINUTE },
   sweepPositions: { name: 'sweep-positions', ...EVERY_MINUTE },
   sweepLocationUses: { name: 'sweep-location-uses', ...EVERY_MINUTE },
   sweepAlerts: { name: 'sweep-alerts', ...EVERY_MINUTE },
+  sweepProblems: { name: 'sweep-problems', ...EVERY_MINUTE },
   sweepActivity: { name: 'sweep-activity', ...EVERY_MINUTE },
 };

@@ -9,6 +9,6 @@ import { PhotosService } from './photos.service.js';
   imports: [TypeOrmModule.forFeature([Photo])],
   controllers: [MediaController],
   providers: [PhotoFiles, PhotosService],
-  exports: [PhotosService],
+  exports: [PhotoFiles, PhotosService],
 })
 export class MediaModule {}

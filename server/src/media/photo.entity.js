@@ -8,6 +8,8 @@ export const Photo = new EntitySchema({
     uploaderId: { type: 'uuid' },
     // The shop, menu item or review that the photo is attached to.
     holderId: { type: 'uuid', nullable: true },
+    // True while its review is hidden. Its address then gives nothing.
+    withheld: { type: 'boolean', default: false },
     createdAt: { type: 'timestamptz', createDate: true },
   },
   relations: {

@@ -52,7 +52,7 @@ export class PhotosService {
   }
 
   async read(key, size) {
-    if (!(await this.photos.existsBy({ key }))) throw notFound();
+    if (!(await this.photos.existsBy({ key, withheld: false }))) throw notFound();
     return this.files.read(key, size);
   }
 
@@ -63,6 +63,10 @@ export class PhotosService {
     if (affected !== keys.length) throw invalid({ photoKeys: 'unknownPhoto' });
 
     await this.discard(manager, { holderId, key: Not(In(keys)) });
+  }
+
+  async setWithheld(manager, holderId, withheld) {
+    await manager.update(Photo, { holderId }, { withheld });
   }
 
   async discard(manager, where) {

@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import wrap from 'wrap-ansi';
 import { photoUrl } from '../media/photo-urls.js';
 import { ModerationService } from '../reviews/moderation.service.js';
+import { ReviewDirectory } from '../reviews/review-directory.js';
 import { printLine, printTable, readIds, reasonOption } from './terminal.js';
 import { withService } from './with-service.js';
 
@@ -13,8 +14,8 @@ reviewsCommand
   .command('reported')
   .description('show the reviews that wait for a decision')
   .action(async () => {
-    const reviews = await withService(ModerationService, (moderation, actor) =>
-      moderation.findReported(actor),
+    const reviews = await withService(ReviewDirectory, (directory, actor) =>
+      directory.findReported(actor),
     );
     const rows = reviews.map((review) => [
       [review.shop.name, '★'.repeat(review.stars), review.id],
@@ -35,7 +36,7 @@ reviewsCommand
   .action(async (words, { reason }) => {
     const ids = readIds(words);
     await withService(ModerationService, (moderation, actor) =>
-      moderation.removeReviews(actor, ids, reason),
+      moderation.removeReviews(actor, ids, { reason }),
     );
     for (const id of ids) printLine(`Removed ${id}`);
   });
@@ -48,7 +49,7 @@ reviewsCommand
   .action(async (words, { reason }) => {
     const ids = readIds(words);
     await withService(ModerationService, (moderation, actor) =>
-      moderation.keepReviews(actor, ids, reason),
+      moderation.keepReviews(actor, ids, { reason }),
     );
     for (const id of ids) printLine(`Kept ${id}`);
   });

@@ -24,8 +24,11 @@ export const Review = new EntitySchema({
   },
   indices: [
     { name: 'reviews_by_user', columns: ['userId'] },
+    { name: 'reviews_by_time', columns: ['createdAt'] },
     // (shopId, createdAt, id) INCLUDE (stars)
     { name: 'reviews_by_shop', synchronize: false },
+    // USING gin (to_tsvector('simple', text))
+    { name: 'reviews_by_words', synchronize: false },
   ],
   checks: [{ name: 'reviews_stars_check', expression: 'stars BETWEEN 1 AND 5' }],
 });

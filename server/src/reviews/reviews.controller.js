@@ -13,16 +13,16 @@ import {
 import { Allow } from '../common/access.js';
 import { CurrentUserId, IdParam } from '../common/parameters.js';
 import { DiscardRefusedPhotos } from './discard-refused-photos.interceptor.js';
-import { ModerationService } from './moderation.service.js';
+import { ReportsService } from './reports.service.js';
 import { ReviewsService } from './reviews.service.js';
 
 @Controller('reviews')
 @Allow('customer')
-@Dependencies(ReviewsService, ModerationService)
+@Dependencies(ReviewsService, ReportsService)
 export class ReviewsController {
-  constructor(reviews, moderation) {
+  constructor(reviews, reports) {
     this.reviews = reviews;
-    this.moderation = moderation;
+    this.reports = reports;
   }
 
   @Post()
@@ -50,6 +50,6 @@ export class ReviewsController {
   @HttpCode(204)
   @Bind(CurrentUserId(), IdParam('id'), Body({ schema: reportSchema }))
   report(userId, id, report) {
-    return this.moderation.report(userId, id, report);
+    return this.reports.report(userId, { id }, report);
   }
 }

@@ -47,11 +47,13 @@ export class ReviewsService {
       if (!review) throw notFound();
       // A repeated request must not mark the review as edited, or reopen its reports.
       if (isDeepStrictEqual({ ...review, ...changes }, { ...review })) {
-        return presentReview({ ...review, author }, userId);
+        return presentReview({ ...review, author }, author);
       }
 
       const shop = await lockShop(manager, review.shopId);
       await refuseOwner(manager, shop, author);
+      // Read again, since the operator may have hidden the review while we waited for the lock.
+      refuseIfHidden(await manager.findOneBy(Visit, { id: review.visitId }));
       const edits = { ...changes, updatedAt: new Date() };
       const { affected } = await manager.update(Review, id, edits);
       // The operator may have removed it while we waited for the lock.
@@ -89,7 +91,7 @@ export class ReviewsService {
     await this.updateShops(manager, [review.shopId]);
     // The operator's earlier decision, if any, was about other words.
     await manager.update(ReviewReport, { visitId: review.visitId }, { settled: false });
-    return presentReview(review, review.userId);
+    return presentReview(review, review.author);
   }
 
   async deleteReplies(manager, shopIds) {
@@ -102,6 +104,11 @@ export class ReviewsService {
     await this.shops.recomputeRatings(manager, shopIds);
     await this.offers.queueAnnouncement(manager, shopIds);
   }
+}
+
+export function refuseIfHidden({ reviewHiddenUntil: hiddenUntil }) {
+  if (!hiddenUntil) return;
+  throw new AppError('REVIEW_HIDDEN', "This visit's review is hidden for now.", { hiddenUntil });
 }
 
 // An owner may also have a customer account, under any spelling of the same mailbox.
@@ -125,6 +132,7 @@ async function getReviewableVisit(manager, userId, visitId) {
   }
 
   const visit = await manager.findOneBy(Visit, { id: visitId, userId });
+  if (visit) refuseIfHidden(visit);
   if (visit && isReviewable(visit)) return visit;
   if (visit?.reviewRemoved)
     throw new AppError('REVIEW_REMOVED', "This visit's review was removed.");

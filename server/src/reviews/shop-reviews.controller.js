@@ -1,29 +1,41 @@
-import { replySchema } from '@hanip/rules';
-import { Bind, Body, Controller, Delete, Dependencies, Get, HttpCode, Put } from '@nestjs/common';
+import { ownerReportSchema, replySchema } from '@hanip/rules';
+import {
+  Bind,
+  Body,
+  Controller,
+  Delete,
+  Dependencies,
+  Get,
+  HttpCode,
+  Post,
+  Put,
+} from '@nestjs/common';
 import { Allow } from '../common/access.js';
-import { CurrentShop, CurrentUserId, Cursor, IdParam } from '../common/parameters.js';
+import { CurrentShop, CurrentUserId, Cursor, IdParam, Language } from '../common/parameters.js';
 import { NotWhileSuspended } from '../shops/suspension.js';
+import { ReportsService } from './reports.service.js';
 import { ShopReviewsService } from './shop-reviews.service.js';
 
 @Controller()
-@Dependencies(ShopReviewsService)
+@Dependencies(ShopReviewsService, ReportsService)
 export class ShopReviewsController {
-  constructor(shopReviews) {
+  constructor(shopReviews, reports) {
     this.shopReviews = shopReviews;
+    this.reports = reports;
   }
 
   @Get('shops/:id/reviews')
   @Allow('customer')
-  @Bind(CurrentUserId(), IdParam('id'), Cursor())
-  findPageForCustomer(userId, shopId, cursor) {
-    return this.shopReviews.findPageForCustomer(userId, shopId, cursor);
+  @Bind(CurrentUserId(), Language(), IdParam('id'), Cursor())
+  findPageForCustomer(userId, language, shopId, cursor) {
+    return this.shopReviews.findPageForCustomer({ id: userId, language }, shopId, cursor);
   }
 
   @Get('owner/shops/:id/reviews')
   @Allow('owner')
   @Bind(CurrentShop(), Cursor())
   findPageForOwner(shop, cursor) {
-    return this.shopReviews.findPageForOwner(shop.id, cursor);
+    return this.shopReviews.findPageForOwner(shop, cursor);
   }
 
   @Put('owner/shops/:id/reviews/:reviewId/reply')
@@ -31,7 +43,7 @@ export class ShopReviewsController {
   @NotWhileSuspended()
   @Bind(CurrentShop(), IdParam('reviewId'), Body({ schema: replySchema }))
   reply(shop, reviewId, { text }) {
-    return this.shopReviews.setReply(shop.id, reviewId, text);
+    return this.shopReviews.setReply(shop, reviewId, text);
   }
 
   @Delete('owner/shops/:id/reviews/:reviewId/reply')
@@ -40,6 +52,14 @@ export class ShopReviewsController {
   @HttpCode(204)
   @Bind(CurrentShop(), IdParam('reviewId'))
   async removeReply(shop, reviewId) {
-    await this.shopReviews.setReply(shop.id, reviewId, null);
+    await this.shopReviews.setReply(shop, reviewId, null);
+  }
+
+  @Post('owner/shops/:id/reviews/:reviewId/report')
+  @Allow('owner')
+  @HttpCode(204)
+  @Bind(CurrentShop(), IdParam('reviewId'), Body({ schema: ownerReportSchema }))
+  report(shop, reviewId, report) {
+    return this.reports.report(shop.ownerId, { id: reviewId, shopId: shop.id }, report);
   }
 }

@@ -1,59 +1,81 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { getRepositoryToken } from '@nestjs/typeorm';
-import { DataSource } from 'typeorm';
+import { DataSource, Not } from 'typeorm';
 import { notFound } from '../common/errors.js';
+import { lockShop } from '../database/locks.js';
 import { FIRST_PAGE, readPage, ROWS_FOR_PAGE, toPage } from '../database/pages.js';
 import { poolOf } from '../database/pool.js';
 import { LiveGateway } from '../live/live.gateway.js';
 import { ShopsService } from '../shops/shops.service.js';
 import { presentReview } from './present-review.js';
+import { ReviewReport } from './review-report.entity.js';
 import { Review } from './review.entity.js';
+import { refuseIfHidden } from './reviews.service.js';
 import { SHOP_REVIEWS_SQL } from './shop-reviews.sql.js';
 
 // A shop's reviews, as its customers read them and its owner answers them.
 @Injectable()
-@Dependencies(DataSource, getRepositoryToken(Review), ShopsService, LiveGateway)
+@Dependencies(DataSource, ShopsService, LiveGateway)
 export class ShopReviewsService {
-  constructor(database, reviews, shops, live) {
+  constructor(database, shops, live) {
     this.database = database;
-    this.reviews = reviews;
     this.shops = shops;
     this.live = live;
   }
 
   // An alert sends a crowd here, so it is one prepared statement.
-  async findPageForCustomer(readerId, shopId, cursor = FIRST_PAGE) {
+  async findPageForCustomer(reader, shopId, cursor = FIRST_PAGE) {
     const { rows } = await poolOf(this.database).query({
       name: 'shop-reviews',
       text: SHOP_REVIEWS_SQL,
-      values: [shopId, readerId, cursor.cursorTime, cursor.cursorId, ROWS_FOR_PAGE],
+      values: [shopId, reader.id, cursor.cursorTime, cursor.cursorId, ROWS_FOR_PAGE],
     });
     // Only a shop that was once approved can have reviews.
     if (rows.length === 0) await this.shops.findPublic(shopId);
 
-    const present = (review) => presentReview(review, readerId);
+    const present = ({ displayName, status, reviewHiddenUntil, ...review }) => {
+      const visit = { status, reviewHiddenUntil };
+      return presentReview({ ...review, author: { displayName }, visit }, reader);
+    };
     return toPage(rows, { newestBy: 'createdAt', present });
   }
 
-  findPageForOwner(shopId, cursor) {
-    const query = this.withAuthorAndVisit({ shopId });
-    return readPage(query, { newestBy: 'createdAt', cursor, present: presentReview });
+  findPageForOwner(shop, cursor) {
+    const query = queryAsOwner(this.database.manager, shop);
+    return readPage(query, { newestBy: 'createdAt', cursor, present: presentToOwner });
   }
 
-  async setReply(shopId, id, text) {
-    await this.reviews.update({ id, shopId }, { reply: text });
-    const review = await this.withAuthorAndVisit({ id, shopId }).getOne();
-    if (!review) throw notFound();
-    this.live.shopChanged(shopId);
-    return presentReview(review);
-  }
+  // A null reply removes it.
+  async setReply(shop, id, reply) {
+    const answered = await this.database.transaction(async (manager) => {
+      await lockShop(manager, shop.id);
+      const review = await queryAsOwner(manager, shop).andWhere({ id }).getOne();
+      if (!review) throw notFound();
+      refuseIfHidden(review.visit);
 
-  withAuthorAndVisit(where) {
-    return this.reviews
-      .createQueryBuilder('review')
-      .innerJoinAndSelect('review.author', 'author')
-      .innerJoin('review.visit', 'visit')
-      .addSelect(['visit.id', 'visit.status'])
-      .where(where);
+      await manager.update(Review, id, { reply });
+      if (reply && reply !== review.reply) {
+        // Otherwise a reply that the operator removed could be posted again unseen.
+        const byCustomers = { visitId: review.visitId, reporterId: Not(shop.ownerId) };
+        await manager.update(ReviewReport, byCustomers, { settled: false });
+      }
+      return { ...review, reply };
+    });
+    this.live.shopChanged(shop.id);
+    return presentToOwner(answered);
   }
+}
+
+// Of each visit's reports, it loads only the owner's own.
+function queryAsOwner(manager, { id: shopId, ownerId }) {
+  return manager
+    .createQueryBuilder(Review, 'review')
+    .innerJoinAndSelect('review.author', 'author')
+    .innerJoinAndSelect('review.visit', 'visit')
+    .leftJoinAndSelect('visit.reports', 'report', 'report.reporterId = :ownerId', { ownerId })
+    .where({ shopId });
+}
+
+function presentToOwner(review) {
+  const [report] = review.visit.reports;
+  return { ...presentReview(review), report: report ? { settled: report.settled } : null };
 }

@@ -1,12 +1,12 @@
 // Takes a shop's id, a reader's, a cursor's time and id, and the limit. Gives the reviews that the
-// reader hasn't hidden, newest first, in the shape that presentReview() takes.
+// reader hasn't hidden, newest first.
 export const SHOP_REVIEWS_SQL = `
   SELECT review.id, review.user_id AS "userId", review.visit_id AS "visitId", review.stars,
     review.text, review.reply, review.service_item_name AS "serviceItemName",
     to_json(review.photo_keys) AS "photoKeys",
     review.created_at AS "createdAt", review.updated_at AS "updatedAt",
-    json_build_object('displayName', author.display_name) AS author,
-    json_build_object('status', visit.status) AS visit
+    author.display_name AS "displayName",
+    visit.status, visit.review_hidden_until AS "reviewHiddenUntil"
   FROM reviews review
   JOIN users author ON author.id = review.user_id
   JOIN visits visit ON visit.id = review.visit_id

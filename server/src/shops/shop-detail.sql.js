@@ -20,7 +20,7 @@ const LAST_VISIT = `
 // The latest visit that passes isReviewable() of rules/ and has no review yet.
 const REVIEWABLE_VISIT_ID = `
   SELECT id FROM visits
-  WHERE user_id = $2 AND shop_id = shop.id AND NOT review_removed
+  WHERE user_id = $2 AND shop_id = shop.id AND NOT review_removed AND review_hidden_until IS NULL
     AND (status = 'redeemed' OR (status = 'verified' AND verified_at > $3))
     AND NOT EXISTS (SELECT FROM reviews WHERE visit_id = visits.id)
   ORDER BY verified_at DESC LIMIT 1`;

@@ -68,7 +68,11 @@ export class ShopsService {
     await manager.query(
       `UPDATE shops
        SET (rating_avg, rating_count) = (
-         SELECT coalesce(avg(stars), 0), count(*) FROM reviews WHERE reviews.shop_id = shops.id
+         SELECT coalesce(avg(stars), 0), count(*) FROM reviews
+         WHERE reviews.shop_id = shops.id AND reviews.id NOT IN (
+           SELECT hidden.id FROM visits JOIN reviews hidden ON hidden.visit_id = visits.id
+           WHERE visits.shop_id = ANY($1) AND review_hidden_until IS NOT NULL
+         )
        )
        WHERE id = ANY($1)`,
       [ids],

@@ -1,6 +1,6 @@
 import { rewardExpiresAt, visitStatus } from '@hanip/rules';
 import { thumbUrl } from '../media/photo-urls.js';
-import { presentReviewContent } from '../reviews/present-review.js';
+import { asShown, presentReviewContent } from '../reviews/present-review.js';
 
 function presentReward(visit) {
   const { id, serviceItemName, code, verifiedAt, redeemedAt, redeemedBy } = visit;
@@ -17,8 +17,9 @@ export function presentVisit(visit) {
     shopName: visit.shop.name,
     photoUrl: thumbUrl(visit.shop.photoKeys[0]),
     priceKrw: visit.priceKrw,
-    review: visit.review ? presentReviewContent(visit.review) : null,
+    review: visit.review ? presentReviewContent(asShown(visit.review, visit)) : null,
     reviewRemoved: visit.reviewRemoved,
+    reviewHiddenUntil: visit.reviewHiddenUntil,
   };
 }
 

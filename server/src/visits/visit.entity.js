@@ -21,6 +21,8 @@ export const Visit = new EntitySchema({
     // What the customer also bought, if the staff noted it.
     spentKrw: { type: 'integer', nullable: true },
     reviewRemoved: { type: 'boolean', default: false },
+    // Set while the operator has its review hidden. A job clears it when that time comes.
+    reviewHiddenUntil: { type: 'timestamptz', nullable: true },
     // Where the customer stood, until PositionSweeper blanks it.
     lat: { type: 'double precision', nullable: true, select: false },
     lng: { type: 'double precision', nullable: true, select: false },
@@ -37,6 +39,11 @@ export const Visit = new EntitySchema({
     { name: 'visits_by_time', columns: ['verifiedAt'] },
     { name: 'visits_open', columns: ['shopId'], where: `status = 'verified'` },
     { name: 'visits_with_position', columns: ['verifiedAt'], where: 'lat IS NOT NULL' },
+    {
+      name: 'visits_with_hidden_review',
+      columns: ['shopId'],
+      where: 'review_hidden_until IS NOT NULL',
+    },
     // (userId, shopId, verifiedAt) INCLUDE (status, priceKrw)
     { name: 'visits_by_user_and_shop', synchronize: false },
     // (shopId, verifiedAt, id) INCLUDE all that ResultsService reads

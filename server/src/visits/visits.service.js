@@ -69,6 +69,10 @@ export class VisitsService {
     await this.visits.update(whereRewardIsOverdue(), { status: 'expired' });
   }
 
+  async setReviewHiddenUntil(manager, id, reviewHiddenUntil) {
+    await manager.update(Visit, id, { reviewHiddenUntil });
+  }
+
   async markReviewsRemoved(manager, ids) {
     await manager.update(Visit, { id: Any(ids) }, { reviewRemoved: true });
   }

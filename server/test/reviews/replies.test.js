@@ -15,7 +15,7 @@ test("an owner reads their shop's reviews", async () => {
   const { shop, review } = await reviewedShop();
 
   expect(await shop.read('/reviews')).toEqual({
-    items: [{ ...review, mine: false, visitId: null }],
+    items: [{ ...review, mine: false, visitId: null, report: null }],
     nextCursor: null,
   });
 });

@@ -26,6 +26,14 @@ export class Ageing {
     return this.moveBack('location_uses', ['used_at'], milliseconds, ['user_id', account.id]);
   }
 
+  problemsOf(shop, milliseconds) {
+    return this.moveBack('problems', ['created_at'], milliseconds, ['shop_id', shop.id]);
+  }
+
+  hidingOf(review, milliseconds) {
+    return this.moveBack('visits', ['review_hidden_until'], milliseconds, ['id', review.visitId]);
+  }
+
   photo(key, milliseconds) {
     return this.moveBack('photos', ['created_at'], milliseconds, ['key', key]);
   }

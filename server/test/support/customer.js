@@ -3,7 +3,7 @@ import { bodyOf, Client } from './client.js';
 import { bboxAround, northOf } from './places.js';
 
 export class Customer extends Client {
-  // These three give the reply, whatever it is.
+  // These give the reply, whatever it is.
 
   verifyAt(shop, { metresAway = 0, ...changes } = {}) {
     return this.post('/visits', {
@@ -22,6 +22,10 @@ export class Customer extends Client {
 
   report(review, changes) {
     return this.post(`/reviews/${review.id}/report`, { reason: 'spam', ...changes });
+  }
+
+  reportProblem(shop, changes) {
+    return this.post('/problems', { shopId: shop.id, kind: 'closed', ...changes });
   }
 
   // The rest give the reply's body, and throw on a refusal.

@@ -26,6 +26,7 @@ test('a customer at an offering shop gets a reward for 2 hours', async () => {
     priceKrw: 4500,
     review: null,
     reviewRemoved: false,
+    reviewHiddenUntil: null,
   });
 });
 

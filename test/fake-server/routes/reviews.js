@@ -20,6 +20,10 @@ function isHiddenFrom(user, { visit }) {
   );
 }
 
+function refuseIfHidden({ reviewHiddenUntil: hiddenUntil }) {
+  if (hiddenUntil) refuse(409, 'REVIEW_HIDDEN', { hiddenUntil });
+}
+
 export function reviewRoutes(records) {
   const router = Router();
   const holderOf = (key) => records.reviews.find((review) => review.photoKeys.includes(key));
@@ -38,6 +42,7 @@ export function reviewRoutes(records) {
     const visit = visitsOf(records, user).find(({ id }) => id === visitId);
     const earlier = reviewOf(records, visit);
     if (earlier) refuse(409, 'ALREADY_REVIEWED', { reviewId: earlier.id });
+    if (visit) refuseIfHidden(visit);
     if (visit?.reviewRemoved) refuse(409, 'REVIEW_REMOVED');
     if (!visit || !isReviewable(visit)) refuse(403, 'NO_VERIFIED_VISIT');
     if (visit.shop.owner.email === user.email) refuse(403, 'OWN_SHOP');
@@ -75,6 +80,7 @@ export function reviewRoutes(records) {
   router.patch('/reviews/:id', ({ user, params, body }, response) => {
     const changes = parse(reviewChangesSchema, body);
     const review = findById(writtenBy(user), params.id);
+    refuseIfHidden(review.visit);
     checkPhotos(changes.photoKeys?.filter((key) => holderOf(key) !== review) ?? [], user);
     const isChanged = Object.keys(changes).some(
       (name) => !isDeepStrictEqual(review[name], changes[name]),

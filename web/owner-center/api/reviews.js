@@ -19,3 +19,9 @@ export function useDeleteReply(shopId, reviewId) {
     api.delete(shopPath(shopId, `/reviews/${reviewId}/reply`)),
   );
 }
+
+export function useReportReview(shopId, reviewId) {
+  return useWrite('toasts.reviewReported', (form) =>
+    api.post(shopPath(shopId, `/reviews/${reviewId}/report`), form),
+  );
+}

@@ -45,6 +45,12 @@ export function customerCalls({ offeringShop, signedInCustomer }) {
     'GET /visits/summary': plain(),
     'GET /visits/:id': ofVisit,
     'PATCH /visits/:id/redeem': ofVisit,
+    'GET /contact': plain(),
+    'GET /problems': plain(LATER_PAGE),
+    'POST /problems': atShop(async (shop, caller) => {
+      const visit = await caller.visit(shop);
+      return { body: { shopId: shop.id, visitId: visit.id, kind: 'other', text: 'It was cold.' } };
+    }),
     'POST /reviews': atShop(async (shop, caller) => {
       const visit = await caller.visit(shop);
       return { body: { visitId: visit.id, ...(await reviewForm(caller)) } };

@@ -88,6 +88,10 @@ export function ownerCalls({ offeringShop, signedInCustomer }) {
     'DELETE /owner/shops/:id/reviews/:reviewId/reply': atShop(async (shop) => ({
       ids: (await replyForm(shop)).ids,
     })),
+    'POST /owner/shops/:id/reviews/:reviewId/report': atShop(async (shop) => ({
+      ids: (await replyForm(shop)).ids,
+      body: { reason: 'rights', note: 'It names my daughter.' },
+    })),
     'GET /owner/shops/:id/results': atShop(() => ({ query: { days: 30 } })),
   };
 }

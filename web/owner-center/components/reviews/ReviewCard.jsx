@@ -10,7 +10,7 @@ import {
   Stack,
   Text,
 } from '@mantine/core';
-import { mdiCheckDecagram } from '@mdi/js';
+import { mdiCheckDecagram, mdiFlagOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import Stars from '../../../shared/components/Stars';
 import Tag from '../../../shared/components/Tag';
@@ -19,7 +19,7 @@ import { formatDate } from '../../../shared/config/format';
 // Eight lines.
 const FOLDED_HEIGHT = 160;
 
-export default function ReviewCard({ review, children }) {
+export default function ReviewCard({ review, action, children }) {
   const { t } = useTranslation();
   // A flag or an emoji is several code points, and must stay whole.
   const [{ segment: initial }] = new Intl.Segmenter().segment(review.authorName);
@@ -42,6 +42,7 @@ export default function ReviewCard({ review, children }) {
               </Text>
             </Group>
           </div>
+          {action}
         </Group>
         <Tag icon={mdiCheckDecagram}>
           {review.redeemed ? t('reviews.gotFree', { item }) : t('reviews.wasOffered', { item })}
@@ -56,6 +57,11 @@ export default function ReviewCard({ review, children }) {
           </Text>
         </Spoiler>
         {review.photoUrls.length > 0 && <Photos review={review} />}
+        {review.report && (
+          <Tag tone="quiet" icon={mdiFlagOutline}>
+            {t(review.report.settled ? 'report.settled' : 'report.waiting')}
+          </Tag>
+        )}
         {children}
       </Stack>
     </Paper>

@@ -1,12 +1,14 @@
 import { Button, Paper, Stack, Text } from '@mantine/core';
-import { mdiMessageOffOutline } from '@mdi/js';
+import { mdiEyeOffOutline, mdiMessageOffOutline } from '@mdi/js';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import Notice from '../../../shared/components/Notice';
 import { showToast } from '../../../shared/components/toasts';
+import { formatDate } from '../../../shared/config/format';
 import { dropDraft, useStore } from '../../../shared/config/store';
 import Reply from './Reply';
 import { replyDraftKey } from './ReplyForm';
+import ReportButton from './ReportButton';
 import ReviewCard from './ReviewCard';
 
 const newestFirst = (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt);
@@ -29,15 +31,23 @@ export default function ReviewList({ shop, reviews, hasNextPage }) {
     useStore.setState({ answeredReviews: [...others, { ...review, shopId: shop.id }] });
   }
 
-  return [...reviews, ...kept].sort(newestFirst).map((review) =>
-    isListed(review) || isOnLaterPage(review) ? (
-      <ReviewCard key={review.id} review={review}>
+  return [...reviews, ...kept].sort(newestFirst).map((review) => {
+    if (review.hiddenUntil) return <HiddenReview key={review.id} review={review} />;
+    if (!isListed(review) && !isOnLaterPage(review)) {
+      return (
+        <DeletedReview key={review.id} review={review} draft={drafts[replyDraftKey(review)]} />
+      );
+    }
+    return (
+      <ReviewCard
+        key={review.id}
+        review={review}
+        action={<ReportButton shop={shop} review={review} />}
+      >
         <Reply shop={shop} review={review} onType={() => remember(review)} />
       </ReviewCard>
-    ) : (
-      <DeletedReview key={review.id} review={review} draft={drafts[replyDraftKey(review)]} />
-    ),
-  );
+    );
+  });
 }
 
 function useArrivalToast(reviews) {
@@ -50,6 +60,19 @@ function useArrivalToast(reviews) {
     seenUpTo.current = newestAt;
     showToast(t('toasts.reviewArrived'));
   }, [newestAt, t]);
+}
+
+function HiddenReview({ review }) {
+  const { t } = useTranslation();
+  const date = formatDate(review.hiddenUntil);
+
+  return (
+    <Paper component="article" aria-label={review.authorName} p="md">
+      <Notice icon={mdiEyeOffOutline}>
+        {t('reviews.hidden', { name: review.authorName, date })}
+      </Notice>
+    </Paper>
+  );
 }
 
 function DeletedReview({ review, draft }) {

@@ -1,16 +1,24 @@
-import { MAX_REVIEW_LENGTH, MIN_REVIEW_LENGTH, countCharacters } from '@hanip/rules';
+import { countCharacters } from '@hanip/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import useIsShortScreen from '../layout/useIsShortScreen';
-import FieldError from '../form/FieldError';
+import FieldError from './FieldError';
 import Row from '../layout/Row';
 import Text from '../Text';
 import { colors, radii, textSizes } from '../themes';
 
-const LIMITS = { min: MIN_REVIEW_LENGTH, max: MAX_REVIEW_LENGTH };
-
-export default function ReviewTextField({ value, error, note, isLocked, onChange }) {
+// `limits` is { min, max }, in characters.
+export default function TextArea({
+  label,
+  placeholder,
+  limits,
+  value,
+  error,
+  note,
+  isLocked,
+  onChange,
+}) {
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   const minHeight = useIsShortScreen() ? 96 : 150;
@@ -21,8 +29,8 @@ export default function ReviewTextField({ value, error, note, isLocked, onChange
     <View style={styles.field}>
       <TextInput
         multiline
-        aria-label={t('writeReview.text')}
-        placeholder={t('writeReview.placeholder')}
+        aria-label={label}
+        placeholder={placeholder}
         placeholderTextColor={colors.quiet}
         value={value}
         onChangeText={onChange}
@@ -32,14 +40,14 @@ export default function ReviewTextField({ value, error, note, isLocked, onChange
         style={[styles.input, { minHeight }, isFocused && styles.focused, error && styles.invalid]}
       />
       <Row style={styles.note}>
-        <FieldError error={error} limits={LIMITS} style={styles.error} />
+        <FieldError error={error} limits={limits} style={styles.error} />
         {note && !error && (
           <Text size="caption" color="quiet">
             {note}
           </Text>
         )}
-        <Text size="caption" color={length > LIMITS.max ? 'bad' : 'quiet'} style={styles.counter}>
-          {t('writeReview.length', { length, max: LIMITS.max })}
+        <Text size="caption" color={length > limits.max ? 'bad' : 'quiet'} style={styles.counter}>
+          {t('common.length', { length, max: limits.max })}
         </Text>
       </Row>
     </View>

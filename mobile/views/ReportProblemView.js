@@ -1,0 +1,86 @@
+import { useServerForm } from '@hanip/client';
+import { MAX_PROBLEM_LENGTH, PROBLEM_KINDS, problemFormSchema } from '@hanip/rules';
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useReportProblem } from '../api/help';
+import Explanation from '../components/Explanation';
+import Form from '../components/form/Form';
+import RadioGroup from '../components/form/RadioGroup';
+import SubmitButton from '../components/form/SubmitButton';
+import TextArea from '../components/form/TextArea';
+import Header from '../components/layout/Header';
+import Screen from '../components/layout/Screen';
+import ScrollingBody from '../components/layout/ScrollingBody';
+import useConfirm from '../components/modals/useConfirm';
+import { showToast } from '../components/Toasts';
+
+export default function ReportProblemView({ navigation, route }) {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const { mutateAsync: report, isSuccess: isSent } = useReportProblem(route.params);
+  const { form, submit } = useServerForm({
+    schema: problemFormSchema,
+    defaultValues: { kind: null, text: '' },
+    send,
+  });
+  const { field: text, fieldState } = useController({ control: form.control, name: 'text' });
+
+  async function send(problem) {
+    try {
+      await report(problem);
+      showToast(t('problem.sent'));
+    } catch (error) {
+      // A request can be slow, so the user may have left this screen by the time it fails.
+      if (!navigation.isFocused()) showToast(t('problem.failed'));
+      throw error;
+    }
+  }
+
+  usePreventRemove(text.value.trim() !== '' && !isSent, async ({ data }) => {
+    const isConfirmed = await confirm({
+      title: t('problem.leaveTitle'),
+      message: t('problem.leaveWarning'),
+      confirmLabel: t('problem.leave'),
+      destructive: true,
+    });
+    if (isConfirmed && navigation.isFocused()) navigation.dispatch(data.action);
+  });
+
+  useEffect(() => {
+    if (isSent && navigation.isFocused()) navigation.goBack();
+  }, [isSent, navigation]);
+
+  return (
+    <Screen hasForm>
+      <Header title={t('problem.title')} />
+      <ScrollingBody style={styles.body}>
+        <Form form={form} submit={submit}>
+          <Explanation icon="lifebuoy" title={route.params.shopName} detail={t('problem.intro')} />
+          <RadioGroup
+            name="kind"
+            values={PROBLEM_KINDS}
+            labelOf={(kind) => t(`problem.kinds.${kind}`)}
+            requiredMessage={t('problem.kindRequired')}
+          />
+          <TextArea
+            label={t('problem.text')}
+            placeholder={t('problem.text')}
+            limits={{ max: MAX_PROBLEM_LENGTH }}
+            value={text.value}
+            error={fieldState.error}
+            isLocked={form.formState.isSubmitting}
+            onChange={text.onChange}
+          />
+          <SubmitButton title={t('problem.send')} />
+        </Form>
+      </ScrollingBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { paddingHorizontal: 20 },
+});

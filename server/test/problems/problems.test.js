@@ -1,0 +1,129 @@
+import { DAY_MS, MAX_PROBLEMS_PER_DAY, PROBLEM_KEPT_YEARS } from '@hanip/rules';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { bodyOf } from '../support/client.js';
+import { stackForThisFile } from '../support/vitest.js';
+
+const { age, jobs, offeringShop, pendingShop, signedInCustomer, signedInOperator } =
+  stackForThisFile();
+
+let shop;
+let customer;
+
+beforeEach(async () => {
+  shop = await offeringShop();
+  customer = await signedInCustomer();
+});
+
+const report = (changes) => bodyOf(customer.reportProblem(shop, changes));
+const ownReports = async () => (await customer.pagesOf('/problems')).flat();
+
+describe('reporting', () => {
+  test("can't name another customer's visit", async () => {
+    const visit = await (await signedInCustomer()).visit(shop);
+
+    expect(await customer.reportProblem(shop, { visitId: visit.id })).toBeRefused(404, 'NOT_FOUND');
+  });
+
+  test("can't name a shop that was never approved", async () => {
+    expect(await customer.reportProblem(await pendingShop())).toBeRefused(404, 'NOT_FOUND');
+  });
+
+  test('the same thing twice at once files one report', async () => {
+    const [first, second] = await Promise.all([report(), report()]);
+
+    expect(second).toEqual(first);
+    expect(await ownReports()).toEqual([first]);
+  });
+
+  test('many things at once stops at the daily limit', async () => {
+    const texts = Array.from({ length: MAX_PROBLEMS_PER_DAY + 3 }, (_, n) => `Report ${n}`);
+
+    await Promise.all(texts.map((text) => customer.reportProblem(shop, { text })));
+
+    expect(await ownReports()).toHaveLength(MAX_PROBLEMS_PER_DAY);
+  });
+
+  test('works again a day after the limit was reached', async () => {
+    for (let n = 0; n < MAX_PROBLEMS_PER_DAY; n += 1) await report({ text: `Report ${n}` });
+    await age.problemsOf(shop, DAY_MS);
+
+    expect((await customer.reportProblem(shop)).status).toBe(201);
+  });
+});
+
+test('a report is purged when its time is up, and no sooner', async () => {
+  await report({ text: 'Older' });
+  await age.problemsOf(shop, 4 * DAY_MS);
+  await report({ text: 'Newer' });
+  await age.problemsOf(shop, (PROBLEM_KEPT_YEARS * 365 - 1) * DAY_MS);
+
+  await jobs.run('sweep-problems');
+
+  expect(await ownReports()).toMatchObject([{ text: 'Newer' }]);
+});
+
+describe('the operator', () => {
+  let operator;
+  const read = (path, query) => bodyOf(operator.get(`/operator/problems${path}`, query));
+  const answer = ({ id }, text) =>
+    operator.post(`/operator/problems/${id}/answer`, { answer: text });
+
+  beforeEach(async () => {
+    operator = await signedInOperator();
+  });
+
+  test('sees the visit, and who marked it received', async () => {
+    const visit = await customer.visit(shop);
+    await shop.owner.patch(`${shop.path}/visits/${visit.id}/redeem`).expect(200);
+
+    const { id } = await report({ visitId: visit.id, kind: 'notReceived' });
+
+    expect(await read(`/${id}`)).toMatchObject({
+      customer: { id: customer.id },
+      visit: { code: visit.code, status: 'redeemed', redeemedBy: 'shop' },
+    });
+  });
+
+  test("lists one shop's reports, answered or not", async () => {
+    const [first, second] = [await report({ text: 'One' }), await report({ text: 'Two' })];
+    await answer(first, 'Sorry.');
+    await customer.reportProblem(await offeringShop());
+
+    const { items } = await read('', { shopId: shop.id });
+
+    expect(items).toMatchObject([{ id: second.id }, { id: first.id }]);
+  });
+
+  test("answers in the customer's list", async () => {
+    await answer(await report(), '<b>Sorry.</b>').expect(204);
+
+    expect(await ownReports()).toMatchObject([{ answer: '<b>Sorry.</b>' }]);
+  });
+
+  test('closes a report by answering it', async () => {
+    const problem = await report();
+    const { count } = await read('/waiting');
+
+    await answer(problem, 'Sorry.');
+
+    expect(await read('/waiting')).toEqual({ count: count - 1 });
+    expect((await read('', { shopId: shop.id, state: 'open' })).items).toEqual([]);
+    expect((await read('', { shopId: shop.id, state: 'answered' })).items).toHaveLength(1);
+  });
+
+  test("can't overwrite a colleague's answer", async () => {
+    const problem = await report();
+    await answer(problem, 'First');
+
+    expect(await answer(problem, 'Second')).toBeRefused(409, 'ALREADY_ANSWERED');
+    expect(await ownReports()).toMatchObject([{ answer: 'First' }]);
+  });
+
+  test("still has a deleted account's report, with no link to it", async () => {
+    const { id } = await report({ visitId: (await customer.visit(shop)).id, text: 'Locked.' });
+
+    await customer.delete('/me').expect(204);
+
+    expect(await read(`/${id}`)).toMatchObject({ text: 'Locked.', customer: null });
+  });
+});

@@ -1,0 +1,37 @@
+import { Text, Title } from '@mantine/core';
+import { useTranslation } from 'react-i18next';
+import Tag from '../../../shared/components/Tag';
+import { formatDateAndTime, joinFacts } from '../../../shared/config/format';
+import classes from '../lists/lists.module.css';
+import TextLink from '../lists/TextLink';
+
+export default function Reports({ reports }) {
+  const { t } = useTranslation();
+
+  return (
+    <section>
+      <Title order={3} ff="text" fz="md" fw={700} mb="xs">
+        {t('reviews.reports')}
+      </Title>
+      <ul className={classes.items}>
+        {reports.map(({ reporter, reason, note, settled, reportedAt }) => (
+          <li key={reporter.id} className={classes.fact}>
+            <div>
+              <Tag tone={settled ? 'quiet' : 'bad'}>{t(`reviews.reasons.${reason}`)}</Tag>
+            </div>
+            <div>
+              <TextLink to={`/accounts/${reporter.id}`}>{reporter.displayName}</TextLink>
+              {' · '}
+              {joinFacts(
+                t(`reviews.reporters.${reporter.role}`),
+                reportedAt && formatDateAndTime(reportedAt),
+                settled && t('reviews.settled'),
+              )}
+              {note && <Text inherit>“{note}”</Text>}
+            </div>
+          </li>
+        ))}
+      </ul>
+    </section>
+  );
+}
