@@ -2,6 +2,7 @@ import { DEFAULT_CENTRE } from '@hanip/rules';
 import { agreeToAll, saveAccount, signIn } from './accounts.mjs';
 import { NEIGHBOURS, TEST_CUSTOMER, TEST_OPERATOR, TEST_OWNER } from './data/people.mjs';
 import { CROWDED_BLOCK, FORMER_POSITIONS, NEARBY_SHOP, SHOPS } from './data/shops.mjs';
+import { addDetails } from './details.mjs';
 import { addCustomerHistory, addShopHistory } from './history.mjs';
 import { renewOffers } from './offers.mjs';
 import { seedOwnerTools } from './owner-tools.mjs';
@@ -17,6 +18,7 @@ const PARTS = [
   { name: 'neighbourhood', seed: seedNeighbourhood },
   { name: 'shop positions', seed: moveFromFormerPositions },
   { name: 'crowded block', seed: seedCrowdedBlock },
+  { name: 'quiet hours and details', seed: seedDetails },
   { name: 'waiting shops', seed: seedWaitingShops },
   { name: 'owner tools', seed: seedOwnerTools },
   { name: 'reports', seed: seedReports },
@@ -77,4 +79,11 @@ async function seedCrowdedBlock(demo) {
   const regulars = await Promise.all(NEIGHBOURS.slice(0, 10).map((person) => signIn(demo, person)));
   for (const shop of shops) await addShopHistory(demo, shop, regulars);
   await backdateReviews(demo, shops);
+}
+
+async function seedDetails(demo) {
+  const plans = [...SHOPS, ...CROWDED_BLOCK];
+  // Offers first, or quiet hours that are under way would start others in their place.
+  await renewOffers(demo, plans);
+  await addDetails(demo, plans);
 }

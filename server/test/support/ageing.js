@@ -14,6 +14,14 @@ export class Ageing {
     return this.moveBack('service_sessions', columns, milliseconds, ['shop_id', shop.id]);
   }
 
+  quietHoursByADay(shop) {
+    return this.database.query(
+      `UPDATE slots SET weekday = (weekday + 6) % 7, due_at = due_at - interval '24 hours'
+       WHERE shop_id = $1`,
+      [shop.id],
+    );
+  }
+
   alertsOf(shop, milliseconds) {
     return this.moveBack('sent_alerts', ['sent_at'], milliseconds, ['shop_id', shop.id]);
   }

@@ -43,6 +43,28 @@ test('the test customer can collect a free item at Morning Moon', async () => {
   expect(visit).toMatchObject({ serviceItemName: 'Americano', status: 'redeemed' });
 });
 
+test('most shops have an offer coming up', async () => {
+  const customer = await signIn(TEST_CUSTOMER);
+
+  const upcoming = await bodyOf(customer.get('/shops/upcoming', DEFAULT_CENTRE));
+
+  expect(upcoming).toHaveLength(50);
+});
+
+test("an older demo gains its shops' details, and keeps those that its user gave", async () => {
+  const owner = await signIn(TEST_OWNER);
+  const { id } = await testOwnersShop('Noodle Alley');
+  await bodyOf(owner.patch(`/owner/shops/${id}`, { phone: null, hoursText: 'Dusk to dawn' }));
+  await stack.database.query("DELETE FROM demo_seed WHERE part = 'quiet hours and details'");
+
+  await startDemo();
+
+  expect(await testOwnersShop('Noodle Alley')).toMatchObject({
+    phone: '02-000-1002',
+    hoursText: 'Dusk to dawn',
+  });
+});
+
 test('a demo that has no test operator gains one at its next start', async () => {
   await stack.database.query("DELETE FROM users WHERE role = 'operator'");
 
