@@ -5,7 +5,7 @@ import { waitFor } from './wait-for.js';
 const POSTGRES_URL = process.env.DATABASE_URL || 'postgres://postgres@localhost:5432/postgres';
 
 // Only the server and the login are taken from DATABASE_URL. Its own database is never opened.
-function urlOf(databaseName) {
+export function urlOf(databaseName) {
   const url = new URL(POSTGRES_URL);
   url.pathname = databaseName;
   return url.href;
@@ -27,8 +27,11 @@ export class Database {
   url = urlOf(this.name);
   pool = new pg.Pool({ connectionString: this.url, max: 2 });
 
-  async create(template = 'template0') {
-    await administer(`CREATE DATABASE ${this.name} TEMPLATE ${template} ENCODING 'UTF8'`);
+  // The FILE_COPY strategy is quicker for a large template.
+  async create(template = 'template0', strategy = 'WAL_LOG') {
+    await administer(
+      `CREATE DATABASE ${this.name} TEMPLATE ${template} STRATEGY ${strategy} ENCODING 'UTF8'`,
+    );
     this.exists = true;
   }
 

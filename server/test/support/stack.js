@@ -48,8 +48,8 @@ export function createStack(extraSettings, checkout) {
   }
 
   // All but the server. The database is left empty, or is a copy of the one named.
-  async function prepare(template) {
-    await database.create(template);
+  async function prepare(template, strategy) {
+    await database.create(template, strategy);
     await Promise.all([inbox.start(), relay.start(), mkdir(scratchFolder)]);
   }
 
