@@ -1,4 +1,3 @@
-import { Platform } from 'react-native';
 import {
   GANGNAM,
   customer,
@@ -36,14 +35,18 @@ beforeEach(() => {
 });
 
 describe("the phone's push token", () => {
-  test('is registered with its platform after the first sign-in', async () => {
-    await launch();
+  test.each(['ios', 'android'])(
+    'is registered for %s after the first sign-in',
+    async (platform) => {
+      phone.device.platform = platform;
+      await launch();
 
-    await signInAs(customer);
-    await press('Continue');
+      await signInAs(customer);
+      await press('Continue');
 
-    expect(registeredPushToken()).toEqual({ token: 'this-phone', platform: Platform.OS });
-  });
+      expect(registeredPushToken()).toEqual({ token: 'this-phone', platform });
+    },
+  );
 
   test('is registered again at each launch', async () => {
     await launchSignedIn();
