@@ -22,6 +22,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-around',
+    columnGap: GUTTER,
     marginBottom: -GUTTER,
     borderTopWidth: 1,
     borderTopColor: colors.chip,

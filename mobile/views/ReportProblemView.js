@@ -1,7 +1,6 @@
 import { useServerForm } from '@hanip/client';
 import { MAX_PROBLEM_LENGTH, PROBLEM_KINDS, problemFormSchema } from '@hanip/rules';
 import { usePreventRemove } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -15,7 +14,9 @@ import Header from '../components/layout/Header';
 import Screen from '../components/layout/Screen';
 import ScrollingBody from '../components/layout/ScrollingBody';
 import useConfirm from '../components/modals/useConfirm';
+import EmptyState from '../components/states/EmptyState';
 import { showToast } from '../components/Toasts';
+import useAnnouncement from '../hooks/useAnnouncement';
 
 export default function ReportProblemView({ navigation, route }) {
   const { t } = useTranslation();
@@ -27,13 +28,14 @@ export default function ReportProblemView({ navigation, route }) {
     send,
   });
   const { field: text, fieldState } = useController({ control: form.control, name: 'text' });
+  useAnnouncement(isSent && t('problem.sent'));
 
+  // A request can be slow, so the user may have left this screen by the time it ends.
   async function send(problem) {
     try {
       await report(problem);
-      showToast(t('problem.sent'));
+      if (!navigation.isFocused()) showToast(t('problem.sent'));
     } catch (error) {
-      // A request can be slow, so the user may have left this screen by the time it fails.
       if (!navigation.isFocused()) showToast(t('problem.failed'));
       throw error;
     }
@@ -49,9 +51,20 @@ export default function ReportProblemView({ navigation, route }) {
     if (isConfirmed && navigation.isFocused()) navigation.dispatch(data.action);
   });
 
-  useEffect(() => {
-    if (isSent && navigation.isFocused()) navigation.goBack();
-  }, [isSent, navigation]);
+  // Said here, because on a small phone a toast would cover Reward's main button.
+  if (isSent) {
+    return (
+      <Screen>
+        <Header title={t('problem.title')} />
+        <EmptyState
+          icon="check"
+          message={t('problem.sentTitle')}
+          hint={t('problem.sent')}
+          action={{ title: t('problem.done'), onPress: () => navigation.goBack() }}
+        />
+      </Screen>
+    );
+  }
 
   return (
     <Screen hasForm>

@@ -16,6 +16,8 @@ import {
   traffic,
 } from './support';
 
+const REPORT = 'Report a problem';
+
 function addOldVisits(count) {
   for (let days = 1; days <= count; days += 1) {
     const shop = records.addShop({ name: `Shop ${days}` });
@@ -49,9 +51,17 @@ test('lists visits newest first, each with its status and the actions it allows'
   await launchAtTab('History');
 
   expect(rows('visit-card')).toEqual([
-    ['Corner Cafe', 'Latte · Today, 2:30 PM', 'Verified', '₩4,500', 'Show reward', 'Review'],
-    ['Corner Cafe', 'Mocha · Yesterday, 2:30 PM', 'Redeemed', '₩4,500', 'Review'],
-    ['Corner Cafe', 'Scone · Mar 5, 2:30 PM', 'Expired', '₩4,500'],
+    [
+      'Corner Cafe',
+      'Latte · Today, 2:30 PM',
+      'Verified',
+      '₩4,500',
+      'Show reward',
+      'Review',
+      REPORT,
+    ],
+    ['Corner Cafe', 'Mocha · Yesterday, 2:30 PM', 'Redeemed', '₩4,500', 'Review', REPORT],
+    ['Corner Cafe', 'Scone · Mar 5, 2:30 PM', 'Expired', '₩4,500', REPORT],
   ]);
 });
 
@@ -61,7 +71,7 @@ test('keeps a review written in time open to editing after its visit expires', a
   await launchAtTab('History');
 
   expect(rows('visit-card')).toEqual([
-    ['Corner Cafe', 'Americano · Yesterday, 2:30 PM', 'Expired', '₩4,500', 'Edit review'],
+    ['Corner Cafe', 'Americano · Yesterday, 2:30 PM', 'Expired', '₩4,500', 'Edit review', REPORT],
   ]);
 });
 
@@ -71,7 +81,7 @@ test('offers the reward, but no new review, once the operator has removed the re
   await launchAtTab('History');
 
   expect(rows('visit-card')).toEqual([
-    ['Corner Cafe', 'Americano · Today, 2:30 PM', 'Verified', '₩4,500', 'Show reward'],
+    ['Corner Cafe', 'Americano · Today, 2:30 PM', 'Verified', '₩4,500', 'Show reward', REPORT],
   ]);
 });
 
@@ -121,7 +131,7 @@ test('shows a visit as redeemed on the way back from its reward', async () => {
   await press('Close');
 
   expect(rows('visit-card')).toEqual([
-    ['Corner Cafe', 'Americano · Today, 2:30 PM', 'Redeemed', '₩4,500', 'Review'],
+    ['Corner Cafe', 'Americano · Today, 2:30 PM', 'Redeemed', '₩4,500', 'Review', REPORT],
   ]);
 });
 

@@ -53,6 +53,7 @@ describe('a report from Reward', () => {
     await fillReport();
 
     await press('Send report');
+    await press('Done');
     await press('Mark received');
 
     expect(visit.status).toBe('redeemed');
