@@ -47,8 +47,7 @@ export class ClosureService {
     const stillOpen = shops.filter(({ status }) => status !== 'closed');
     await this.close(manager, stillOpen);
 
-    const disowned = ids.map((id) => ({ id, ...WITHOUT_OWNER }));
-    await manager.save(Shop, disowned);
+    await manager.update(Shop, { ownerId }, WITHOUT_OWNER);
     await manager.update(MenuItem, { shopId: Any(ids) }, { photoKey: null });
     return ids;
   }

@@ -83,7 +83,7 @@ test('from an empty database, a region opens and a shop is sent back, then appro
   await expect(center.announced('Waiting for approval')).toBeVisible();
 
   await desk.goTo('Overview');
-  await desk.link('1 Shops waiting').click();
+  await desk.link('1 waiting in Shops').click();
   await desk.link('Morning Moon').click();
   await expect(desk.row('The owner changed the address')).toBeVisible();
   await desk.button('Approve').click();

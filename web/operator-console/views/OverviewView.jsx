@@ -29,7 +29,7 @@ export default function OverviewView() {
         <Figure
           icon={mdiMapMarkerStar}
           count={overview.data?.offeringShops}
-          label={t('overview.offering')}
+          label={t('overview.offering', { count: overview.data?.offeringShops ?? 0 })}
         />
       </SimpleGrid>
       <QueryState query={overview} skeletonHeights={[250, 250]}>

@@ -21,6 +21,7 @@ export default function ShopDetail({ id }) {
           ))}
           <ShopPhotos shop={shop} />
           <ShopFacts shop={shop} />
+          <ShopPhotos shop={shop} ofMenu />
           <SubjectActivity subjectId={shop.id} />
         </Detail>
       )}

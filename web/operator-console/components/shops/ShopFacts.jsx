@@ -1,9 +1,9 @@
 import { metresBetween } from '@hanip/rules';
 import { Anchor, Group, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
-import { Link } from 'react-router';
 import { formatWon } from '../../../shared/config/format';
 import Facts from '../lists/Facts';
+import TextLink from '../lists/TextLink';
 import ShopTag from './ShopTag';
 
 const formatPosition = ({ lat, lng }) => `${Number(lat.toFixed(6))}, ${Number(lng.toFixed(6))}`;
@@ -27,16 +27,16 @@ export default function ShopFacts({ shop }) {
   );
   const owner = shop.owner && (
     <>
-      <PageLink to={`/accounts/${shop.owner.id}`}>{shop.owner.email}</PageLink>
+      <TextLink to={`/accounts/${shop.owner.id}`}>{shop.owner.email}</TextLink>
       {shop.owner.otherShopCount > 0 &&
         ` · ${t('shops.otherShops', { count: shop.owner.otherShopCount })}`}
     </>
   );
   const fromCustomers = shop.waitingAs !== 'new' && (
     <>
-      <PageLink to={`/problems?shopId=${shop.id}`}>{t('problems.title')}</PageLink>
+      <TextLink to={`/problems?shopId=${shop.id}`}>{t('shops.itsProblems')}</TextLink>
       {' · '}
-      <PageLink to={`/reviews?shopId=${shop.id}`}>{t('reviews.title')}</PageLink>
+      <TextLink to={`/reviews?shopId=${shop.id}`}>{t('shops.itsReviews')}</TextLink>
     </>
   );
 
@@ -84,8 +84,4 @@ function Old({ children }) {
       {children}
     </Text>
   );
-}
-
-function PageLink(props) {
-  return <Anchor component={Link} inherit fw={700} {...props} />;
 }

@@ -16,7 +16,7 @@ export default function ShopList({ q, state, empty }) {
     const waited = serverNow() - new Date(statusSince);
     if (waited >= DAY_MS) return t('shops.waitingDays', { count: Math.floor(waited / DAY_MS) });
     if (waited >= HOUR_MS) return t('shops.waitingHours', { count: Math.floor(waited / HOUR_MS) });
-    return t('shops.waitingMinutes');
+    return t('shops.justArrived');
   }
 
   return (

@@ -6,12 +6,13 @@ import { useRemovePhoto } from '../../api/shops';
 import ReasonDialog from '../ReasonDialog';
 import classes from './ShopPhotos.module.css';
 
-// The shop's own photos, and then its menu's.
-export default function ShopPhotos({ shop }) {
+// The shop's own photos, or with `ofMenu` its menu items'.
+export default function ShopPhotos({ shop, ofMenu = false }) {
   const { t } = useTranslation();
   const dialog = useEditor();
   const remove = useRemovePhoto(shop.id, dialog.subject?.key);
-  const photos = shop.photos.map((photo, index) => ({
+  const shown = shop.photos.filter(({ itemName }) => Boolean(itemName) === ofMenu);
+  const photos = shown.map((photo, index) => ({
     ...photo,
     name: photo.itemName ?? t('shops.photo', { number: index + 1 }),
   }));
