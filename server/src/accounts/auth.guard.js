@@ -38,12 +38,9 @@ export class AuthGuard {
   // Reads don't count, or two devices that poll in different languages would write by turns.
   // Nor does a counter, which is in someone else's hands.
   async rememberLanguage(request, signIn) {
-    if (
-      request.method === 'GET' ||
-      signIn.role === 'counter' ||
-      !request.headers['accept-language']
-    )
-      return;
+    if (request.method === 'GET' || signIn.role === 'counter') return;
+    if (!request.headers['accept-language']) return;
+
     const language = readLanguage(request);
     if (language !== signIn.language) await this.users.setLanguage(signIn.userId, language);
   }
