@@ -72,3 +72,21 @@ test('a decision is refused if the review changed behind its dialog', async ({
 
   await expect(page.getByRole('dialog')).toContainText('have changed since you read them');
 });
+
+test('a removed review reads as gone, not as a failed refresh', async ({
+  desk,
+  stack,
+  page,
+  allowInConsole,
+}) => {
+  allowInConsole('status of 404');
+  const { review } = await reviewedShop(stack);
+  await desk.openAs(await stack.signedInOperator(), `/reviews/${review.id}`);
+
+  await desk.button('Remove…').click();
+  await desk.fill({ Reason: 'Markup' });
+  await desk.button('Remove review').click();
+
+  await expect(page.getByText('This review has been removed')).toBeVisible();
+  await expect(page.getByText("We couldn't refresh.")).toBeHidden();
+});

@@ -1,13 +1,13 @@
-import { Anchor, Group, Image, Stack, Text, Title } from '@mantine/core';
+import { Group, Image, Stack, Text, Title } from '@mantine/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Link } from 'react-router';
 import Chips from '../../../shared/components/Chips';
 import Stars from '../../../shared/components/Stars';
 import { formatDateAndTime, joinFacts } from '../../../shared/config/format';
 import { useAccountRecords } from '../../api/accounts';
 import classes from '../lists/lists.module.css';
 import PagedList from '../lists/PagedList';
+import TextLink from '../lists/TextLink';
 
 const ROWS = { visits: VisitRow, reviews: ReviewRow, shops: ShopRow };
 
@@ -68,7 +68,9 @@ function ReviewRow({ record: review }) {
   return (
     <RowAtShop time={review.createdAt} shopId={review.shopId} shopName={review.shopName}>
       <Stars rating={review.stars} />
-      {review.text}
+      <TextLink to={`/reviews/${review.id}`} fw={400}>
+        {review.text}
+      </TextLink>
       <Group gap="xs">
         {review.thumbUrls.map((url, index) => (
           <a key={url} href={review.photoUrls[index]} target="_blank" rel="noreferrer">
@@ -102,9 +104,7 @@ function RowAtShop({ time, shopId, shopName, children }) {
     <div className={classes.fact}>
       <time dateTime={time}>{formatDateAndTime(time)}</time>
       <div>
-        <Anchor component={Link} to={`/shops/${shopId}`} inherit fw={700}>
-          {shopName}
-        </Anchor>
+        <TextLink to={`/shops/${shopId}`}>{shopName}</TextLink>
         <div>{children}</div>
       </div>
     </div>

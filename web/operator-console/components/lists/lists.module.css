@@ -18,6 +18,10 @@
   background: white;
   box-shadow: var(--mantine-shadow-xs);
 
+  & > p {
+    padding-inline: 1rem;
+  }
+
   @media (width >= 75em) {
     position: sticky;
     top: 4.625rem;

@@ -7,9 +7,11 @@ import { useTranslation } from 'react-i18next';
 import Icon from '../Icon';
 import colours from '../themes/colours';
 
+// Hearing that something was deleted is an answer, which trying again won't change.
 const SHOWN_BUT_FAILED = {
   type: 'active',
-  predicate: ({ state }) => state.status === 'error' && state.data !== undefined,
+  predicate: ({ state }) =>
+    state.status === 'error' && state.error.code !== 'NOT_FOUND' && state.data !== undefined,
 };
 
 // Whether anything on the screen is old data whose refetch failed.

@@ -81,7 +81,7 @@ export class AccountDirectory {
   async findReviews(actor, id, cursor) {
     await this.recordLook(actor, id, 'account.reviewsSeen');
     const query = this.manager.createQueryBuilder(Review, 'review').where({ userId: id });
-    query.innerJoinAndSelect('review.shop', 'shop');
+    query.innerJoinAndSelect('review.shop', 'shop').innerJoinAndSelect('review.visit', 'visit');
     return readPage(query, { newestBy: 'createdAt', cursor, present: presentReview });
   }
 
@@ -129,8 +129,15 @@ function presentVisit(visit) {
 }
 
 function presentReview(review) {
-  const { shopId, shop, createdAt } = review;
-  return { ...presentReviewContent(review), shopId, shopName: shop.name, createdAt };
+  const { shopId, shop, visit, createdAt } = review;
+  // A hidden review's photos have no address. Its own page in the console shows them.
+  const photoKeys = visit.reviewHiddenUntil ? [] : review.photoKeys;
+  return {
+    ...presentReviewContent({ ...review, photoKeys }),
+    shopId,
+    shopName: shop.name,
+    createdAt,
+  };
 }
 
 function presentShop({ id, name, addressText, status, createdAt }) {

@@ -76,7 +76,11 @@ export const EXPORT_PARTS = {
     where: byId('userId'),
     fields: ['shopId', 'visitId', 'stars', 'text', 'photoKeys', 'createdAt', 'updatedAt'],
   },
-  reviewReports: { entity: ReviewReport, where: byId('reporterId'), fields: ['reason', 'settled'] },
+  reviewReports: {
+    entity: ReviewReport,
+    where: byId('reporterId'),
+    fields: ['reason', 'note', 'reportedAt', 'settled'],
+  },
   hiddenAuthors: { entity: HiddenAuthor, where: byId('readerId'), fields: ['authorId'] },
   problems: { entity: Problem, where: byId('userId') },
   photos: { entity: Photo, where: byId('uploaderId') },
