@@ -21,6 +21,10 @@ function realServer() {
     withToken,
     offeringShop,
     codeSentTo: (address) => inbox.nextCodeFor(address),
+    async ban({ id }) {
+      const operator = await signedInOperator();
+      await bodyOf(operator.post(`/operator/accounts/${id}/ban`, { reason: 'Abuse' }));
+    },
     endOffer: (shop) => shop.endOffer(),
     planOffer(shop) {
       const inThreeDays = (new Date().getDay() + 3) % 7;
@@ -63,6 +67,7 @@ function fakeServer() {
       return Object.assign(shop, { qrPayload: qrPayloadOf(shop), menuItem: shop.menu[0] });
     },
     codeSentTo: (address) => records.codes.get(address).code,
+    ban: ({ id }) => records.ban(findById(records.users, id)),
     endOffer(shop) {
       records.endOffer(shop);
       live.announceOfferOf(shop);

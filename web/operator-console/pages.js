@@ -1,4 +1,5 @@
 import {
+  mdiAccountOutline,
   mdiDomain,
   mdiFlagOutline,
   mdiHistory,
@@ -7,9 +8,11 @@ import {
   mdiStorefrontOutline,
   mdiViewDashboardOutline,
 } from '@mdi/js';
+import AccountList from './components/accounts/AccountList';
 import RegionList from './components/regions/RegionList';
 import ReviewList from './components/reviews/ReviewList';
 import ShopList from './components/shops/ShopList';
+import AccountsView from './views/AccountsView';
 import ActivityView from './views/ActivityView';
 import CompanyView from './views/CompanyView';
 import OverviewView from './views/OverviewView';
@@ -44,6 +47,7 @@ export default [
     waitingPath: '/operator/reviews/waiting',
     SearchResults: ReviewList,
   },
+  { name: 'accounts', icon: mdiAccountOutline, View: AccountsView, SearchResults: AccountList },
   { name: 'regions', icon: mdiMapOutline, View: RegionsView, SearchResults: RegionList },
   { name: 'activity', icon: mdiHistory, View: ActivityView },
   { name: 'company', icon: mdiDomain, View: CompanyView },

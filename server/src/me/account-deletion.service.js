@@ -32,7 +32,8 @@ export class AccountDeletionService {
     this.live = live;
   }
 
-  async delete(userId) {
+  // An operator's deletion passes `record(manager)`, which runs in the same transaction.
+  async delete(userId, record) {
     const endedRewards = await this.signIns.changeAccountAndSignOut(
       userId,
       async (manager, user) => {
@@ -53,6 +54,7 @@ export class AccountDeletionService {
         const rewards = await this.visits.endOpenRewards(manager, userId);
         await this.visits.anonymise(manager, userId);
         await this.users.remove(manager, userId);
+        await record?.(manager);
         return rewards;
       },
     );

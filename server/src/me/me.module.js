@@ -12,5 +12,6 @@ import { MeController } from './me.controller.js';
   imports: [AccountsModule, LiveModule, MediaModule, ShopsModule, VisitsModule, ReviewsModule],
   controllers: [MeController],
   providers: [AccountDeletionService],
+  exports: [AccountDeletionService],
 })
 export class MeModule {}

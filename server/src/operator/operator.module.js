@@ -2,10 +2,14 @@ import { Module } from '@nestjs/common';
 import { AccountsModule } from '../accounts/accounts.module.js';
 import { ActivityModule } from '../activity/activity.module.js';
 import { CompanyModule } from '../company/company.module.js';
+import { MeModule } from '../me/me.module.js';
 import { OffersModule } from '../offers/offers.module.js';
 import { ProblemsModule } from '../problems/problems.module.js';
 import { ReviewsModule } from '../reviews/reviews.module.js';
 import { ShopsModule } from '../shops/shops.module.js';
+import { AccountDecisions } from './console/accounts/account-decisions.js';
+import { AccountDirectory } from './console/accounts/account-directory.js';
+import { ConsoleAccountsController } from './console/accounts/accounts.controller.js';
 import { ActivityController } from './console/activity.controller.js';
 import { CompanyController } from './console/company.controller.js';
 import { OperatorAuthController } from './console/operator-auth.controller.js';
@@ -26,6 +30,7 @@ import { OperatorsService } from './operators.service.js';
     AccountsModule,
     ActivityModule,
     CompanyModule,
+    MeModule,
     OffersModule,
     ProblemsModule,
     ReviewsModule,
@@ -36,6 +41,7 @@ import { OperatorsService } from './operators.service.js';
     OperatorAuthController,
     SignInController,
     CompanyController,
+    ConsoleAccountsController,
     ConsoleRegionsController,
     ConsoleProblemsController,
     ConsoleReviewsController,
@@ -43,6 +49,8 @@ import { OperatorsService } from './operators.service.js';
     OverviewController,
   ],
   providers: [
+    AccountDecisions,
+    AccountDirectory,
     OperatorAuthService,
     OperatorsService,
     RegionDirectory,

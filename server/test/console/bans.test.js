@@ -79,7 +79,7 @@ describe('a ban', () => {
     await decide('ban', owner).expect(204);
 
     expect(await logIn(owner)).toBeRefused(403, 'BANNED');
-    await logIn(customer).expect(200);
+    expect((await logIn(customer)).status).toBe(200);
   });
 
   test.each([

@@ -1,12 +1,10 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { DataSource } from 'typeorm';
+import { DataSource, In, Not } from 'typeorm';
 import { BansService } from '../../../accounts/bans.service.js';
 import { SignInsService } from '../../../accounts/sign-ins.service.js';
 import { notFound } from '../../../common/errors.js';
-import { lockShops } from '../../../database/locks.js';
 import { AccountDeletionService } from '../../../me/account-deletion.service.js';
-import { entryAbout } from '../../../shops/shop-activity.js';
-import { ShopStatusService } from '../../../shops/shop-status.service.js';
+import { ApprovalsService } from '../../../shops/approvals.service.js';
 import { Shop } from '../../../shops/shop.entity.js';
 import { AccountDirectory } from './account-directory.js';
 
@@ -18,16 +16,16 @@ import { AccountDirectory } from './account-directory.js';
   BansService,
   SignInsService,
   AccountDeletionService,
-  ShopStatusService,
+  ApprovalsService,
 )
 export class AccountDecisions {
-  constructor(database, directory, bans, signIns, deletion, shopStatuses) {
+  constructor(database, directory, bans, signIns, deletion, approvals) {
     this.database = database;
     this.directory = directory;
     this.bans = bans;
     this.signIns = signIns;
     this.deletion = deletion;
-    this.shopStatuses = shopStatuses;
+    this.approvals = approvals;
   }
 
   // Sockets, push tokens and an owner's counters all end with the sign-ins.
@@ -43,14 +41,9 @@ export class AccountDecisions {
 
   // Otherwise quiet hours would go on sending customers to a shop where nobody can sign in.
   async suspendShops(manager, actor, ownerId, reason) {
-    const owned = await manager.findBy(Shop, { ownerId });
-    const ids = owned.map(({ id }) => id);
-    const shops = await lockShops(manager, ids);
-    const active = shops.filter(({ status }) => status !== 'suspended' && status !== 'closed');
-
-    await this.shopStatuses.change(manager, active, 'suspended');
-    const entries = active.map((shop) => entryAbout(shop, 'suspended', { reason }));
-    await actor.recordChange(manager, entries);
+    const shops = await manager.findBy(Shop, { ownerId, status: Not(In(['suspended', 'closed'])) });
+    const ids = shops.map(({ id }) => id);
+    await this.approvals.decideWithin(manager, actor, ids, { status: 'suspended', reason });
   }
 
   lift(actor, id, reason) {
