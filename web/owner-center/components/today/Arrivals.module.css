@@ -65,7 +65,7 @@
 
 @container (width < 20rem) {
   .arrival[data-queued='true'] {
-    min-height: 7rem;
+    min-height: 7.75rem;
   }
 
   .arrival[data-status='redeemed'] {
