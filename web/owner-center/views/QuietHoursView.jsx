@@ -42,9 +42,13 @@ export default function QuietHoursView() {
       {hasEditedRunUnderWay && shop.session && <UnderWayNotice shop={shop} />}
       {shop.next && <NextRun run={shop.next} fw={700} />}
       <QueryState query={slotsQuery} skeletonHeights={[140, 140]}>
-        {(slots) => <SlotGroupList shop={shop} slots={slots} onEdit={editor.edit} />}
+        {(slots) => (
+          <>
+            <SlotGroupList shop={shop} slots={slots} onEdit={editor.edit} />
+            <DaysOff shop={shop} />
+          </>
+        )}
       </QueryState>
-      <DaysOff shop={shop} />
       <Dialog
         opened={editor.isOpen}
         title={t(editor.subject ? 'quietHours.edit' : 'quietHours.add')}
