@@ -4,7 +4,10 @@ import { setImmediate as nextLoopPass } from 'node:timers/promises';
 import { REQUEST_TIMEOUT_MS, SECOND_MS } from '@hanip/rules';
 import onHeaders from 'on-headers';
 import pLimit from 'p-limit';
+import { renderErrorPage } from '../pages/error-page.filter.js';
+import { describeVisitor } from '../pages/page-middleware.js';
 
+// Listed here, not marked on their routes, so that a crowd is refused before the cost of routing.
 const NEVER_QUEUED = [
   // What a customer and the staff need to hand an item over.
   /^POST \/visits$/,
@@ -13,6 +16,8 @@ const NEVER_QUEUED = [
   /^PATCH .+\/redeem$/,
   // A busy server must not be taken for a dead one.
   /^(GET|HEAD) \/health$/,
+  // The public pages' styles need no database, and the page that says "busy" needs them too.
+  /^GET \/assets\//,
   // These wait on a mail server or a slow phone, and have limits of their own.
   /^POST (\/operator)?\/auth\//,
   /^POST \/operator\/regions\/(properties|preview|import)$/,
@@ -21,13 +26,11 @@ const NEVER_QUEUED = [
 
 // Clients retry a refused read by themselves, so it is refused early.
 const READS = { limit: pLimit(8), maxWaiting: 100, maxWaitMs: SECOND_MS / 2 };
-// Nothing retries a change, so it waits almost as long as its caller does. Fewer run than the pool
-// has connections, so those that wait for a row lock can't take them all.
-const CHANGES = {
-  limit: pLimit(6),
-  maxWaiting: 1000,
-  maxWaitMs: REQUEST_TIMEOUT_MS - 2 * SECOND_MS,
-};
+// Nothing retries a photo or a change, so it waits almost as long as its caller does.
+const LONG_WAIT = { maxWaiting: 1000, maxWaitMs: REQUEST_TIMEOUT_MS - 2 * SECOND_MS };
+const PHOTOS = { limit: pLimit(4), ...LONG_WAIT };
+// Fewer than the pool has connections, so that those which wait for a row lock can't take them all.
+const CHANGES = { limit: pLimit(6), ...LONG_WAIT };
 
 // Node accepts one new connection in each pass of its event loop. Calls start no faster than that,
 // or a crowd's connections would pile up unseen in the kernel, ahead of the counter's.
@@ -45,15 +48,21 @@ export function admitCalls(request, response, next) {
   const call = `${request.method} ${request.path}`;
   if (NEVER_QUEUED.some((pattern) => pattern.test(call))) return next();
 
-  const { limit, maxWaiting, maxWaitMs } = request.method === 'GET' ? READS : CHANGES;
-  if (limit.pendingCount >= maxWaiting) return refuse(response);
+  const { limit, maxWaiting, maxWaitMs } = queueFor(request);
+  if (limit.pendingCount >= maxWaiting) return refuse(request, response);
 
-  const deadline = setTimeout(() => refuse(response), maxWaitMs);
+  let isRefused = false;
+  const deadline = setTimeout(() => {
+    isRefused = true;
+    refuse(request, response);
+  }, maxWaitMs);
+
   limit(async () => {
     clearTimeout(deadline);
+    if (isRefused) return;
     await loopPassOfItsOwn();
-    // While it waited, the call was refused or its caller hung up.
-    if (response.headersSent || response.closed) return;
+    // Its caller hung up while it waited.
+    if (response.closed) return;
 
     // The turn ends when the reply is ready, however long the caller then takes to download it.
     await new Promise((endTurn) => {
@@ -64,8 +73,16 @@ export function admitCalls(request, response, next) {
   });
 }
 
+function queueFor({ method, path }) {
+  if (method !== 'GET' && method !== 'HEAD') return CHANGES;
+  return path.startsWith('/media/') ? PHOTOS : READS;
+}
+
 // Not an AppError, whose way to the error filter passes every route. In a crowd, whatever a refusal
 // costs is taken from the calls that are served.
-function refuse(response) {
-  response.status(503).type('json').set('Retry-After', RETRY_AFTER_SECONDS).end(BUSY_JSON);
+function refuse(request, response) {
+  response.status(503).set('Retry-After', RETRY_AFTER_SECONDS);
+  const wantsPage = request.headers.accept?.includes('text/html');
+  if (wantsPage) describeVisitor(request, response, () => renderErrorPage(response));
+  else response.type('json').end(BUSY_JSON);
 }

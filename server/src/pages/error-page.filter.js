@@ -6,9 +6,13 @@ import { ErrorFilter } from '../http/error.filter.js';
 @Catch()
 export class ErrorPageFilter extends ErrorFilter {
   send(response) {
-    const { texts } = response.locals;
-    const isNotFound = response.statusCode === HttpStatus.NOT_FOUND;
-    const head = { ...(isNotFound ? texts.notFound : texts.failure), noIndex: true };
-    response.render('error', { head, isNotFound });
+    renderErrorPage(response);
   }
+}
+
+export function renderErrorPage(response) {
+  const { texts } = response.locals;
+  const isNotFound = response.statusCode === HttpStatus.NOT_FOUND;
+  const head = { ...(isNotFound ? texts.notFound : texts.failure), noIndex: true };
+  response.render('error', { head, isNotFound });
 }
