@@ -9,6 +9,7 @@ import { CommonModule } from './common/common.module.js';
 import { CompanyModule } from './company/company.module.js';
 import { CountersModule } from './counters/counters.module.js';
 import { DatabaseModule } from './database/database.module.js';
+import { POOL } from './database/pool.js';
 import { JobsModule } from './jobs/jobs.module.js';
 import { LiveModule } from './live/live.module.js';
 import { LocationModule } from './location/location.module.js';
@@ -59,4 +60,10 @@ import { VisitsModule } from './visits/visits.module.js';
     { provide: APP_GUARD, useClass: ShopGuard },
   ],
 })
-export class AppModule {}
+export class AppModule {
+  // Takes options from database/pool.js.
+  static withPool(options) {
+    const providers = [{ provide: POOL, useValue: options }];
+    return { module: AppModule, global: true, providers, exports: [POOL] };
+  }
+}

@@ -5,10 +5,11 @@ import { DataSource } from 'typeorm';
 import { AppModule } from './app.module.js';
 import { AppError, exitWith } from './common/errors.js';
 import { migrate } from './database/migrate.js';
-import { endSilentConnections } from './database/pool.js';
+import { CALLS_POOL, endOverdueConnections, JOBS_POOL } from './database/pool.js';
 import { configureHttp } from './http/configure-http.js';
-import { shutDownOnSignals } from './http/shut-down.js';
+import { shutDownOnSignal } from './http/shut-down.js';
 import { JobRunner } from './jobs/job-runner.js';
+import { LiveGateway } from './live/live.gateway.js';
 import { PostgresIoAdapter } from './live/postgres-io.adapter.js';
 import { PhotoFiles } from './media/photo-files.js';
 import { configurePages } from './pages/configure-pages.js';
@@ -20,20 +21,38 @@ async function serve() {
   const settings = readSettings();
   await migrate(settings.DATABASE_URL);
 
-  const app = await NestFactory.create(AppModule, { logger, bodyParser: false });
-  const database = app.get(DataSource);
-  endSilentConnections(database);
-  configureHttp(app, settings);
-  configurePages(app);
-  app.useWebSocketAdapter(new PostgresIoAdapter(app, database));
-  shutDownOnSignals(app);
+  const app = await createApp(settings);
+  const worker = await createWorker(app);
+  shutDownOnSignal(app, worker).catch(exitWith);
 
-  await app.init();
   await app.get(PhotoFiles).prepareFolder();
   const address = await listen(app.getHttpServer(), settings);
   // Only now, or a start that fails could take a batch of alerts with it.
-  await app.get(JobRunner).start();
+  await worker.get(JobRunner).start();
   logger.log(`Listening on ${address}`);
+}
+
+async function createApp(settings) {
+  const app = await NestFactory.create(AppModule.withPool(CALLS_POOL), {
+    logger,
+    bodyParser: false,
+  });
+  const database = app.get(DataSource);
+  endOverdueConnections(database);
+  configureHttp(app, settings);
+  configurePages(app);
+  app.useWebSocketAdapter(new PostgresIoAdapter(app, database));
+  return app.init();
+}
+
+// Jobs run on a second set of the services, so that they have database connections of their own.
+async function createWorker(app) {
+  const worker = await NestFactory.createApplicationContext(AppModule.withPool(JOBS_POOL), {
+    logger,
+  });
+  endOverdueConnections(worker.get(DataSource));
+  worker.get(LiveGateway).sendThrough(app.get(LiveGateway).server);
+  return worker;
 }
 
 // Not app.listen(), which logs a failure in its own words before we can name the setting.

@@ -1,6 +1,6 @@
 const NETWORK_CODE = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E\w+UNREACH)$/;
-// PostgreSQL's classes for a broken connection, exhausted resources and a shutdown.
-const OUTAGE_STATE = /^(08|53|57P)/;
+// PostgreSQL's classes for a broken connection, exhausted resources, and a time-out or shutdown.
+const OUTAGE_STATE = /^(08|53|57)/;
 // pg and TypeORM give these no code.
 const OUTAGE_MESSAGE = /Connection terminated|trying to connect|not queryable|already released/;
 

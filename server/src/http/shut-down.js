@@ -1,14 +1,13 @@
 import { REQUEST_TIMEOUT_MS } from '@hanip/rules';
 
-const SIGNALS = ['SIGINT', 'SIGTERM'];
+// Jobs stop first, since they send events through the app's sockets.
+export async function shutDownOnSignal(app, worker) {
+  await new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
 
-// Calls in flight get as long to finish as their callers will wait. Then they are cut, or one
-// stalled upload would keep the process alive.
-export function shutDownOnSignals(app) {
-  app.enableShutdownHooks(SIGNALS, { useProcessExit: true });
-
-  const cutConnections = () => app.getHttpServer().closeAllConnections();
-  for (const signal of SIGNALS) {
-    process.once(signal, () => setInterval(cutConnections, REQUEST_TIMEOUT_MS));
-  }
+  // Calls in flight get as long to finish as their callers will wait. Then they are cut, or one
+  // stalled upload would keep the process alive.
+  setInterval(() => app.getHttpServer().closeAllConnections(), REQUEST_TIMEOUT_MS);
+  await worker.close();
+  await app.close();
+  process.exit(0);
 }

@@ -29,9 +29,13 @@ export class LiveGateway {
   }
 
   afterInit(server) {
-    this.server = server;
     const inTurn = pLimit(HANDSHAKES_AT_ONCE);
     server.use((socket, next) => inTurn(() => this.authenticate(socket, next)));
+    this.sendThrough(server);
+  }
+
+  sendThrough(server) {
+    this.server = server;
     this.signIns.ended.subscribe((id) => server.in(signInRoom(id)).disconnectSockets(true));
   }
 

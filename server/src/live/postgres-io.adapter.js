@@ -2,10 +2,13 @@ import { SECOND_MS } from '@hanip/rules';
 import { Logger } from '@nestjs/common';
 import { IoAdapter } from '@nestjs/platform-socket.io';
 import { createAdapter } from '@socket.io/postgres-adapter';
+import pLimit from 'p-limit';
 import pg from 'pg';
 import { poolOf } from '../database/pool.js';
 
 const PING_MS = 5 * SECOND_MS;
+// Each event is a query. When thousands of offers end together, no call must wait behind them all.
+const EVENTS_AT_ONCE = 2;
 
 const logger = new Logger('Live');
 const logError = (error) => logger.error(error.stack);
@@ -18,8 +21,9 @@ export class PostgresIoAdapter extends IoAdapter {
   }
 
   createIOServer(port, options) {
+    const inTurn = pLimit(EVENTS_AT_ONCE);
     const connections = {
-      query: (text, values) => this.pool.query(text, values),
+      query: (text, values) => inTurn(() => this.pool.query(text, values)),
       connect: () => this.connectListener(),
     };
     const adapter = createAdapter(connections, { errorHandler: logError });
