@@ -42,8 +42,8 @@ export default function AccountDetail({ id }) {
               [t('accounts.id'), account.id],
             ]}
           />
-          <SubjectActivity subjectId={account.id} />
           {!account.deleted && <AccountRecords account={account} />}
+          <SubjectActivity subjectId={account.id} />
         </Detail>
       )}
     </QueryState>

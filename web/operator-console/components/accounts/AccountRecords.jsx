@@ -1,4 +1,4 @@
-import { Group, Image, Stack, Text, Title } from '@mantine/core';
+import { Stack, Text, Title } from '@mantine/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Chips from '../../../shared/components/Chips';
@@ -63,28 +63,12 @@ function VisitRow({ record: visit }) {
 }
 
 function ReviewRow({ record: review }) {
-  const { t } = useTranslation();
-
   return (
     <RowAtShop time={review.createdAt} shopId={review.shopId} shopName={review.shopName}>
       <Stars rating={review.stars} />
       <TextLink to={`/reviews/${review.id}`} fw={400}>
         {review.text}
       </TextLink>
-      <Group gap="xs">
-        {review.thumbUrls.map((url, index) => (
-          <a key={url} href={review.photoUrls[index]} target="_blank" rel="noreferrer">
-            <Image
-              src={url}
-              alt={t('accounts.reviews.photo', { number: index + 1 })}
-              w={64}
-              h={64}
-              mt={4}
-              radius="sm"
-            />
-          </a>
-        ))}
-      </Group>
     </RowAtShop>
   );
 }

@@ -6,7 +6,6 @@ import { BansService } from '../../../accounts/bans.service.js';
 import { User } from '../../../accounts/user.entity.js';
 import { notFound } from '../../../common/errors.js';
 import { readPage, toPage } from '../../../database/pages.js';
-import { presentReviewContent } from '../../../reviews/present-review.js';
 import { Review } from '../../../reviews/review.entity.js';
 import { Shop } from '../../../shops/shop.entity.js';
 import { Visit } from '../../../visits/visit.entity.js';
