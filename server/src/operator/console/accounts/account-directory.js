@@ -80,7 +80,7 @@ export class AccountDirectory {
   async findReviews(actor, id, cursor) {
     await this.recordLook(actor, id, 'account.reviewsSeen');
     const query = this.manager.createQueryBuilder(Review, 'review').where({ userId: id });
-    query.innerJoinAndSelect('review.shop', 'shop').innerJoinAndSelect('review.visit', 'visit');
+    query.innerJoinAndSelect('review.shop', 'shop');
     return readPage(query, { newestBy: 'createdAt', cursor, present: presentReview });
   }
 
@@ -127,16 +127,8 @@ function presentVisit(visit) {
   return { id, shopId, shopName: shop.name, serviceItemName, status, verifiedAt, redeemedBy };
 }
 
-function presentReview(review) {
-  const { shopId, shop, visit, createdAt } = review;
-  // A hidden review's photos have no address. Its own page in the console shows them.
-  const photoKeys = visit.reviewHiddenUntil ? [] : review.photoKeys;
-  return {
-    ...presentReviewContent({ ...review, photoKeys }),
-    shopId,
-    shopName: shop.name,
-    createdAt,
-  };
+function presentReview({ id, shopId, shop, stars, text, createdAt }) {
+  return { id, shopId, shopName: shop.name, stars, text, createdAt };
 }
 
 function presentShop({ id, name, addressText, status, createdAt }) {
