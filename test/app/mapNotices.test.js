@@ -93,12 +93,12 @@ test('the banner does not offer Hongdae while that is closed too', async () => {
 
 test('the expanded list stops below the notices', async () => {
   await launchSignedIn();
-  const listTop = () => screen.UNSAFE_getByType(BottomSheet).props.topInset;
-  const topWithoutNotices = listTop();
+  const fullHeight = () => screen.UNSAFE_getByType(BottomSheet).props.snapPoints.at(-1);
+  const heightWithoutNotices = fullHeight();
 
   await fire(screen.getByTestId('map-notices'), 'layout', {
     nativeEvent: { layout: { height: 60 } },
   });
 
-  expect(listTop()).toBeGreaterThan(topWithoutNotices + 60);
+  expect(fullHeight()).toBeLessThan(heightWithoutNotices - 60);
 });

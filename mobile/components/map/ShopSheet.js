@@ -2,7 +2,7 @@ import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { metresBetween } from '@hanip/rules';
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import useOpenShop from '../shop/useOpenShop';
 import usePosition from '../location/usePosition';
 import useTabBarLayout from '../layout/useTabBarLayout';
@@ -17,6 +17,7 @@ function Background({ style }) {
 }
 
 export default function ShopSheet({ shops, isCapped, empty, top, restingHeight }) {
+  const { height } = useWindowDimensions();
   const position = usePosition();
   const openShop = useOpenShop();
   const { clearance } = useTabBarLayout();
@@ -30,8 +31,8 @@ export default function ShopSheet({ shops, isCapped, empty, top, restingHeight }
       accessibilityLabel={null}
       animateOnMount={false}
       enableDynamicSizing={false}
-      snapPoints={[restingHeight, '100%']}
-      topInset={top}
+      // Not `topInset`: when that changes, as a notice goes, the resting list can be left too low.
+      snapPoints={[restingHeight, height - top]}
       backgroundComponent={Background}
       handleComponent={null}
     >
