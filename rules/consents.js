@@ -1,4 +1,4 @@
-import { HOUR_MS, timeAfter } from './time.js';
+import { hourInSeoul } from './time.js';
 
 // The public documents, and the parts of them that screens link to.
 export const DOCUMENT_PATHS = {
@@ -36,10 +36,8 @@ export const REQUIRED_CONSENTS = {
   owner: ['ownerTerms'],
 };
 
-const SEOUL_OFFSET_MS = 9 * HOUR_MS;
-
 // From 21:00 to 08:00, Korean law wants a separate consent for advertising.
 export function isNightInSeoul(now = new Date()) {
-  const hour = timeAfter(now, SEOUL_OFFSET_MS).getUTCHours();
+  const hour = hourInSeoul(now);
   return hour >= 21 || hour < 8;
 }

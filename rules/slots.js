@@ -54,10 +54,12 @@ export function owedRun(slot, { offers, daysOff }, now = new Date()) {
 }
 
 // The offer that a shop's quiet hours will start next, as { slot, startsAt, endsAt }, or null.
-// It is due when `startsAt` is `now`. A run waits for a live offer, and starts on the minute after.
+// It is due when `startsAt` is `now`. A run waits out an active offer, to the next whole minute.
 export function nextRun({ slots, offers, daysOff = [] }, now = new Date()) {
-  const liveOffer = offers.find((offer) => isOfferActive(offer, now));
-  const freeAt = liveOffer ? new Date(Math.ceil(liveOffer.endsAt / MINUTE_MS) * MINUTE_MS) : now;
+  const activeOffer = offers.find((offer) => isOfferActive(offer, now));
+  const freeAt = activeOffer
+    ? new Date(Math.ceil(activeOffer.endsAt / MINUTE_MS) * MINUTE_MS)
+    : now;
   const [first] = slots
     .map((slot) => ({ slot, ...owedRun(slot, { offers, daysOff }, freeAt) }))
     .sort((one, other) => one.startsAt - other.startsAt);

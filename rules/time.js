@@ -15,6 +15,10 @@ export function dateInSeoul(time) {
   return timeAfter(time, SEOUL_OFFSET_MS).toISOString().split('T')[0];
 }
 
+export function hourInSeoul(time) {
+  return timeAfter(time, SEOUL_OFFSET_MS).getUTCHours();
+}
+
 export function secondsUntil(time, now = new Date()) {
   return Math.ceil((new Date(time) - now) / SECOND_MS);
 }

@@ -10,7 +10,7 @@ const role = z.enum(['customer', 'owner']).default('customer');
 const EMAIL =
   /^([\w'+-]+\.)*[\w'+-]*[\w+-]@([\p{L}\d][\p{L}\p{M}\d-]*\.)+([a-z]{2,}|xn--[a-z\d-]+|((?![a-z])[\p{L}\p{M}]){2,})$/u;
 
-const email = z
+export const emailField = z
   .string('required')
   .overwrite((typed) => withoutInvisibles(typed).normalize('NFKC'))
   .trim()
@@ -32,9 +32,14 @@ const newPassword = password.refine(
 const agreed = z.literal(true, 'required');
 const alertChoices = { notifyEnabled: z.boolean(), nightAlerts: z.boolean() };
 
-export const loginSchema = z.object({ email, password, role });
-export const emailStartSchema = z.object({ email, role });
-export const resetSchema = z.object({ email, code: codeField, password: newPassword, role });
+export const loginSchema = z.object({ email: emailField, password, role });
+export const emailStartSchema = z.object({ email: emailField, role });
+export const resetSchema = z.object({
+  email: emailField,
+  code: codeField,
+  password: newPassword,
+  role,
+});
 export const signUpSchema = resetSchema.extend({
   displayName: nameField,
   ownerTerms: agreed.optional(),

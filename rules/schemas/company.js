@@ -1,7 +1,7 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import * as z from 'zod';
 import { MAX_ADDRESS_LENGTH } from '../limits.js';
-import { emailStartSchema } from './accounts.js';
+import { emailField } from './accounts.js';
 import { blankOr, lineField, nameField } from './fields.js';
 
 export const MAX_LINK_LENGTH = 500;
@@ -42,7 +42,7 @@ export const companySchema = z
     name: blankOr(nameField),
     address: blankOr(lineField({ max: MAX_ADDRESS_LENGTH })),
     phone: blankOr(phone),
-    supportEmail: blankOr(emailStartSchema.shape.email),
+    supportEmail: blankOr(emailField),
     privacyOfficer: blankOr(nameField),
     appStoreUrl: blankOr(storeLink),
     playStoreUrl: blankOr(storeLink),

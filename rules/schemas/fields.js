@@ -32,14 +32,17 @@ export function paragraphField(lengths) {
   return typedText(tidyText, lengths);
 }
 
+function isBlank(typed) {
+  return typeof typed === 'string' && typed.trim() === '';
+}
+
+// Blank text gives null, which clears what was stored.
 export function blankOr(field) {
-  const blankToNull = (typed) => (typeof typed === 'string' && typed.trim() === '' ? null : typed);
-  return z.preprocess(blankToNull, field.nullable());
+  return z.preprocess((typed) => (isBlank(typed) ? null : typed), field.nullable());
 }
 
 // Blank text counts as left out.
 export function optionalText(field) {
-  const isBlank = (typed) => typeof typed === 'string' && typed.trim() === '';
   return z.preprocess((typed) => (isBlank(typed) ? undefined : typed), field.optional()).optional();
 }
 

@@ -1,9 +1,9 @@
 import * as z from 'zod';
 import { MAX_CONSOLE_SEARCH_LENGTH, MAX_NAME_PROPERTIES, MAX_REASON_LENGTH } from '../limits.js';
-import { emailStartSchema, loginSchema, resetSchema } from './accounts.js';
+import { emailField, loginSchema, resetSchema } from './accounts.js';
 import { codeField, idField, lineField, optionalText, paragraphField } from './fields.js';
 
-export const operatorEmailSchema = emailStartSchema.pick({ email: true });
+export const operatorEmailSchema = z.object({ email: emailField });
 export const operatorPasswordSchema = resetSchema.omit({ role: true });
 export const operatorLoginSchema = loginSchema.omit({ role: true });
 export const operatorSignInSchema = operatorLoginSchema.extend({ code: codeField });

@@ -1,11 +1,13 @@
 import * as z from 'zod';
-import { optionalReasonSchema, reasonSchema, regionFilterSchema } from './operators.js';
+import { optionalText } from './fields.js';
+import { consoleSearchField, optionalReasonSchema, reasonSchema } from './operators.js';
 
 export const SHOP_LISTS = ['toCheck', 'sentBack', 'approved', 'suspended', 'closed'];
 
-export const shopFilterSchema = regionFilterSchema
-  .pick({ q: true })
-  .extend({ state: z.enum(SHOP_LISTS).default('toCheck') });
+export const shopFilterSchema = z.object({
+  state: z.enum(SHOP_LISTS).default('toCheck'),
+  q: optionalText(consoleSearchField),
+});
 
 // The `version` of the shop that the operator was looking at.
 const seen = { version: z.string('required').min(1, 'required') };

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { DAY_MS, MINUTE_MS, OPERATOR_IDLE_MINUTES, SIGN_IN_DAYS, timeAfter } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Subject } from 'rxjs';
@@ -18,7 +18,7 @@ function expiryFor({ role }) {
 }
 
 function hashToken(token) {
-  return createHash('sha256').update(token).digest('hex');
+  return hash('sha256', token);
 }
 
 @Injectable()

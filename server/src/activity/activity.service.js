@@ -1,7 +1,7 @@
 import { ACTIVITY_KEPT_YEARS } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { getRepositoryToken } from '@nestjs/typeorm';
-import { Raw } from 'typeorm';
+import { olderThan } from '../database/older-than.js';
 import { readPage } from '../database/pages.js';
 import { JobRunner } from '../jobs/job-runner.js';
 import { QUEUES } from '../jobs/queues.js';
@@ -29,8 +29,6 @@ export class ActivityService {
   }
 
   async deleteExpired() {
-    const isExpired = (createdAt) =>
-      `${createdAt} < now() - interval '${ACTIVITY_KEPT_YEARS} years'`;
-    await this.entries.delete({ createdAt: Raw(isExpired) });
+    await this.entries.delete({ createdAt: olderThan(`${ACTIVITY_KEPT_YEARS} years`) });
   }
 }

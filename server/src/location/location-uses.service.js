@@ -1,10 +1,10 @@
 import { LOCATION_USE_KEPT_MONTHS } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { getRepositoryToken } from '@nestjs/typeorm';
-import { Raw } from 'typeorm';
 import { unauthorized } from '../common/errors.js';
 import { RateLimitsService } from '../common/rate-limits.service.js';
 import { isForeignKeyViolation } from '../database/database-errors.js';
+import { olderThan } from '../database/older-than.js';
 import { readPage } from '../database/pages.js';
 import { JobRunner } from '../jobs/job-runner.js';
 import { QUEUES } from '../jobs/queues.js';
@@ -20,7 +20,7 @@ export class LocationUsesService {
   }
 
   onModuleInit() {
-    this.jobRunner.everyMinute(QUEUES.sweepLocationUses, () => this.deleteOld());
+    this.jobRunner.everyMinute(QUEUES.sweepLocationUses, () => this.deleteExpired());
   }
 
   // The map's calls don't say whether they are about the phone's position, so the app tells us.
@@ -42,8 +42,7 @@ export class LocationUsesService {
     return readPage(query, { newestBy: 'usedAt', cursor, present });
   }
 
-  async deleteOld() {
-    const isOld = (usedAt) => `${usedAt} < now() - interval '${LOCATION_USE_KEPT_MONTHS} months'`;
-    await this.uses.delete({ usedAt: Raw(isOld) });
+  async deleteExpired() {
+    await this.uses.delete({ usedAt: olderThan(`${LOCATION_USE_KEPT_MONTHS} months`) });
   }
 }

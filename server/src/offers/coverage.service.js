@@ -67,7 +67,7 @@ export class CoverageService {
   }
 
   async findOffersOutside(manager, regions) {
-    const offers = await this.offers.findLivePositions(manager);
+    const offers = await this.offers.findActivePositions(manager);
     return offers.filter((offer) => !firstContaining(regions, offer));
   }
 }

@@ -1,8 +1,13 @@
 import { MAX_OFFER_MS, timeAfter } from '@hanip/rules';
-import { EntitySchema } from 'typeorm';
+import { EntitySchema, MoreThan } from 'typeorm';
 
 // isOfferActive() of rules/ in SQL, for a query that calls this table `offer`.
 export const OFFERING_NOW = `offer.status = 'active' AND offer.ends_at > (SELECT now())`;
+
+// The same, for a repository.
+export function whereOfferingNow() {
+  return { status: 'active', endsAt: MoreThan(new Date()) };
+}
 
 // No offer that started before this can bear on a run of quiet hours that is under way: the run began
 // up to one offer's length ago, and an offer that was on then began up to another before.

@@ -10,9 +10,9 @@ import { QUEUES } from '../jobs/queues.js';
 import { LiveGateway } from '../live/live.gateway.js';
 import { RegionsService } from '../regions/regions.service.js';
 import { MenuItem } from '../shops/menu-item.entity.js';
-import { Shop } from '../shops/shop.entity.js';
+import { isListed, Shop } from '../shops/shop.entity.js';
 import { Visit } from '../visits/visit.entity.js';
-import { Offer, recentOffersCutoff } from './offer.entity.js';
+import { Offer, recentOffersCutoff, whereOfferingNow } from './offer.entity.js';
 import { presentOffer } from './present-offer.js';
 
 @Injectable()
@@ -55,9 +55,9 @@ export class OffersService {
     return manager.findBy(Offer, { shopId: Any(shopIds), startedAt: MoreThan(since) });
   }
 
-  findLivePositions(manager) {
+  findActivePositions(manager) {
     const select = { id: true, shopId: true, lat: true, lng: true };
-    return manager.find(Offer, { select, where: whereLive() });
+    return manager.find(Offer, { select, where: whereOfferingNow() });
   }
 
   // An offer that is stored as ended never changes again, so it needs no lock.
@@ -116,19 +116,23 @@ export class OffersService {
   }
 
   isOnOffer(manager, item) {
-    return manager.existsBy(Offer, { shopId: item.shopId, menuItemId: item.id, ...whereLive() });
+    return manager.existsBy(Offer, {
+      shopId: item.shopId,
+      menuItemId: item.id,
+      ...whereOfferingNow(),
+    });
   }
 
-  // A live offer follows its menu item. Visits keep the copy that they were made with.
+  // An active offer follows its menu item. Visits keep the copy that they were made with.
   async correctItem(manager, item) {
-    const where = { shopId: item.shopId, menuItemId: item.id, ...whereLive() };
+    const where = { shopId: item.shopId, menuItemId: item.id, ...whereOfferingNow() };
     const { affected } = await manager.update(Offer, where, copyOfItem(item));
     if (affected > 0) await this.queueAnnouncement(manager, [item.shopId]);
   }
 
   // Hours that are edited during their own offer apply from next time, and start no second one.
   async keepRunUnderWay(manager, shopId) {
-    const where = { shopId, scheduledUntil: Not(IsNull()), ...whereLive() };
+    const where = { shopId, scheduledUntil: Not(IsNull()), ...whereOfferingNow() };
     await manager.update(Offer, where, { skipRunsUntil: new Date() });
   }
 
@@ -157,10 +161,10 @@ export class OffersService {
     const item = await manager.findOneBy(MenuItem, { id: menuItemId, shopId: shop.id });
     if (!item) throw notFound();
     if (item.hasAlcohol) throw invalid({ menuItemId: 'hasAlcohol' });
-    if (shop.status !== 'approved') throw new AppError('NOT_APPROVED', "The shop isn't approved.");
+    if (!isListed(shop)) throw new AppError('NOT_APPROVED', "The shop isn't approved.");
     await this.regions.requireOpenAt(manager, shop);
 
-    if (await manager.existsBy(Offer, { shopId: shop.id, ...whereLive() })) {
+    if (await manager.existsBy(Offer, { shopId: shop.id, ...whereOfferingNow() })) {
       throw new AppError('ALREADY_OFFERING', 'The shop is already offering service.');
     }
 
@@ -168,7 +172,7 @@ export class OffersService {
     return offer;
   }
 
-  // The caller has locked the shops, and found that each may offer and has no live offer.
+  // The caller has locked the shops, and found that each may offer and has no active offer.
   async createAll(manager, newOffers) {
     if (newOffers.length === 0) return [];
     // An offer that ran out in the last minute may still be stored as active.
@@ -200,10 +204,6 @@ function toRow({ shop, item, quantity, startedAt, endsAt, isScheduled }) {
 
 function copyOfItem({ name, priceKrw, photoKey }) {
   return { serviceItemName: name, priceKrw, itemPhotoKey: photoKey };
-}
-
-function whereLive() {
-  return { status: 'active', endsAt: MoreThan(new Date()) };
 }
 
 // Keeps quiet hours that are under way off too. It leaves endsAt as planned, so that an owner who

@@ -1,4 +1,5 @@
 import { OPEN_REGIONS_AROUND_SHOP } from '../regions/region-outlines.js';
+import { LISTED } from '../shops/shop.entity.js';
 
 const SLOTS = `
   SELECT weekday, start_time AS start, end_time AS end, quantity, item.id AS "itemId", item.name,
@@ -22,7 +23,7 @@ export function scheduleColumn(cutoff) {
       'regions', (${OPEN_REGIONS_AROUND_SHOP})
     )
     FROM (${SLOTS}) slot
-    WHERE shop.status = 'approved'
+    WHERE ${LISTED}
     HAVING count(*) > 0
   ) AS schedule`;
 }

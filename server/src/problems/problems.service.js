@@ -2,14 +2,15 @@ import {
   DAY_MS,
   MAX_PROBLEMS_PER_DAY,
   PROBLEM_KEPT_YEARS,
-  SECOND_MS,
+  secondsUntil,
   timeAfter,
 } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { getRepositoryToken } from '@nestjs/typeorm';
-import { DataSource, MoreThan, Raw } from 'typeorm';
+import { DataSource, MoreThan } from 'typeorm';
 import { AppError, notFound } from '../common/errors.js';
 import { lockUser } from '../database/locks.js';
+import { olderThan } from '../database/older-than.js';
 import { readPage } from '../database/pages.js';
 import { JobRunner } from '../jobs/job-runner.js';
 import { QUEUES } from '../jobs/queues.js';
@@ -29,7 +30,7 @@ export class ProblemsService {
   }
 
   onModuleInit() {
-    this.jobRunner.everyMinute(QUEUES.sweepProblems, () => this.deleteOld());
+    this.jobRunner.everyMinute(QUEUES.sweepProblems, () => this.deleteExpired());
   }
 
   create(userId, { shopId, visitId = null, kind, text = null }) {
@@ -67,16 +68,14 @@ export class ProblemsService {
     return readPage(query, { newestBy: 'createdAt', cursor, present: presentProblem });
   }
 
-  async deleteOld() {
-    const isOld = (createdAt) => `${createdAt} < now() - interval '${PROBLEM_KEPT_YEARS} years'`;
-    await this.problems.delete({ createdAt: Raw(isOld) });
+  async deleteExpired() {
+    await this.problems.delete({ createdAt: olderThan(`${PROBLEM_KEPT_YEARS} years`) });
   }
 }
 
 function dailyLimitReached(oldestOfDay) {
-  const waitMs = timeAfter(oldestOfDay.createdAt, DAY_MS) - Date.now();
   return new AppError('RATE_LIMITED', `The limit is ${MAX_PROBLEMS_PER_DAY} reports a day.`, {
-    retryAfterSeconds: Math.max(1, Math.ceil(waitMs / SECOND_MS)),
+    retryAfterSeconds: Math.max(1, secondsUntil(timeAfter(oldestOfDay.createdAt, DAY_MS))),
     reason: 'dailyProblems',
   });
 }

@@ -14,7 +14,6 @@ import { HidingService } from './hiding.service.js';
 import { ModerationService } from './moderation.service.js';
 import { ReportsService } from './reports.service.js';
 import { ReviewDirectory } from './review-directory.js';
-import { ReviewReport } from './review-report.entity.js';
 import { Review } from './review.entity.js';
 import { ReviewsController } from './reviews.controller.js';
 import { ReviewsService } from './reviews.service.js';
@@ -23,7 +22,7 @@ import { ShopReviewsService } from './shop-reviews.service.js';
 
 @Module({
   imports: [
-    TypeOrmModule.forFeature([HiddenAuthor, Review, ReviewReport]),
+    TypeOrmModule.forFeature([HiddenAuthor, Review]),
     CompanyModule,
     LiveModule,
     MailModule,

@@ -70,7 +70,7 @@ export class ReviewsService {
   }
 
   async deleteWhere(manager, where) {
-    const select = { id: true, shopId: true, visitId: true };
+    const select = { id: true, shopId: true };
     const reviews = await manager.find(Review, { select, where });
     const ids = reviews.map((review) => review.id);
     const shopIds = reviews.map((review) => review.shopId);
@@ -134,7 +134,8 @@ async function getReviewableVisit(manager, userId, visitId) {
   const visit = await manager.findOneBy(Visit, { id: visitId, userId });
   if (visit) refuseIfHidden(visit);
   if (visit && isReviewable(visit)) return visit;
-  if (visit?.reviewRemoved)
+  if (visit?.reviewRemoved) {
     throw new AppError('REVIEW_REMOVED', "This visit's review was removed.");
+  }
   throw new AppError('NO_VERIFIED_VISIT', 'Only a verified visit can be reviewed.');
 }

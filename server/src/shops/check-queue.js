@@ -26,18 +26,18 @@ export function hasMoved(from, to) {
   return from.lat !== to.lat || from.lng !== to.lng;
 }
 
-// The columns that an owner's edit sets. A shop that is already waiting keeps its place.
-export function standingAfterEdit(shop, edited) {
+// The status columns that an owner's edit sets. A shop already in the queue keeps its place.
+export function statusAfterEdit(shop, edited) {
   const approved = shop.approvedDetails ?? checkedDetailsOf(shop);
   const differs = shop.wasApproved && !isDeepStrictEqual(approved, checkedDetailsOf(edited));
-  const standing = {
+  const columns = {
     status: shop.status === 'sentBack' || hasMoved(shop, edited) ? 'pending' : shop.status,
     statusReason: null,
     approvedDetails: differs ? approved : null,
   };
 
-  const joinsQueue = isWaiting(standing) && !isWaiting(shop);
-  return joinsQueue ? { ...standing, statusSince: new Date() } : standing;
+  const joinsQueue = isWaiting(columns) && !isWaiting(shop);
+  return joinsQueue ? { ...columns, statusSince: new Date() } : columns;
 }
 
 function checkedDetailsOf({ name, addressText, lat, lng }) {

@@ -8,7 +8,7 @@ import { entryAbout } from './shop-activity.js';
 import { ShopStatusService } from './shop-status.service.js';
 import { Shop } from './shop.entity.js';
 
-// A small shop's phone and business number are its owner's own.
+// A small shop's phone and business number identify its owner, so they go with the account.
 const WITHOUT_OWNER = {
   ownerId: null,
   phone: null,
@@ -34,7 +34,7 @@ export class ClosureService {
     await this.endCounters([id]);
   }
 
-  // Once the closing has committed.
+  // Call it after the closing has committed, since it also disconnects the counters' sockets.
   endCounters(shopIds) {
     return this.signIns.end({ shopId: Any(shopIds) });
   }

@@ -9,7 +9,7 @@ import { LiveGateway } from '../live/live.gateway.js';
 import { PhotosService } from '../media/photos.service.js';
 import { OffersService } from '../offers/offers.service.js';
 import { Slot } from '../offers/slot.entity.js';
-import { standingAfterEdit } from './check-queue.js';
+import { statusAfterEdit } from './check-queue.js';
 import { MenuItem } from './menu-item.entity.js';
 import { presentOwnMenuItem } from './present-shop.js';
 import { entryAbout } from './shop-activity.js';
@@ -120,7 +120,7 @@ export class MenuService {
 }
 
 async function returnToQueue(manager, shop) {
-  await manager.update(Shop, shop.id, standingAfterEdit(shop, shop));
+  await manager.update(Shop, shop.id, statusAfterEdit(shop, shop));
   await recordOwnersChange(manager, entryAbout(shop, 'edited', { details: { fields: ['menu'] } }));
 }
 

@@ -14,7 +14,6 @@ import { Allow } from '../common/access.js';
 import { CurrentShop, CurrentSignIn, CurrentUserId } from '../common/parameters.js';
 import { ClosureService } from './closure.service.js';
 import { OwnerShopsService } from './owner-shops.service.js';
-import { presentToCounter } from './present-shop.js';
 import { QrService } from './qr.service.js';
 import { NotWhileSuspended } from './suspension.js';
 
@@ -43,9 +42,8 @@ export class OwnerShopsController {
   @Get(':id')
   @Allow('owner', 'counter')
   @Bind(CurrentSignIn(), CurrentShop())
-  async findOne({ role }, shop) {
-    const ownersView = await this.ownerShops.present(shop);
-    return role === 'owner' ? ownersView : presentToCounter(ownersView);
+  findOne(signIn, shop) {
+    return this.ownerShops.findOne(signIn, shop);
   }
 
   @Patch(':id')

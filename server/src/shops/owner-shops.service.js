@@ -14,9 +14,9 @@ import { OffersService } from '../offers/offers.service.js';
 import { presentOffer } from '../offers/present-offer.js';
 import { RegionsService } from '../regions/regions.service.js';
 import { Visit, whereRewardIsOpen } from '../visits/visit.entity.js';
-import { hasMoved, standingAfterEdit } from './check-queue.js';
+import { hasMoved, statusAfterEdit } from './check-queue.js';
 import { MenuService } from './menu.service.js';
-import { presentOwnMenuItem, presentShop } from './present-shop.js';
+import { presentOwnMenuItem, presentShop, presentToCounter } from './present-shop.js';
 import { QrService } from './qr.service.js';
 import { entryAbout } from './shop-activity.js';
 import { Shop } from './shop.entity.js';
@@ -55,6 +55,11 @@ export class OwnerShopsService {
     return Promise.all(shops.map((shop) => this.present(shop)));
   }
 
+  async findOne({ role }, shop) {
+    const ownersView = await this.present(shop);
+    return role === 'owner' ? ownersView : presentToCounter(ownersView);
+  }
+
   async create(ownerId, form) {
     const { shop, isRepeat } = await this.database.transaction(async (manager) => {
       await lockUser(manager, ownerId);
@@ -91,7 +96,7 @@ export class OwnerShopsService {
         edited.regionId = region.id;
         await this.offers.endWhere(manager, { shopId: id });
       }
-      return [shop, await this.save(manager, { ...edited, ...standingAfterEdit(shop, edited) })];
+      return [shop, await this.save(manager, { ...edited, ...statusAfterEdit(shop, edited) })];
     });
 
     // If the shop moved, the maps that showed its pin are those around its old position.

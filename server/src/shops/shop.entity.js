@@ -1,4 +1,4 @@
-import { EntitySchema, Not } from 'typeorm';
+import { EntitySchema, Not, Raw } from 'typeorm';
 
 // Finds the shops that a sign-in may call /owner/shops/:id for, and hears the live events of.
 export function whereManagedBy(signIn) {
@@ -9,7 +9,12 @@ export function whereManagedBy(signIn) {
   };
 }
 
-// Whether customers can find the shop, for a query that calls this table `shop`.
+// Customers can find a listed shop, and only a listed shop may offer.
+export function isListed(shop) {
+  return shop.status === 'approved';
+}
+
+// isListed() in SQL, for a query that calls this table `shop`.
 export const LISTED = `shop.status = 'approved'`;
 
 // The name as Search compares it, which PostgreSQL keeps up to date.
@@ -22,6 +27,12 @@ export const NAME_KEY_COLUMN = {
   insert: false,
   update: false,
 };
+
+// Matches any part of the name, as Search does. It is spelled as the index shops_search is.
+export function whereNameHas(text) {
+  const matches = (key) => `search_suffixes(${key}) @@ search_prefix(search_key(:text))`;
+  return { nameKey: Raw(matches, { text }) };
+}
 
 export const Shop = new EntitySchema({
   name: 'Shop',

@@ -52,13 +52,6 @@ import { ShopsService } from './shops.service.js';
     ShopsService,
     ShopStatusService,
   ],
-  exports: [
-    ApprovalsService,
-    ClosureService,
-    MenuService,
-    ShopCardsService,
-    ShopsService,
-    ShopStatusService,
-  ],
+  exports: [ApprovalsService, ClosureService, MenuService, ShopCardsService, ShopsService],
 })
 export class ShopsModule {}

@@ -22,20 +22,16 @@ export class ShopsService {
   }
 
   // A shop that was once approved still opens from a customer's history and bookmarks.
-  findPublic(id) {
-    return this.findOneBy({ id, wasApproved: true });
-  }
-
-  // Two conditions, since a counter's names an id too.
-  async findManagedBy(signIn, id) {
-    const query = this.shops.createQueryBuilder().where({ id }).andWhere(whereManagedBy(signIn));
-    const shop = await query.getOne();
+  async findPublic(id) {
+    const shop = await this.shops.findOneBy({ id, wasApproved: true });
     if (!shop) throw notFound();
     return shop;
   }
 
-  async findOneBy(where) {
-    const shop = await this.shops.findOneBy(where);
+  // The conditions aren't merged, because whereManagedBy() has an `id` of its own for a counter.
+  async findManagedBy(signIn, id) {
+    const query = this.shops.createQueryBuilder().where({ id }).andWhere(whereManagedBy(signIn));
+    const shop = await query.getOne();
     if (!shop) throw notFound();
     return shop;
   }
@@ -80,7 +76,7 @@ export class ShopsService {
   }
 }
 
-// PostgreSQL's JSON spells a time otherwise than the API does.
+// In PostgreSQL's JSON a time ends in an offset, where the API's ends in Z.
 function withDates(offer) {
   return { ...offer, startedAt: new Date(offer.startedAt), endsAt: new Date(offer.endsAt) };
 }
