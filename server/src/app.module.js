@@ -1,7 +1,8 @@
 import { Module } from '@nestjs/common';
-import { APP_GUARD } from '@nestjs/core';
+import { APP_GUARD, APP_INTERCEPTOR } from '@nestjs/core';
 import { AccountsModule } from './accounts/accounts.module.js';
 import { AuthGuard } from './accounts/auth.guard.js';
+import { LanguageInterceptor } from './accounts/language.interceptor.js';
 import { ActivityModule } from './activity/activity.module.js';
 import { AlertsModule } from './alerts/alerts.module.js';
 import { BookmarksModule } from './bookmarks/bookmarks.module.js';
@@ -54,10 +55,11 @@ import { VisitsModule } from './visits/visits.module.js';
     PagesModule,
     OperatorModule,
   ],
-  // Every call passes both guards, in this order.
+  // Every call passes these, in this order.
   providers: [
     { provide: APP_GUARD, useClass: AuthGuard },
     { provide: APP_GUARD, useClass: ShopGuard },
+    { provide: APP_INTERCEPTOR, useClass: LanguageInterceptor },
   ],
 })
 export class AppModule {

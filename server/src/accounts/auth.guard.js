@@ -2,18 +2,15 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
 import { ALLOWED_ROLES } from '../common/access.js';
 import { AppError, unauthorized } from '../common/errors.js';
-import { readLanguage } from '../common/parameters.js';
 import { SignInsService } from './sign-ins.service.js';
-import { UsersService } from './users.service.js';
 
 // Lets in only the callers that a route's @Allow names, and puts their sign-in on the request.
 @Injectable()
-@Dependencies(Reflector, SignInsService, UsersService)
+@Dependencies(Reflector, SignInsService)
 export class AuthGuard {
-  constructor(reflector, signIns, users) {
+  constructor(reflector, signIns) {
     this.reflector = reflector;
     this.signIns = signIns;
-    this.users = users;
   }
 
   async canActivate(context) {
@@ -31,17 +28,6 @@ export class AuthGuard {
     }
 
     request.signIn = signIn;
-    await this.rememberLanguage(request, signIn);
     return true;
-  }
-
-  // Reads don't count, or two devices that poll in different languages would write by turns.
-  // Nor does a counter, which is in someone else's hands.
-  async rememberLanguage(request, signIn) {
-    if (request.method === 'GET' || signIn.role === 'counter') return;
-    if (!request.headers['accept-language']) return;
-
-    const language = readLanguage(request);
-    if (language !== signIn.language) await this.users.setLanguage(signIn.userId, language);
   }
 }

@@ -12,7 +12,6 @@ import {
 } from '@nestjs/common';
 import { Allow } from '../common/access.js';
 import { CurrentShop, CurrentUserId, Cursor, IdParam, Language } from '../common/parameters.js';
-import { NotWhileSuspended } from '../shops/suspension.js';
 import { ReportsService } from './reports.service.js';
 import { ShopReviewsService } from './shop-reviews.service.js';
 
@@ -40,7 +39,6 @@ export class ShopReviewsController {
 
   @Put('owner/shops/:id/reviews/:reviewId/reply')
   @Allow('owner')
-  @NotWhileSuspended()
   @Bind(CurrentShop(), IdParam('reviewId'), Body({ schema: replySchema }))
   reply(shop, reviewId, { text }) {
     return this.shopReviews.setReply(shop, reviewId, text);
@@ -48,7 +46,6 @@ export class ShopReviewsController {
 
   @Delete('owner/shops/:id/reviews/:reviewId/reply')
   @Allow('owner')
-  @NotWhileSuspended()
   @HttpCode(204)
   @Bind(CurrentShop(), IdParam('reviewId'))
   async removeReply(shop, reviewId) {

@@ -1,10 +1,10 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { DataSource, Not } from 'typeorm';
 import { notFound } from '../common/errors.js';
-import { lockShop } from '../database/locks.js';
 import { FIRST_PAGE, readPage, ROWS_FOR_PAGE, toPage } from '../database/pages.js';
 import { poolOf } from '../database/pool.js';
 import { LiveGateway } from '../live/live.gateway.js';
+import { lockShopForEdit } from '../shops/shop-refusals.js';
 import { ShopsService } from '../shops/shops.service.js';
 import { presentReview } from './present-review.js';
 import { ReviewReport } from './review-report.entity.js';
@@ -47,7 +47,7 @@ export class ShopReviewsService {
   // A null reply removes it.
   async setReply(shop, id, reply) {
     const answered = await this.database.transaction(async (manager) => {
-      await lockShop(manager, shop.id);
+      await lockShopForEdit(manager, shop.id);
       const review = await queryAsOwner(manager, shop).andWhere({ id }).getOne();
       if (!review) throw notFound();
       refuseIfHidden(review.visit);

@@ -13,10 +13,10 @@ import { ClosureService } from './closure.service.js';
 import { decisionMail } from './decision-mail.js';
 import { MenuService } from './menu.service.js';
 import { entryAbout } from './shop-activity.js';
+import { refuseIfClosed } from './shop-refusals.js';
 import { ShopStatusService } from './shop-status.service.js';
 import { versionOf } from './shop-version.js';
 import { Shop } from './shop.entity.js';
-import { refuseIfClosed } from './suspension.js';
 
 // The operator's decisions on shops, from the console and the command line.
 @Injectable()

@@ -13,11 +13,9 @@ import {
 import { Allow } from '../common/access.js';
 import { CurrentShop, IdParam } from '../common/parameters.js';
 import { MenuService } from './menu.service.js';
-import { NotWhileSuspended } from './suspension.js';
 
 @Controller('owner/shops/:id/menu')
 @Allow('owner')
-@NotWhileSuspended()
 @Dependencies(MenuService)
 export class MenuController {
   constructor(menu) {

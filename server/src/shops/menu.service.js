@@ -13,8 +13,8 @@ import { statusAfterEdit } from './check-queue.js';
 import { MenuItem } from './menu-item.entity.js';
 import { presentOwnMenuItem } from './present-shop.js';
 import { entryAbout } from './shop-activity.js';
+import { lockShopForEdit } from './shop-refusals.js';
 import { Shop } from './shop.entity.js';
-import { lockShopForEdit } from './suspension.js';
 
 @Injectable()
 @Dependencies(DataSource, getRepositoryToken(MenuItem), PhotosService, OffersService, LiveGateway)

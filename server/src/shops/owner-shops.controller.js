@@ -15,7 +15,6 @@ import { CurrentShop, CurrentSignIn, CurrentUserId } from '../common/parameters.
 import { ClosureService } from './closure.service.js';
 import { OwnerShopsService } from './owner-shops.service.js';
 import { QrService } from './qr.service.js';
-import { NotWhileSuspended } from './suspension.js';
 
 @Controller('owner/shops')
 @Allow('owner')
@@ -47,7 +46,6 @@ export class OwnerShopsController {
   }
 
   @Patch(':id')
-  @NotWhileSuspended()
   @Bind(CurrentShop(), Body({ schema: shopChangesSchema }))
   update(shop, changes) {
     return this.ownerShops.update(shop.id, changes);

@@ -19,8 +19,8 @@ import { MenuService } from './menu.service.js';
 import { presentOwnMenuItem, presentShop, presentToCounter } from './present-shop.js';
 import { QrService } from './qr.service.js';
 import { entryAbout } from './shop-activity.js';
+import { lockShopForEdit } from './shop-refusals.js';
 import { Shop } from './shop.entity.js';
-import { lockShopForEdit } from './suspension.js';
 
 // Shops as their owners register, edit and see them.
 @Injectable()

@@ -1,8 +1,8 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Any } from 'typeorm';
 import { OffersService } from '../offers/offers.service.js';
+import { refuseIfClosed } from './shop-refusals.js';
 import { Shop } from './shop.entity.js';
-import { refuseIfClosed } from './suspension.js';
 
 // Gives shops a new status, with all that follows from it.
 @Injectable()
