@@ -35,7 +35,6 @@ export const User = new EntitySchema({
   uniques: [{ columns: ['role', 'address'] }],
   indices: [
     { name: 'users_by_mailbox', columns: ['mailbox'] },
-    { name: 'customers_by_creation', columns: ['createdAt'], where: `role = 'customer'` },
     { name: 'users_by_time', columns: ['role', 'createdAt', 'id'] },
     // The rest serve the console's search. GIN over name_pieces(displayName):
     { name: 'users_by_name', synchronize: false },

@@ -3,8 +3,10 @@ const MAILBOX = `regexp_replace(regexp_replace(address, '(.)[+].*@', '\\1@'), '@
 export class UserMailbox1799373761000 {
   async up(queryRunner) {
     await queryRunner.query(`
-      ALTER TABLE users ADD mailbox text NOT NULL GENERATED ALWAYS AS (${MAILBOX}) STORED;
-      CREATE INDEX users_by_mailbox ON users (mailbox);
+      -- Each change rewrites the table, so they share a statement. A page's cursor holds milliseconds.
+      ALTER TABLE users
+        ADD mailbox text NOT NULL GENERATED ALWAYS AS (${MAILBOX}) STORED,
+        ALTER created_at TYPE timestamptz(3) USING date_trunc('milliseconds', created_at);
     `);
     // TypeORM compares an entity's generated column with its own record of the expression.
     await queryRunner.query(
@@ -17,7 +19,7 @@ export class UserMailbox1799373761000 {
   async down(queryRunner) {
     await queryRunner.query(`
       DELETE FROM typeorm_metadata WHERE "table" = 'users' AND name = 'mailbox';
-      ALTER TABLE users DROP mailbox;
+      ALTER TABLE users DROP mailbox, ALTER created_at TYPE timestamptz;
     `);
   }
 }

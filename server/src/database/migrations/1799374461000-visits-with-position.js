@@ -1,16 +1,15 @@
-// Built concurrently, so that servers which are still running can go on verifying visits.
+import { buildIndexes, dropIndexes } from '../build-indexes.js';
+
+const INDEXES = { visits_with_position: 'visits (verified_at) WHERE lat IS NOT NULL' };
+
 export class VisitsWithPosition1799374461000 {
   transaction = false;
 
   async up(queryRunner) {
-    // An interrupted build leaves an unusable index behind.
-    await queryRunner.query('DROP INDEX CONCURRENTLY IF EXISTS visits_with_position');
-    await queryRunner.query(
-      'CREATE INDEX CONCURRENTLY visits_with_position ON visits (verified_at) WHERE lat IS NOT NULL',
-    );
+    await buildIndexes(queryRunner, INDEXES);
   }
 
   async down(queryRunner) {
-    await queryRunner.query('DROP INDEX visits_with_position');
+    await dropIndexes(queryRunner, INDEXES);
   }
 }

@@ -1,10 +1,8 @@
+// Accounts far outnumber shops, and nobody searches them while still typing a syllable. So their
+// names are indexed by short pieces, which are fewer and cheaper than the suffixes of search_key().
 export class AccountSearch1799375100501 {
   async up(queryRunner) {
     await queryRunner.query(`
-      -- A page's cursor holds milliseconds.
-      ALTER TABLE users
-        ALTER created_at TYPE timestamptz(3) USING date_trunc('milliseconds', created_at);
-
       -- A name without letter case, spaces or hyphens.
       CREATE FUNCTION bare_name(name text) RETURNS text IMMUTABLE PARALLEL SAFE
       RETURN lower(translate(normalize(name, NFKC), ' -', ''));
@@ -26,22 +24,12 @@ export class AccountSearch1799375100501 {
         )::tsquery
         FROM bare_name(part) bare WHERE bare <> ''
       );
-
-      CREATE INDEX users_by_name ON users USING gin (name_pieces(display_name))
-        WITH (fastupdate = off);
-      CREATE INDEX users_by_email ON users (email text_pattern_ops);
-      CREATE INDEX users_by_phone ON users (phone text_pattern_ops);
-      CREATE INDEX users_by_phone_ending ON users (right(phone, 4));
-      CREATE INDEX users_by_time ON users (role, created_at, id);
-      ANALYZE users;
     `);
   }
 
   async down(queryRunner) {
     await queryRunner.query(`
-      DROP INDEX users_by_name, users_by_email, users_by_phone, users_by_phone_ending, users_by_time;
       DROP FUNCTION name_query, name_pieces, bare_name;
-      ALTER TABLE users ALTER created_at TYPE timestamptz;
     `);
   }
 }
