@@ -1,17 +1,19 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Any, DataSource } from 'typeorm';
+import { ShopAnnouncer } from '../live/shop-announcer.js';
 import { firstContaining } from '../regions/region-geometry.js';
 import { RegionsService } from '../regions/regions.service.js';
 import { OffersService } from './offers.service.js';
 
 // Imports, opens and closes regions, and ends the offers that are no longer in an open one.
 @Injectable()
-@Dependencies(DataSource, RegionsService, OffersService)
+@Dependencies(DataSource, RegionsService, OffersService, ShopAnnouncer)
 export class CoverageService {
-  constructor(database, regions, offers) {
+  constructor(database, regions, offers, announcer) {
     this.database = database;
     this.regions = regions;
     this.offers = offers;
+    this.announcer = announcer;
   }
 
   // Answers, or refuses, as importRegions() would, and changes nothing.
@@ -62,7 +64,7 @@ export class CoverageService {
     const offers = await this.findOffersOutside(manager, openRegions);
     const shopIds = offers.map((offer) => offer.shopId);
     await this.offers.endWhere(manager, { shopId: Any(shopIds) });
-    await this.offers.queueAnnouncement(manager, shopIds);
+    await this.announcer.announceOnCommit(manager, shopIds);
     return offers;
   }
 

@@ -8,9 +8,10 @@ import { JobRunner } from '../jobs/job-runner.js';
 import { JobSender } from '../jobs/job-sender.js';
 import { QUEUES } from '../jobs/queues.js';
 import { LiveGateway } from '../live/live.gateway.js';
+import { ShopAnnouncer } from '../live/shop-announcer.js';
 import { RegionsService } from '../regions/regions.service.js';
 import { MenuItem } from '../shops/menu-item.entity.js';
-import { isListed, Shop } from '../shops/shop.entity.js';
+import { isListed } from '../shops/shop.entity.js';
 import { Visit } from '../visits/visit.entity.js';
 import { Offer, recentOffersCutoff, whereOfferingNow } from './offer.entity.js';
 import { presentOffer } from './present-offer.js';
@@ -19,26 +20,25 @@ import { presentOffer } from './present-offer.js';
 @Dependencies(
   DataSource,
   getRepositoryToken(Offer),
-  getRepositoryToken(Shop),
   RegionsService,
   LiveGateway,
+  ShopAnnouncer,
   JobSender,
   JobRunner,
 )
 export class OffersService {
-  constructor(database, offers, shops, regions, live, jobs, jobRunner) {
+  constructor(database, offers, regions, live, announcer, jobs, jobRunner) {
     this.database = database;
     this.offers = offers;
-    this.shops = shops;
     this.regions = regions;
     this.live = live;
+    this.announcer = announcer;
     this.jobs = jobs;
     this.jobRunner = jobRunner;
   }
 
   onModuleInit() {
     this.jobRunner.everyMinute(QUEUES.endOffers, () => this.endOverdue());
-    this.jobRunner.onJob(QUEUES.announceShops, ({ shopIds }) => this.announce(shopIds));
   }
 
   async findActive(shopId) {
@@ -107,7 +107,7 @@ export class OffersService {
     const offers = await this.database.transaction((manager) =>
       this.endWhere(manager, { endsAt: LessThanOrEqual(new Date()) }),
     );
-    await this.announce(offers.map((offer) => offer.shopId));
+    await this.announcer.announce(offers.map((offer) => offer.shopId));
   }
 
   async takeOneItem(manager, offer) {
@@ -127,7 +127,7 @@ export class OffersService {
   async correctItem(manager, item) {
     const where = { shopId: item.shopId, menuItemId: item.id, ...whereOfferingNow() };
     const { affected } = await manager.update(Offer, where, copyOfItem(item));
-    if (affected > 0) await this.queueAnnouncement(manager, [item.shopId]);
+    if (affected > 0) await this.announcer.announceOnCommit(manager, [item.shopId]);
   }
 
   // Hours that are edited during their own offer apply from next time, and start no second one.
@@ -144,15 +144,6 @@ export class OffersService {
     });
     this.live.offerChanged(shop);
     return presentOffer(offer);
-  }
-
-  // The operator's commands run in a process with no sockets, so a server announces their changes.
-  queueAnnouncement(manager, shopIds) {
-    return this.jobs.send(manager, QUEUES.announceShops, { shopIds });
-  }
-
-  async announce(shopIds) {
-    for (const shop of await this.shops.findBy({ id: Any(shopIds) })) this.live.offerChanged(shop);
   }
 
   async create(manager, shop, { menuItemId, endsAt, quantity }) {

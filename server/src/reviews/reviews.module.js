@@ -4,7 +4,6 @@ import { CompanyModule } from '../company/company.module.js';
 import { LiveModule } from '../live/live.module.js';
 import { MailModule } from '../mail/mail.module.js';
 import { MediaModule } from '../media/media.module.js';
-import { OffersModule } from '../offers/offers.module.js';
 import { ShopsModule } from '../shops/shops.module.js';
 import { VisitsModule } from '../visits/visits.module.js';
 import { HiddenAuthor } from './hidden-author.entity.js';
@@ -27,7 +26,6 @@ import { ShopReviewsService } from './shop-reviews.service.js';
     LiveModule,
     MailModule,
     MediaModule,
-    OffersModule,
     ShopsModule,
     VisitsModule,
   ],

@@ -5,8 +5,8 @@ import { Any, DataSource, IsNull, Not } from 'typeorm';
 import { User } from '../accounts/user.entity.js';
 import { AppError, notFound } from '../common/errors.js';
 import { lockShop, lockShops, lockUser } from '../database/locks.js';
+import { ShopAnnouncer } from '../live/shop-announcer.js';
 import { PhotosService } from '../media/photos.service.js';
-import { OffersService } from '../offers/offers.service.js';
 import { ShopsService } from '../shops/shops.service.js';
 import { Visit } from '../visits/visit.entity.js';
 import { presentReview } from './present-review.js';
@@ -15,13 +15,13 @@ import { Review } from './review.entity.js';
 
 // Writes, edits and deletes reviews, and keeps each shop's rating in step.
 @Injectable()
-@Dependencies(DataSource, ShopsService, PhotosService, OffersService)
+@Dependencies(DataSource, ShopsService, PhotosService, ShopAnnouncer)
 export class ReviewsService {
-  constructor(database, shops, photos, offers) {
+  constructor(database, shops, photos, announcer) {
     this.database = database;
     this.shops = shops;
     this.photos = photos;
-    this.offers = offers;
+    this.announcer = announcer;
   }
 
   create(userId, form) {
@@ -98,11 +98,11 @@ export class ReviewsService {
     await manager.update(Review, { shopId: Any(shopIds), reply: Not(IsNull()) }, { reply: null });
   }
 
-  // Brings the ratings up to date, and tells open pages through a job, as commands have no sockets.
+  // Call it with the shops locked, after any change to their reviews.
   async updateShops(manager, shopIds) {
     if (shopIds.length === 0) return;
     await this.shops.recomputeRatings(manager, shopIds);
-    await this.offers.queueAnnouncement(manager, shopIds);
+    await this.announcer.announceOnCommit(manager, shopIds);
   }
 }
 

@@ -5,9 +5,9 @@ import { DataSource, Raw } from 'typeorm';
 import { AppError, requireAllFound } from '../common/errors.js';
 import { CompanyService } from '../company/company.service.js';
 import { lockShop, lockShops } from '../database/locks.js';
+import { ShopAnnouncer } from '../live/shop-announcer.js';
 import { MailQueue } from '../mail/mail-queue.js';
 import { PhotosService } from '../media/photos.service.js';
-import { OffersService } from '../offers/offers.service.js';
 import { isWaiting, WHERE_WAITING } from './check-queue.js';
 import { ClosureService } from './closure.service.js';
 import { decisionMail } from './decision-mail.js';
@@ -27,19 +27,19 @@ import { Shop } from './shop.entity.js';
   ClosureService,
   MenuService,
   PhotosService,
-  OffersService,
+  ShopAnnouncer,
   CompanyService,
   MailQueue,
 )
 export class ApprovalsService {
-  constructor(database, shops, statuses, closure, menu, photos, offers, company, mailQueue) {
+  constructor(database, shops, statuses, closure, menu, photos, announcer, company, mailQueue) {
     this.database = database;
     this.shops = shops;
     this.statuses = statuses;
     this.closure = closure;
     this.menu = menu;
     this.photos = photos;
-    this.offers = offers;
+    this.announcer = announcer;
     this.company = company;
     this.mailQueue = mailQueue;
   }
@@ -102,7 +102,7 @@ export class ApprovalsService {
         await this.menu.detachPhoto(manager, id, key);
       }
       await this.photos.discard(manager, { key });
-      await this.offers.queueAnnouncement(manager, [id]);
+      await this.announcer.announceOnCommit(manager, [id]);
 
       await actor.recordChange(manager, entryAbout(shop, 'photoRemoved', { reason }));
       await this.tellOwners(manager, [{ shop, decision: 'photoRemoved' }], reason);
