@@ -23,3 +23,7 @@ export async function lockShop(manager, id) {
 export function lockShops(manager, ids) {
   return manager.find(Shop, { where: { id: Any(ids) }, order: { id: 'ASC' }, lock: ROW_LOCK });
 }
+
+export function lockShopsOf(manager, ownerId) {
+  return manager.find(Shop, { where: { ownerId }, order: { id: 'ASC' }, lock: ROW_LOCK });
+}

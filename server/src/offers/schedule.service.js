@@ -37,7 +37,7 @@ export class ScheduleService {
       if (items.some((item) => item.hasAlcohol)) throw invalid({ slots: 'hasAlcohol' });
 
       const rows = slots.map((slot) => ({ ...slot, shopId, dueAt: comingRun(slot).startsAt }));
-      await manager.delete(Slot, { shopId });
+      await this.clear(manager, [shopId]);
       await manager.insert(Slot, rows);
       await this.offers.keepRunUnderWay(manager, shopId);
 
@@ -46,6 +46,10 @@ export class ScheduleService {
     });
     this.live.shopChanged(shopId);
     return this.findOne(shopId);
+  }
+
+  async clear(manager, shopIds) {
+    await manager.delete(Slot, { shopId: Any(shopIds) });
   }
 
   // Has QuietHoursStarter look at the shop's slots again, since a run that it passed over may be owed.

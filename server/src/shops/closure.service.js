@@ -2,7 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { Any, DataSource } from 'typeorm';
 import { SignInsService } from '../accounts/sign-ins.service.js';
 import { recordOwnersChange } from '../activity/actor.js';
-import { lockShop, lockShops } from '../database/locks.js';
+import { lockShop, lockShopsOf } from '../database/locks.js';
 import { MenuItem } from './menu-item.entity.js';
 import { entryAbout } from './shop-activity.js';
 import { ShopStatusService } from './shop-status.service.js';
@@ -41,9 +41,8 @@ export class ClosureService {
 
   // For an account that is being deleted. Gives the ids of every shop that it had.
   async closeAndDisown(manager, ownerId) {
-    const owned = await manager.findBy(Shop, { ownerId });
-    const ids = owned.map(({ id }) => id);
-    const shops = await lockShops(manager, ids);
+    const shops = await lockShopsOf(manager, ownerId);
+    const ids = shops.map(({ id }) => id);
     const stillOpen = shops.filter(({ status }) => status !== 'closed');
     await this.close(manager, stillOpen);
 

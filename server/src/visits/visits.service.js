@@ -74,7 +74,7 @@ export class VisitsService {
   }
 
   async markReviewsRemoved(manager, ids) {
-    await manager.update(Visit, { id: Any(ids) }, { reviewRemoved: true });
+    await manager.update(Visit, { id: Any(ids) }, { reviewRemoved: true, reviewHiddenUntil: null });
   }
 
   // Gives the visits whose rewards were open.

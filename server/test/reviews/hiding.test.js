@@ -98,6 +98,13 @@ describe('a hidden review', () => {
     expect(await author.detailOf(shop)).toMatchObject({ reviewableVisitId: null });
   });
 
+  test('once removed, no longer tells its author that it will come back', async () => {
+    await decideOn(operator, review, 'remove');
+
+    const visit = await bodyOf(author.get(`/visits/${review.visitId}`));
+    expect(visit).toMatchObject({ reviewRemoved: true, reviewHiddenUntil: null });
+  });
+
   test('stays hidden until its last day is over', async () => {
     await age.hidingOf(review, HIDDEN_MS - HOUR_MS);
 

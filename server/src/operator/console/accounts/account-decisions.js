@@ -1,11 +1,10 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { DataSource, In, Not } from 'typeorm';
+import { DataSource } from 'typeorm';
 import { BansService } from '../../../accounts/bans.service.js';
 import { SignInsService } from '../../../accounts/sign-ins.service.js';
 import { notFound } from '../../../common/errors.js';
 import { AccountDeletionService } from '../../../me/account-deletion.service.js';
 import { ApprovalsService } from '../../../shops/approvals.service.js';
-import { Shop } from '../../../shops/shop.entity.js';
 import { AccountDirectory } from './account-directory.js';
 
 // What an operator can do to a customer's or an owner's account.
@@ -34,16 +33,10 @@ export class AccountDecisions {
     const addBan = async (manager, user) => {
       await this.bans.add(manager, user);
       await actor.recordChange(manager, { action: 'account.banned', subjectId: id, reason });
-      if (user.role === 'owner') await this.suspendShops(manager, actor, id, reason);
+      // Otherwise quiet hours would go on sending customers to a shop where nobody can sign in.
+      if (user.role === 'owner') await this.approvals.suspendAllOf(manager, actor, id, reason);
     };
     await this.signIns.changeAccountAndSignOut(id, addBan).catch(refuseAsNotFound);
-  }
-
-  // Otherwise quiet hours would go on sending customers to a shop where nobody can sign in.
-  async suspendShops(manager, actor, ownerId, reason) {
-    const shops = await manager.findBy(Shop, { ownerId, status: Not(In(['suspended', 'closed'])) });
-    const ids = shops.map(({ id }) => id);
-    await this.approvals.decideWithin(manager, actor, ids, { status: 'suspended', reason });
   }
 
   lift(actor, id, reason) {
