@@ -10,11 +10,8 @@ import { MenuService } from '../../../shops/menu.service.js';
 import { presentShop } from '../../../shops/present-shop.js';
 import { entryAbout } from '../../../shops/shop-activity.js';
 import { versionOf } from '../../../shops/shop-version.js';
-import { Shop } from '../../../shops/shop.entity.js';
+import { Shop, whereNameHas } from '../../../shops/shop.entity.js';
 import { findDuplicates } from './duplicates.js';
-
-// Spelled as the index shops_search is.
-const NAME_MATCHES = 'search_suffixes(search_key(shop.name)) @@ search_prefix(search_key(:q))';
 
 // Shops as the console lists and shows them.
 @Injectable()
@@ -32,7 +29,7 @@ export class ShopDirectory {
     const isQueue = !q && state === 'toCheck';
     const query = this.shops.createQueryBuilder('shop');
     if (isQueue) query.where(new Brackets((either) => either.where(WHERE_WAITING)));
-    else query.where(q ? NAME_MATCHES : { status: state }, { q });
+    else query.where(q ? whereNameHas(q) : { status: state });
 
     const [after, direction] = isQueue ? ['>', 'ASC'] : ['<', 'DESC'];
     if (cursor) {
