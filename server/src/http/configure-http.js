@@ -9,17 +9,21 @@ import { webEntry } from './web-entry.js';
 
 const MAX_ISSUES_NAMED = 20;
 
+// A shorter reply reaches a phone in one round trip anyway, and isn't worth the server's time.
+const compress = compression({ threshold: '4kb' });
+
 export function configureHttp(app, settings) {
   app.set('trust proxy', settings.TRUST_PROXY);
   app.set('etag', false);
   if (settings.TRUST_PROXY === 0) app.use(warnOfUntrustedProxy);
-  app.use(logRequests, helmet(), compression(), forbidCaching);
+  app.use(logRequests, helmet(), forbidCaching);
   app.enableCors({ origin: settings.CORS_ORIGINS, exposedHeaders: ['Date', 'Retry-After'] });
-  app.use('/owner-center', webEntry('owner-center'));
-  app.use('/operator-console', webEntry('operator-console'));
+  app.use('/owner-center', compress, webEntry('owner-center'));
+  app.use('/operator-console', compress, webEntry('operator-console'));
   app.useBodyParser('json', { limit: '100kb' });
   // After the body is read, so that a slow sender holds no turn.
   app.use(admitCalls);
+  app.use(compress);
   app.useGlobalPipes(new StandardSchemaValidationPipe({ exceptionFactory: toInvalidError }));
   app.useGlobalFilters(new ErrorFilter());
 }

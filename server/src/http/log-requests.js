@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@hanip/rules';
 import { Logger } from '@nestjs/common';
 
 const logger = new Logger('Requests');
@@ -6,6 +7,9 @@ const logger = new Logger('Requests');
 export function logRequests(request, response, next) {
   const startedAt = performance.now();
   response.on('finish', () => {
+    const gotNoTurn = response.statusCode === 503 && !request.route;
+    if (gotNoTurn) return countRefusal();
+
     logger.log({
       method: request.method,
       route: request.route?.path,
@@ -14,4 +18,17 @@ export function logRequests(request, response, next) {
     });
   });
   next();
+}
+
+let refusalCount = 0;
+
+// One line a second. A line for each would flood the log, and take time from the calls being served.
+function countRefusal() {
+  refusalCount += 1;
+  if (refusalCount > 1) return;
+
+  setTimeout(() => {
+    logger.warn(`Too busy. Calls refused in the last second: ${refusalCount}`);
+    refusalCount = 0;
+  }, SECOND_MS);
 }

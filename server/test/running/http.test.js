@@ -67,7 +67,7 @@ test("an account's replies may not be cached", async () => {
 
 test('a long reply is compressed', async () => {
   const shop = await approvedShop();
-  await inParallel(15, () => shop.addMenuItem());
+  await inParallel(40, () => shop.addMenuItem());
 
   const { headers } = await shop.owner.get(shop.path).set('Accept-Encoding', 'gzip');
 
