@@ -1,9 +1,10 @@
 import { ALERT_COOLDOWN_MS, isNightInSeoul, MAX_OFFER_MS, timeAfter } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { DataSource } from 'typeorm';
+import { Any, DataSource, LessThan } from 'typeorm';
 import { JobRunner } from '../jobs/job-runner.js';
 import { QUEUES } from '../jobs/queues.js';
 import { OFFERING_NOW } from '../offers/offer.entity.js';
+import { SentAlert } from './sent-alert.entity.js';
 
 // Chooses and records in one statement. $1 is the offer, $2 the bookmarks, $3 6 hours ago, and $4
 // whether it is night.
@@ -50,7 +51,7 @@ export class SentAlertsService {
   }
 
   onModuleInit() {
-    this.jobRunner.everyMinute(QUEUES.sweepAlerts, () => this.deleteOld());
+    this.jobRunner.everyMinute(QUEUES.sweepAlerts, () => this.deleteExpired());
   }
 
   // Records an alert as sent for each of these followers' phones that is due one, and gives those.
@@ -68,12 +69,12 @@ export class SentAlertsService {
   async delete(alerts) {
     if (alerts.length === 0) return;
     const ids = alerts.map((alert) => alert.id);
-    await this.database.query('DELETE FROM sent_alerts WHERE id = ANY($1)', [ids]);
+    await this.database.manager.delete(SentAlert, { id: Any(ids) });
   }
 
   // A record outlives its offer, or a late retry would send that alert again.
-  async deleteOld() {
+  async deleteExpired() {
     const cutoff = timeAfter(new Date(), -MAX_OFFER_MS);
-    await this.database.query('DELETE FROM sent_alerts WHERE sent_at < $1', [cutoff]);
+    await this.database.manager.delete(SentAlert, { sentAt: LessThan(cutoff) });
   }
 }

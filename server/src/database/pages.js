@@ -34,13 +34,14 @@ export const FIRST_PAGE = {
 };
 
 // Takes a query builder, because find() with both `take` and `relations` costs a second query.
-export async function readPage(query, { newestBy, cursor, present }) {
+export async function readPage(query, { newestBy, oldestFirst, cursor, present }) {
   const time = `${query.alias}.${newestBy}`;
   const id = `${query.alias}.id`;
-  if (cursor) query.andWhere(`(${time}, ${id}) < (:cursorTime, :cursorId)`, cursor);
+  const [after, direction] = oldestFirst ? ['>', 'ASC'] : ['<', 'DESC'];
+  if (cursor) query.andWhere(`(${time}, ${id}) ${after} (:cursorTime, :cursorId)`, cursor);
 
   const rows = await query
-    .orderBy({ [time]: 'DESC', [id]: 'DESC' })
+    .orderBy({ [time]: direction, [id]: direction })
     .limit(ROWS_FOR_PAGE)
     .getMany();
   return toPage(rows, { newestBy, present });

@@ -1,11 +1,11 @@
 import { APP_SCHEME, formatRating, shopAppLink, shopLink } from '@hanip/rules';
 import { photoUrl } from '../media/photo-urls.js';
+import { isListed } from '../shops/shop.entity.js';
 
 export function presentShopPage({ texts, origin, isAndroid }, shop, company) {
-  const isListed = shop.status === 'approved';
   const category = texts.categories[shop.category];
   // The photo may be the very thing that the shop was suspended for.
-  const photo = isListed ? photoUrl(shop.photoKeys[0]) : null;
+  const photo = isListed(shop) ? photoUrl(shop.photoKeys[0]) : null;
   const appLink = shopAppLink(shop.id);
 
   return {
@@ -15,7 +15,7 @@ export function presentShopPage({ texts, origin, isAndroid }, shop, company) {
       description: `${category} · ${shop.addressText}`,
       url: shopLink(origin, shop.id),
       image: photo,
-      noIndex: !isListed,
+      noIndex: !isListed(shop),
       stylesheet: 'shop.css',
     },
     shop: {
@@ -25,7 +25,7 @@ export function presentShopPage({ texts, origin, isAndroid }, shop, company) {
       photoUrl: photo,
       rating: shop.ratingCount > 0 && formatRating(shop.ratingAvg),
       reviews: texts.shop.reviews(shop.ratingCount),
-      isListed,
+      isListed: isListed(shop),
     },
     appLink: isAndroid ? asAndroidIntent(appLink, company) : appLink,
   };

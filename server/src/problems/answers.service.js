@@ -17,8 +17,8 @@ export class AnswersService {
     this.problems = problems;
   }
 
-  countWaiting() {
-    return this.problems.countBy(STATES.open);
+  async countWaiting() {
+    return { count: await this.problems.countBy(STATES.open) };
   }
 
   async findPage(actor, { state, shopId }, cursor) {

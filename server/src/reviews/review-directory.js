@@ -15,7 +15,7 @@ const IS_HIDDEN =
   'review.visitId = ANY(ARRAY(SELECT id FROM visits WHERE review_hidden_until IS NOT NULL))';
 
 // Takes a text query and the limit. The index of words is slow for common ones, but those reach the
-// limit among the newest reviews, so it is never asked.
+// limit among the newest reviews, before the index is read.
 const MATCHES = `to_tsvector('simple', text) @@ to_tsquery('simple', $1)`;
 const SEARCH_SQL = `
   WITH newest AS (SELECT id, text FROM reviews ORDER BY created_at DESC LIMIT 1000)
@@ -34,8 +34,8 @@ export class ReviewDirectory {
     this.photoFiles = photoFiles;
   }
 
-  countWaiting() {
-    return this.reviews.createQueryBuilder('review').where(IS_REPORTED).getCount();
+  async countWaiting() {
+    return { count: await this.reviews.createQueryBuilder('review').where(IS_REPORTED).getCount() };
   }
 
   // A search, like a shop's list, takes in reviews of any state.

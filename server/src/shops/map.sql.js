@@ -1,10 +1,9 @@
 import { OFFERING_NOW } from '../offers/offer.entity.js';
+import { groundPoint } from './ground-point.sql.js';
 import { SHOP_CARD_COLUMNS } from './shop-card.sql.js';
 
-// In Korea a degree of longitude is 0.79 of a degree of latitude, so scaling it makes <-> order by
-// ground distance. POSITION must stay the same as the expression of service_sessions_on_map.
-const POSITION = 'point(offer.lng * 0.79, offer.lat)';
-const BOX = 'box(point($1::float * 0.79, $2), point($3::float * 0.79, $4))';
+const POSITION = groundPoint('offer.lng', 'offer.lat');
+const BOX = `box(${groundPoint('$1::float', '$2')}, ${groundPoint('$3::float', '$4')})`;
 
 // Takes west, south, east, north, a category or null, and the limit. Gives the reply as JSON text.
 //

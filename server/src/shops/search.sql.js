@@ -3,11 +3,11 @@
 // The search_ functions are explained in the migration that makes them, search-functions.js.
 import { UPCOMING_METRES } from '@hanip/rules';
 import { OFFERING_NOW } from '../offers/offer.entity.js';
+import { groundPoint, LONGITUDE_SCALE } from './ground-point.sql.js';
 import { LISTED } from './shop.entity.js';
 
-// Scaled as on the map. POSITION must stay the same as the expression of shops_by_position.
-const POSITION = 'point(shop.lng * 0.79, shop.lat)';
-const HERE = 'point($1::float * 0.79, $2::float)';
+const POSITION = groundPoint('shop.lng', 'shop.lat');
+const HERE = groundPoint('$1::float', '$2::float');
 const DISTANCE = `${POSITION} <-> ${HERE}`;
 
 // The three queries of a search give up to $5 shops, nearest first, that come after the distance $3
@@ -62,7 +62,7 @@ export const MATCHING_TEXTS_SQL = `
 
 const METRES_PER_DEGREE = 111_000;
 // Further north than Seoul a degree of longitude is shorter than POSITION takes it for.
-const UPCOMING_RADIUS = `${UPCOMING_METRES / METRES_PER_DEGREE} * greatest(1, 0.79 / cos(radians($2)))`;
+const UPCOMING_RADIUS = `${UPCOMING_METRES / METRES_PER_DEGREE} * greatest(1, ${LONGITUDE_SCALE} / cos(radians($2)))`;
 
 // Gives up to $4 shops in reach that have quiet hours, each with a time before which it starts no
 // offer, earliest first. $3 is the present time.

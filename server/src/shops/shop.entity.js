@@ -29,8 +29,9 @@ export const NAME_KEY_COLUMN = {
 };
 
 // Matches any part of the name, as Search does. It is spelled as the index shops_search is.
+// The text is cut short, since a word of a text query must fit in 2 kB.
 export function whereNameHas(text) {
-  const matches = (key) => `search_suffixes(${key}) @@ search_prefix(search_key(:text))`;
+  const matches = (key) => `search_suffixes(${key}) @@ search_prefix(left(search_key(:text), 500))`;
   return { nameKey: Raw(matches, { text }) };
 }
 

@@ -19,8 +19,8 @@ export class ConsoleProblemsController {
 
   @Get('waiting')
   @Unrecorded()
-  async countWaiting() {
-    return { count: await this.answers.countWaiting() };
+  countWaiting() {
+    return this.answers.countWaiting();
   }
 
   @Get(':id')

@@ -21,8 +21,8 @@ export class ConsoleReviewsController {
 
   @Get('waiting')
   @Unrecorded()
-  async countWaiting() {
-    return { count: await this.directory.countWaiting() };
+  countWaiting() {
+    return this.directory.countWaiting();
   }
 
   @Get(':id')

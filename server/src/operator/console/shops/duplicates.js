@@ -1,23 +1,25 @@
 import { metresBetween } from '@hanip/rules';
+import { groundPoint } from '../../../shops/ground-point.sql.js';
+import { LISTED } from '../../../shops/shop.entity.js';
 
 const MAX_DUPLICATES = 3;
 // About 150 m.
 const NEAR_DEGREES = 0.00135;
-// Spelled as the index shops_by_position is, which holds the approved shops. The others are few.
-const IS_NEAR = `point(lng * 0.79, lat) <@ circle(point($2::float * 0.79, $3::float), ${NEAR_DEGREES})`;
+const HERE = groundPoint('$2::float', '$3::float');
+const IS_NEAR = `${groundPoint('lng', 'lat')} <@ circle(${HERE}, ${NEAR_DEGREES})`;
 
-// The shops nearby are found first, since comparing names is the slow part.
+// The index shops_by_position holds only listed shops, so the few others are read separately.
 const DUPLICATES_SQL = `
   WITH nearby AS MATERIALIZED (
-    SELECT id, name FROM shops WHERE status = 'approved' AND ${IS_NEAR}
+    SELECT id, name_key FROM shops shop WHERE ${LISTED} AND ${IS_NEAR}
     UNION ALL
-    SELECT id, name FROM shops WHERE status IN ('pending', 'sentBack', 'suspended') AND ${IS_NEAR}
+    SELECT id, name_key FROM shops WHERE status IN ('pending', 'sentBack', 'suspended') AND ${IS_NEAR}
   )
   SELECT id, name, status, lat, lng, owner_id AS "ownerId", business_number = $5 AS "hasSameNumber"
   FROM shops
   WHERE id <> $1 AND status <> 'closed' AND (business_number = $5 OR id = ANY(ARRAY(
     SELECT id FROM nearby
-    WHERE strpos(search_key(name), search_key($4)) > 0 OR strpos(search_key($4), search_key(name)) > 0
+    WHERE strpos(name_key, search_key($4)) > 0 OR strpos(search_key($4), name_key) > 0
   )))
   ORDER BY created_at LIMIT ${MAX_DUPLICATES}`;
 

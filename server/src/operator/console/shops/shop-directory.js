@@ -1,10 +1,9 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { Any, Brackets, DataSource, Not } from 'typeorm';
+import { Brackets, DataSource, Not } from 'typeorm';
 import { User } from '../../../accounts/user.entity.js';
 import { notFound } from '../../../common/errors.js';
-import { ROWS_FOR_PAGE, toPage } from '../../../database/pages.js';
+import { readPage } from '../../../database/pages.js';
 import { photoUrl, thumbUrl } from '../../../media/photo-urls.js';
-import { Region } from '../../../regions/region.entity.js';
 import { isWaiting, WHERE_WAITING, whyWaiting } from '../../../shops/check-queue.js';
 import { MenuService } from '../../../shops/menu.service.js';
 import { presentShop } from '../../../shops/present-shop.js';
@@ -27,22 +26,16 @@ export class ShopDirectory {
   // A search looks at every shop, whatever its state.
   async findPage(actor, { state, q }, cursor) {
     const isQueue = !q && state === 'toCheck';
-    const query = this.shops.createQueryBuilder('shop');
+    const query = this.withRegionName();
     if (isQueue) query.where(new Brackets((either) => either.where(WHERE_WAITING)));
     else query.where(q ? whereNameHas(q) : { status: state });
 
-    const [after, direction] = isQueue ? ['>', 'ASC'] : ['<', 'DESC'];
-    if (cursor) {
-      query.andWhere(`(shop.statusSince, shop.id) ${after} (:cursorTime, :cursorId)`, cursor);
-    }
-    const shops = await query
-      .orderBy({ 'shop.statusSince': direction, 'shop.id': direction })
-      .limit(ROWS_FOR_PAGE)
-      .getMany();
-
-    const regionNames = await this.findRegionNames(shops);
-    const present = (shop) => presentRow(shop, regionNames);
-    const page = toPage(shops, { newestBy: 'statusSince', present });
+    const page = await readPage(query, {
+      newestBy: 'statusSince',
+      oldestFirst: isQueue,
+      cursor,
+      present: presentRow,
+    });
     const ids = page.items.map(({ id }) => id);
     await actor.recordView({ action: 'shop.listed', details: { ids } });
     return page;
@@ -53,14 +46,14 @@ export class ShopDirectory {
   }
 
   async findOne(actor, id) {
-    const shop = await this.shops.findOneBy({ id });
+    const shop = await this.withRegionName().where({ id }).getOne();
     if (!shop) throw notFound();
     const menu = await this.menu.findAll(id);
     await actor.recordView(entryAbout(shop, 'viewed'));
 
     return {
       ...presentShop(shop),
-      ...presentRow(shop, await this.findRegionNames([shop])),
+      ...presentRow(shop),
       businessNumber: shop.businessNumber,
       statusReason: shop.statusReason,
       version: versionOf(shop, menu),
@@ -81,22 +74,22 @@ export class ShopDirectory {
     return owner && { id: ownerId, email: owner.email, otherShopCount };
   }
 
-  async findRegionNames(shops) {
-    const regions = await this.database.manager.find(Region, {
-      select: { id: true, name: true },
-      where: { id: Any(shops.map(({ regionId }) => regionId)) },
-    });
-    return new Map(regions.map(({ id, name }) => [id, name]));
+  // Not the whole region, whose outline may be megabytes.
+  withRegionName() {
+    return this.shops
+      .createQueryBuilder('shop')
+      .leftJoin('shop.region', 'region')
+      .addSelect(['region.id', 'region.name']);
   }
 }
 
-function presentRow(shop, regionNames) {
+function presentRow(shop) {
   const { id, name, category, status, statusSince, approvedDetails } = shop;
   return {
     id,
     name,
     category,
-    regionName: regionNames.get(shop.regionId),
+    regionName: shop.region.name,
     status,
     statusSince,
     waitingAs: whyWaiting(shop),
