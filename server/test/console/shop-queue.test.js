@@ -122,3 +122,9 @@ describe('a likely duplicate', () => {
     expect((await inConsole(shop)).duplicates).toEqual([]);
   });
 });
+
+test('a search far longer than any name finds no shop', async () => {
+  const { items } = await read('', { q: '닭'.repeat(254) });
+
+  expect(items).toEqual([]);
+});
