@@ -5,10 +5,10 @@ import { defineConfig } from 'vitest/config';
 const SLOW = 'test/{faults,properties}/**/*.test.js';
 
 const SHARED = {
-  // Each file has a server process and a database of its own, so a worker need not start afresh.
-  isolate: false,
   testTimeout: 120_000,
   hookTimeout: 120_000,
+  // TypeORM imports the built entities through Node, so Vite must not make second copies of them.
+  server: { deps: { external: [/\/server\/dist\//] } },
 };
 
 export default defineConfig({
@@ -17,7 +17,16 @@ export default defineConfig({
     // A file that runs two servers takes nearly a quarter of PostgreSQL's 100 connections.
     maxWorkers: Math.min(4, availableParallelism()),
     projects: [
-      { test: { ...SHARED, name: 'quick', include: ['test/**/*.test.js'], exclude: [SLOW] } },
+      // Not isolated, so that a worker can hand its server on from file to file.
+      {
+        test: {
+          ...SHARED,
+          name: 'quick',
+          include: ['test/**/*.test.js'],
+          exclude: [SLOW],
+          isolate: false,
+        },
+      },
       { test: { ...SHARED, name: 'slow', include: [SLOW] } },
     ],
   },

@@ -1,11 +1,12 @@
-import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
     dir: 'contract',
     globalSetup: '../server/test/support/template-database.js',
-    maxWorkers: Math.min(4, availableParallelism()),
+    // A worker hands its server on from file to file, so more workers would only start more servers.
+    isolate: false,
+    maxWorkers: 2,
     testTimeout: 60_000,
     hookTimeout: 120_000,
   },

@@ -1,15 +1,4 @@
-import { Command } from 'commander';
 import { exitWith } from '../common/errors.js';
-import { operatorsCommand } from './operators.command.js';
-import { regionsCommand } from './regions.command.js';
-import { reviewsCommand } from './reviews.command.js';
-import { shopsCommand } from './shops.command.js';
+import { program } from './program.js';
 
-await new Command('npm run operator --')
-  .description("Runs Hanip's staff, regions, shops and reviews. It takes the server's settings.")
-  .addCommand(operatorsCommand)
-  .addCommand(regionsCommand)
-  .addCommand(shopsCommand)
-  .addCommand(reviewsCommand)
-  .parseAsync()
-  .catch(exitWith);
+await program.parseAsync().catch(exitWith);

@@ -1,9 +1,9 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { northOf, unservedSpot } from '../support/places.js';
-import { stackForThisFile } from '../support/vitest.js';
 import { collection, feature, importRegions, squareAround } from './geojson.js';
+import { stackForCommands } from './support.js';
 
-const stack = stackForThisFile();
+const stack = stackForCommands();
 
 const CENTRE = { lat: 33.25, lng: 126.56 };
 const SQUARE = squareAround(CENTRE, 1000);

@@ -1,9 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import { boxAround, northOf, ringOf, unservedSpot } from '../support/places.js';
-import { stackForThisFile } from '../support/vitest.js';
 import { collection, feature, importRegions, squareAround } from './geojson.js';
+import { stackForCommands } from './support.js';
 
-const stack = stackForThisFile();
+const stack = stackForCommands();
 const { offeringShop, operator, region, signedInCustomer } = stack;
 
 // Gives the new region's centre.

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { stackForThisFile } from '../support/vitest.js';
+import { stackForCommands } from './support.js';
 
-const { approvedShop, offeringShop, operator, pendingShop, signedInCustomer } = stackForThisFile();
+const { approvedShop, offeringShop, operator, pendingShop, signedInCustomer } = stackForCommands();
 
 test('the pending list shows the shops that wait, and who to ask', async () => {
   const [waiting, approved] = [await pendingShop({ name: '아침빵집' }), await approvedShop()];

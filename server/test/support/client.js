@@ -2,8 +2,13 @@ import supertest from 'supertest';
 import { LiveConnection } from './live-connection.js';
 import { jpeg } from './photos.js';
 
-// For the calls that only set a test up: gives the reply's body, and throws on a refusal.
+const BUSY_RETRIES = 20;
+
+// For the calls that only set a test up: gives the reply's body, and throws on a refusal. Like the
+// app, it repeats a read that the server was too busy for.
 export async function bodyOf(call) {
+  const wasTooBusy = (_error, reply) => reply?.status === 503 && 'retry-after' in reply.headers;
+  if (call.method === 'GET') call.retry(BUSY_RETRIES, wasTooBusy);
   const reply = await call;
   if (!reply.ok) throw new Error(`${reply.error.message}: ${reply.text}`);
   return reply.body;

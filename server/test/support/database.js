@@ -40,6 +40,16 @@ export class Database {
     return rows;
   }
 
+  // Leaves only the rows that the migrations wrote. Within one statement, the order of the tables
+  // doesn't matter to their foreign keys. TRUNCATE is slower, and deadlocks with a job that reads.
+  async empty() {
+    const tables = await this.query(`
+      SELECT tablename AS name FROM pg_tables
+      WHERE schemaname = 'public' AND tablename NOT IN ('migrations', 'typeorm_metadata')`);
+    const deletions = tables.map(({ name }) => `no_${name} AS (DELETE FROM ${name})`);
+    await this.query(`WITH ${deletions.join(', ')} SELECT; INSERT INTO company (id) VALUES (1)`);
+  }
+
   // Names every table, the job queue's included, that holds the text anywhere in a row.
   async tablesHolding(text) {
     const tables = await this.query(`

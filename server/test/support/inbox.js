@@ -8,11 +8,18 @@ export const SMS_GATEWAY_DOMAIN = 'sms.example.com';
 // A real SMTP server that keeps what it gets. After stop(), start() takes the same port again.
 export class Inbox {
   port = 0;
-  mails = [];
-  // Recipients to turn away, each with the words of its 550 reply.
-  refusals = new Map();
-  // When false, mail is kept but its sender is never told so.
-  acknowledges = true;
+
+  constructor() {
+    this.reset();
+  }
+
+  reset() {
+    this.mails = [];
+    // Recipients to turn away, each with the words of its 550 reply.
+    this.refusals = new Map();
+    // When false, mail is kept but its sender is never told so.
+    this.acknowledges = true;
+  }
 
   async start() {
     this.smtp = new SMTPServer({

@@ -4,6 +4,7 @@ import { waitFor } from './wait-for.js';
 // Queues go by the names in src/jobs/queues.js, such as 'end-offers'.
 export class Jobs {
   constructor(database) {
+    this.database = database;
     const executeSql = (sql, values) => database.pool.query(sql, values);
     this.boss = new PgBoss({ db: { executeSql } });
   }
@@ -17,6 +18,14 @@ export class Jobs {
       const { state, output } = await this.boss.getJobById(queue, id);
       if (state === 'failed') throw new Error(`The ${queue} job failed: ${output.message}`);
       return state === 'completed';
+    });
+  }
+
+  // Those that are running are first left to end.
+  async discardAll() {
+    await waitFor('the running jobs to end', async () => {
+      await this.database.query(`DELETE FROM pgboss.job WHERE state <> 'active'`);
+      return (await this.database.query('SELECT FROM pgboss.job')).length === 0;
     });
   }
 

@@ -8,15 +8,22 @@ const MAX_NOTIFICATIONS = 100;
 // Speaks gorush's HTTP API in its `core.sync` mode. After stop(), start() takes the same port again.
 export class Relay {
   port = 0;
-  // The notifications of each request, whatever became of them.
-  batches = [];
-  delivered = [];
-  // Maps a token to the error that its notifications fail with, such as 'Unregistered'.
-  tokenErrors = new Map();
-  // 1 is iOS and 2 is Android. gorush drops their notifications without a log entry.
-  disabledPlatforms = new Set();
-  // While set, this handler answers in the relay's place. One that does nothing makes it hang.
-  override = null;
+
+  constructor() {
+    this.reset();
+  }
+
+  reset() {
+    // The notifications of each request, whatever became of them.
+    this.batches = [];
+    this.delivered = [];
+    // Maps a token to the error that its notifications fail with, such as 'Unregistered'.
+    this.tokenErrors = new Map();
+    // 1 is iOS and 2 is Android. gorush drops their notifications without a log entry.
+    this.disabledPlatforms = new Set();
+    // While set, this handler answers in the relay's place. One that does nothing makes it hang.
+    this.override = null;
+  }
 
   async start() {
     const app = express().post('/api/push', express.json({ limit: '1mb' }), (request, response) => {

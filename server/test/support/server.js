@@ -14,12 +14,18 @@ export class Server {
       if (this.program.hasEnded) throw new Error(`The server did not start:\n${this.log}`);
       return this.log.match(/"Listening on (http:[^"]+)"/)?.[1];
     });
+    this.startLog = this.program.stdout;
     return this;
   }
 
   // All that it has printed since it last started.
   get log() {
     return this.program.stdout + this.program.stderr;
+  }
+
+  // Forgets what it has printed since it began to listen.
+  resetLog() {
+    Object.assign(this.program, { stdout: this.startLog, stderr: '' });
   }
 
   // For a server that was started with clockAt().

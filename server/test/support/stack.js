@@ -59,6 +59,20 @@ export function createStack(extraSettings, checkout) {
     await shops.region(MAINLAND);
   }
 
+  // Leaves everything as start() did, with the same server still running.
+  async function empty() {
+    // Or a job that the relay has left hanging would run until its time-out.
+    relay.listener.closeAllConnections();
+    await jobs.discardAll();
+    await database.empty();
+    await rm(scratchFolder, { recursive: true, maxRetries: 3 });
+    await mkdir(mediaFolder, { recursive: true });
+    inbox.reset();
+    relay.reset();
+    server.resetLog();
+    await shops.region(MAINLAND);
+  }
+
   // One more process on the same database, inbox, relay and photo folder.
   function startAnotherServer(changes) {
     const another = new Server(checkout);
@@ -100,6 +114,7 @@ export function createStack(extraSettings, checkout) {
     settingsWith,
     prepare,
     start,
+    empty,
     startAnotherServer,
     operator,
     photoFiles,

@@ -1,5 +1,5 @@
 // The only file of support/ that imports Vitest, so that other runners can use the rest.
-import { afterAll, beforeAll, expect, inject, onTestFinished } from 'vitest';
+import { afterAll, afterEach, expect, inject, onTestFinished, test } from 'vitest';
 import { createStack } from './stack.js';
 
 expect.extend({
@@ -16,11 +16,43 @@ expect.extend({
   },
 });
 
-// A stack that runs for the length of the test file. A server that a test adds ends with that test.
+// A server takes seconds to start, so each worker's last stack is kept for its next file.
+let spare = null;
+
+const worker = test.extend('template', { scope: 'worker' }, ({}, { onCleanup }) => {
+  onCleanup(() => spare?.stop());
+  return inject('templateDatabase');
+});
+
+// An empty stack that the test file has to itself. A server that a test adds ends with that test.
+// The next file takes it over, unless this one gave it settings, stopped its server or failed.
 export function stackForThisFile(extraSettings) {
-  const stack = createStack(extraSettings);
-  beforeAll(() => stack.start(inject('templateDatabase')));
-  afterAll(stack.stop);
+  const stack = spare && !extraSettings ? spare : createStack(extraSettings);
+  let isReusable = false;
+  let firstProgram;
+
+  worker.beforeAll(async ({ template }) => {
+    const previous = spare;
+    spare = null;
+    if (stack === previous) {
+      await stack.empty();
+    } else {
+      // Kept running, it would hold too many of PostgreSQL's connections.
+      await previous?.stop();
+      await stack.start(template);
+    }
+    firstProgram = stack.server.program;
+    isReusable = !extraSettings;
+  });
+
+  afterEach(({ task }) => {
+    if (task.result.state === 'fail') isReusable = false;
+  });
+
+  afterAll(async () => {
+    if (isReusable && !firstProgram.hasEnded) spare = stack;
+    else await stack.stop();
+  });
 
   async function startAnotherServer(changes) {
     const server = await stack.startAnotherServer(changes);
