@@ -1,6 +1,6 @@
-import { HOUR_MS, MINUTE_MS } from '@hanip/rules';
+import { HOUR_MS } from '@hanip/rules';
 import fc from 'fast-check';
-import { expect, test, vi } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { routesOf } from '../access/routes.js';
 import { consoleCalls } from '../console/calls/index.js';
 import { stackForThisFile } from '../support/vitest.js';
@@ -11,9 +11,6 @@ import { ownerCalls } from './support/owner-calls.js';
 import { pageCalls } from './support/page-calls.js';
 import { send } from './support/send.js';
 import { SPOILERS } from './support/spoilers.js';
-
-// One test makes thousands of calls.
-vi.setConfig({ testTimeout: 5 * MINUTE_MS });
 
 // Behind a proxy, so that X-Forwarded-For is read too.
 const stack = stackForThisFile({ TRUST_PROXY: '1' });
@@ -42,26 +39,29 @@ async function validCallTo(route) {
   return unspentCalls[route];
 }
 
-test("each route on the server's own list has a valid call here to spoil", async () => {
+test("each route on the server's own list has a call here to spoil", () => {
   expect(Object.keys(validCalls).sort()).toEqual(routesOf(stack.server).sort());
-
-  for (const route of routesOf(stack.server)) {
-    const reply = await callRoute(route);
-    expect(reply.status, `${route}: ${reply.text}`).toBeLessThan(300);
-  }
 });
 
-test.each(SPOILERS)('no route answers 5xx to a malformed $part', async (spoiler) => {
-  for (const route of routesOf(stack.server)) {
-    const places = spoiler.placesIn(await validCallTo(route), route);
-    if (places.length === 0) continue;
-    const examples = places.flatMap((place) => spoiler.awkward.map((value) => ({ place, value })));
-    const anyCase = fc.record({ place: fc.constantFrom(...places), value: spoiler.anyValue });
+describe.each(Object.keys(validCalls))('%s', (route) => {
+  test('takes the unspoiled call', async () => {
+    const reply = await callRoute(route);
 
-    await checkAll(anyCase, { examples, runs: spoiler.runs }, async ({ place, value }) => {
-      const reply = await callRoute(route, (call) => spoiler.spoil(call, place, value));
+    expect(reply.status, reply.text).toBeLessThan(300);
+  });
 
-      expect(reply.status, route).toBeLessThan(500);
-    });
-  }
+  test('answers no malformed call with 5xx', async () => {
+    for (const spoiler of SPOILERS) {
+      const places = spoiler.placesIn(await validCallTo(route), route);
+      if (places.length === 0) continue;
+      const examples = places.flatMap((place) => spoiler.awkward.map((value) => ({ place, value })));
+      const anyCase = fc.record({ place: fc.constantFrom(...places), value: spoiler.anyValue });
+
+      await checkAll(anyCase, { examples, runs: spoiler.runs }, async ({ place, value }) => {
+        const reply = await callRoute(route, (call) => spoiler.spoil(call, place, value));
+
+        expect(reply.status, `a malformed ${spoiler.part}`).toBeLessThan(500);
+      });
+    }
+  });
 });

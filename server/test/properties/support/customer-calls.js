@@ -68,5 +68,7 @@ export function customerCalls({ offeringShop, signedInCustomer }) {
       const { id } = await author.visitAndReview(shop);
       return { ids: { id }, body: { reason: 'spam', hideAuthor: true } };
     }),
+    'GET /hidden-authors': plain(),
+    'DELETE /hidden-authors/:id': plain({ ids: { id: randomUUID() } }),
   };
 }

@@ -22,7 +22,8 @@ export function ownerCalls({ offeringShop, signedInCustomer }) {
   }
 
   async function itemForm({ owner, menuItem }) {
-    const body = { name: 'Latte', priceKrw: 5000, photoKey: await owner.uploadedPhoto() };
+    const photoKey = await owner.uploadedPhoto();
+    const body = { name: 'Latte', priceKrw: 5000, hasAlcohol: false, photoKey };
     return { ids: { itemId: menuItem.id }, body };
   }
 
