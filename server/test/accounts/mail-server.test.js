@@ -1,32 +1,9 @@
-import { afterEach, beforeEach, describe, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { unusedEmail, unusedPhone } from '../support/account-fixtures.js';
 import { SMS_GATEWAY_DOMAIN } from '../support/inbox.js';
-import { countStatuses, inParallel } from '../support/parallel.js';
 import { stackForThisFile } from '../support/vitest.js';
 
-const { guest, inbox, signInByPhone } = stackForThisFile();
-
-describe("when the mail server takes a text but doesn't acknowledge it in time", () => {
-  beforeEach(() => {
-    inbox.acknowledges = false;
-  });
-
-  afterEach(() => {
-    inbox.acknowledges = true;
-  });
-
-  test('its code works', async () => {
-    expect(await signInByPhone(unusedPhone())).toHaveProperty('status', 200);
-  });
-
-  test('it counts towards the limit', async () => {
-    const phone = unusedPhone();
-    const ask = () => guest.post('/auth/phone/start', { phone });
-    expect(countStatuses(await inParallel(5, ask))).toEqual({ 204: 5 });
-
-    expect(await ask()).toBeRefused(429, 'RATE_LIMITED');
-  });
-});
+const { guest, inbox } = stackForThisFile();
 
 test('a mailbox that the mail server refuses is a fault of the email', async () => {
   const email = unusedEmail();

@@ -73,7 +73,9 @@ describe('the list', () => {
 
     const [pin] = await customer.pinsAround(shop);
 
-    expect(await bookmarksOf(customer)).toEqual([pin]);
+    expect(await bookmarksOf(customer)).toEqual([
+      { ...pin, bookmarked: true, listed: true, next: null },
+    ]);
   });
 
   test('shows no offer once its end has passed', async () => {

@@ -30,18 +30,21 @@ async function countEntries() {
   return count;
 }
 
-test("each of the console's routes but those listed leaves an entry in Activity", async () => {
-  const unrecorded = [];
-  for (const route of routesOf(stack.server).filter(isForOperators)) {
-    expect(Object.keys(validCalls)).toContain(route);
+test("each of the console's routes has a call in calls/", () => {
+  const routes = routesOf(stack.server).filter(isForOperators);
+
+  expect(Object.keys(validCalls).sort()).toEqual(routes.sort());
+});
+
+test.each(Object.keys(validCalls))(
+  '%s leaves an entry in Activity, unless listed',
+  async (route) => {
     const call = await validCalls[route]();
     const entriesBefore = await countEntries();
 
     const reply = await send(route, call);
 
-    expect(reply.status, `${route}: ${reply.text}`).toBeLessThan(300);
-    if ((await countEntries()) === entriesBefore) unrecorded.push(route);
-  }
-
-  expect(unrecorded.toSorted()).toEqual(UNRECORDED.toSorted());
-});
+    expect(reply.status, reply.text).toBeLessThan(300);
+    expect((await countEntries()) === entriesBefore).toBe(UNRECORDED.includes(route));
+  },
+);

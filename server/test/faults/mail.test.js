@@ -1,11 +1,12 @@
-import { expect, test } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { unusedEmail, unusedPhone } from '../support/account-fixtures.js';
 import { bodyOf } from '../support/client.js';
-import { inParallel } from '../support/parallel.js';
+import { countStatuses, inParallel } from '../support/parallel.js';
 import { waitFor } from '../support/wait-for.js';
 import { OUTAGES, REFUSAL_DEADLINE_MS, stackBehindProxies } from './support/outages.js';
 
-const { guest, inbox, mailProxy, offeringShop, signedInCustomer } = stackBehindProxies();
+const { guest, inbox, mailProxy, offeringShop, signedInCustomer, signInByPhone } =
+  stackBehindProxies();
 
 const askForCode = (phone = unusedPhone()) => guest.post('/auth/phone/start', { phone });
 
@@ -58,4 +59,26 @@ test("a code that never left doesn't replace one that did", async () => {
   await askForCode(phone);
 
   expect(await guest.post('/auth/phone/verify', { phone, code })).toMatchObject({ status: 200 });
+});
+
+describe("when the mail server takes a text but doesn't acknowledge it in time", () => {
+  beforeEach(() => {
+    inbox.acknowledges = false;
+  });
+
+  afterEach(() => {
+    inbox.acknowledges = true;
+  });
+
+  test('its code works', async () => {
+    expect(await signInByPhone(unusedPhone())).toHaveProperty('status', 200);
+  });
+
+  test('it counts towards the limit', async () => {
+    const phone = unusedPhone();
+    const ask = () => guest.post('/auth/phone/start', { phone });
+    expect(countStatuses(await inParallel(5, ask))).toEqual({ 204: 5 });
+
+    expect(await ask()).toBeRefused(429, 'RATE_LIMITED');
+  });
 });

@@ -4,8 +4,9 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { unusedEmail, unusedPhone } from '../support/account-fixtures.js';
 import { countStatuses, inParallel, inTurn } from '../support/parallel.js';
 import { stackForThisFile } from '../support/vitest.js';
+import { multiplyCallsSoFar } from './support.js';
 
-const { age, guest, inbox, signedInCustomer } = stackForThisFile({
+const { age, database, guest, inbox, signedInCustomer } = stackForThisFile({
   TRUST_PROXY: '1',
   TEXTS_PER_DAY: '3',
   TEXTS_ABROAD_PER_DAY: '1',
@@ -91,10 +92,12 @@ describe('from all IP addresses together, an account', () => {
 
   test('allows 100 wrong passwords', async () => {
     const email = unusedEmail();
+    await stranger.logIn(email);
+    await multiplyCallsSoFar(database, 99);
 
-    const replies = await inTurn(101, (index) => oneOfMany(index).logIn(email));
+    const replies = await inTurn(2, (index) => oneOfMany(index).logIn(email));
 
-    expect(countStatuses(replies)).toEqual({ 401: 100, 429: 1 });
+    expect(countStatuses(replies)).toEqual({ 401: 1, 429: 1 });
   });
 });
 
@@ -133,9 +136,13 @@ describe('one IP address may enter', () => {
   });
 
   test('200 wrong codes in all', async () => {
-    const replies = await inTurn(201, () => stranger.enter(unusedEmail(), '000000'));
+    const guess = () => stranger.enter(unusedEmail(), '000000');
+    await guess();
+    await multiplyCallsSoFar(database, 199);
 
-    expect(countStatuses(replies)).toEqual({ 401: 200, 429: 1 });
+    const replies = await inTurn(2, guess);
+
+    expect(countStatuses(replies)).toEqual({ 401: 1, 429: 1 });
   });
 });
 

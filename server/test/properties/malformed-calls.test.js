@@ -54,7 +54,9 @@ describe.each(Object.keys(validCalls))('%s', (route) => {
     for (const spoiler of SPOILERS) {
       const places = spoiler.placesIn(await validCallTo(route), route);
       if (places.length === 0) continue;
-      const examples = places.flatMap((place) => spoiler.awkward.map((value) => ({ place, value })));
+      const examples = places.flatMap((place) =>
+        spoiler.awkward.map((value) => ({ place, value })),
+      );
       const anyCase = fc.record({ place: fc.constantFrom(...places), value: spoiler.anyValue });
 
       await checkAll(anyCase, { examples, runs: spoiler.runs }, async ({ place, value }) => {

@@ -19,6 +19,7 @@ expect.extend({
 // A server takes seconds to start, so each worker's last stack is kept for its next file.
 let spare = null;
 
+// eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's needs from this pattern.
 const worker = test.extend('template', { scope: 'worker' }, ({}, { onCleanup }) => {
   onCleanup(() => spare?.stop());
   return inject('templateDatabase');
