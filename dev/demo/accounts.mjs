@@ -1,4 +1,5 @@
-import { REQUIRED_CONSENTS } from '@hanip/rules';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { REQUIRED_CONSENTS, SECOND_MS } from '@hanip/rules';
 import { hashSync } from '@node-rs/argon2';
 import axios from 'axios';
 import { PASSWORD } from './data/people.mjs';
@@ -40,7 +41,13 @@ function connectApi(settings, headers) {
   const api = axios.create({ baseURL: settings.urls.api, headers, proxy: false });
   api.interceptors.response.use(
     (response) => response.data,
-    ({ config, response, message }) => {
+    async ({ config, response, message }) => {
+      // The seed sends many calls at once, so on a slow computer the server asks some to wait.
+      if (response?.data.code === 'UNAVAILABLE' && response.data.retryAfterSeconds) {
+        await sleep(response.data.retryAfterSeconds * SECOND_MS);
+        return api.request(config);
+      }
+
       const cause = response ? JSON.stringify(response.data) : message;
       throw new Error(`The demo's ${config.method.toUpperCase()} ${config.url} failed: ${cause}`);
     },
