@@ -1,4 +1,4 @@
-import { serverNow } from '@hanip/client';
+import { serverNow, useNowAtDeadlines } from '@hanip/client';
 import { formatRating } from '@hanip/rules';
 import dayjs from 'dayjs';
 import 'dayjs/locale/ko';
@@ -16,6 +16,9 @@ const NO_BREAK_SPACE = '\u00a0';
 // Times, amounts and distances, in the user's language.
 export default function useFormat() {
   const { t, i18n } = useTranslation();
+  // Redraws the caller at midnight, when "Tomorrow" becomes "Today".
+  useNowAtDeadlines([dayjs(serverNow()).add(1, 'day').startOf('day')]);
+
   const local = (time) => dayjs(time).locale(i18n.language);
   const timeOfDay = (time) => local(time).format('LT').replace(' ', NO_BREAK_SPACE);
 
@@ -58,7 +61,6 @@ export default function useFormat() {
   }
 
   return {
-    day,
     age,
     distance,
     start,
