@@ -15,13 +15,16 @@ import Screen from '../components/layout/Screen';
 import ScrollingBody from '../components/layout/ScrollingBody';
 import useConfirm from '../components/modals/useConfirm';
 import EmptyState from '../components/states/EmptyState';
-import { showToast } from '../components/Toasts';
 import useAnnouncement from '../hooks/useAnnouncement';
 
 export default function ReportProblemView({ navigation, route }) {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const { mutateAsync: report, isSuccess: isSent } = useReportProblem(route.params);
+  const {
+    mutateAsync: send,
+    isPending: isSending,
+    isSuccess: isSent,
+  } = useReportProblem(route.params);
   const { form, submit } = useServerForm({
     schema: problemFormSchema,
     defaultValues: { kind: null, text: '' },
@@ -30,18 +33,11 @@ export default function ReportProblemView({ navigation, route }) {
   const { field: text, fieldState } = useController({ control: form.control, name: 'text' });
   useAnnouncement(isSent && t('problem.sent'));
 
-  // A request can be slow, so the user may have left this screen by the time it ends.
-  async function send(problem) {
-    try {
-      await report(problem);
-      if (!navigation.isFocused()) showToast(t('problem.sent'));
-    } catch (error) {
-      if (!navigation.isFocused()) showToast(t('problem.failed'));
-      throw error;
-    }
-  }
+  const hasUnsentWords = text.value.trim() !== '' && !isSent;
+  usePreventRemove(isSending || hasUnsentWords, async ({ data }) => {
+    // Going back would look like calling the report off, when the request has already left.
+    if (isSending) return;
 
-  usePreventRemove(text.value.trim() !== '' && !isSent, async ({ data }) => {
     const isConfirmed = await confirm({
       title: t('problem.leaveTitle'),
       message: t('problem.leaveWarning'),
@@ -68,7 +64,7 @@ export default function ReportProblemView({ navigation, route }) {
 
   return (
     <Screen hasForm>
-      <Header title={t('problem.title')} />
+      <Header title={t('problem.title')} canLeave={!isSending} />
       <ScrollingBody style={styles.body}>
         <Form form={form} submit={submit}>
           <Explanation icon="lifebuoy" title={route.params.shopName} detail={t('problem.intro')} />
@@ -84,7 +80,7 @@ export default function ReportProblemView({ navigation, route }) {
             limits={{ max: MAX_PROBLEM_LENGTH }}
             value={text.value}
             error={fieldState.error}
-            isLocked={form.formState.isSubmitting}
+            isLocked={isSending}
             onChange={text.onChange}
           />
           <SubmitButton title={t('problem.send')} />

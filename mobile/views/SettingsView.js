@@ -2,13 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMe } from '../api/accounts';
 import Card from '../components/Card';
-import Icon from '../components/Icon';
 import Header from '../components/layout/Header';
 import Screen from '../components/layout/Screen';
 import ScrollingBody from '../components/layout/ScrollingBody';
 import AlertSwitches from '../components/settings/AlertSwitches';
 import Profile from '../components/settings/Profile';
-import SettingsRow, { SettingsGroup } from '../components/settings/SettingsRow';
+import { LinkRow, ScreenRow, SettingsGroup } from '../components/settings/SettingsRow';
 import WaysOut from '../components/settings/WaysOut';
 import QueryFallback from '../components/states/QueryFallback';
 import SkeletonRows from '../components/states/SkeletonRows';
@@ -16,7 +15,7 @@ import Text from '../components/Text';
 import useLinks from '../components/useLinks';
 import { version } from '../package.json';
 
-export default function SettingsView({ navigation }) {
+export default function SettingsView() {
   const { t } = useTranslation();
   const { openDocument } = useLinks();
   const me = useMe();
@@ -37,30 +36,22 @@ export default function SettingsView({ navigation }) {
         </Card>
         {me.data && <AlertSwitches />}
         <SettingsGroup>
-          <SettingsRow
+          <ScreenRow
             icon="map-marker-outline"
             title={t('locationUses.title')}
-            accessory={<Icon name="chevron-right" color="quiet" />}
-            onPress={() => navigation.navigate('LocationUses')}
+            screen="LocationUses"
           />
-          <SettingsRow
+          <ScreenRow
             icon="eye-off-outline"
             title={t('hiddenAuthors.title')}
-            accessory={<Icon name="chevron-right" color="quiet" />}
-            onPress={() => navigation.navigate('HiddenAuthors')}
+            screen="HiddenAuthors"
           />
-          <SettingsRow
+          <LinkRow
             icon="shield-check-outline"
             title={t('settings.privacy')}
-            accessory={<Icon name="open-in-new" size={20} color="quiet" />}
             onPress={() => openDocument('privacy')}
           />
-          <SettingsRow
-            icon="lifebuoy"
-            title={t('help.title')}
-            accessory={<Icon name="chevron-right" color="quiet" />}
-            onPress={() => navigation.navigate('Help')}
-          />
+          <ScreenRow icon="lifebuoy" title={t('help.title')} screen="Help" />
         </SettingsGroup>
         <WaysOut />
         <Text centred size="caption" color="quiet" style={styles.version}>

@@ -86,6 +86,15 @@ describe('a report from Reward', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/as many reports as one day allows/);
   });
 
+  test("can't be left while it is on its way, as if it were called off", async () => {
+    traffic.hold('POST /problems');
+    await fillReport();
+
+    await press('Send report');
+
+    expect(button('Back')).toBeDisabled();
+  });
+
   test('asks before its words are left behind', async () => {
     await fillReport();
 
@@ -116,14 +125,35 @@ describe('Help', () => {
 
   test.each([
     ['Write to us', () => 'mailto:help@example.com'],
-    ['Call us', () => 'tel:020000000'],
     ['Terms of service', () => `${server.url}/terms`],
   ])('leads to "%s"', async (name, url) => {
-    records.contact.phone = '02-000-0000';
     await openHelp();
 
     await press(name);
 
     expect(phone.device.links.openPage).toHaveBeenCalledWith(url());
+  });
+
+  describe('with a number to call', () => {
+    beforeEach(async () => {
+      records.contact.phone = '02-000-0000';
+      await openHelp();
+    });
+
+    test('calls it', async () => {
+      await press('Call us');
+
+      expect(phone.device.links.call).toHaveBeenCalledWith('02-000-0000');
+    });
+
+    test('gives the number when the call is cancelled or fails', async () => {
+      phone.device.links.call.mockRejectedValueOnce(new Error('Unable to open URL'));
+
+      await press('Call us');
+
+      expect(
+        screen.getByText("The call wasn't made. The number is 02-000-0000."),
+      ).toBeOnTheScreen();
+    });
   });
 });

@@ -1,8 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import useDevice from '../../hooks/useDevice';
-import Icon from '../Icon';
-import SettingsRow, { SettingsGroup } from '../settings/SettingsRow';
-import { showToast } from '../Toasts';
+import { LinkRow, SettingsGroup } from '../settings/SettingsRow';
 import useLinks from '../useLinks';
 
 const DOCUMENT_ICONS = {
@@ -11,16 +8,10 @@ const DOCUMENT_ICONS = {
   privacy: 'shield-check-outline',
 };
 
-function LinkRow(props) {
-  return <SettingsRow accessory={<Icon name="open-in-new" size={20} color="quiet" />} {...props} />;
-}
-
 // The support page gives the contact too, so it stands in until `contact` has loaded.
 export default function HelpLinks({ contact }) {
   const { t } = useTranslation();
-  const { links } = useDevice();
-  const { openDocument } = useLinks();
-  const openApp = (url) => links.openPage(url).catch(() => showToast(t('help.noApp')));
+  const { call, openDocument, writeTo } = useLinks();
 
   return (
     <>
@@ -30,7 +21,7 @@ export default function HelpLinks({ contact }) {
             icon="email-outline"
             title={t('help.write')}
             detail={contact.email}
-            onPress={() => openApp(`mailto:${contact.email}`)}
+            onPress={() => writeTo(contact.email)}
           />
         )}
         {contact?.phone && (
@@ -38,7 +29,7 @@ export default function HelpLinks({ contact }) {
             icon="phone-outline"
             title={t('help.call')}
             detail={contact.phone}
-            onPress={() => openApp(`tel:${contact.phone.replace(/[^+\d]/g, '')}`)}
+            onPress={() => call(contact.phone)}
           />
         )}
         <LinkRow

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import Card from '../Card';
 import Icon from '../Icon';
@@ -20,6 +21,24 @@ export default function SettingsRow({ icon, title, detail, color = 'text', acces
       {accessory}
     </Touchable>
   );
+}
+
+// A row that opens another screen.
+export function ScreenRow({ screen, ...props }) {
+  const navigation = useNavigation();
+
+  return (
+    <SettingsRow
+      accessory={<Icon name="chevron-right" color="quiet" />}
+      onPress={() => navigation.navigate(screen)}
+      {...props}
+    />
+  );
+}
+
+// A row that leaves the app.
+export function LinkRow(props) {
+  return <SettingsRow accessory={<Icon name="open-in-new" size={20} color="quiet" />} {...props} />;
 }
 
 export function SettingsGroup({ children }) {

@@ -1,20 +1,15 @@
 import { DOUBLE_TAP_MS, shopLink } from '@hanip/rules';
 import { useTranslation } from 'react-i18next';
 import { useThrottledCallback } from 'use-debounce';
-import useDevice from '../../hooks/useDevice';
 import useServices from '../../hooks/useServices';
 import IconButton from '../IconButton';
-import { showToast } from '../Toasts';
+import useLinks from '../useLinks';
 
 export default function ShareButton({ shop }) {
   const { t } = useTranslation();
   const { apiUrl } = useServices();
-  const { links } = useDevice();
-
-  function share() {
-    const message = `${t('shop.shareMessage', { shop: shop.name })}\n${shopLink(apiUrl, shop.id)}`;
-    links.share(message).catch(() => showToast(t('errors.SHARE_FAILED')));
-  }
+  const { share } = useLinks();
+  const message = `${t('shop.shareMessage', { shop: shop.name })}\n${shopLink(apiUrl, shop.id)}`;
   // Android would open a sheet for each tap of a double tap.
   const shareOnce = useThrottledCallback(share, DOUBLE_TAP_MS, { trailing: false });
 
@@ -23,7 +18,7 @@ export default function ShareButton({ shop }) {
       icon="share-variant-outline"
       label={t('shop.share')}
       fill="white"
-      onPress={shareOnce}
+      onPress={() => shareOnce(message)}
     />
   );
 }

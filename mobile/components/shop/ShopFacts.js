@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import useDevice from '../../hooks/useDevice';
 import useFormat from '../../hooks/useFormat';
 import Chip from '../Chip';
 import DisplayText from '../DisplayText';
@@ -8,9 +7,8 @@ import Icon from '../Icon';
 import Row from '../layout/Row';
 import useIsShortScreen from '../layout/useIsShortScreen';
 import useDistanceTo from '../location/useDistanceTo';
-import { useChoose } from '../modals/useConfirm';
 import Text from '../Text';
-import { showToast } from '../Toasts';
+import useLinks from '../useLinks';
 
 function RatingChip({ shop, onPress }) {
   const { t } = useTranslation();
@@ -26,41 +24,11 @@ function RatingChip({ shop, onPress }) {
   );
 }
 
-function DirectionsChip({ shop: { name, lat, lng } }) {
-  const { t } = useTranslation();
-  const { links } = useDevice();
-  const choose = useChoose();
-
-  async function openDirections() {
-    const place = { name, lat, lng };
-    const apps = await links.findMapApps(place);
-    const labels = apps.map((app) => t(`shop.mapApps.${app}`));
-    const index = apps.length === 1 ? 0 : await choose({ title: t('shop.directions'), labels });
-    if (index !== null) await links.openDirections(place, apps[index]);
-  }
-
+function ActionChip({ icon, title, ...props }) {
   return (
-    <Chip
-      aria-label={t('shop.directions')}
-      onPress={() => openDirections().catch(() => showToast(t('errors.DIRECTIONS_FAILED')))}
-    >
-      <Icon name="directions" size={17} />
-      <Text size="small">{t('shop.directions')}</Text>
-    </Chip>
-  );
-}
-
-function CallChip({ phone }) {
-  const { t } = useTranslation();
-  const { links } = useDevice();
-
-  return (
-    <Chip
-      aria-label={t('shop.callNumber', { phone })}
-      onPress={() => links.call(phone).catch(() => showToast(t('errors.CALL_FAILED', { phone })))}
-    >
-      <Icon name="phone" size={17} />
-      <Text size="small">{t('shop.call')}</Text>
+    <Chip aria-label={title} {...props}>
+      <Icon name={icon} size={17} />
+      <Text size="small">{title}</Text>
     </Chip>
   );
 }
@@ -68,6 +36,7 @@ function CallChip({ phone }) {
 export default function ShopFacts({ shop, onSeeReviews }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const { call, openDirections } = useLinks();
   const distance = useDistanceTo(shop);
   const isShortScreen = useIsShortScreen();
 
@@ -81,8 +50,19 @@ export default function ShopFacts({ shop, onSeeReviews }) {
       </Text>
       <Row gap={8} style={styles.chips}>
         {shop.ratingCount > 0 && <RatingChip shop={shop} onPress={onSeeReviews} />}
-        <DirectionsChip shop={shop} />
-        {shop.phone && <CallChip phone={shop.phone} />}
+        <ActionChip
+          icon="directions"
+          title={t('shop.directions')}
+          onPress={() => openDirections(shop)}
+        />
+        {shop.phone && (
+          <ActionChip
+            icon="phone"
+            title={t('shop.call')}
+            aria-label={t('shop.callNumber', { phone: shop.phone })}
+            onPress={() => call(shop.phone)}
+          />
+        )}
       </Row>
     </View>
   );
