@@ -12,10 +12,6 @@ export class AppError extends Error {
   }
 }
 
-export function assertOnline() {
-  if (!onlineManager.isOnline()) throw new AppError('OFFLINE');
-}
-
 function toAppError(cause) {
   // Android reports a timeout as a network error, so a missing reply never means "offline".
   if (!cause.response) return new AppError('NO_REPLY', { cause });
@@ -31,7 +27,8 @@ export function createApiClient({ baseURL, i18n, getToken, onTokenRefused }) {
   const hasCurrentToken = (request) => request?.headers.get('Authorization') === bearer();
 
   api.interceptors.request.use((request) => {
-    assertOnline();
+    if (!onlineManager.isOnline()) throw new AppError('OFFLINE');
+
     request.headers.set('Accept-Language', i18n.language);
     if (getToken()) request.headers.set('Authorization', bearer());
     request.sentAt = Date.now();

@@ -1,5 +1,5 @@
 import { usePages } from '@hanip/client';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import useServices from '../hooks/useServices';
 import { keys, refresh } from './keys';
 
@@ -17,7 +17,8 @@ export function useProblems() {
 }
 
 export function useReportProblem({ shopId, visitId }) {
-  const { api, queryClient } = useServices();
+  const { api } = useServices();
+  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (form) => api.post('/problems', { ...form, shopId, visitId }),
     onSuccess: () => refresh(queryClient, [keys.problems]),

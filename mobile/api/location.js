@@ -1,5 +1,5 @@
 import { usePages } from '@hanip/client';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import useServices from '../hooks/useServices';
 import { keys, refresh } from './keys';
 
@@ -9,7 +9,8 @@ export function useLocationUses() {
 }
 
 export function useRecordLocationUse() {
-  const { api, queryClient } = useServices();
+  const { api } = useServices();
+  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => api.post('/location-uses'),
     // Only a busy server's refusal is sure to have recorded nothing.

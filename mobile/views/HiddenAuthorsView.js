@@ -11,12 +11,11 @@ import useConfirm from '../components/modals/useConfirm';
 import EmptyState from '../components/states/EmptyState';
 import QueryList from '../components/states/QueryList';
 import Text from '../components/Text';
-import { showToast } from '../components/Toasts';
-import useErrorMessage from '../hooks/useErrorMessage';
+import { useErrorToast } from '../components/Toasts';
 
 function AuthorRow({ author: { id, displayName: author } }) {
   const { t } = useTranslation();
-  const messageFor = useErrorMessage();
+  const showError = useErrorToast();
   const confirm = useConfirm();
   const unhiding = useUnhideAuthor(id);
 
@@ -27,7 +26,7 @@ function AuthorRow({ author: { id, displayName: author } }) {
       message: t('hiddenAuthors.reportedStay'),
       confirmLabel: t('hiddenAuthors.unhide'),
     });
-    if (isConfirmed) unhiding.mutateAsync().catch((error) => showToast(messageFor(error)));
+    if (isConfirmed) unhiding.mutateAsync().catch(showError);
   }
 
   return (

@@ -19,7 +19,7 @@ export default function BookmarkButton({ shop, fill }) {
       icon={isBookmarked ? 'bookmark' : 'bookmark-outline'}
       label={isBookmarked ? t('shop.removeBookmark') : t('shop.bookmark')}
       color={isBookmarked ? 'orange' : 'text'}
-      fill={fill}
+      fill={fill ?? (isBookmarked ? 'cream' : 'chip')}
       onPress={isBookmarked ? remove : add}
     />
   );

@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Card from '../Card';
 import Icon from '../Icon';
-import Photo from '../Photo';
-import ShopStatus from '../shop/ShopStatus';
-import Text from '../Text';
-import { GUTTER, categoryIcons, radii } from '../themes';
+import ShopSummary from '../shop/ShopSummary';
+import { GUTTER } from '../themes';
 import Touchable from '../Touchable';
 import SwipeToRemove from './SwipeToRemove';
 
@@ -23,17 +21,7 @@ export default function BookmarkRow({ shop, onPress, onRemove }) {
             onPress={onPress}
             style={styles.row}
           >
-            <Photo
-              path={shop.photoUrl}
-              fallbackIcon={categoryIcons[shop.category]}
-              style={styles.photo}
-            />
-            <View style={styles.words}>
-              <Text bold numberOfLines={2}>
-                {shop.name}
-              </Text>
-              <ShopStatus shop={shop} />
-            </View>
+            <ShopSummary shop={shop} />
             <Icon name="chevron-right" color="quiet" />
           </Touchable>
         </Card>
@@ -45,7 +33,4 @@ export default function BookmarkRow({ shop, onPress, onRemove }) {
 const styles = StyleSheet.create({
   card: { padding: 0 },
   row: { flexDirection: 'row', alignItems: 'center', padding: GUTTER, paddingRight: 10 },
-  photo: { width: 64, height: 64, marginRight: 12, borderRadius: radii.photo },
-  words: { flex: 1 },
-  badge: { alignSelf: 'flex-start', marginTop: 3 },
 });

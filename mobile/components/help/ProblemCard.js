@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import useFormat from '../../hooks/useFormat';
 import Card from '../Card';
 import Row from '../layout/Row';
-import FoldedText from '../review/FoldedText';
+import FoldedText from '../FoldedText';
 import Tag from '../Tag';
 import Text from '../Text';
 import { colors, radii } from '../themes';

@@ -13,7 +13,7 @@ import Tag from '../Tag';
 import Text from '../Text';
 import { colors, radii } from '../themes';
 import Touchable from '../Touchable';
-import FoldedText from './FoldedText';
+import FoldedText from '../FoldedText';
 import HiddenNotice from './HiddenNotice';
 import PhotoTiles from './PhotoTiles';
 import ReportDialog from './ReportDialog';

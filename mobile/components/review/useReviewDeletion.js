@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { useDeleteReview } from '../../api/reviews';
-import useErrorMessage from '../../hooks/useErrorMessage';
 import useConfirm from '../modals/useConfirm';
-import { showToast } from '../Toasts';
+import { showToast, useErrorToast } from '../Toasts';
 
 // The question closes before the request leaves, so there is no Cancel that could come too late.
 export default function useReviewDeletion({ reviewId, visitId, onDeleted }) {
   const { t } = useTranslation();
-  const messageFor = useErrorMessage();
+  const showError = useErrorToast();
   const confirm = useConfirm();
   const deletion = useDeleteReview({ reviewId, visitId });
 
@@ -25,7 +24,7 @@ export default function useReviewDeletion({ reviewId, visitId, onDeleted }) {
       showToast(t('reviews.deleted'));
       onDeleted?.();
     } catch (error) {
-      showToast(messageFor(error));
+      showError(error);
     }
   }
 

@@ -20,7 +20,7 @@ function useRefetchOnReturn(query) {
   );
 }
 
-// A tab's list of cards, in all its states. A header's own query is refreshed along with it.
+// A list of cards, in all its states. A header's own query is refreshed along with it.
 export default function QueryList({ query, headerQuery, header, empty, renderItem }) {
   const { clearance } = useTabBarLayout();
   const pullToRefresh = usePullToRefresh(headerQuery ? [query, headerQuery] : [query]);

@@ -1,15 +1,35 @@
 import { useIsBefore } from '@hanip/client';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import useFormat from '../../hooks/useFormat';
 import Row from '../layout/Row';
 import useDistanceTo from '../location/useDistanceTo';
+import Photo from '../Photo';
 import Tag from '../Tag';
 import Text from '../Text';
+import { categoryIcons, radii } from '../themes';
 import nextOfferOf from './nextOfferOf';
 
-// The two lines under a shop's name in a list: what it gives now or next, when, and how far it is.
-export default function ShopStatus({ shop, showsNextOnly }) {
+// A shop in Bookmarks or Search: what it gives now or next, when, and how far it is.
+export default function ShopSummary({ shop, showsNextOnly }) {
+  return (
+    <Row style={styles.wide}>
+      <Photo
+        path={shop.photoUrl}
+        fallbackIcon={categoryIcons[shop.category]}
+        style={styles.photo}
+      />
+      <View style={styles.wide}>
+        <Text bold numberOfLines={2}>
+          {shop.name}
+        </Text>
+        <Status shop={shop} showsNextOnly={showsNextOnly} />
+      </View>
+    </Row>
+  );
+}
+
+function Status({ shop, showsNextOnly }) {
   const { t } = useTranslation();
   const format = useFormat();
   const distance = useDistanceTo(shop);
@@ -56,5 +76,7 @@ function Lines({ summary, tag, distance }) {
 }
 
 const styles = StyleSheet.create({
+  wide: { flex: 1 },
+  photo: { width: 64, height: 64, borderRadius: radii.photo },
   facts: { flexWrap: 'wrap', marginTop: 2 },
 });

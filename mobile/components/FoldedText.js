@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import LinkButton from '../LinkButton';
-import Text from '../Text';
+import LinkButton from './LinkButton';
+import Text from './Text';
 
 const MAX_LINES = 6;
 const MAX_CHARACTERS = 200;
