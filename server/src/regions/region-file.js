@@ -1,5 +1,6 @@
 import { readFile, stat } from 'node:fs/promises';
 import { lineField, MAX_REGION_FILE_MEGABYTES } from '@hanip/rules';
+import { areDifferentPlaces } from './namesakes.js';
 import { badFile, readPolygons } from './region-shape.js';
 
 const MAX_PART_LENGTH = 200;
@@ -10,22 +11,35 @@ const regionName = lineField({ max: MAX_PART_LENGTH });
 // A feature's name is the values of its `nameProperties`, with spaces between them.
 export async function readRegionFile(file, nameProperties) {
   const features = featuresOf(await readJson(file));
-  const shapesByName = new Map();
+  const featuresByName = new Map();
 
   for (const [index, feature] of features.entries()) {
     const label = `Feature ${index + 1}`;
     const properties = feature?.properties ?? {};
     const name = nameProperties.map((key) => readName(properties, key, label)).join(' ');
     const polygons = readPolygons(feature.geometry, `${label} ("${name}")`);
-    if (!shapesByName.has(name)) shapesByName.set(name, []);
-    shapesByName.get(name).push(polygons);
+    if (!featuresByName.has(name)) featuresByName.set(name, []);
+    featuresByName.get(name).push({ properties, polygons });
   }
+  refuseSharedNames(featuresByName);
 
-  return [...shapesByName].map(([name, shapes]) => ({
+  return [...featuresByName].map(([name, parts]) => ({
     name,
-    polygon: { type: 'MultiPolygon', coordinates: shapes.flat() },
-    featureCount: shapes.length,
+    polygon: { type: 'MultiPolygon', coordinates: parts.flatMap(({ polygons }) => polygons) },
+    featureCount: parts.length,
   }));
+}
+
+// Merged with Seoul's open 중구, Busan's would be open too.
+function refuseSharedNames(featuresByName) {
+  const shared = [...featuresByName].filter(([, features]) => areDifferentPlaces(features));
+  if (shared.length === 0) return;
+
+  const names = shared.map(([name]) => `"${name}"`).join(', ');
+  const message =
+    `Different places in the file are named ${names}. Nothing was imported. Give each a name ` +
+    'of its own, for example with --name-property sidonm,sggnm.';
+  throw badFile('sharedName', message, names);
 }
 
 // The properties that could name the regions: those with text or a number in every feature.

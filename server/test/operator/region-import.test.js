@@ -86,6 +86,36 @@ test('features of one name are merged, and the command says which', async () => 
   expect(await regionAt(west)).toMatchObject({ name: 'Islands' });
 });
 
+describe('features of one name that lie apart', () => {
+  const area = (sidonm, sggnm, lat, lng) => ({
+    ...feature('', squareAround({ lat, lng })),
+    properties: { sidonm, sggnm },
+  });
+  const seoul = area('서울특별시', '중구', 37.56, 126.99);
+  const incheon = area('인천광역시', '중구', 37.47, 126.62);
+  const importBy = (keys, areas) =>
+    importRegions(stack, collection(...areas), '--name-property', keys);
+
+  test.each([
+    ['in two cities', [seoul, incheon]],
+    ['further than any island', [seoul, area(null, '중구', 35.1, 129.03)]],
+  ])('%s are refused, with the name and the remedy', async (_, areas) => {
+    const { exitCode, stderr } = await importBy('sggnm', areas);
+
+    expect(exitCode).toBe(1);
+    expect(stderr).toMatch(/"중구".*--name-property sidonm,sggnm/);
+  });
+
+  test("as a province's islands are one region", async () => {
+    const pohang = area('경상북도', '포항시', 36.07, 129.56);
+    const ulleung = area('경상북도', '울릉군', 37.5, 130.85);
+
+    await importBy('sidonm', [seoul, pohang, ulleung]);
+
+    expect(await regionAt({ lat: 37.5, lng: 130.85 })).toMatchObject({ name: '경상북도' });
+  });
+});
+
 describe('refuses, names the cause and imports nothing, given', () => {
   const inMetres = SQUARE.map(([lng, lat]) => [lng * 7500, lat * 58_000]);
   const latitudeFirst = SQUARE.map((point) => point.toReversed());
