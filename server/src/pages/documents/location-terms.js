@@ -39,7 +39,7 @@ export const en = ({ distance, kept }) => ({
       points: [
         'See the record in the app, under Settings and then Location use. Ask us to correct it if it is wrong.',
         "Pause the use of your position at any time, with your phone's location switch for Hanip. You can still browse, but can't verify a visit.",
-        'Withdraw your consent by deleting your account, or by writing to us. Your coordinates and the record are then erased at once.',
+        'Withdraw your consent by deleting your account, or by asking us to delete it. Your coordinates and the record are then erased at once.',
       ],
     },
     {
@@ -90,7 +90,7 @@ export const ko = ({ distance, kept }) => ({
       points: [
         '앱의 설정 > 위치정보 이용 내역에서 확인자료를 열람할 수 있고, 오류가 있으면 정정을 요구할 수 있습니다.',
         '휴대폰 설정에서 한입의 위치 권한을 끄면 언제든 이용을 일시 중지할 수 있습니다. 가게는 계속 볼 수 있지만 방문 인증은 할 수 없습니다.',
-        '계정을 삭제하거나 회사에 연락해 동의를 철회할 수 있습니다. 이때 좌표와 확인자료를 지체 없이 파기합니다.',
+        '계정을 직접 삭제하거나 회사에 삭제를 요청해 동의를 철회할 수 있습니다. 이때 좌표와 확인자료를 지체 없이 파기합니다.',
       ],
     },
     {

@@ -6,7 +6,7 @@ export const en = ({ reward, hiddenReview }) => ({
       title: 'Your shop',
       points: [
         'Register only a shop that you run or may act for, and keep its details and prices true.',
-        'Customers see it once we have approved it. We check it again when it moves or changes its name.',
+        'Customers see it once we have approved it. We check it again when it moves or changes its name or address.',
         'You let us show its details and photos in the app and on its public page. Use only photos that you have the right to.',
       ],
     },
@@ -54,7 +54,7 @@ export const ko = ({ reward, hiddenReview }) => ({
       title: '가게',
       points: [
         '직접 운영하거나 권한을 받은 가게만 등록하고, 정보와 가격을 사실대로 유지해야 합니다.',
-        '가게는 회사가 승인한 뒤에 손님에게 보입니다. 위치나 이름이 바뀌면 다시 확인합니다.',
+        '가게는 회사가 승인한 뒤에 손님에게 보입니다. 위치나 이름, 주소가 바뀌면 다시 확인합니다.',
         '회사는 가게 정보와 사진을 앱과 가게의 공개 페이지에 게시할 수 있습니다. 사용할 권리가 있는 사진만 올려야 합니다.',
       ],
     },

@@ -45,7 +45,7 @@ export const en = ({ cooldown, kept }) => ({
         ],
         [
           'Problem reports',
-          `Each report and our answer, for ${kept.problem}, as a record of consumer complaints.`,
+          `Each report and our answer, for ${kept.problem}, as a record of consumer complaints. It keeps your words, but no link to your deleted account.`,
         ],
         [
           'A scrambled email or number',
@@ -57,7 +57,7 @@ export const en = ({ cooldown, kept }) => ({
         ],
         [
           "An owner's shops",
-          "A shop's name, address, menu and offers stay as part of its customers' history. Its phone, business number and photos, which we use to check and show it, go with the owner's account, as do its replies.",
+          "A shop's name, address, position, hours, entrance note, menu and offers stay as part of its customers' history. Its phone, business number and photos, which we use to check and show it, go with the owner's account, as do its replies.",
         ],
       ],
     },
@@ -155,7 +155,7 @@ export const ko = ({ cooldown, kept }) => ({
         ],
         [
           '문제 신고',
-          `소비자 불만 처리 기록으로 신고 내용과 답변을 ${kept.problem} 동안 보관합니다.`,
+          `소비자 불만 처리 기록으로 신고 내용과 답변을 ${kept.problem} 동안 보관합니다. 작성한 내용은 남지만 삭제한 계정과의 연결은 끊어집니다.`,
         ],
         [
           '알아볼 수 없게 바꾼 이메일 또는 번호',
@@ -167,7 +167,7 @@ export const ko = ({ cooldown, kept }) => ({
         ],
         [
           '사장님의 가게',
-          '상호, 주소, 메뉴, 서비스 내역은 손님의 방문 기록과 함께 남습니다. 가게 심사와 소개에 쓰는 전화번호, 사업자등록번호, 사진과 리뷰에 단 답글은 계정과 함께 삭제합니다.',
+          '상호, 주소, 위치, 영업시간, 입구 안내, 메뉴, 서비스 내역은 손님의 방문 기록과 함께 남습니다. 가게 심사와 소개에 쓰는 전화번호, 사업자등록번호, 사진과 리뷰에 단 답글은 계정과 함께 삭제합니다.',
         ],
       ],
     },
