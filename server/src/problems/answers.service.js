@@ -28,7 +28,12 @@ export class AnswersService {
     if (state !== 'all') query.andWhere(STATES[state]);
     if (shopId) query.andWhere({ shopId });
 
-    const page = await readPage(query, { newestBy: 'createdAt', cursor, present: presentProblem });
+    const page = await readPage(query, {
+      newestBy: 'createdAt',
+      oldestFirst: state === 'open',
+      cursor,
+      present: presentProblem,
+    });
     const details = { ids: page.items.map(({ id }) => id) };
     await actor.recordView({ action: 'problem.listed', details });
     return page;

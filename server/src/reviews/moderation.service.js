@@ -4,7 +4,7 @@ import { AppError, requireAllFound } from '../common/errors.js';
 import { lockShops } from '../database/locks.js';
 import { VisitsService } from '../visits/visits.service.js';
 import { HidingService } from './hiding.service.js';
-import { findCases, versionOf } from './review-case.js';
+import { entryAbout, findCases, versionOf } from './review-case.js';
 import { ReviewReport } from './review-report.entity.js';
 import { Review } from './review.entity.js';
 import { ReviewsService } from './reviews.service.js';
@@ -71,7 +71,7 @@ export class ModerationService {
 
       await change?.(manager, reviews);
       await manager.update(ReviewReport, { visitId: Any(visitIdsOf(reviews)) }, { settled: true });
-      const entries = reviews.map(({ id }) => ({ action, subjectId: id, reason }));
+      const entries = reviews.map((review) => entryAbout(review, action, reason));
       await actor.recordChange(manager, entries);
     });
   }

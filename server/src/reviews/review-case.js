@@ -17,6 +17,11 @@ export function versionOf({ stars, text, photoKeys, reply, visit }) {
   return hash('sha256', JSON.stringify(judged));
 }
 
+// In Activity a review goes by its shop's name, since its words must not outlive it.
+export function entryAbout({ id, shop }, action, reason) {
+  return { action, subjectId: id, subjectName: shop.name, reason };
+}
+
 // Unlike presentReview(), these two give a hidden review's words.
 
 export function presentCaseRow({ id, stars, text, shopId, shop, visit, createdAt }) {

@@ -3,9 +3,9 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { getRepositoryToken } from '@nestjs/typeorm';
 import { Any, DataSource } from 'typeorm';
 import { notFound } from '../common/errors.js';
-import { readPage } from '../database/pages.js';
+import { readPage, ROWS_FOR_PAGE, toPage } from '../database/pages.js';
 import { PhotoFiles } from '../media/photo-files.js';
-import { findCases, presentCase, presentCaseRow } from './review-case.js';
+import { entryAbout, findCases, presentCase, presentCaseRow } from './review-case.js';
 import { Review } from './review.entity.js';
 
 // As arrays, so that the planner starts from these few visits and never reads a whole table.
@@ -13,6 +13,10 @@ const IS_REPORTED =
   'review.visitId = ANY(ARRAY(SELECT visit_id FROM review_reports WHERE NOT settled))';
 const IS_HIDDEN =
   'review.visitId = ANY(ARRAY(SELECT id FROM visits WHERE review_hidden_until IS NOT NULL))';
+// A report that 1.0 took has no time, so the review's own stands in.
+const WAITING_SINCE = `(
+  SELECT min(coalesce(reported_at, review.created_at)) FROM review_reports
+  WHERE visit_id = review.visit_id AND NOT settled)`;
 
 // Takes a text query and the limit. The index of words is slow for common ones, but those reach the
 // limit among the newest reviews, before the index is read.
@@ -49,7 +53,10 @@ export class ReviewDirectory {
     else if (state === 'hidden') query.where(IS_HIDDEN);
     else query.where(IS_REPORTED);
 
-    const page = await readPage(query, { newestBy: 'createdAt', cursor, present: presentCaseRow });
+    const isQueue = !q && !shopId && state !== 'hidden';
+    const page = isQueue
+      ? await readQueue(query, cursor)
+      : await readPage(query, { newestBy: 'createdAt', cursor, present: presentCaseRow });
     await recordList(actor, page.items);
     return page;
   }
@@ -67,15 +74,15 @@ export class ReviewDirectory {
   async findOne(actor, id) {
     const [review] = await findCases(this.reviews.manager, { id });
     if (!review) throw notFound();
-    await actor.recordView({ action: 'review.viewed', subjectId: id });
+    await actor.recordView(entryAbout(review, 'review.viewed'));
     return presentCase(review);
   }
 
   // As data URLs, because a hidden review's photos have no public address.
   async readPhotos(actor, id) {
-    const review = await this.reviews.findOneBy({ id });
+    const review = await this.reviews.findOne({ where: { id }, relations: { shop: true } });
     if (!review) throw notFound();
-    await actor.recordView({ action: 'review.photosViewed', subjectId: id });
+    await actor.recordView(entryAbout(review, 'review.photosViewed'));
     const jpegs = await Promise.all(
       review.photoKeys.map((key) => this.photoFiles.read(key, 'full')),
     );
@@ -94,6 +101,18 @@ export class ReviewDirectory {
     });
     return rows.map(({ id }) => id);
   }
+}
+
+// The longest wait first, counted from a review's first open report.
+async function readQueue(query, cursor) {
+  if (cursor) query.andWhere(`(${WAITING_SINCE}, review.id) > (:cursorTime, :cursorId)`, cursor);
+  const { entities, raw } = await query
+    .addSelect(WAITING_SINCE, 'since')
+    .orderBy({ since: 'ASC', 'review.id': 'ASC' })
+    .limit(ROWS_FOR_PAGE)
+    .getRawAndEntities();
+  const reviews = entities.map((review, index) => ({ ...review, since: raw[index].since }));
+  return toPage(reviews, { newestBy: 'since', present: presentCaseRow });
 }
 
 function recordList(actor, reviews) {

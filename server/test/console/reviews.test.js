@@ -33,6 +33,29 @@ test('a review that two people reported waits once', async () => {
   expect((await listed()).filter((id) => id === review.id)).toHaveLength(1);
 });
 
+describe('the queue', () => {
+  let first, last;
+
+  beforeEach(async () => {
+    const authors = await signedInCustomers(2);
+    first = await authors[0].visitAndReview(shop);
+    last = await authors[1].visitAndReview(shop);
+    for (const reported of [first, review, last]) await reporter.report(reported);
+  });
+
+  test('is in the order of reporting, not of writing', async () => {
+    expect((await listed()).slice(-3)).toEqual([first.id, review.id, last.id]);
+  });
+
+  test('goes on after a cursor', async () => {
+    const { reports } = await caseOf(operator, first);
+
+    const cursor = `${Date.parse(reports[0].reportedAt)}_${first.id}`;
+
+    expect(await listed({ cursor })).toEqual([review.id, last.id]);
+  });
+});
+
 describe("an owner's report", () => {
   beforeEach(async () => {
     await reportAsOwner({ reason: 'rights', note: 'It insults me.' }).expect(204);

@@ -87,6 +87,17 @@ describe('approving', () => {
   });
 });
 
+test("a colleague's second reason for a suspension is mailed too", async () => {
+  const shop = await approvedShop();
+  const sendAsColleague = await look(shop);
+  await decide(shop, 'suspend');
+  await inbox.nextMailTo(shop.owner.email);
+
+  await sendAsColleague('suspend', { reason: 'It gave beer.' }).expect(204);
+
+  expect((await inbox.nextMailTo(shop.owner.email)).text).toContain('It gave beer.');
+});
+
 describe('a shop that was sent back', () => {
   test('shows its owner the reason', async () => {
     const shop = await pendingShop();
@@ -151,6 +162,17 @@ describe('removing a photo', () => {
 
     expect(await shop.read()).toMatchObject({ menu: [{ photoKey: null }] });
     expect(await customer.pinsAround(shop)).toMatchObject([{ itemPhotoUrl: null }]);
+  });
+
+  test('works on a shop that its owner has closed', async () => {
+    const shop = await approvedShop();
+    const key = await shop.owner.uploadedPhoto();
+    await shop.change({ photoKeys: [key] });
+    await shop.owner.delete(shop.path).expect(204);
+
+    await decide(shop, `photos/${key}/remove`);
+
+    await guest.get(`/media/${key}`).expect(404);
   });
 
   test("that isn't the shop's is refused", async () => {

@@ -94,6 +94,14 @@ describe('the operator', () => {
     expect(items).toMatchObject([{ id: second.id }, { id: first.id }]);
   });
 
+  test('gets the open reports with the longest wait first', async () => {
+    const [first, second] = [await report({ text: 'One' }), await report({ text: 'Two' })];
+
+    const pages = await operator.pagesOf('/operator/problems?state=open');
+
+    expect(pages.flat().slice(-2)).toMatchObject([{ id: first.id }, { id: second.id }]);
+  });
+
   test("answers in the customer's list", async () => {
     await answer(await report(), '<b>Sorry.</b>').expect(204);
 

@@ -66,26 +66,26 @@ export class AccountDirectory {
   async findOne(actor, id) {
     const [account] = await this.describe([id]);
     if (!account) throw notFound();
-    await actor.recordView({ action: 'account.seen', subjectId: id });
+    await actor.recordView({ action: 'account.viewed', subjectId: id });
     return account;
   }
 
   async findVisits(actor, id, cursor) {
-    await this.recordLook(actor, id, 'account.visitsSeen');
+    await this.recordLook(actor, id, 'account.visitsViewed');
     const query = this.manager.createQueryBuilder(Visit, 'visit').where({ userId: id });
     query.innerJoinAndSelect('visit.shop', 'shop');
     return readPage(query, { newestBy: 'verifiedAt', cursor, present: presentVisit });
   }
 
   async findReviews(actor, id, cursor) {
-    await this.recordLook(actor, id, 'account.reviewsSeen');
+    await this.recordLook(actor, id, 'account.reviewsViewed');
     const query = this.manager.createQueryBuilder(Review, 'review').where({ userId: id });
     query.innerJoinAndSelect('review.shop', 'shop');
     return readPage(query, { newestBy: 'createdAt', cursor, present: presentReview });
   }
 
   async findShops(actor, id, cursor) {
-    await this.recordLook(actor, id, 'account.shopsSeen');
+    await this.recordLook(actor, id, 'account.shopsViewed');
     const query = this.manager.createQueryBuilder(Shop, 'shop').where({ ownerId: id });
     return readPage(query, { newestBy: 'createdAt', cursor, present: presentShop });
   }

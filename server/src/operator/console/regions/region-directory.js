@@ -2,7 +2,7 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Between, DataSource, LessThanOrEqual, MoreThan, MoreThanOrEqual, Not } from 'typeorm';
 import { notFound } from '../../../common/errors.js';
-import { PAGE_SIZE } from '../../../database/pages.js';
+import { PAGE_SIZE, ROWS_FOR_PAGE } from '../../../database/pages.js';
 import { firstContaining } from '../../../regions/region-geometry.js';
 import { Region } from '../../../regions/region.entity.js';
 import { Shop } from '../../../shops/shop.entity.js';
@@ -29,7 +29,7 @@ export class RegionDirectory {
     const rows = await query
       .select(['region.id', 'region.name', 'region.enabled'])
       .orderBy('region.name')
-      .limit(PAGE_SIZE + 1)
+      .limit(ROWS_FOR_PAGE)
       .getMany();
     const items = rows.slice(0, PAGE_SIZE);
     return { items, nextCursor: rows.length > PAGE_SIZE ? items.at(-1).name : null };
