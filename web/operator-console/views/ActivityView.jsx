@@ -1,14 +1,14 @@
 import { ACTIVITY_KEPT_YEARS } from '@hanip/rules';
-import { Button, Paper } from '@mantine/core';
-import { mdiFilterOutline, mdiHistory } from '@mdi/js';
+import { Paper } from '@mantine/core';
+import { mdiHistory } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
-import { Link, useSearchParams } from 'react-router';
+import { useSearchParams } from 'react-router';
 import EmptyState from '../../shared/components/EmptyState';
-import Notice from '../../shared/components/Notice';
 import Page from '../../shared/components/Page';
 import { useActivity } from '../api/activity';
 import ActivityRow from '../components/activity/ActivityRow';
 import FilterChips from '../components/lists/FilterChips';
+import FilterNotice from '../components/lists/FilterNotice';
 import PagedList from '../components/lists/PagedList';
 import useFilter from '../components/lists/useFilter';
 
@@ -20,11 +20,6 @@ export default function ActivityView() {
   const entries = useActivity({ subjectId, actorName, show: show.value });
 
   const subjectName = entries.data?.[0]?.subjectName ?? subjectId;
-  const clearButton = (
-    <Button component={Link} to="/activity" variant="subtle" size="sm" px="xs">
-      {t('lists.showAll')}
-    </Button>
-  );
   const empty = (
     <EmptyState icon={mdiHistory} title={t('activity.emptyTitle')} message={t('activity.empty')} />
   );
@@ -36,9 +31,9 @@ export default function ActivityView() {
       action={<FilterChips filter={show} labelsKey="activity.show" />}
     >
       {(subjectId || actorName) && (
-        <Notice icon={mdiFilterOutline} action={clearButton}>
+        <FilterNotice listPath="/activity">
           {subjectId ? t('activity.about', { subjectName }) : t('activity.by', { actorName })}
-        </Notice>
+        </FilterNotice>
       )}
       <Paper>
         <PagedList query={entries} empty={empty}>

@@ -4,8 +4,8 @@ import { useSearchParams } from 'react-router';
 import EmptyState from '../../shared/components/EmptyState';
 import Page from '../../shared/components/Page';
 import FilterChips from '../components/lists/FilterChips';
+import FilterNotice from '../components/lists/FilterNotice';
 import ListAndDetail from '../components/lists/ListAndDetail';
-import ShopNotice from '../components/lists/ShopNotice';
 import useFilter from '../components/lists/useFilter';
 import ProblemDetail from '../components/problems/ProblemDetail';
 import ProblemList from '../components/problems/ProblemList';
@@ -19,14 +19,14 @@ export default function ProblemsView() {
   const empty = (
     <EmptyState icon={mdiLifebuoy} title={t('problems.emptyTitle')} message={t('problems.empty')} />
   );
-  const list = <ProblemList filters={shopId ? { shopId } : { state: state.value }} empty={empty} />;
+  const list = <ProblemList shopId={shopId} state={shopId ? null : state.value} empty={empty} />;
 
   return (
     <Page
       title={t('problems.title')}
       action={!shopId && <FilterChips filter={state} labelsKey="problems.states" />}
     >
-      {shopId && <ShopNotice listPath="/problems" />}
+      {shopId && <FilterNotice listPath="/problems">{t('lists.oneShop')}</FilterNotice>}
       <ListAndDetail list={list}>{(id) => <ProblemDetail id={id} />}</ListAndDetail>
     </Page>
   );

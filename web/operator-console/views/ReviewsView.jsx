@@ -4,9 +4,9 @@ import { useSearchParams } from 'react-router';
 import EmptyState from '../../shared/components/EmptyState';
 import Page from '../../shared/components/Page';
 import FilterChips from '../components/lists/FilterChips';
+import FilterNotice from '../components/lists/FilterNotice';
 import ListAndDetail from '../components/lists/ListAndDetail';
 import SearchNotice from '../components/lists/SearchNotice';
-import ShopNotice from '../components/lists/ShopNotice';
 import useFilter from '../components/lists/useFilter';
 import ReviewDetail from '../components/reviews/ReviewDetail';
 import ReviewList from '../components/reviews/ReviewList';
@@ -37,7 +37,7 @@ export default function ReviewsView() {
       action={isQueue && <FilterChips filter={state} labelsKey="reviews.states" />}
     >
       <SearchNotice listPath="/reviews" />
-      {shopId && <ShopNotice listPath="/reviews" />}
+      {shopId && <FilterNotice listPath="/reviews">{t('lists.oneShop')}</FilterNotice>}
       <ListAndDetail list={list}>{(id) => <ReviewDetail id={id} />}</ListAndDetail>
     </Page>
   );

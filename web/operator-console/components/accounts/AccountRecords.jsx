@@ -1,10 +1,11 @@
-import { Stack, Text, Title } from '@mantine/core';
+import { Stack } from '@mantine/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Chips from '../../../shared/components/Chips';
 import Stars from '../../../shared/components/Stars';
 import { formatDateAndTime, joinFacts } from '../../../shared/config/format';
 import { useAccountRecords } from '../../api/accounts';
+import DetailSection from '../lists/DetailSection';
 import classes from '../lists/lists.module.css';
 import PagedList from '../lists/PagedList';
 import TextLink from '../lists/TextLink';
@@ -14,40 +15,42 @@ const ROWS = { visits: VisitRow, reviews: ReviewRow, shops: ShopRow };
 // A customer's visits or reviews, or an owner's shops.
 export default function AccountRecords({ account }) {
   const { t } = useTranslation();
-  const isOwner = account.role === 'owner';
-  const [kind, setKind] = useState(isOwner ? 'shops' : 'visits');
-  const records = useAccountRecords(account.id, kind);
-  const Row = ROWS[kind];
+  const [kind, setKind] = useState('visits');
+
+  if (account.role === 'owner') {
+    return (
+      <DetailSection title={t('accounts.shops.title')}>
+        <Records account={account} kind="shops" />
+      </DetailSection>
+    );
+  }
 
   const options = ['visits', 'reviews'].map((value) => ({
     value,
     label: t(`accounts.${value}.title`),
   }));
-  const empty = (
-    <Text size="sm" c="dimmed">
-      {t(`accounts.${kind}.empty`)}
-    </Text>
-  );
-
   return (
     <Stack component="section" gap="xs">
-      {isOwner ? (
-        <Title order={3} ff="text" fz="md" fw={700}>
-          {t('accounts.shops.title')}
-        </Title>
-      ) : (
-        <Chips
-          role="radiogroup"
-          aria-label={t('lists.show')}
-          options={options}
-          value={kind}
-          onChange={setKind}
-        />
-      )}
-      <PagedList query={records} empty={empty}>
-        {(record) => <Row record={record} />}
-      </PagedList>
+      <Chips
+        role="radiogroup"
+        aria-label={t('lists.show')}
+        options={options}
+        value={kind}
+        onChange={setKind}
+      />
+      <Records account={account} kind={kind} />
     </Stack>
+  );
+}
+
+function Records({ account, kind }) {
+  const { t } = useTranslation();
+  const Row = ROWS[kind];
+
+  return (
+    <PagedList query={useAccountRecords(account.id, kind)} emptyText={t(`accounts.${kind}.empty`)}>
+      {(record) => <Row record={record} />}
+    </PagedList>
   );
 }
 
@@ -75,10 +78,11 @@ function ReviewRow({ record: review }) {
 
 function ShopRow({ record: shop }) {
   const { t } = useTranslation();
+  const state = shop.status === 'pending' ? 'toCheck' : shop.status;
 
   return (
     <RowAtShop time={shop.createdAt} shopId={shop.id} shopName={shop.name}>
-      {joinFacts(shop.addressText, t(`accounts.shops.${shop.status}`))}
+      {joinFacts(shop.addressText, t(`shops.states.${state}`))}
     </RowAtShop>
   );
 }

@@ -1,7 +1,8 @@
-import { Anchor, Text } from '@mantine/core';
+import { Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
-import { createSearchParams, Link } from 'react-router';
+import { createSearchParams } from 'react-router';
 import { formatDateAndTime, joinFacts } from '../../../shared/config/format';
+import TextLink from '../lists/TextLink';
 import classes from './ActivityRow.module.css';
 import describeEntry from './describeEntry';
 
@@ -34,13 +35,8 @@ export default function ActivityRow({ entry }) {
 
 function FilterLink({ filter, children }) {
   return (
-    <Anchor
-      component={Link}
-      to={`/activity?${createSearchParams(filter)}`}
-      inherit
-      underline="always"
-    >
+    <TextLink to={`/activity?${createSearchParams(filter)}`} fw={400} underline="always">
       {children}
-    </Anchor>
+    </TextLink>
   );
 }

@@ -1,8 +1,9 @@
-import { Button, Group, Text, Title } from '@mantine/core';
+import { Button, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { formatDateAndTime, joinFacts } from '../../../shared/config/format';
 import { useActivity } from '../../api/activity';
+import DetailSection from '../lists/DetailSection';
 import classes from '../lists/lists.module.css';
 import PagedList from '../lists/PagedList';
 import describeEntry from './describeEntry';
@@ -11,29 +12,21 @@ import describeEntry from './describeEntry';
 export default function SubjectActivity({ subjectId }) {
   const { t } = useTranslation();
   const changes = useActivity({ subjectId, show: 'changes' });
-  const empty = (
-    <Text size="sm" c="dimmed">
-      {t('activity.noChanges')}
-    </Text>
+  const withViews = (
+    <Button
+      component={Link}
+      to={`/activity?subjectId=${subjectId}`}
+      variant="subtle"
+      size="sm"
+      px="xs"
+    >
+      {t('activity.withViews')}
+    </Button>
   );
 
   return (
-    <section>
-      <Group justify="space-between" gap={0}>
-        <Title order={3} ff="text" fz="md" fw={700}>
-          {t('activity.title')}
-        </Title>
-        <Button
-          component={Link}
-          to={`/activity?subjectId=${subjectId}`}
-          variant="subtle"
-          size="sm"
-          px="xs"
-        >
-          {t('activity.withViews')}
-        </Button>
-      </Group>
-      <PagedList query={changes} empty={empty}>
+    <DetailSection title={t('activity.title')} action={withViews}>
+      <PagedList query={changes} emptyText={t('activity.noChanges')}>
         {(entry) => (
           <div className={classes.fact}>
             <time dateTime={entry.createdAt}>{formatDateAndTime(entry.createdAt)}</time>
@@ -44,6 +37,6 @@ export default function SubjectActivity({ subjectId }) {
           </div>
         )}
       </PagedList>
-    </section>
+    </DetailSection>
   );
 }

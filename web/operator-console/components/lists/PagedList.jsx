@@ -4,12 +4,13 @@ import MoreButton from '../../../shared/components/MoreButton';
 import QueryState from '../../../shared/components/QueryState';
 import classes from './lists.module.css';
 
-// Draws each item of a useList() query with `children(item)`, or `empty` if there is none.
-export default function PagedList({ query, empty, children: drawItem }) {
+// Draws each item of a useList() query with `children(item)`. With none it draws `empty`, such as
+// a page's EmptyState, or else a quiet line of `emptyText`.
+export default function PagedList({ query, empty, emptyText, children: drawItem }) {
   const { t } = useTranslation();
-  const nothingFound = (
+  const emptyLine = (
     <Text size="sm" c="dimmed" py="xs">
-      {t('lists.nothingFound')}
+      {emptyText ?? t('lists.nothingFound')}
     </Text>
   );
 
@@ -17,7 +18,7 @@ export default function PagedList({ query, empty, children: drawItem }) {
     <QueryState query={query} skeletonHeights={[56, 56, 56]}>
       {(items) =>
         items.length === 0 ? (
-          (empty ?? nothingFound)
+          (empty ?? emptyLine)
         ) : (
           <>
             <ul className={classes.items}>

@@ -1,10 +1,11 @@
-import { Text, Title } from '@mantine/core';
+import { Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import QueryState from '../../../shared/components/QueryState';
 import { formatDateAndTime, formatWon, joinFacts } from '../../../shared/config/format';
 import { useProblem } from '../../api/problems';
 import SubjectActivity from '../activity/SubjectActivity';
 import Detail from '../lists/Detail';
+import DetailSection from '../lists/DetailSection';
 import Facts from '../lists/Facts';
 import Quote from '../lists/Quote';
 import TextLink from '../lists/TextLink';
@@ -24,7 +25,9 @@ export default function ProblemDetail({ id }) {
           {problem.text && <Text style={{ whiteSpace: 'pre-line' }}>{problem.text}</Text>}
           {problem.answer && <Quote label={t('problems.answer')}>{problem.answer}</Quote>}
           <ProblemFacts problem={problem} />
-          <OtherReports problem={problem} />
+          <DetailSection title={t('problems.others')}>
+            <ProblemList shopId={problem.shopId} exceptId={id} emptyText={t('problems.noOthers')} />
+          </DetailSection>
           <SubjectActivity subjectId={problem.id} />
         </Detail>
       )}
@@ -63,23 +66,5 @@ function ProblemFacts({ problem: { shopId, shopName, customer, visit, createdAt 
         [t('problems.marked'), visit && describeReceipt(visit)],
       ]}
     />
-  );
-}
-
-function OtherReports({ problem: { id, shopId } }) {
-  const { t } = useTranslation();
-  const empty = (
-    <Text size="sm" c="dimmed">
-      {t('problems.noOthers')}
-    </Text>
-  );
-
-  return (
-    <section>
-      <Title order={3} ff="text" fz="md" fw={700} mb="xs">
-        {t('problems.others')}
-      </Title>
-      <ProblemList filters={{ shopId }} exceptId={id} empty={empty} />
-    </section>
   );
 }

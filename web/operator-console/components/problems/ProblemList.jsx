@@ -5,13 +5,13 @@ import { useProblems } from '../../api/problems';
 import ListRow from '../lists/ListRow';
 import PagedList from '../lists/PagedList';
 
-export default function ProblemList({ filters, exceptId, empty }) {
+export default function ProblemList({ state, shopId, exceptId, empty, emptyText }) {
   const { t } = useTranslation();
-  const query = useProblems(filters);
+  const query = useProblems({ state, shopId });
   const data = query.data?.filter(({ id }) => id !== exceptId);
 
   return (
-    <PagedList query={{ ...query, data }} empty={empty}>
+    <PagedList query={{ ...query, data }} empty={empty} emptyText={emptyText}>
       {({ id, shopName, kind, answer, createdAt }) => (
         <ListRow
           to={`/problems/${id}`}

@@ -1,7 +1,8 @@
-import { Text, Title } from '@mantine/core';
+import { Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import Tag from '../../../shared/components/Tag';
 import { formatDateAndTime, joinFacts } from '../../../shared/config/format';
+import DetailSection from '../lists/DetailSection';
 import classes from '../lists/lists.module.css';
 import TextLink from '../lists/TextLink';
 
@@ -9,10 +10,7 @@ export default function Reports({ reports }) {
   const { t } = useTranslation();
 
   return (
-    <section>
-      <Title order={3} ff="text" fz="md" fw={700} mb="xs">
-        {t('reviews.reports')}
-      </Title>
+    <DetailSection title={t('reviews.reports')}>
       <ul className={classes.items}>
         {reports.map(({ reporter, reason, note, settled, reportedAt }) => (
           <li key={reporter.id} className={classes.fact}>
@@ -32,6 +30,6 @@ export default function Reports({ reports }) {
           </li>
         ))}
       </ul>
-    </section>
+    </DetailSection>
   );
 }

@@ -1,26 +1,31 @@
 import { Text } from '@mantine/core';
-import { mdiEyeOffOutline, mdiMessageOffOutline } from '@mdi/js';
+import { mdiEyeOffOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import Notice from '../../../shared/components/Notice';
 import QueryState from '../../../shared/components/QueryState';
 import Stars from '../../../shared/components/Stars';
 import { formatDateAndTime, joinFacts } from '../../../shared/config/format';
-import { useReview } from '../../api/reviews';
+import { useReview, useReviewPhotos } from '../../api/reviews';
 import SubjectActivity from '../activity/SubjectActivity';
 import Detail from '../lists/Detail';
 import Facts from '../lists/Facts';
+import Photos from '../lists/Photos';
 import Quote from '../lists/Quote';
 import TextLink from '../lists/TextLink';
 import Decisions from './Decisions';
 import Reports from './Reports';
-import ReviewPhotos from './ReviewPhotos';
 
 export default function ReviewDetail({ id }) {
   const { t } = useTranslation();
   const query = useReview(id);
 
   if (query.error?.code === 'NOT_FOUND') {
-    return <Notice icon={mdiMessageOffOutline}>{t('reviews.gone')}</Notice>;
+    return (
+      <Detail title={t('reviews.deleted')}>
+        <Text c="dimmed">{t('reviews.gone')}</Text>
+        <SubjectActivity subjectId={id} />
+      </Detail>
+    );
   }
 
   return (
@@ -41,6 +46,14 @@ export default function ReviewDetail({ id }) {
           <SubjectActivity subjectId={review.id} />
         </Detail>
       )}
+    </QueryState>
+  );
+}
+
+function ReviewPhotos({ review }) {
+  return (
+    <QueryState query={useReviewPhotos(review)} skeletonHeights={[110]}>
+      {(urls) => <Photos photos={urls.map((url) => ({ url }))} />}
     </QueryState>
   );
 }

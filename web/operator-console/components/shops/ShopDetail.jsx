@@ -1,12 +1,11 @@
-import { Anchor } from '@mantine/core';
 import { mdiAlertOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
-import { Link } from 'react-router';
 import Notice from '../../../shared/components/Notice';
 import QueryState from '../../../shared/components/QueryState';
 import { useShop } from '../../api/shops';
 import SubjectActivity from '../activity/SubjectActivity';
 import Detail from '../lists/Detail';
+import TextLink from '../lists/TextLink';
 import ShopDecisions from './ShopDecisions';
 import ShopFacts from './ShopFacts';
 import ShopPhotos from './ShopPhotos';
@@ -39,9 +38,9 @@ function Duplicate({ other }) {
         metres: other.distanceM,
         owner: t(other.hasSameOwner ? 'shops.duplicate.sameOwner' : 'shops.duplicate.otherOwner'),
       })}{' '}
-      <Anchor component={Link} to={`/shops/${other.id}`} inherit fw={700} underline="always">
+      <TextLink to={`/shops/${other.id}`} underline="always">
         {other.name}
-      </Anchor>
+      </TextLink>
     </Notice>
   );
 }

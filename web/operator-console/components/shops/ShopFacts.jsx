@@ -1,5 +1,5 @@
 import { metresBetween } from '@hanip/rules';
-import { Anchor, Group, Text } from '@mantine/core';
+import { Anchor, CopyButton, Group, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { formatWon } from '../../../shared/config/format';
 import Facts from '../lists/Facts';
@@ -62,15 +62,18 @@ export default function ShopFacts({ shop }) {
 function Position({ shop, approved }) {
   const { t } = useTranslation();
   const metres = Math.ceil(metresBetween(approved, shop));
-  const map = `https://www.openstreetmap.org/?mlat=${shop.lat}&mlon=${shop.lng}&zoom=18`;
 
   return (
     <>
       {t('shops.inRegion', { position: formatPosition(shop), region: shop.regionName })}
       {' · '}
-      <Anchor href={map} target="_blank" rel="noreferrer" inherit fw={700}>
-        {t('shops.openMap')}
-      </Anchor>
+      <CopyButton value={formatPosition(shop)}>
+        {({ copied, copy }) => (
+          <Anchor component="button" type="button" inherit fw={700} onClick={copy}>
+            {t(copied ? 'shops.copied' : 'shops.copyPosition')}
+          </Anchor>
+        )}
+      </CopyButton>
       {formatPosition(approved) !== formatPosition(shop) && (
         <Old>{t('shops.wasAt', { position: formatPosition(approved), metres })}</Old>
       )}
