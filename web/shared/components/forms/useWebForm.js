@@ -1,5 +1,7 @@
 import { useServerForm } from '@hanip/client';
+import { useEffect, useRef } from 'react';
 import { dropDraft } from '../../config/store';
+import { showErrorToast } from '../toasts';
 import useDraft, { changedFields } from './useDraft';
 
 // A form for <Form> to draw. With a `draftKey`, what is typed is kept until it has been sent.
@@ -16,6 +18,15 @@ export default function useWebForm({
   const { form: methods, submit } = useServerForm({ ...options, send: sendValues });
   const draft = useDraft(methods, { key: draftKey, defaultValues: options.defaultValues });
 
+  // A form can be closed, or its page left, before the reply comes.
+  const isShown = useRef(false);
+  useEffect(() => {
+    isShown.current = true;
+    return () => {
+      isShown.current = false;
+    };
+  }, []);
+
   function toRequest(values) {
     if (isAdding) return { ...values, requestId: draft.requestId };
     if (!isEditing) return values;
@@ -25,9 +36,15 @@ export default function useWebForm({
 
   async function sendValues(values) {
     if (!(await confirm(values))) return;
-    const reply = await send(toRequest(values));
-    dropDraft(draftKey);
-    onSent?.(reply, values);
+    try {
+      const reply = await send(toRequest(values));
+      dropDraft(draftKey);
+      if (isShown.current) onSent?.(reply, values);
+    } catch (error) {
+      // The sign-in page explains an ended sign-in itself.
+      if (!isShown.current && error.code !== 'UNAUTHORIZED') showErrorToast(error);
+      throw error;
+    }
   }
 
   return { methods, draft, submit };
