@@ -193,8 +193,7 @@ a:focus-visible {
 }
 
 .footer nav a {
-  padding-block: 12px;
-  font-size: 0.875rem;
-  font-weight: 600;
+  min-width: 44px;
+  padding-block: 13px;
   text-decoration: none;
 }
