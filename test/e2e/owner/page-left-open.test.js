@@ -1,4 +1,5 @@
 // The page is the owner's computer. Calls to the API stand for their phone, or for a customer's.
+import { HOUR_MS } from '@hanip/rules';
 import { expect, test } from './support/test.js';
 
 async function save(center, toast) {
@@ -158,4 +159,18 @@ test('a reply goes on when a new review pushes its own off the page', async ({
 
   await expect(page.getByRole('article')).toHaveCount(21);
   await expect(center.field('Your reply')).toBeFocused();
+});
+
+test('a sale that is being typed stays when an offer starts', async ({ center, stack }) => {
+  const [shop, customer] = [await stack.offeringShop(), await stack.signedInCustomer()];
+  await stack.age.visit(await customer.redeemedVisit(shop), 3 * HOUR_MS);
+  await shop.endOffer();
+  await center.openShop(shop);
+  await center.button(/Add sale/).click();
+  await center.field(/Also spent/).fill('5000');
+
+  await shop.startOffer();
+
+  await expect(center.card('On the map now')).toBeVisible();
+  await expect(center.field(/Also spent/)).toHaveValue('5000');
 });

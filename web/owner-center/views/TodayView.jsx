@@ -31,8 +31,9 @@ export default function TodayView() {
   // The customer who takes the last item ends the offer, and their code must stay on top.
   const hasRecentArrival = arrivalsQuery.data?.some((visit) => rewardExpiresAt(visit) > now);
   const areArrivalsFirst = isOffering || hasRecentArrival;
+  // With the key, the card changes places without closing its dialog or missing a chime.
   const arrivals = !showsChecklist && (
-    <div className={classes.arrivals}>
+    <div key="arrivals" className={classes.arrivals}>
       <Arrivals shop={shop} query={arrivalsQuery} now={now} />
     </div>
   );
