@@ -21,6 +21,20 @@ test("the owner's link gives another device Today, and no other page", async ({
   await tablet.page.close();
 });
 
+test('a link that was removed on another device is no longer shown', async ({ center, stack }) => {
+  const shop = await stack.approvedShop();
+  await center.openShop(shop, '/counters');
+  await center.button('Add device').click();
+  await center.fill({ 'Device name': 'Tablet' });
+  await center.button('Show QR code').click();
+  await expect(center.field('Link')).toBeVisible();
+  const [{ id }] = await shop.read('/counters');
+
+  await shop.owner.delete(`${shop.path}/counters/${id}`).expect(204);
+
+  await expect(center.announced('This link no longer works')).toBeVisible();
+});
+
 test('a counter hands an item over', async ({ center, stack }) => {
   const [shop, customer] = [await stack.offeringShop(), await stack.signedInCustomer()];
   await center.openAsCounter(shop);

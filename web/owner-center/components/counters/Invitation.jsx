@@ -1,4 +1,3 @@
-import { useIsBefore } from '@hanip/client';
 import { Button, Center, Stack, Text } from '@mantine/core';
 import { mdiCheck, mdiTimerSand } from '@mdi/js';
 import QRCode from 'qrcode';
@@ -11,12 +10,12 @@ import CopyLink from '../CopyLink';
 
 export default function Invitation({ shop, invitation, onRetry, onDone }) {
   const { t } = useTranslation();
-  const { data: counters = [] } = useCounters(shop.id);
-  const isUsable = useIsBefore(invitation.expiresAt);
+  const countersQuery = useCounters(shop.id);
+  const counter = countersQuery.data?.find(({ id }) => id === invitation.id);
   // Browsers never send what follows the #, so the code reaches no log and no link preview.
   const link = window.location.origin + useHref(`/pair#${invitation.pairingCode}`);
 
-  if (counters.some(({ id, paired }) => id === invitation.id && paired)) {
+  if (counter?.paired) {
     return (
       <EmptyState
         role="status"
@@ -28,7 +27,8 @@ export default function Invitation({ shop, invitation, onRetry, onDone }) {
     );
   }
 
-  if (!isUsable) {
+  // The server lists no counter whose link has run out, or that was removed on another device.
+  if (countersQuery.isSuccess && !counter) {
     return (
       <EmptyState
         role="status"

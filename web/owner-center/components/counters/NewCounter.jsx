@@ -1,5 +1,4 @@
-import { serverNow } from '@hanip/client';
-import { CODE_LIFETIME_MINUTES, MINUTE_MS, newCounterSchema, timeAfter } from '@hanip/rules';
+import { newCounterSchema } from '@hanip/rules';
 import { mdiTabletCellphone } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,10 +16,7 @@ export default function NewCounter({ shop, onDone }) {
     schema: newCounterSchema,
     defaultValues: { name: '' },
     send: useAddCounter(shop.id).send,
-    onSent(reply) {
-      const expiresAt = timeAfter(serverNow(), CODE_LIFETIME_MINUTES * MINUTE_MS);
-      setInvitation({ ...reply, expiresAt });
-    },
+    onSent: setInvitation,
   });
 
   if (invitation) {
