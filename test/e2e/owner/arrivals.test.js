@@ -165,6 +165,22 @@ test('a redeemed visit says when it was marked, and by whom', async ({ center, s
   await expect(arrivals(center)).toContainText([/Redeemed at \d+:\d\d.* · Marked by the customer/]);
 });
 
+test("in large text, a served customer's name keeps to one line", async ({
+  center,
+  page,
+  stack,
+}) => {
+  const shop = await stack.offeringShop();
+  const customer = await stack.signedInCustomer({ displayName: 'Latte fan' });
+  await customer.redeemedVisit(shop);
+  await center.openShop(shop);
+
+  await page.evaluate(() => document.documentElement.style.setProperty('font-size', '22px'));
+
+  const { height } = await page.getByText('Latte fan').boundingBox();
+  expect(height).toBeLessThan(2 * 22);
+});
+
 test('a reward left for two hours shows as expired', async ({ center, stack }) => {
   const shop = await stack.offeringShop();
   const customer = await stack.signedInCustomer();

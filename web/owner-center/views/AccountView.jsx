@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import Columns from '../../shared/components/Columns';
 import Page from '../../shared/components/Page';
 import QueryState from '../../shared/components/QueryState';
 import { useStore } from '../../shared/config/store';
@@ -15,18 +14,16 @@ export default function AccountView() {
 
   return (
     <Page title={t('account.title')} intro={t('account.intro', { email })}>
-      <Columns>
-        <QueryState query={shopsQuery}>
-          {(shops) => (
-            <FinalStep
-              textsKey="closing.account"
-              shops={shops}
-              isPending={deleteAccount.isPending}
-              onConfirm={deleteAccount.mutate}
-            />
-          )}
-        </QueryState>
-      </Columns>
+      <QueryState query={shopsQuery}>
+        {(shops) => (
+          <FinalStep
+            textsKey="closing.account"
+            shops={shops}
+            isPending={deleteAccount.isPending}
+            onConfirm={deleteAccount.mutate}
+          />
+        )}
+      </QueryState>
     </Page>
   );
 }

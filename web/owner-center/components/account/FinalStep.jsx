@@ -12,7 +12,7 @@ import colours from '../../../shared/components/themes/colours';
 export default function FinalStep({ textsKey, shops, isPending, onConfirm }) {
   const { t } = useTranslation();
   const [isOpen, dialog] = useDisclosure();
-  // The button waits for this tick, so that a double press can't reach it.
+  // The last button is disabled until the box is ticked, so that a double press can't reach it.
   const [isUnderstood, setIsUnderstood] = useState(false);
 
   function ask() {
@@ -21,7 +21,7 @@ export default function FinalStep({ textsKey, shops, isPending, onConfirm }) {
   }
 
   return (
-    <Section title={t(`${textsKey}.title`)}>
+    <Section title={t(`${textsKey}.title`)} maw={640}>
       <Text size="sm" c="dimmed" mb="sm">
         {t(`${textsKey}.intro`)}
       </Text>

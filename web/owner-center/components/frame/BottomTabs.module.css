@@ -22,13 +22,14 @@ html:has(.tabs) {
   place-content: center;
   justify-items: center;
   color: var(--hanip-text);
-  font-size: var(--mantine-font-size-xs);
+  /* In large text, the labels grow only as far as five fit side by side. */
+  font-size: min(var(--mantine-font-size-xs), 3.75vw);
   white-space: nowrap;
   outline-offset: -2px;
 
   & svg {
     box-sizing: content-box;
-    padding: 0.125rem 0.875rem;
+    padding: 2px 14px;
     border-radius: var(--mantine-radius-xl);
   }
 

@@ -11,11 +11,11 @@ export default function Items({ items }) {
       <Stack component="ul" gap="sm" m={0} p={0}>
         {items.map(({ name, visits, newCustomers, valueKrw, spentKrw, notedVisits }) => (
           <Stack key={name} component="li" gap={0}>
-            <Group justify="space-between" align="baseline" gap="xs" wrap="nowrap">
-              <Text fw={700}>{name}</Text>
-              <Text size="sm" flex="none">
-                {t('results.itemVisits', { count: visits, newCustomers })}
+            <Group justify="space-between" align="baseline" gap={0}>
+              <Text fw={700} mr="xs">
+                {name}
               </Text>
+              <Text size="sm">{t('results.itemVisits', { count: visits, newCustomers })}</Text>
             </Group>
             <Text size="sm" c="dimmed">
               {joinFacts(

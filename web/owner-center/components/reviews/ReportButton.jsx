@@ -33,7 +33,7 @@ function ReportForm({ shop, review, onSent }) {
   const form = useWebForm({
     schema: ownerReportSchema,
     defaultValues: { reason: '', note: '' },
-    draftKey: `report:${review.id}`,
+    draftKey: `report/${review.id}`,
     send,
     onSent,
   });

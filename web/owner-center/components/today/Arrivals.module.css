@@ -68,9 +68,9 @@
     min-height: 7.75rem;
   }
 
-  .arrival[data-status='redeemed'] {
+  .arrival:not([data-status='verified']) {
     grid-template-areas:
-      'code name status'
+      'code name name'
       'facts facts status';
     align-content: center;
 

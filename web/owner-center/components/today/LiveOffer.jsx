@@ -43,6 +43,7 @@ export default function LiveOffer({ offer }) {
           size="sm"
           px="xs"
           m={-10}
+          flex="none"
           leftSection={<Icon path={mdiPencilOutline} size={18} />}
           onClick={() => editor.edit(offer)}
         >
