@@ -7,9 +7,11 @@ const SLOTS = `
   FROM slots JOIN menu_items item ON item.id = slots.menu_item_id
   WHERE slots.shop_id = shop.id`;
 
+// Only the active offer and the latest skip decide a run, so all the ended offers make one row.
 const offersSince = (cutoff) => `
-  SELECT status, ends_at AS "endsAt", skip_runs_until AS "skipRunsUntil"
-  FROM service_sessions WHERE shop_id = shop.id AND started_at > ${cutoff}`;
+  SELECT status, max(ends_at) AS "endsAt", max(skip_runs_until) AS "skipRunsUntil"
+  FROM service_sessions WHERE shop_id = shop.id AND started_at > ${cutoff}
+  GROUP BY status`;
 
 // All that decides the next run of the shop aliased `shop`, as one JSON column, so that a query about
 // shops needs no other for it. Null for a shop with no quiet hours, or one that may not offer.

@@ -12,9 +12,10 @@ const OFFER = `
     started_at AS "startedAt", ends_at AS "endsAt"
   FROM service_sessions WHERE shop_id = shop.id AND status = 'active'`;
 
+// An older visit bears on nothing, and without the bound the planner may read all of the shop's.
 const LAST_VISIT = `
   SELECT id, status, verified_at AS "verifiedAt"
-  FROM visits WHERE user_id = $2 AND shop_id = shop.id
+  FROM visits WHERE user_id = $2 AND shop_id = shop.id AND verified_at > $5
   ORDER BY verified_at DESC LIMIT 1`;
 
 // The latest visit that passes isReviewable() of rules/ and has no review yet.
@@ -25,8 +26,8 @@ const REVIEWABLE_VISIT_ID = `
     AND NOT EXISTS (SELECT FROM reviews WHERE visit_id = visits.id)
   ORDER BY verified_at DESC LIMIT 1`;
 
-// Takes a shop's id, a customer's, expiryCutoff() and recentOffersCutoff(). Gives one row, if the shop
-// was ever approved.
+// Takes a shop's id, a customer's, expiryCutoff(), recentOffersCutoff() and the time one cooldown
+// ago. Gives one row, if the shop was ever approved.
 export const SHOP_DETAIL_SQL = `
   SELECT id, name, category, lat, lng, address_text AS "addressText", photo_keys AS "photoKeys",
     phone, hours_text AS "hoursText", entrance_note AS "entranceNote",

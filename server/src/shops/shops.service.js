@@ -1,4 +1,4 @@
-import { cooldownAfterVisit, isOfferActive } from '@hanip/rules';
+import { cooldownAfterVisit, isOfferActive, timeAfter, VISIT_COOLDOWN_MS } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { getRepositoryToken } from '@nestjs/typeorm';
 import { DataSource } from 'typeorm';
@@ -38,10 +38,11 @@ export class ShopsService {
 
   // An alert sends a crowd here, so it is one prepared statement.
   async findDetail(userId, shopId) {
+    const cooldownStart = timeAfter(new Date(), -VISIT_COOLDOWN_MS);
     const { rows } = await poolOf(this.database).query({
       name: 'shop-detail',
       text: SHOP_DETAIL_SQL,
-      values: [shopId, userId, expiryCutoff(), recentOffersCutoff()],
+      values: [shopId, userId, expiryCutoff(), recentOffersCutoff(), cooldownStart],
     });
     const [shop] = await this.nextRuns.withNext(rows);
     if (!shop) throw notFound();
