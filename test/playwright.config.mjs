@@ -30,6 +30,7 @@ export default defineConfig({
     },
     { name: 'owner', testDir: 'e2e/owner' },
     { name: 'operator', testDir: 'e2e/operator' },
-    { name: 'demo', testDir: 'e2e/demo', timeout: 600_000 },
+    { name: 'public', testDir: 'e2e/public' },
+    { name: 'demo @slow', testDir: 'e2e/demo', timeout: 600_000 },
   ],
 });

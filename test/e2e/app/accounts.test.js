@@ -5,7 +5,9 @@ test('check 1: a fresh account sees the empty messages of Bookmarks and History'
   stack,
   phone,
 }) => {
-  await phone.openAs(await stack.signedInCustomer(), { at: await stack.offeringShop() });
+  await phone.open();
+  await phone.signIn(await stack.signedInCustomer());
+  await phone.press('Continue');
 
   await phone.openTab('Bookmarks');
   await expect(phone.text('Bookmark shops to hear when they start service.')).toBeVisible();
@@ -51,9 +53,7 @@ test('a newcomer agrees, passes the permission step and reaches the map', async 
   const account = { email: unusedEmail(), password: 'a long enough password' };
   await stack.signUp(account);
   await phone.open();
-  await phone.fill('Email address', account.email);
-  await phone.fill('Password', account.password);
-  await phone.press('Sign in');
+  await phone.signIn(account);
 
   await page.getByRole('checkbox', { name: 'Agree to all' }).click();
   await phone.press('Agree and continue');

@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@hanip/rules';
 import { bodyOf } from '../../../server/test/support/client.js';
 import { expect, test } from './support/test.js';
 
@@ -48,16 +49,21 @@ test('a swipe removes a bookmark', async ({ stack, phone }) => {
   await expect.poll(() => bookmarksOf(customer)).toEqual([]);
 });
 
-test('Undo brings back a bookmark that was swiped away', async ({ stack, phone }) => {
+test('Undo brings back a bookmark that was swiped away', async ({ stack, phone, page }) => {
   const shop = await stack.offeringShop();
   const customer = await stack.signedInCustomer();
   await customer.bookmark(shop);
   await phone.openAs(customer, { at: shop });
   await phone.openTab('Bookmarks');
+  await expect(phone.part('bookmark-row')).toBeVisible();
+  // On a paused clock the toast slides in and then stays, however slow the computer is.
+  await phone.pauseClock();
   await swipeBookmarkAway(phone);
+  await page.clock.runFor(2 * SECOND_MS);
   await expect.poll(() => bookmarksOf(customer)).toEqual([]);
 
   await phone.press('Undo');
+  await page.clock.resume();
 
   await expect(phone.part('bookmark-row')).toContainText(shop.name);
   await expect.poll(() => bookmarksOf(customer)).toMatchObject([{ id: shop.id }]);

@@ -18,7 +18,7 @@ test('a double tap on "Show my reward" shows the code', async ({ stack, phone, p
   const finger = [x + width / 2, y + height / 2];
   const tap = () => page.mouse.click(...finger);
   // With the app's clock paused, the taps are 200 ms apart on the slowest computer too.
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+  await phone.pauseClock();
 
   await tap();
   await expect(phone.button('Mark received')).toBeVisible();

@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS, SHOP_TIME_ZONE, dateInSeoul, timeAfter } from '@hanip/rules';
+import { letMidnightPass } from '../owner/support/seoul.js';
 import { expect, test } from './support/test.js';
 
 const SEOUL_CLOCK = new Intl.DateTimeFormat('en-GB', {
@@ -19,6 +20,7 @@ test("with no offer on, a new customer finds tomorrow's, bookmarks it, and is al
   stack,
   phone,
 }) => {
+  await letMidnightPass();
   const shop = await stack.offeringShop({ name: 'Butter Lane', menuItem: { name: 'Salt bread' } });
   await shop.endOffer();
   await shop.requestSchedule([thisTimeTomorrow()]).expect(200);

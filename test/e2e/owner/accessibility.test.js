@@ -1,8 +1,8 @@
-import AxeBuilder from '@axe-core/playwright';
 import en from '../../../web/owner-center/locales/en.json' with { type: 'json' };
 import ko from '../../../web/owner-center/locales/ko.json' with { type: 'json' };
 import sharedEn from '../../../web/shared/locales/en.json' with { type: 'json' };
 import sharedKo from '../../../web/shared/locales/ko.json' with { type: 'json' };
+import { findBarriersToTouch } from '../support/barriers.js';
 import { SCREENS } from './support/screens.js';
 import { expect, test } from './support/test.js';
 
@@ -20,32 +20,8 @@ const KOREAN = mergeTexts(sharedKo, ko);
 
 const BROWSERS = [
   { name: 'a small phone in English', viewport: SMALL_PHONE, locale: 'en-US', text: ENGLISH },
-  { name: 'a desktop in Korean', viewport: DESKTOP, locale: 'ko-KR', text: KOREAN },
+  { name: 'a desktop in Korean @slow', viewport: DESKTOP, locale: 'ko-KR', text: KOREAN },
 ];
-
-// Runs in the page. A chip's input is invisible, and its label is what gets pressed.
-function findLayoutBarriers() {
-  const controls = document.querySelectorAll('a, button, input, select, textarea, input + label');
-  const tooSmall = [...controls]
-    .filter((control) =>
-      control.checkVisibility({ visibilityProperty: true, opacityProperty: true }),
-    )
-    .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 44)
-    .map((control) => `under 44 px: ${control.outerHTML}`);
-
-  const { scrollWidth, clientWidth } = document.documentElement;
-  return scrollWidth > clientWidth ? [...tooSmall, 'the page scrolls sideways'] : tooSmall;
-}
-
-// What axe finds, any target too small for a thumb, and sideways scrolling.
-async function findBarriers(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const fromAxe = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
-  return [...fromAxe, ...(await page.evaluate(findLayoutBarriers))];
-}
-
-// Also keeps axe from measuring a colour in the middle of a fade.
-test.use({ reducedMotion: 'reduce' });
 
 for (const { name, viewport, locale, text } of BROWSERS) {
   test.describe(`on ${name}`, () => {
@@ -62,7 +38,7 @@ for (const { name, viewport, locale, text } of BROWSERS) {
 
         await expect(await open({ center, stack, text })).toBeVisible();
 
-        expect(await findBarriers(page)).toEqual([]);
+        expect(await findBarriersToTouch(page)).toEqual([]);
       });
     }
   });
@@ -74,7 +50,7 @@ test("the phone's navigation drawer has no barriers", async ({ center, page, sta
   await center.button('More').click();
   await expect(center.link('Shop details')).toBeVisible();
 
-  expect(await findBarriers(page)).toEqual([]);
+  expect(await findBarriersToTouch(page)).toEqual([]);
 });
 
 test('a new page takes the focus to its title', async ({ center, page, stack }) => {
@@ -87,6 +63,7 @@ test('a new page takes the focus to its title', async ({ center, page, stack }) 
 });
 
 test('nothing moves for an owner who asks for reduced motion', async ({ center, page, stack }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
   const shop = await stack.offeringShop();
   // Keeps a skeleton on the screen, beside the offer's pulsing dot.
   await page.route(`**${shop.path}/visits`, () => {});

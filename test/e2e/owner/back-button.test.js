@@ -1,5 +1,7 @@
 import { expect, test } from './support/test.js';
 
+test.use({ reducedMotion: 'no-preference' });
+
 async function goFromTodayToMenu({ center, stack }) {
   await center.openShop(await stack.approvedShop());
   await center.goTo('Menu');

@@ -1,7 +1,9 @@
 import { dateInSeoul } from '@hanip/rules';
-import { hoursFromNow, inSeoul } from './support/seoul.js';
+import { hoursFromNow, inSeoul, letMidnightPass } from './support/seoul.js';
 import { setQuietHours } from './support/shops.js';
 import { expect, test } from './support/test.js';
+
+test.beforeEach(letMidnightPass);
 
 test("the calendar adds Seoul's today, and keeps a day that another device added meanwhile", async ({
   center,

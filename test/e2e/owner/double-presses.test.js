@@ -1,5 +1,7 @@
 import { expect, test } from './support/test.js';
 
+test.use({ reducedMotion: 'no-preference' });
+
 // The second press lands on the same spot, once the first has drawn `outcome`.
 async function pressTwice(page, control, outcome) {
   await control.click();

@@ -8,7 +8,8 @@ async function addCookie({ center, stack }, price) {
   await center.button('Save').click();
 }
 
-for (const price of ['4500', '4,500', '₩4,500', '4500원', ' 4,500 원 ', '￦４５００', '\\4500']) {
+// The tests in rules/ have the other ways of writing a price.
+for (const price of [' 4,500 원 ', '￦４５００']) {
   test(`an item priced "${price}" costs ₩4,500`, async ({ center, stack }) => {
     await addCookie({ center, stack }, price);
 
@@ -16,7 +17,7 @@ for (const price of ['4500', '4,500', '₩4,500', '4500원', ' 4,500 원 ', '￦
   });
 }
 
-for (const price of ['4.500', '45,00', '-4500', '']) {
+for (const price of ['4.500', '']) {
   test(`the price "${price}" is refused with an example`, async ({ center, stack }) => {
     await addCookie({ center, stack }, price);
 

@@ -6,6 +6,12 @@ async function switchShop({ center, page }, name) {
   await page.getByRole('menuitem', { name }).click();
 }
 
+async function suspend(operator, shop) {
+  const path = `/operator/shops/${shop.id}`;
+  const { version } = (await operator.get(path)).body;
+  await operator.post(`${path}/suspend`, { version, reason: 'Complaints' }).expect(204);
+}
+
 test('an owner with two shops switches between them', async ({ center, page, stack }) => {
   const cafe = await stack.approvedShop();
   await stack.offeringShop({
@@ -135,7 +141,7 @@ for (const [path, button] of [
     await center.openShop(shop, path);
     await expect(enabledButton).toBeVisible();
 
-    await stack.operator('shops', 'suspend', shop.id);
+    await suspend(await stack.signedInOperator(), shop);
 
     await expect(center.announced('Your shop is suspended')).toBeVisible();
     await expect(enabledButton).toBeHidden();

@@ -1,5 +1,6 @@
 import { REQUEST_TIMEOUT_MS, SECOND_MS } from '@hanip/rules';
 import { expect } from '@playwright/test';
+import { openWithStorage } from '../../support/open-with-storage.js';
 
 // The app in one page, and in another the preview's controls, which set the world around it.
 export class Phone {
@@ -8,21 +9,30 @@ export class Phone {
     this.previewUrl = previewUrl;
   }
 
-  async open() {
+  async open(stored = {}) {
     await this.page.clock.install();
-    await this.page.goto(this.previewUrl);
+    await openWithStorage(this.page, this.previewUrl, stored);
   }
 
-  // Ends on the map, with the customer standing in the shop.
+  // Opens on the map, as the phone of a customer who signed in earlier and stands in the shop.
   async openAs(customer, { at: shop }) {
-    const whereIStand = { name: 'preview.shopId', value: JSON.stringify(shop.id) };
-    const site = { origin: new URL(this.previewUrl).origin, localStorage: [whereIStand] };
-    await this.page.context().setStorageState({ cookies: [], origins: [site] });
-    await this.open();
-    await this.fill('Email address', customer.email);
-    await this.fill('Password', customer.password);
+    const account = { userId: customer.id, hasAgreed: true, hasSeenPermissions: true };
+    await this.open({
+      'dev.token': customer.token,
+      'persist:hanip': JSON.stringify({
+        account: JSON.stringify(account),
+        _persist: JSON.stringify({ version: 2 }),
+      }),
+      'preview.location': JSON.stringify('precise'),
+      'preview.shopId': JSON.stringify(shop.id),
+    });
+    await this.button('Settings').waitFor();
+  }
+
+  async signIn({ email, password }) {
+    await this.fill('Email address', email);
+    await this.fill('Password', password);
     await this.press('Sign in');
-    await this.press('Continue');
   }
 
   // The controls load the whole preview again, so they open only for a test that uses them.
@@ -96,13 +106,17 @@ export class Phone {
     return this.drag({ x: 30, y: 220 }, 330);
   }
 
+  // A clock can be paused only at a time to come.
+  async pauseClock() {
+    await this.page.clock.pauseAt((await this.page.evaluate(() => Date.now())) + 5 * SECOND_MS);
+  }
+
   // Half of the second is the app's. It passes on the app's own clock, which stands still otherwise,
   // so a slow computer can't fail this, and a periodic refetch can't pass it. The other half is for
   // the server's reply, which the bench times. Here it fails only once a phone would have given up.
   async expectWithinASecond(action, locator) {
     const { clock } = this.page;
-    // A clock can be paused only at a time to come.
-    await clock.pauseAt((await this.page.evaluate(() => Date.now())) + 5 * SECOND_MS);
+    await this.pauseClock();
     await action();
     await clock.runFor(SECOND_MS / 2);
 

@@ -1,5 +1,6 @@
 import { MINUTE_MS, OPERATOR_IDLE_MINUTES, timeAfter } from '@hanip/rules';
 import { OwnerCenter } from '../../owner/support/owner-center.js';
+import { openWithStorage } from '../../support/open-with-storage.js';
 
 // The built console, in one tab. It is made of the owner center's parts, so they are found alike.
 export class OperatorConsole extends OwnerCenter {
@@ -8,13 +9,12 @@ export class OperatorConsole extends OwnerCenter {
   }
 
   // Leaves the browser as signing in would.
-  async openAs({ id, email, token }, path) {
+  openAs({ id, email, token }, path = '') {
     const idleDeadline = timeAfter(new Date(), OPERATOR_IDLE_MINUTES * MINUTE_MS);
     const state = { token, operator: { id, email }, idleDeadline, drafts: {} };
-    const value = JSON.stringify({ version: 1, state });
-    const site = { origin: this.origin, localStorage: [{ name: 'hanip.operator', value }] };
-    await this.page.context().setStorageState({ cookies: [], origins: [site] });
-    await this.open(path);
+    return openWithStorage(this.page, `${this.origin}/operator-console${path}`, {
+      'hanip.operator': JSON.stringify({ version: 1, state }),
+    });
   }
 
   goTo(pageName) {

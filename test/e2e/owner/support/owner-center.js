@@ -1,3 +1,5 @@
+import { openWithStorage } from '../../support/open-with-storage.js';
+
 const TABS = ['Today', 'Quiet hours', 'Reviews', 'Results'];
 
 // The built owner center as the real server serves it, in one tab.
@@ -12,12 +14,11 @@ export class OwnerCenter {
   }
 
   // Leaves the browser as the sign-in form would.
-  async openAs({ id, email, token }, path, drafts = {}) {
+  openAs({ id, email, token }, path = '', drafts = {}) {
     const state = { token, owner: { id, email }, lastShopId: null, printedPosters: {}, drafts };
-    const value = JSON.stringify({ version: 1, state });
-    const site = { origin: this.origin, localStorage: [{ name: 'hanip.owner', value }] };
-    await this.page.context().setStorageState({ cookies: [], origins: [site] });
-    await this.open(path);
+    return openWithStorage(this.page, `${this.origin}/owner-center${path}`, {
+      'hanip.owner': JSON.stringify({ version: 1, state }),
+    });
   }
 
   openShop(shop, page = '') {

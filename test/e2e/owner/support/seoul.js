@@ -1,4 +1,5 @@
-import { HOUR_MS, timeAfter } from '@hanip/rules';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { HOUR_MS, SECOND_MS, timeAfter } from '@hanip/rules';
 
 // Worked out from the offset, so as not to share the product's way of doing it.
 export function inSeoul(time) {
@@ -11,4 +12,9 @@ export function inSeoul(time) {
 
 export function hoursFromNow(hours) {
   return timeAfter(new Date(), hours * HOUR_MS);
+}
+
+// For a test that must end on the day on which it began.
+export async function letMidnightPass() {
+  while (inSeoul(new Date()).clock === '23:59') await sleep(SECOND_MS);
 }
