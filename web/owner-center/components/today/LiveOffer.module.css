@@ -16,6 +16,7 @@
 
   &::before {
     content: '';
+    flex: none;
     width: 0.5rem;
     height: 0.5rem;
     border-radius: 50%;
