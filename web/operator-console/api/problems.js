@@ -1,9 +1,9 @@
 import { api } from '../../shared/api/client';
 import { useRead, useWrite } from '../../shared/api/queries';
-import { useList } from './lists';
+import { useQueue } from './lists';
 
 export function useProblems(filters) {
-  return useList('/operator/problems', filters);
+  return useQueue('/operator/problems', filters);
 }
 
 export function useProblem(id) {

@@ -1,9 +1,9 @@
 import { api } from '../../shared/api/client';
 import { useRead, useWrite } from '../../shared/api/queries';
-import { useList } from './lists';
+import { useQueue } from './lists';
 
 export function useReviews(filters) {
-  return useList('/operator/reviews', filters);
+  return useQueue('/operator/reviews', filters);
 }
 
 export function useReview(id) {

@@ -1,6 +1,6 @@
 import { api } from '../../shared/api/client';
 import { useRead, useWrite } from '../../shared/api/queries';
-import { useList } from './lists';
+import { useQueue } from './lists';
 
 const CALLS = {
   approve: 'approve',
@@ -11,7 +11,7 @@ const CALLS = {
 };
 
 export function useShops(filters) {
-  return useList('/operator/shops', filters);
+  return useQueue('/operator/shops', filters);
 }
 
 // Never refetched unasked: an edit that slipped onto the screen while the operator was looking at a
