@@ -36,9 +36,10 @@ export async function insertPastVisits(
        WHERE offer.id = $1
      )
      INSERT INTO visits (user_id, shop_id, session_id, service_item_name, price_krw, lat, lng,
-       status, verified_at, redeemed_at, code, visit_number)
+       status, verified_at, redeemed_at, redeemed_by, code, visit_number)
      SELECT customer_id, shop_id, id, service_item_name, price_krw, lat, lng,
        $3, arrived_at, CASE WHEN $3 = 'redeemed' THEN arrived_at + interval '3 minutes' END,
+       CASE WHEN $3 = 'redeemed' THEN 'shop' END,
        floor(1000 + random() * 9000)::text,
        (SELECT count(*) + 1 FROM visits WHERE user_id = customer_id AND shop_id = arrivals.shop_id)
      FROM arrivals
