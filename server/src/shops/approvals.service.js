@@ -12,7 +12,6 @@ import { ClosureService } from './closure.service.js';
 import { decisionMail } from './decision-mail.js';
 import { MenuService } from './menu.service.js';
 import { entryAbout } from './shop-activity.js';
-import { refuseIfClosed } from './shop-refusals.js';
 import { ShopStatusService } from './shop-status.service.js';
 import { versionOf } from './shop-version.js';
 import { Shop, whereNameHas } from './shop.entity.js';

@@ -51,9 +51,10 @@ test("a file's properties come with an example and their number of values", asyn
 });
 
 test('a preview says what would change, and changes nothing', async () => {
-  const name = randomUUID();
+  const [name, centre] = [randomUUID(), unservedSpot()];
+  const parts = [centre, northOf(centre, 2000)].map((spot) => area({ name }, squareAround(spot)));
 
-  const plan = await bodyOf(sendFile('preview', collection(area({ name }), area({ name }))));
+  const plan = await bodyOf(sendFile('preview', collection(...parts)));
 
   expect(plan).toMatchObject({ added: [name], merged: [{ name, featureCount: 2 }] });
   expect(await regionsNamed(name)).toEqual([]);

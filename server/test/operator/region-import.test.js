@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import { northOf, unservedSpot } from '../support/places.js';
+import { eastOf, northOf, unservedSpot } from '../support/places.js';
 import { collection, feature, importRegions, squareAround } from './geojson.js';
 import { stackForCommands } from './support.js';
 
@@ -76,7 +76,8 @@ test('a hole is not part of its region', async () => {
 });
 
 test('features of one name are merged, and the command says which', async () => {
-  const [east, west] = [unservedSpot(), unservedSpot()];
+  const west = unservedSpot();
+  const east = eastOf(west, 80_000);
   const islands = [east, west].map((island) => feature('Islands', squareAround(island)));
 
   const { stdout } = await importRegions(stack, collection(TOWN, ...islands));
