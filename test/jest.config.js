@@ -16,19 +16,18 @@ const UNCOMPILED = [
   'standard-navigation',
 ];
 
-// Screens run as iOS. What one does differently on Android is tested in a *.test.android.js file.
+// Screens learn the platform only from the device that they are handed, so one preset serves them.
 const TESTS = {
   ios: ['<rootDir>/{app,device}/**/*.test.js'],
-  android: ['<rootDir>/device/**/*.test.js', '<rootDir>/app/**/*.test.android.js'],
+  android: ['<rootDir>/device/**/*.test.js'],
 };
 
 const gestureHandler = path.dirname(require.resolve('react-native-gesture-handler/package.json'));
 
 module.exports = {
   testTimeout: 120_000,
-  // Jest would run a single worker on two cores, and each file leaves a whole app in memory.
+  // Jest would run a single worker on two cores.
   maxWorkers: Math.min(availableParallelism(), 4),
-  workerIdleMemoryLimit: '1GB',
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -40,10 +39,13 @@ module.exports = {
       // Metro takes this from src/ like the rest of its library; Jest would load a second copy.
       '^react-native-gesture-handler/(ReanimatedSwipeable)$': `${gestureHandler}/src/components/$1`,
     },
+    // A global is slow to reach in Jest's sandbox, and React reaches these for every element.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object', 'Symbol'],
     setupFiles: [
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/app/support/libraryMocks.js',
       '<rootDir>/app/support/likeHermes.js',
+      '<rootDir>/app/support/shortStacks.js',
     ],
     setupFilesAfterEnv: ['<rootDir>/app/support/failOnConsole.js'],
   })),

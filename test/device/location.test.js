@@ -1,5 +1,5 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { location } from '@hanip/mobile/device/location';
-import { waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import { Platform } from 'react-native';
 
@@ -121,8 +121,9 @@ describe('a watch', () => {
 
     const stop = location.watchPosition(jest.fn());
     stop();
+    await nextTurn();
 
-    await waitFor(() => expect(remove).toHaveBeenCalled());
+    expect(remove).toHaveBeenCalled();
   });
 
   test('that the phone refuses ends in a warning, not a crash', async () => {
@@ -132,7 +133,8 @@ describe('a watch', () => {
 
     const stop = location.watchPosition(jest.fn());
     stop();
+    await nextTurn();
 
-    await waitFor(() => expect(warn).toHaveBeenCalledWith(expect.any(String), refusal));
+    expect(warn).toHaveBeenCalledWith(expect.any(String), refusal);
   });
 });
