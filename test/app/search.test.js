@@ -230,12 +230,20 @@ describe('typing', () => {
 });
 
 describe('an empty map', () => {
+  test('says when the next offer starts', async () => {
+    addPlanningShop();
+    addPlanningShop({}, { startsAt: fromNow(2 * DAY_MS) });
+
+    await launchSignedIn();
+
+    expect(screen.getByText('No shops are offering service here right now.')).toBeOnTheScreen();
+    expect(screen.getByText('The next starts at 2:30 PM tomorrow')).toBeOnTheScreen();
+  });
+
   test('links to what is coming up', async () => {
     addPlanningShop();
     addPlanningShop({}, { startsAt: fromNow(2 * DAY_MS) });
     await launchSignedIn();
-    expect(screen.getByText('No shops are offering service here right now.')).toBeOnTheScreen();
-    expect(screen.getByText('The next starts at 2:30 PM tomorrow')).toBeOnTheScreen();
 
     await press(/2 offers are coming up nearby/);
 
