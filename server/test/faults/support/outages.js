@@ -1,5 +1,5 @@
 import { REQUEST_TIMEOUT_MS } from '@hanip/rules';
-import { afterAll, afterEach, beforeAll, onTestFinished } from 'vitest';
+import { afterAll, afterEach, beforeAll, inject, onTestFinished } from 'vitest';
 import { MAINLAND } from '../../support/places.js';
 import { createStack } from '../../support/stack.js';
 import '../../support/vitest.js';
@@ -32,7 +32,7 @@ export function stackBehindProxies() {
   const mailProxy = new TcpProxy();
 
   beforeAll(async () => {
-    await stack.prepare();
+    await stack.prepare(inject('templateDatabase'));
     await databaseProxy.start(stack.database.url, POSTGRES_PORT);
     await mailProxy.start(stack.inbox.url);
     await stack.server.start(
