@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { MINUTE_MS, SECOND_MS } from '@hanip/rules';
+import { HOUR_MS, MINUTE_MS, SECOND_MS, SENT_MAIL_KEPT_HOURS } from '@hanip/rules';
 import { Dependencies, Injectable, Logger } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { createBoss } from './boss.js';
@@ -7,6 +7,8 @@ import { createBoss } from './boss.js';
 const JOBS_AT_ONCE = 40;
 const POLL_MS = SECOND_MS / 2;
 const SHUTDOWN_MS = 30 * SECOND_MS;
+// A mail's job holds its text, so the privacy policy says how long a finished job stays.
+const FINISHED_JOB_KEPT_SECONDS = (SENT_MAIL_KEPT_HOURS * HOUR_MS) / SECOND_MS;
 
 // Services register their jobs here in onModuleInit(). The server runs them; commands don't.
 // pg-boss 10's own work() and schedule() are avoided: they don't await the query that completes a
@@ -20,7 +22,13 @@ export class JobRunner {
   isStopping = false;
 
   constructor(database) {
-    this.boss = createBoss(database, { supervise: true, maintenanceIntervalSeconds: 5 });
+    this.boss = createBoss(database, {
+      supervise: true,
+      maintenanceIntervalSeconds: 5,
+      // pg-boss moves a finished job to its archive first, and deletes it from there.
+      archiveCompletedAfterSeconds: FINISHED_JOB_KEPT_SECONDS / 2,
+      deleteAfterSeconds: FINISHED_JOB_KEPT_SECONDS / 2,
+    });
   }
 
   onJob(queue, handle) {

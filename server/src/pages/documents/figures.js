@@ -15,6 +15,7 @@ export function figuresIn(language) {
       code: word(rules.CODE_LIFETIME_MINUTES, 'minute'),
       signIn: word(rules.SIGN_IN_DAYS, 'day'),
       sentAlert: hours(rules.MAX_OFFER_MS),
+      sentMail: word(rules.SENT_MAIL_KEPT_HOURS, 'hour'),
       position: word(rules.VISIT_POSITION_KEPT_HOURS, 'hour'),
       locationUse: word(rules.LOCATION_USE_KEPT_MONTHS, 'month'),
       problem: word(rules.PROBLEM_KEPT_YEARS, 'year'),

@@ -52,6 +52,10 @@ export const en = ({ cooldown, kept }) => ({
           `Until ${cooldown} after your last visit, or for ${kept.ban} if you were banned, to stop a new sign-up in that time.`,
         ],
         [
+          'Messages about our decisions',
+          `The words of each mail or text, with your account's id but not your email or number, until ${kept.sentMail} after we send it or stop trying to.`,
+        ],
+        [
           "Our staff's activity",
           `Who saw or changed which account's data, when and why, for ${kept.activity}.`,
         ],
@@ -160,6 +164,10 @@ export const ko = ({ cooldown, kept }) => ({
         [
           '알아볼 수 없게 바꾼 이메일 또는 번호',
           `재가입을 제한하기 위해 마지막 방문 후 ${cooldown}까지, 이용이 제한된 계정은 ${kept.ban} 동안 보관합니다.`,
+        ],
+        [
+          '처리 결과 안내',
+          `이메일이나 문자의 내용과 계정 식별번호를 발송을 마치거나 중단한 뒤 ${kept.sentMail} 동안 보관합니다. 이메일 주소와 휴대폰 번호는 남기지 않습니다.`,
         ],
         [
           '운영자 접속 기록',
