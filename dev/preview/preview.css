@@ -97,7 +97,6 @@
     sans-serif;
   text-align: center;
   outline: none;
-  user-select: none;
 }
 
 .system-alert::backdrop {
@@ -143,9 +142,11 @@ div:has(+ input[role='switch']) {
   scale: 1.005;
 }
 
-/* A phone keeps Korean words whole, drags no pictures away and draws no ring around a field. */
+/* A phone keeps Korean words whole, selects no text on a double tap, drags no pictures away and
+   draws no ring around a field. */
 body {
   word-break: keep-all;
+  user-select: none;
 }
 
 img {
