@@ -10,6 +10,7 @@ import Form from '../components/form/Form';
 import RadioGroup from '../components/form/RadioGroup';
 import SubmitButton from '../components/form/SubmitButton';
 import TextArea from '../components/form/TextArea';
+import ActionBar from '../components/layout/ActionBar';
 import Header from '../components/layout/Header';
 import Screen from '../components/layout/Screen';
 import ScrollingBody from '../components/layout/ScrollingBody';
@@ -65,8 +66,8 @@ export default function ReportProblemView({ navigation, route }) {
   return (
     <Screen hasForm>
       <Header title={t('problem.title')} canLeave={!isSending} />
-      <ScrollingBody style={styles.body}>
-        <Form form={form} submit={submit}>
+      <Form form={form} submit={submit} style={styles.form}>
+        <ScrollingBody style={styles.body}>
           <Explanation icon="lifebuoy" title={route.params.shopName} detail={t('problem.intro')} />
           <RadioGroup
             name="kind"
@@ -83,13 +84,16 @@ export default function ReportProblemView({ navigation, route }) {
             isLocked={isSending}
             onChange={text.onChange}
           />
+        </ScrollingBody>
+        <ActionBar>
           <SubmitButton title={t('problem.send')} />
-        </Form>
-      </ScrollingBody>
+        </ActionBar>
+      </Form>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { paddingHorizontal: 20 },
+  form: { flex: 1, gap: 0 },
+  body: { gap: 14, paddingHorizontal: 20 },
 });

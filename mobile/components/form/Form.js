@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 const SubmitContext = createContext(null);
 
-export default function Form({ form, submit, children }) {
+export default function Form({ form, submit, style, children }) {
   return (
     <FormProvider {...form}>
       <SubmitContext value={submit}>
-        <View style={styles.form}>{children}</View>
+        <View style={[styles.form, style]}>{children}</View>
       </SubmitContext>
     </FormProvider>
   );
