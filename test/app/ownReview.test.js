@@ -4,6 +4,8 @@ import {
   choosePhotos,
   customer,
   fillReview,
+  goOffline,
+  goOnline,
   launchAtShop,
   press,
   queryButton,
@@ -122,6 +124,17 @@ describe("one's own review", () => {
 
     expect(screen.getByText(/^Hanip is unavailable/)).toBeOnTheScreen();
     expect(screen.getByText('My first thoughts.')).toBeOnTheScreen();
+  });
+
+  test('stops blaming the connection for a failed deletion once it is back', async () => {
+    await goOffline();
+    await press('Delete review');
+    await answerQuestion('Delete');
+    expect(screen.getByText("You're offline.")).toBeOnTheScreen();
+
+    await goOnline();
+
+    expect(screen.queryByText("You're offline.")).toBeNull();
   });
 
   test('goes on a second try when the reply to its deletion was lost', async () => {
