@@ -13,7 +13,7 @@ const FORBIDDEN_IMPORTS = [
     from: [...PRODUCTS, ...TOOLING].filter((folder) => folder !== target),
   })),
   { target: ['rules', 'server/src'], from: 'client' },
-  { target: 'web/shared', from: 'web', except: ['./shared'] },
+  { target: 'web/shared', from: 'web', except: ['./shared', './node_modules'] },
   { target: 'mobile/components', from: 'mobile/views' },
   { target: 'mobile/api', from: ['mobile/views', 'mobile/components'] },
   { target: 'mobile/hooks', from: ['mobile/views', 'mobile/components', 'mobile/api'] },
@@ -43,7 +43,8 @@ export default defineConfig([
   {
     languageOptions: { ecmaVersion: 'latest' },
     rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // Without disableScc, the rule also walks the libraries' imports, which takes minutes.
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'import/no-extraneous-dependencies': 'error',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',

@@ -3,7 +3,6 @@ import {
   ago,
   announceOfferOf,
   button,
-  customer,
   launchAtShop,
   photosIn,
   press,
