@@ -70,6 +70,11 @@ export default defineConfig([
     },
   },
   {
+    // These tests run the server's build, which a fresh clone doesn't have yet.
+    files: ['server/test/**'],
+    rules: { 'import/no-unresolved': ['error', { ignore: ['/dist/'] }] },
+  },
+  {
     // The package.json of that folder only makes its files ES modules.
     files: ['test/e2e/**'],
     rules: {
