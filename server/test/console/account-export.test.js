@@ -67,6 +67,25 @@ test("an owner's export has their shops, counters and replies", async () => {
   });
 });
 
+test.each([
+  ['approve', 'pending', { action: 'shop.approved', reason: null }],
+  ['approve', 'suspended', { action: 'shop.lifted', reason: null }],
+  ['suspend', 'approved', { action: 'shop.suspended', reason: 'We went to look.' }],
+])(
+  "an owner's export has the reason to %s a shop that is %s only if they were mailed it",
+  async (decision, status, entry) => {
+    const [shop, operator] = [await stack.pendingShop(), await stack.signedInOperator()];
+    await database.query('UPDATE shops SET status = $2 WHERE id = $1', [shop.id, status]);
+    const path = `/operator/shops/${shop.id}`;
+    const { version } = await bodyOf(operator.get(path));
+    await operator.post(`${path}/${decision}`, { version, reason: 'We went to look.' }).expect(204);
+
+    const { body } = await exportOf(shop.owner);
+
+    expect(body.activity).toContainEqual(expect.objectContaining(entry));
+  },
+);
+
 test("no export has a secret, or a visit's coordinates", async () => {
   const { customer, shop, position } = await createScene(stack);
   const pushToken = await customer.registerPhone();

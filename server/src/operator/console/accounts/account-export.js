@@ -121,7 +121,15 @@ export async function readExport(manager, id) {
     ...parts,
     account: parts.account[0],
     photos: parts.photos.map((photo) => ({ ...photo, url: photoUrl(photo.key) })),
+    activity: parts.activity.map(withoutApprovalNote),
   };
+}
+
+// The reason for approving a shop, or lifting its suspension, is a note between operators. It may
+// name a customer who complained, or another shop's owner.
+function withoutApprovalNote(entry) {
+  const isApproval = ['shop.approved', 'shop.lifted'].includes(entry.action);
+  return isApproval ? { ...entry, reason: null } : entry;
 }
 
 function pick(row, fields) {
