@@ -21,7 +21,9 @@ export async function seedOnce(demo, { reset }, parts) {
   const isFresh = reset || finished.length === 0;
 
   if (isFresh) {
-    await database.query('TRUNCATE demo_seed, users CASCADE');
+    await database.query('TRUNCATE demo_seed, users, regions, activity, bans, company CASCADE');
+    // The server expects the company's one row.
+    await database.query('INSERT INTO company (id) VALUES (1)');
     await rm(settings.server.MEDIA_DIR, { recursive: true, force: true });
   }
 

@@ -9,7 +9,9 @@ test.beforeEach(async () => {
   database = new Database();
   demo = { database, settings: { server: { MEDIA_DIR: test.info().outputPath('photos') } } };
   await database.create();
-  await database.query('CREATE TABLE users (name text)');
+  for (const table of ['users', 'regions', 'activity', 'bans', 'company']) {
+    await database.query(`CREATE TABLE ${table} (name text, id integer)`);
+  }
 });
 
 test.afterEach(() => database.drop());
@@ -69,6 +71,17 @@ test('a reset replaces a finished seed', async () => {
 
   expect(await database.query('SELECT name FROM users')).toEqual([{ name: 'new' }]);
 });
+
+for (const table of ['regions', 'activity', 'bans', 'company']) {
+  test(`a reset erases what operators left in ${table}`, async () => {
+    await seedOnce(demo, { reset: false }, [part('old')]);
+    await database.query(`INSERT INTO ${table} VALUES ('left over')`);
+
+    await seedOnce(demo, { reset: true }, [part('new')]);
+
+    expect(await database.query(`SELECT FROM ${table} WHERE name = 'left over'`)).toEqual([]);
+  });
+}
 
 test("a database with accounts that aren't the demo's is refused", async () => {
   await addUser('a real customer');
