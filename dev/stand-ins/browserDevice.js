@@ -10,7 +10,8 @@ import { openPhotos } from './photos';
 import { connectPush } from './push';
 import { SafeAreaProvider } from './SafeAreaProvider';
 
-const TOKEN_KEY = 'dev.token';
+// Browsers that have opened the preview hold their tokens under these names.
+const TOKEN_KEY = 'dev.sessionToken';
 const ENDED_KEY = 'dev.endedTokens';
 
 const tokenStore = {

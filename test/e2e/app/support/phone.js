@@ -18,7 +18,7 @@ export class Phone {
   async openAs(customer, { at: shop }) {
     const account = { userId: customer.id, hasAgreed: true, hasSeenPermissions: true };
     await this.open({
-      'dev.token': customer.token,
+      'dev.sessionToken': customer.token,
       'persist:hanip': JSON.stringify({
         account: JSON.stringify(account),
         _persist: JSON.stringify({ version: 2 }),
