@@ -1,36 +1,14 @@
 // Does one step on an uploaded region file, and ends. region-upload.js starts it.
 import { once } from 'node:events';
-import { NestFactory } from '@nestjs/core';
-import { DataSource } from 'typeorm';
-import { Actor } from '../../../activity/actor.js';
-import { AppModule } from '../../../app.module.js';
 import { AppError } from '../../../common/errors.js';
-import { CoverageService } from '../../../offers/coverage.service.js';
-import { readProperties, readRegionFile } from '../../../regions/region-file.js';
-import { drawOutlines } from './outlines.js';
+import { readProperties } from '../../../regions/region-file.js';
 
-async function run({ step, file, nameProperties, reason, who }) {
-  if (step === 'properties') return { result: await readProperties(file) };
+async function run(task) {
+  if (task.step === 'properties') return { result: await readProperties(task.file) };
 
-  const regions = await readRegionFile(file, nameProperties);
-  const app = await NestFactory.createApplicationContext(AppModule, { logger: ['error'] });
-  try {
-    const coverage = app.get(CoverageService);
-    if (step === 'preview') return { result: await preview(coverage, regions) };
-
-    const actor = new Actor(app.get(DataSource), who);
-    const result = await coverage.importRegions(actor, regions, reason);
-    return { result, hasRecorded: actor.hasRecorded };
-  } finally {
-    await app.close();
-  }
-}
-
-async function preview(coverage, regions) {
-  const merged = regions
-    .filter(({ featureCount }) => featureCount > 1)
-    .map(({ name, featureCount }) => ({ name, featureCount }));
-  return { ...(await coverage.previewImport(regions)), merged, drawing: drawOutlines(regions) };
+  // The other steps need the whole server's code, which takes seconds to load.
+  const { previewOrImport } = await import('./import-steps.js');
+  return previewOrImport(task);
 }
 
 const [task] = await once(process, 'message');
