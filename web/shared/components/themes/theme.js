@@ -30,6 +30,7 @@ export const theme = createTheme({
       defaultProps: { size: 44, radius: 'xl', variant: 'subtle', color: 'ink' },
     },
     Button: { defaultProps: { size: 'md', radius: 'xl' }, classNames: { root: classes.button } },
+    Checkbox: { classNames: { label: classes.checkboxLabel } },
     Chip: { defaultProps: { icon: null }, classNames: { label: classes.chip } },
     CloseButton: { defaultProps: { size: 44, iconSize: 24, radius: 'xl' } },
     Input: { classNames: { wrapper: classes.input, section: classes.inputSection } },

@@ -6,6 +6,13 @@
   font-weight: 700;
 }
 
+/* A press on the label ticks the box. The margin keeps its first line level with the box. */
+.checkboxLabel {
+  position: relative;
+  margin-block: -0.625rem;
+  padding-block: 0.625rem;
+}
+
 .chip {
   justify-content: center;
   min-width: clamp(3rem, 15vw, 3.75rem);
