@@ -2,6 +2,15 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './e2e/support/find-chromium.js';
 
+const ACCEPTANCE_CHECK = /check \d+:/;
+
+const preview = {
+  testDir: 'e2e/app',
+  dependencies: ['export'],
+  use: { viewport: { width: 390, height: 844 } },
+};
+
+// `npm test` leaves a test or a project with @slow in its name to `npm run test:slow`.
 export default defineConfig({
   fullyParallel: true,
   workers: Math.min(4, availableParallelism()),
@@ -22,12 +31,8 @@ export default defineConfig({
   },
   projects: [
     { name: 'export', testDir: 'e2e/app/support', testMatch: 'export.setup.js', timeout: 900_000 },
-    {
-      name: 'app',
-      testDir: 'e2e/app',
-      dependencies: ['export'],
-      use: { viewport: { width: 390, height: 844 } },
-    },
+    { ...preview, name: 'app', grep: ACCEPTANCE_CHECK },
+    { ...preview, name: 'app @slow', grepInvert: ACCEPTANCE_CHECK },
     { name: 'owner', testDir: 'e2e/owner' },
     { name: 'operator', testDir: 'e2e/operator' },
     { name: 'public', testDir: 'e2e/public' },
