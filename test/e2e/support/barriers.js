@@ -1,9 +1,10 @@
 import AxeBuilder from '@axe-core/playwright';
 
-// Runs in the page. A chip's input is invisible, and its label is what gets pressed.
+// Runs in the page. A chip or a checkbox is pressed by its label.
 function findSmallControls() {
   const controls = document.querySelectorAll('a, button, input, select, textarea, input + label');
   return [...controls]
+    .map((control) => (control.type === 'checkbox' ? control.labels[0] : control))
     .filter((control) =>
       control.checkVisibility({ visibilityProperty: true, opacityProperty: true }),
     )

@@ -150,6 +150,11 @@ export const SCREENS = {
     await center.button(text.reviews.editReply).click();
     return center.button(text.reviews.post);
   },
+  async 'review report'({ center, stack, text }) {
+    await center.openShop(await busyShop(stack), '/reviews');
+    await center.button(text.report.title).click();
+    return center.button(text.report.send);
+  },
   async results({ center, stack, text }) {
     await center.openShop(await busyShop(stack), '/results');
     return center.card(text.results.byHour);
@@ -163,6 +168,15 @@ export const SCREENS = {
     await center.field(text.shop.position).fill('37.5563, 126.9236');
     await center.page.reload();
     return center.announced(text.shop.moveWarning);
+  },
+  async 'closing warning'({ center, stack, text }) {
+    await center.openShop(await busyShop(stack), '/details');
+    await center.button(text.closing.shop.button).click();
+    return center.announced(text.closing.stillGood);
+  },
+  async account({ center, stack, text }) {
+    await center.openAs((await newShop(stack)).owner, '/account');
+    return center.heading(text.account.title);
   },
   async loading({ center, stack }) {
     const shop = await newShop(stack);
