@@ -103,12 +103,13 @@ describe('a link', () => {
     expect(mapTab()).toBeSelected();
   });
 
-  test('to an unknown shop says so', async () => {
+  test('to an unknown shop says so, and offers no retry', async () => {
     await launchSignedIn();
 
     await openLink(shopAppLink(randomUUID()));
 
     expect(screen.getByText('This is no longer available.')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
   });
 });
 

@@ -9,6 +9,9 @@ export default function FailedState({ error, onRetry, compact }) {
   const message = messageFor(error);
   useAnnouncement(message);
 
+  if (error.code === 'NOT_FOUND') {
+    return <EmptyState icon="help-circle-outline" message={message} compact={compact} />;
+  }
   return (
     <EmptyState
       icon="cloud-alert-outline"

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from './support/test.js';
 
 test('an edit made while the operator looks is shown, and not approved', async ({
@@ -32,4 +33,17 @@ test('a shop is found from the top bar, and its name stays text', async ({ desk,
   await desk.button('Suspend…').click();
 
   await expect(desk.heading(`Suspend ${name}?`)).toBeVisible();
+});
+
+test('a link to an unknown shop says so, and offers no retry', async ({
+  allowInConsole,
+  desk,
+  stack,
+}) => {
+  allowInConsole('status of 404');
+
+  await desk.openAs(await stack.signedInOperator(), `/shops/${randomUUID()}`);
+
+  await expect(desk.announced('This is no longer available.')).toBeVisible();
+  await expect(desk.button('Try again')).toBeHidden();
 });

@@ -21,13 +21,14 @@ export default function QueryState({ query, skeletonHeights, children: draw }) {
     );
   }
   if (query.isError) {
+    const canRetry = query.error.code !== 'NOT_FOUND';
     return (
       <EmptyState
         role="alert"
         icon={mdiAlertCircleOutline}
         title={t('states.failedTitle')}
         message={errorMessage(query.error)}
-        action={<Button onClick={() => query.refetch()}>{t('common.retry')}</Button>}
+        action={canRetry && <Button onClick={() => query.refetch()}>{t('common.retry')}</Button>}
       />
     );
   }
