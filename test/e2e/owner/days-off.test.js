@@ -22,6 +22,28 @@ test("the calendar adds Seoul's today, and keeps a day that another device added
   await expect.poll(() => shop.read('/days-off')).toEqual({ dates: [today, later] });
 });
 
+test('picks outlive closing the calendar, and undo no day that was added since', async ({
+  center,
+  page,
+  stack,
+}) => {
+  const shop = await stack.approvedShop();
+  const [today, later] = [new Date(), hoursFromNow(72)].map(dateInSeoul);
+  await center.openShop(shop, '/quiet-hours');
+  await center.button('Choose days off').click();
+  await page.locator('[aria-current=date]').click();
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await shop.owner.put(`${shop.path}/days-off`, { dates: [later] }).expect(200);
+  await page.reload();
+
+  await center.button('Choose days off').click();
+  await expect(page.getByText('We kept your draft.')).toBeVisible();
+  await center.button('Save').click();
+
+  await expect.poll(() => shop.read('/days-off')).toEqual({ dates: [today, later] });
+});
+
 test('"Skip today" takes the day off, and "Undo" gives it back', async ({
   center,
   page,
