@@ -1,3 +1,4 @@
+import { SHOPS } from './data/shops.mjs';
 import { findShop } from './shops.mjs';
 
 const WEEK = [0, 1, 2, 3, 4, 5, 6];
@@ -38,9 +39,17 @@ export async function addDetails(demo, plans) {
       hoursText: shop.hoursText ?? routine.hoursText,
       entranceNote: shop.entranceNote ?? ENTRANCES[index % ENTRANCES.length],
     });
-    // The few shops that never offer stay that way, to show how such a shop looks.
+    // A shop that starts without an offer gets none here, to show how such a shop looks.
     if (plan.offer) await addQuietHours(shop, routine);
   }
+}
+
+// The test customer has bookmarked this shop, which starts without an offer. Its quiet hours are
+// short, so that Bookmarks nearly always shows them as its next offer.
+export async function seedNextOffer(demo) {
+  const plan = SHOPS.find(({ name }) => name === 'Crumb & Co');
+  const shop = await findShop(demo, plan);
+  if (shop?.status === 'approved') await addQuietHours(shop, { start: '10:00', end: '10:30' });
 }
 
 async function addQuietHours({ id, menu, owner }, { start, end, closedOn }) {

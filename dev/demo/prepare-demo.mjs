@@ -2,7 +2,7 @@ import { DEFAULT_CENTRE } from '@hanip/rules';
 import { agreeToAll, saveAccount, signIn } from './accounts.mjs';
 import { NEIGHBOURS, TEST_CUSTOMER, TEST_OPERATOR, TEST_OWNER } from './data/people.mjs';
 import { CROWDED_BLOCK, FORMER_POSITIONS, NEARBY_SHOP, SHOPS } from './data/shops.mjs';
-import { addDetails } from './details.mjs';
+import { addDetails, seedNextOffer } from './details.mjs';
 import { addCustomerHistory, addShopHistory } from './history.mjs';
 import { renewOffers } from './offers.mjs';
 import { seedOwnerTools } from './owner-tools.mjs';
@@ -22,6 +22,7 @@ const PARTS = [
   { name: 'waiting shops', seed: seedWaitingShops },
   { name: 'owner tools', seed: seedOwnerTools },
   { name: 'reports', seed: seedReports },
+  { name: 'next offer', seed: seedNextOffer },
 ];
 
 // Throughout this folder, `demo` is { settings, database }.

@@ -51,6 +51,15 @@ test('most shops have an offer coming up', async () => {
   expect(upcoming).toHaveLength(50);
 });
 
+test('a bookmarked shop that starts without an offer has one coming up', async () => {
+  const customer = await signIn(TEST_CUSTOMER);
+
+  const bookmarks = await bodyOf(customer.get('/bookmarks'));
+
+  const { next } = bookmarks.find(({ name }) => name === 'Crumb & Co');
+  expect(next).toMatchObject({ startsAt: expect.any(String) });
+});
+
 test("an older demo gains its shops' details, and keeps those that its user gave", async () => {
   const owner = await signIn(TEST_OWNER);
   const { id } = await testOwnersShop('Noodle Alley');
