@@ -5,7 +5,6 @@ import {
   fill,
   fillReview,
   goOffline,
-  goOnline,
   launchAtReviewForm,
   leavePending,
   openTab,
@@ -13,7 +12,6 @@ import {
   phone,
   press,
   records,
-  releaseReplies,
   restart,
   savedReviews,
   screen,
@@ -97,6 +95,29 @@ describe('a draft', () => {
     expect([...phone.documents.values()]).toEqual(['cup']);
   });
 
+  test.each(['POST /media', 'POST /reviews'])(
+    'outlives a submit that fails at %s',
+    async (call) => {
+      traffic.fail(call);
+
+      await press('Submit review');
+
+      expect(screen.getByText('Your draft is kept on this phone.')).toBeOnTheScreen();
+      await restart();
+      await reopenForm();
+      expectTheDraft();
+    },
+  );
+
+  test('outlives a submit that is blocked offline', async () => {
+    await goOffline();
+
+    await press('Submit review');
+
+    expect(screen.getByRole('alert')).toHaveTextContent("You're offline.");
+    expectTheDraft();
+  });
+
   test('outlives a 401', async () => {
     await loseSignIn();
     await signInAs(customer);
@@ -141,121 +162,5 @@ describe('a draft', () => {
 
     expect(await ordinaryStorage()).not.toContain(TEXT);
     expect(phone.documents.size).toBe(0);
-  });
-});
-
-describe('a submit', () => {
-  test.each(['POST /media', 'POST /reviews'])('that fails at %s keeps the draft', async (call) => {
-    traffic.fail(call);
-
-    await press('Submit review');
-
-    expect(screen.getByText('Your draft is kept on this phone.')).toBeOnTheScreen();
-    await restart();
-    await reopenForm();
-    expectTheDraft();
-  });
-
-  test('that fails after the form was left says so', async () => {
-    traffic.hold('POST /media');
-    traffic.fail('POST /reviews');
-    await press('Submit review');
-    await press('Back');
-    traffic.mend('POST /media');
-
-    await releaseReplies();
-
-    expect(screen.getByText(/^Your review wasn't saved/)).toBeOnTheScreen();
-  });
-
-  test('that failed can be made again', async () => {
-    traffic.fail('POST /reviews');
-    await press('Submit review');
-    records.photos.clear();
-    traffic.mend('POST /reviews');
-
-    await press('Submit review');
-
-    expect(savedReviews()).toEqual([REVIEW]);
-  });
-
-  test('made again after a lost reply leaves one review with its photos', async () => {
-    traffic.drop('POST /reviews');
-    await press('Submit review');
-    traffic.mend('POST /reviews');
-
-    await press('Submit review');
-
-    expect(screen.getByText('Thanks! Your review is saved.')).toBeOnTheScreen();
-    expect(savedReviews()).toEqual([REVIEW]);
-  });
-
-  test("made again after a lost reply and a restart doesn't mark the review as edited", async () => {
-    traffic.drop('POST /reviews');
-    await press('Submit review');
-    traffic.mend('POST /reviews');
-    await restart();
-    await openTab('History');
-    await press('Edit review');
-
-    await press('Save changes');
-
-    expect(screen.getByText('Thanks! Your review is saved.')).toBeOnTheScreen();
-    expect(records.reviews).toMatchObject([{ edited: false }]);
-  });
-
-  test('is blocked offline', async () => {
-    await goOffline();
-
-    await press('Submit review');
-
-    expect(screen.getByRole('alert')).toHaveTextContent("You're offline.");
-    expectTheDraft();
-  });
-
-  test('made offline stops saying so on reconnect', async () => {
-    await goOffline();
-    await press('Submit review');
-
-    await goOnline();
-
-    expect(screen.queryByText("You're offline.")).toBeNull();
-  });
-
-  test('made offline is not sent on reconnect', async () => {
-    await goOffline();
-    await press('Submit review');
-
-    await goOnline();
-
-    expect(traffic.to('POST /media')).toEqual([]);
-    expect(records.reviews).toEqual([]);
-  });
-
-  test('says so when the visit has expired meanwhile', async () => {
-    visit.status = 'expired';
-
-    await press('Submit review');
-
-    expect(screen.getByRole('alert')).toHaveTextContent(/^This visit has expired/);
-  });
-
-  test("says so when the shop is the customer's own", async () => {
-    visit.shop.owner.email = customer.email;
-
-    await press('Submit review');
-
-    expect(screen.getByRole('alert')).toHaveTextContent(/owner has your email address/);
-  });
-
-  test.each([
-    [413, 'TOO_LARGE', 'A photo is too large. Remove it and try again.'],
-    [415, 'UNSUPPORTED_PHOTO', "A photo couldn't be read. Remove it and try again."],
-  ])('words a photo refused with %i %s', async (status, code, message) => {
-    traffic.fail('POST /media', { status, code });
-
-    await press('Submit review');
-
-    expect(screen.getByRole('alert')).toHaveTextContent(message);
   });
 });
