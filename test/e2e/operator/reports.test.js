@@ -55,6 +55,18 @@ test("an owner's report ends as a notice in the review's place", async ({
   await expect(page.getByRole('article')).toContainText('is hidden until');
 });
 
+test('a review of 990 line breaks is folded', async ({ desk, stack, page }) => {
+  const author = await stack.signedInCustomer();
+  const text = `a${'\n'.repeat(990)}b`;
+  const review = await author.visitAndReview(await stack.offeringShop(), { text });
+
+  await desk.openAs(await stack.signedInOperator(), `/reviews/${review.id}`);
+
+  await expect(desk.button('Read all')).toBeVisible();
+  const { height } = await page.getByRole('article').boundingBox();
+  expect(height).toBeLessThan(1500);
+});
+
 test('a decision is refused if the review changed behind its dialog', async ({
   desk,
   stack,

@@ -1,4 +1,5 @@
 import { Box, Text } from '@mantine/core';
+import FoldedText from '../../../shared/components/FoldedText';
 import colours from '../../../shared/components/themes/colours';
 
 // Someone's own words, under a label that says whose they are.
@@ -8,9 +9,7 @@ export default function Quote({ label, children }) {
       <Text size="xs" fw={700} c={colours.link}>
         {label}
       </Text>
-      <Text size="sm" style={{ whiteSpace: 'pre-line' }}>
-        {children}
-      </Text>
+      <FoldedText>{children}</FoldedText>
     </Box>
   );
 }

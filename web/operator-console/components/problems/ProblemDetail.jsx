@@ -1,5 +1,5 @@
-import { Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
+import FoldedText from '../../../shared/components/FoldedText';
 import QueryState from '../../../shared/components/QueryState';
 import { formatDateAndTime, formatWon, joinFacts } from '../../../shared/config/format';
 import { useProblem } from '../../api/problems';
@@ -22,7 +22,7 @@ export default function ProblemDetail({ id }) {
           title={t(`problems.kinds.${problem.kind}`)}
           actions={<AnswerButton problem={problem} />}
         >
-          {problem.text && <Text style={{ whiteSpace: 'pre-line' }}>{problem.text}</Text>}
+          {problem.text && <FoldedText size="md">{problem.text}</FoldedText>}
           {problem.answer && <Quote label={t('problems.answer')}>{problem.answer}</Quote>}
           <ProblemFacts problem={problem} />
           <DetailSection title={t('problems.others')}>

@@ -1,6 +1,7 @@
 import { Text } from '@mantine/core';
 import { mdiEyeOffOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
+import FoldedText from '../../../shared/components/FoldedText';
 import Notice from '../../../shared/components/Notice';
 import QueryState from '../../../shared/components/QueryState';
 import Stars from '../../../shared/components/Stars';
@@ -38,7 +39,7 @@ export default function ReviewDetail({ id }) {
             </Notice>
           )}
           <Stars rating={review.stars} size={20} />
-          <Text style={{ whiteSpace: 'pre-line' }}>{review.text}</Text>
+          <FoldedText size="md">{review.text}</FoldedText>
           {review.photoKeys.length > 0 && <ReviewPhotos review={review} />}
           {review.reply && <Quote label={t('reviews.reply')}>{review.reply}</Quote>}
           <ReviewFacts review={review} />

@@ -2,6 +2,7 @@ import { Box, Button, Group, Text } from '@mantine/core';
 import { mdiTrashCanOutline } from '@mdi/js';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import FoldedText from '../../../shared/components/FoldedText';
 import IconButton from '../../../shared/components/IconButton';
 import askToConfirm from '../../../shared/components/modals/askToConfirm';
 import colours from '../../../shared/components/themes/colours';
@@ -42,9 +43,7 @@ export default function Reply({ shop, review, onType }) {
       <Text size="xs" fw={700} c={colours.link}>
         {t('reviews.yourReply')}
       </Text>
-      <Text size="sm" style={{ whiteSpace: 'pre-line' }}>
-        {review.reply}
-      </Text>
+      <FoldedText>{review.reply}</FoldedText>
     </Box>
   );
   if (isSuspended(shop)) return postedReply;

@@ -1,23 +1,11 @@
 import { MAX_REVIEW_PHOTOS } from '@hanip/rules';
-import {
-  AspectRatio,
-  Avatar,
-  Group,
-  Image,
-  Paper,
-  SimpleGrid,
-  Spoiler,
-  Stack,
-  Text,
-} from '@mantine/core';
+import { AspectRatio, Avatar, Group, Image, Paper, SimpleGrid, Stack, Text } from '@mantine/core';
 import { mdiCheckDecagram, mdiFlagOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
+import FoldedText from '../../../shared/components/FoldedText';
 import Stars from '../../../shared/components/Stars';
 import Tag from '../../../shared/components/Tag';
 import { formatDate } from '../../../shared/config/format';
-
-// Eight lines.
-const FOLDED_HEIGHT = 160;
 
 export default function ReviewCard({ review, action, children }) {
   const { t } = useTranslation();
@@ -47,15 +35,7 @@ export default function ReviewCard({ review, action, children }) {
         <Tag icon={mdiCheckDecagram}>
           {review.redeemed ? t('reviews.gotFree', { item }) : t('reviews.wasOffered', { item })}
         </Tag>
-        <Spoiler
-          maxHeight={FOLDED_HEIGHT}
-          showLabel={t('reviews.readAll')}
-          hideLabel={t('reviews.fold')}
-        >
-          <Text size="sm" lh="1.25rem" style={{ whiteSpace: 'pre-line' }}>
-            {review.text}
-          </Text>
-        </Spoiler>
+        <FoldedText>{review.text}</FoldedText>
         {review.photoUrls.length > 0 && <Photos review={review} />}
         {review.report && (
           <Tag tone="quiet" icon={mdiFlagOutline}>
