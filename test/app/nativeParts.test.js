@@ -8,12 +8,15 @@ import {
   launch,
   launchAtReviewForm,
   launchAtSettings,
+  launchAtShop,
   launchSignedIn,
   leavePending,
+  metresNorth,
   phone,
   press,
   records,
   screen,
+  within,
 } from './support';
 
 jest.mock('expo-splash-screen');
@@ -86,4 +89,32 @@ test("Android's back button closes a dialog", async () => {
   await fire(screen.UNSAFE_getByType(Modal), 'requestClose');
 
   expect(screen.queryByLabelText('Display name')).toBeNull();
+});
+
+test("a dot's marker, all of which takes taps, is no larger than the dot", async () => {
+  records.addOfferingShop();
+  records.addOfferingShop({ name: 'Oven Door', ...metresNorth(40) });
+
+  await launchSignedIn();
+
+  const marker = around(screen.getByLabelText('Oven Door, Americano'), phone.device.Marker);
+  expect(marker.props.size).toEqual({ width: 24, height: 24 });
+});
+
+test('only a swipe from the edge leaves a shop, so its photos can be swiped', async () => {
+  await launchAtShop(records.addOfferingShop());
+
+  const topScreen = screen.UNSAFE_getAllByProps({ fullScreenSwipeEnabled: false }).at(-1);
+  expect(within(topScreen).getByRole('button', { name: 'Get directions' })).toBeOnTheScreen();
+});
+
+test('the photo viewer zooms to four times the size', async () => {
+  const shop = records.addOfferingShop();
+  records.addReview(records.addVisit(records.addUser(), shop), { photoKeys: ['bread'] });
+  await launchAtShop(shop);
+
+  await press('Open photo 1 of 1');
+
+  const gallery = screen.UNSAFE_getAllByProps({ maxScale: 4 })[0];
+  expect(within(gallery).getByLabelText('Photo 1 of 1')).toBeOnTheScreen();
 });
