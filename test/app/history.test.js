@@ -104,13 +104,13 @@ test('adds up what was received', async () => {
   expect(screen.getByText('2 items from 1 shop')).toBeOnTheScreen();
 });
 
-test('counts the rewards still to collect on its tab', async () => {
+test('counts the rewards still to redeem on its tab', async () => {
   records.addVisit(customer, records.addShop());
   records.addVisit(customer, records.addShop());
 
   await launchSignedIn();
 
-  expect(screen.getByRole('tab', { name: 'History, 2 rewards to collect' })).toBeOnTheScreen();
+  expect(screen.getByRole('tab', { name: 'History, 2 rewards to redeem' })).toBeOnTheScreen();
 });
 
 test('stops counting a reward on its tab when its 2 hours are up', async () => {
@@ -120,7 +120,7 @@ test('stops counting a reward on its tab when its 2 hours are up', async () => {
 
   await passTime(3 * SECOND_MS);
 
-  expect(screen.getByRole('tab', { name: 'History, 1 reward to collect' })).toBeOnTheScreen();
+  expect(screen.getByRole('tab', { name: 'History, 1 reward to redeem' })).toBeOnTheScreen();
 });
 
 test('shows a visit as redeemed on the way back from its reward', async () => {
