@@ -1,5 +1,5 @@
-import { Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
+import FoldedText from '../../../shared/components/FoldedText';
 import Tag from '../../../shared/components/Tag';
 import { formatDateAndTime, joinFacts } from '../../../shared/config/format';
 import DetailSection from '../lists/DetailSection';
@@ -25,7 +25,7 @@ export default function Reports({ reports }) {
                 reportedAt && formatDateAndTime(reportedAt),
                 settled && t('reviews.settled'),
               )}
-              {note && <Text inherit>“{note}”</Text>}
+              {note && <FoldedText>“{note}”</FoldedText>}
             </div>
           </li>
         ))}
