@@ -157,9 +157,10 @@ test("every route that takes an id refuses another owner's or customer's", async
 
 test("every route that takes an id finds the caller's own", async () => {
   const routes = privateRoutes().filter((route) => route.includes(':'));
+  const sceneForReads = await createScene(stack);
 
   const found = await routesNotAnswering(404, routes, async (route) => {
-    const scene = await createScene(stack);
+    const scene = route.startsWith('GET') ? sceneForReads : await createScene(stack);
     return callRoute(isForOwners(route) ? scene.shop.owner : scene.customer, route, scene);
   });
 

@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@hanip/rules';
 import { describe, expect, test } from 'vitest';
+import { countAlerts, shopWithFollowers } from '../faults/support/followers.js';
 import { inParallel } from '../support/parallel.js';
 import { stackForThisFile } from '../support/vitest.js';
 
@@ -150,14 +151,12 @@ describe('after an alert', () => {
 
 test('two servers that both get the job alert each of 250 followers once', async () => {
   await startAnotherServer();
-  const shop = await approvedShop();
-  const followers = await inParallel(250, () => followerWithPhone(shop));
+  const shop = await shopWithFollowers({ approvedShop, database }, 250);
 
   // A job is handed out again if its worker seems to have died. One server runs up to 40 at a time.
   const offer = await shop.startOffer();
   await inParallel(60, () => jobs.run('send-alerts', { offerId: offer.id }));
   await jobs.finished('send-alerts');
 
-  const alertCounts = followers.map(({ pushToken }) => relay.deliveredTo(pushToken).length);
-  expect(new Set(alertCounts)).toEqual(new Set([1]));
+  expect(countAlerts(relay.delivered, shop)).toEqual({ alerts: 250, phones: 250 });
 });

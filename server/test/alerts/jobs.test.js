@@ -3,7 +3,8 @@ import { holdUpBatch } from '../faults/support/hold-up.js';
 import { stackForThisFile } from '../support/vitest.js';
 import { waitFor } from '../support/wait-for.js';
 
-const { approvedShop, database, followerWithPhone, jobs, relay } = stackForThisFile();
+const { approvedShop, database, followerWithPhone, jobs, relay, startAnotherServer } =
+  stackForThisFile();
 
 test("an alert that is stuck at the relay doesn't hold up another shop's", async () => {
   const [stuckShop, otherShop] = [await approvedShop(), await approvedShop()];
@@ -59,6 +60,9 @@ test('a job that fails neither fails nor repeats the job fetched with it', async
 
 test('the every-minute jobs run without being asked', async () => {
   const sql = `SELECT DISTINCT name FROM pgboss.job WHERE state = 'completed' AND data = '{}'`;
+
+  // A server queues them as it starts, so the test needn't wait for the next minute.
+  await startAnotherServer();
 
   await expect
     .poll(async () => (await database.query(sql)).map((job) => job.name), {

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { hostname } from 'node:os';
 import { expect, onTestFinished, test } from 'vitest';
+import { stackForCommands } from '../operator/support.js';
 import { bodyOf } from '../support/client.js';
-import { stackForThisFile } from '../support/vitest.js';
 
-const { database, jobs, operator, pendingShop, signedInOperator } = stackForThisFile();
+const { database, jobs, operator, pendingShop, signedInOperator } = stackForCommands();
 
 async function activityWhere(filter) {
   const reader = await signedInOperator();

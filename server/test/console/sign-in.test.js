@@ -1,11 +1,11 @@
 import { MINUTE_MS } from '@hanip/rules';
 import { expect, test } from 'vitest';
+import { stackForCommands } from '../operator/support.js';
 import { unusedEmail } from '../support/account-fixtures.js';
 import { bodyOf } from '../support/client.js';
-import { stackForThisFile } from '../support/vitest.js';
 
 const { age, guest, inbox, logIn, operator, signedInOperator, signedInOwner, withToken } =
-  stackForThisFile();
+  stackForCommands();
 
 const NEW_PASSWORD = 'a new password';
 

@@ -25,7 +25,11 @@ test('an owner with 19 shops who registers five at once gets one', async () => {
 test('a menu of 199 items that is sent five at once takes one', async () => {
   const shop = await pendingShop();
   const addItem = () => shop.owner.post(`${shop.path}/menu`, { name: 'Tea', priceKrw: 4000 });
-  await inTurn(198, addItem);
+  await database.query(
+    `INSERT INTO menu_items (shop_id, name, price_krw)
+     SELECT $1, 'Tea', 4000 FROM generate_series(1, 198)`,
+    [shop.id],
+  );
 
   const replies = await inParallel(5, addItem);
 

@@ -1,6 +1,6 @@
-import { HOUR_MS } from '@hanip/rules';
+import { HOUR_MS, MINUTE_MS } from '@hanip/rules';
 import fc from 'fast-check';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { routesOf } from '../access/routes.js';
 import { consoleCalls } from '../console/calls/index.js';
 import { stackForThisFile } from '../support/vitest.js';
@@ -11,6 +11,9 @@ import { ownerCalls } from './support/owner-calls.js';
 import { pageCalls } from './support/page-calls.js';
 import { send } from './support/send.js';
 import { SPOILERS } from './support/spoilers.js';
+
+// One test makes hundreds of calls, and each call with a region file starts a process.
+vi.setConfig({ testTimeout: 5 * MINUTE_MS });
 
 // Behind a proxy, so that X-Forwarded-For is read too.
 const stack = stackForThisFile({ TRUST_PROXY: '1' });

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { stackForThisFile } from '../support/vitest.js';
+import { stackForCommands } from '../operator/support.js';
 
-const { offeringShop, operator, signedInCustomer } = stackForThisFile();
+const { offeringShop, operator, signedInCustomer } = stackForCommands();
 
 // Writes a review for each number of stars, all at once and each by a new customer.
 function rate(shop, starsGiven) {
