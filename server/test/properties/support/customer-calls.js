@@ -30,7 +30,7 @@ export function customerCalls({ offeringShop, signedInCustomer }) {
       query: { bbox: bboxAround(DEFAULT_CENTRE), limit: 200, category: 'cafe' },
     }),
     'GET /shops/search': plain({
-      query: { ...DEFAULT_CENTRE, q: '카페', cursor: `0.001_${randomUUID()}` },
+      query: { ...DEFAULT_CENTRE, q: encodeURIComponent('카페'), cursor: `0.001_${randomUUID()}` },
     }),
     'GET /shops/upcoming': plain({ query: DEFAULT_CENTRE }),
     'GET /shops/:id': atShop(({ id }) => ({ ids: { id } })),
