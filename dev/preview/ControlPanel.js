@@ -44,11 +44,11 @@ export default function ControlPanel({ customer }) {
           Sign in as <code>{customer.email}</code> with <code>{customer.password}</code>
         </li>
         <li>
-          Open <b>{shop?.name}</b>, the shop where you stand.
+          You stand at <b>{shop?.name}</b>.
           {!shop?.serviceItemName && ' It has no offer now, so first choose another below.'}
         </li>
         <li>
-          Press <b>Verify Visit</b>. Its code is already in front of the camera.
+          Press <b>Scan</b>. Its code is already in front of the camera.
         </li>
       </ol>
 
