@@ -23,7 +23,6 @@ export function presentReview(review, reader = {}) {
   const shown = asShown(review, review.visit, reader.language);
   const mine = review.userId === reader.id;
   return {
-    ...presentReviewContent(shown),
     authorName: review.author.displayName,
     serviceItemName: review.serviceItemName,
     redeemed: review.visit.status === 'redeemed',
@@ -33,5 +32,7 @@ export function presentReview(review, reader = {}) {
     mine,
     visitId: mine ? review.visitId : null,
     createdAt: review.createdAt,
+    // Last, because Node 20 builds an object several times slower when fields follow a spread.
+    ...presentReviewContent(shown),
   };
 }

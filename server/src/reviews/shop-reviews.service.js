@@ -32,9 +32,10 @@ export class ShopReviewsService {
     // Only a shop that was once approved can have reviews.
     if (rows.length === 0) await this.shops.findPublic(shopId);
 
-    const present = ({ displayName, status, reviewHiddenUntil, ...review }) => {
-      const visit = { status, reviewHiddenUntil };
-      return presentReview({ ...review, author: { displayName }, visit }, reader);
+    const present = (row) => {
+      const author = { displayName: row.displayName };
+      const visit = { status: row.status, reviewHiddenUntil: row.reviewHiddenUntil };
+      return presentReview({ author, visit, ...row }, reader);
     };
     return toPage(rows, { newestBy: 'createdAt', present });
   }
