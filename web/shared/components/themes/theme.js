@@ -58,7 +58,6 @@ export const theme = createTheme({
     Paper: { defaultProps: { radius: 'md', shadow: 'xs' } },
     PasswordInput: field,
     Skeleton: { classNames: { root: classes.skeleton } },
-    Spoiler: { classNames: { root: classes.spoiler, control: classes.spoilerControl } },
     Textarea: { defaultProps: { ...field.defaultProps, radius: 'md' } },
     TextInput: field,
   },

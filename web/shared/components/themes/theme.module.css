@@ -71,17 +71,6 @@
   }
 }
 
-.spoiler[data-has-spoiler] {
-  margin-bottom: 2.25rem;
-}
-
-.spoilerControl {
-  min-width: 2.75rem;
-  height: 2.75rem;
-  font-size: var(--mantine-font-size-sm);
-  font-weight: 700;
-}
-
 /* A toast stays above any bottom tabs, and never takes a press meant for the button under it. */
 .toasts {
   margin-bottom: var(--tabs-height, 0);
