@@ -2,15 +2,6 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './e2e/support/find-chromium.js';
 
-const ACCEPTANCE_CHECK = /check \d+:/;
-
-const preview = {
-  testDir: 'e2e/app',
-  dependencies: ['export'],
-  use: { viewport: { width: 390, height: 844 } },
-};
-
-// `npm test` leaves a test or a project with @slow in its name to `npm run test:slow`.
 export default defineConfig({
   fullyParallel: true,
   workers: Math.min(4, availableParallelism()),
@@ -31,11 +22,15 @@ export default defineConfig({
   },
   projects: [
     { name: 'export', testDir: 'e2e/app/support', testMatch: 'export.setup.js', timeout: 900_000 },
-    { ...preview, name: 'app', grep: ACCEPTANCE_CHECK },
-    { ...preview, name: 'app @slow', grepInvert: ACCEPTANCE_CHECK },
+    {
+      name: 'app',
+      testDir: 'e2e/app',
+      dependencies: ['export'],
+      use: { viewport: { width: 390, height: 844 } },
+    },
     { name: 'owner', testDir: 'e2e/owner' },
     { name: 'operator', testDir: 'e2e/operator' },
     { name: 'public', testDir: 'e2e/public' },
-    { name: 'demo @slow', testDir: 'e2e/demo', timeout: 600_000 },
+    { name: 'demo', testDir: 'e2e/demo', timeout: 600_000 },
   ],
 });

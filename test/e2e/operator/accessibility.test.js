@@ -5,7 +5,7 @@ import { expect, test } from './support/test.js';
 const BROWSERS = [
   { name: 'a desktop in Korean', viewport: { width: 1440, height: 900 }, locale: 'ko-KR' },
   {
-    name: 'a small phone in English @slow',
+    name: 'a small phone in English',
     viewport: { width: 320, height: 640 },
     locale: 'en-US',
   },

@@ -59,7 +59,7 @@ async function registerShop(center, email, name) {
   await expect(center.announced('Waiting for approval')).toBeVisible();
 }
 
-test('from an empty database, a region opens and a shop is sent back, then approved @slow', async ({
+test('from an empty database, a region opens and a shop is sent back, then approved', async ({
   context,
   page,
 }) => {

@@ -20,7 +20,7 @@ const KOREAN = mergeTexts(sharedKo, ko);
 
 const BROWSERS = [
   { name: 'a small phone in English', viewport: SMALL_PHONE, locale: 'en-US', text: ENGLISH },
-  { name: 'a desktop in Korean @slow', viewport: DESKTOP, locale: 'ko-KR', text: KOREAN },
+  { name: 'a desktop in Korean', viewport: DESKTOP, locale: 'ko-KR', text: KOREAN },
 ];
 
 for (const { name, viewport, locale, text } of BROWSERS) {

@@ -24,7 +24,7 @@ test('the socket brings a first visitor to the screen, with their code', async (
   await expect(arrivals(center)).toContainText([`${visit.code}Latte fanJust now · first visit`]);
 });
 
-test('a visitor still appears when the socket never connects @slow', async ({ center, stack }) => {
+test('a visitor still appears when the socket never connects', async ({ center, stack }) => {
   await center.cutSocket();
   const { shop, customer } = await openWithNoArrivals({ center, stack });
 

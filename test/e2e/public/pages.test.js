@@ -4,7 +4,7 @@ import { expect, test } from '../support/test.js';
 
 const BROWSERS = [
   { name: 'a small phone in English', viewport: { width: 320, height: 640 }, locale: 'en-US' },
-  { name: 'a desktop in Korean @slow', viewport: { width: 1280, height: 800 }, locale: 'ko-KR' },
+  { name: 'a desktop in Korean', viewport: { width: 1280, height: 800 }, locale: 'ko-KR' },
 ];
 const PATHS = ['/', '/support', '/terms', '/location-terms', '/privacy', '/owner-terms'];
 
