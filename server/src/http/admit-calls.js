@@ -6,6 +6,7 @@ import onHeaders from 'on-headers';
 import pLimit from 'p-limit';
 import { renderErrorPage } from '../pages/error-page.filter.js';
 import { describeVisitor } from '../pages/page-middleware.js';
+import { countRefusal } from './log-requests.js';
 
 // Listed here, not marked on their routes, so that a crowd is refused before the cost of routing.
 const NEVER_QUEUED = [
@@ -16,8 +17,8 @@ const NEVER_QUEUED = [
   /^PATCH .+\/redeem$/,
   // A busy server must not be taken for a dead one.
   /^(GET|HEAD) \/health$/,
-  // The public pages' styles need no database, and the page that says "busy" needs them too.
-  /^GET \/assets\//,
+  // Static files need no database, and the page that says "busy" needs its styles.
+  /^(GET|HEAD) \/(assets|owner-center|operator-console)\//,
   // These wait on a mail server or a slow phone, and have limits of their own.
   /^POST (\/operator)?\/auth\//,
   /^POST \/operator\/regions\/(properties|preview|import)$/,
@@ -44,20 +45,31 @@ const BUSY_JSON = JSON.stringify({
   retryAfterSeconds: RETRY_AFTER_SECONDS,
 });
 
-export function admitCalls(request, response, next) {
-  const call = `${request.method} ${request.path}`;
-  if (NEVER_QUEUED.some((pattern) => pattern.test(call))) return next();
+// In a crowd, whatever a refusal costs is taken from the calls that are served, and through Express
+// it costs a third as much as one of them. So a call whose queue is full is refused ahead of Express,
+// unless it is a browser's, which needs a page or CORS headers.
+export function refuseAheadOfExpress(server) {
+  const [express] = server.listeners('request');
+  server.off('request', express).on('request', (request, response) => {
+    const queue = queueFor(request);
+    const needsExpress = wantsPage(request) || request.headers.origin;
+    if (queue && isFull(queue) && !needsExpress) refuse(request, response);
+    else express(request, response);
+  });
+}
 
-  const { limit, maxWaiting, maxWaitMs } = queueFor(request);
-  if (limit.pendingCount >= maxWaiting) return refuse(request, response);
+export function admitCalls(request, response, next) {
+  const queue = queueFor(request);
+  if (!queue) return next();
+  if (isFull(queue)) return refuse(request, response);
 
   let isRefused = false;
   const deadline = setTimeout(() => {
     isRefused = true;
     refuse(request, response);
-  }, maxWaitMs);
+  }, queue.maxWaitMs);
 
-  limit(async () => {
+  queue.limit(async () => {
     clearTimeout(deadline);
     if (isRefused) return;
     await loopPassOfItsOwn();
@@ -73,16 +85,28 @@ export function admitCalls(request, response, next) {
   });
 }
 
-function queueFor({ method, path }) {
+// Gives null for a call that needs no turn.
+function queueFor({ method, url }) {
+  const [path] = url.split('?');
+  const call = `${method} ${path}`;
+  if (NEVER_QUEUED.some((pattern) => pattern.test(call))) return null;
   if (method !== 'GET' && method !== 'HEAD') return CHANGES;
   return path.startsWith('/media/') ? PHOTOS : READS;
 }
 
-// Not an AppError, whose way to the error filter passes every route. In a crowd, whatever a refusal
-// costs is taken from the calls that are served.
+function isFull({ limit, maxWaiting }) {
+  return limit.pendingCount >= maxWaiting;
+}
+
+function wantsPage(request) {
+  return request.headers.accept?.includes('text/html');
+}
+
+// Not an AppError, whose way to the error filter passes every route.
 function refuse(request, response) {
-  response.status(503).set('Retry-After', RETRY_AFTER_SECONDS);
-  const wantsPage = request.headers.accept?.includes('text/html');
-  if (wantsPage) describeVisitor(request, response, () => renderErrorPage(response));
-  else response.type('json').end(BUSY_JSON);
+  countRefusal();
+  response.statusCode = 503;
+  response.setHeader('Retry-After', RETRY_AFTER_SECONDS);
+  if (wantsPage(request)) describeVisitor(request, response, () => renderErrorPage(response));
+  else response.setHeader('Content-Type', 'application/json; charset=utf-8').end(BUSY_JSON);
 }

@@ -2,7 +2,7 @@ import { Logger, StandardSchemaValidationPipe } from '@nestjs/common';
 import compression from 'compression';
 import helmet from 'helmet';
 import { invalid } from '../common/errors.js';
-import { admitCalls } from './admit-calls.js';
+import { admitCalls, refuseAheadOfExpress } from './admit-calls.js';
 import { ErrorFilter } from './error.filter.js';
 import { logRequests } from './log-requests.js';
 import { webEntry } from './web-entry.js';
@@ -13,6 +13,7 @@ const MAX_ISSUES_NAMED = 20;
 const compress = compression({ threshold: '4kb' });
 
 export function configureHttp(app, settings) {
+  refuseAheadOfExpress(app.getHttpServer());
   app.set('trust proxy', settings.TRUST_PROXY);
   app.set('etag', false);
   if (settings.TRUST_PROXY === 0) app.use(warnOfUntrustedProxy);

@@ -8,7 +8,7 @@ export function logRequests(request, response, next) {
   const startedAt = performance.now();
   response.on('finish', () => {
     const gotNoTurn = response.statusCode === 503 && !request.route;
-    if (gotNoTurn) return countRefusal();
+    if (gotNoTurn) return;
 
     logger.log({
       method: request.method,
@@ -23,7 +23,7 @@ export function logRequests(request, response, next) {
 let refusalCount = 0;
 
 // One line a second. A line for each would flood the log, and take time from the calls being served.
-function countRefusal() {
+export function countRefusal() {
   refusalCount += 1;
   if (refusalCount > 1) return;
 
