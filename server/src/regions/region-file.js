@@ -32,13 +32,13 @@ export async function readRegionFile(file, nameProperties) {
 
 // Merged with Seoul's open 중구, Busan's would be open too.
 function refuseSharedNames(featuresByName) {
-  const shared = [...featuresByName].filter(([, features]) => areDifferentPlaces(features));
+  const shared = [...featuresByName].filter(([name, parts]) => areDifferentPlaces(name, parts));
   if (shared.length === 0) return;
 
   const names = shared.map(([name]) => `"${name}"`).join(', ');
   const message =
     `Different places in the file are named ${names}. Nothing was imported. Give each a name ` +
-    'of its own, for example with --name-property sidonm,sggnm.';
+    'of its own: edit it, or add its city, district or code, as in --name-property sidonm,sggnm.';
   throw badFile('sharedName', message, names);
 }
 

@@ -117,6 +117,45 @@ describe('features of one name that lie apart', () => {
   });
 });
 
+describe('nearby features of one name', () => {
+  const EUNPYEONG = { lat: 37.6, lng: 126.91 };
+  const GANGNAM = { lat: 37.52, lng: 127.02 };
+  const INCHEON = { lat: 37.47, lng: 126.62 };
+  const area = (centre, name, code) => ({
+    ...feature(name, squareAround(centre)),
+    properties: { name, code },
+  });
+
+  test.each([
+    [
+      'neighbourhoods',
+      [area(EUNPYEONG, '신사동', '11380109'), area(GANGNAM, '신사동', '11680107')],
+    ],
+    ['neighbourhoods without codes', [area(EUNPYEONG, '신사동'), area(GANGNAM, '신사동')]],
+    ['neighbourhoods in English', [area(EUNPYEONG, 'Sinsa-dong'), area(GANGNAM, 'Sinsa-dong')]],
+    ["cities' districts", [area(GANGNAM, '중구', '11140'), area(INCHEON, '중구', '28110')]],
+  ])('are refused as two %s', async (_, areas) => {
+    const result = await importRegions(stack, collection(...areas));
+
+    expect(result).toMatchObject({
+      exitCode: 1,
+      stderr: expect.stringContaining('Different places'),
+    });
+  });
+
+  test.each([
+    ["a district's townships", '옹진군', '28720350', '28720370'],
+    ["a township's villages", '덕적면', '2872035021', '2872035026'],
+  ])('are one region as %s on two islands', async (_, name, oneCode, otherCode) => {
+    const island = { lat: 37.23, lng: 126.12 };
+    const areas = [area(island, name, oneCode), area(eastOf(island, 15_000), name, otherCode)];
+
+    const { stdout } = await importRegions(stack, collection(...areas));
+
+    expect(stdout).toContain(`Merged 2 features into ${name}`);
+  });
+});
+
 describe('refuses, names the cause and imports nothing, given', () => {
   const inMetres = SQUARE.map(([lng, lat]) => [lng * 7500, lat * 58_000]);
   const latitudeFirst = SQUARE.map((point) => point.toReversed());
