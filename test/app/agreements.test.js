@@ -108,18 +108,25 @@ describe('after a first sign-in', () => {
     expect(phone.device.links.openPage).toHaveBeenCalledWith(server.url + path);
   });
 
-  test('agreeing offline is refused, and works with the same ticks once connected', async () => {
+  test('agreeing offline is refused', async () => {
+    await goOffline();
+
+    await agreeToAll();
+
+    expect(screen.getByRole('alert')).toHaveTextContent("You're offline.");
+  });
+
+  test('ticks made offline can be sent once connected', async () => {
     await goOffline();
     await agreeToAll();
-    expect(screen.getByRole('alert')).toHaveTextContent("You're offline.");
-
     await goOnline();
+
     await press('Agree and continue');
 
     expect(customer.hasAgreed).toBe(true);
   });
 
-  test('a restart does not get round them', async () => {
+  test('a restart does not get round the agreements', async () => {
     traffic.fail('GET /me');
 
     await restart();
@@ -127,7 +134,7 @@ describe('after a first sign-in', () => {
     expect(heading('Welcome to Hanip')).toBeOnTheScreen();
   });
 
-  test('they do not come again, offline either', async () => {
+  test('agreeing is remembered through a restart offline', async () => {
     await agreeToAll();
     await press('Continue');
     await goOffline();
@@ -162,7 +169,7 @@ describe('when a document has a new version', () => {
     await returnToApp();
   });
 
-  test('the position rests until the customer agrees again', () => {
+  test('no position is used until the customer agrees again', () => {
     expect(heading('Welcome to Hanip')).toBeOnTheScreen();
     expect(phone.listenerCount('position')).toBe(0);
   });

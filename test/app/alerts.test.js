@@ -111,6 +111,14 @@ describe('an alert', () => {
     expect(heading('Oven Door')).toBeOnTheScreen();
   });
 
+  test('that comes while the app is open keeps its advertising label', async () => {
+    await launchSignedIn();
+
+    await receiveAlert(shop);
+
+    expect(screen.getByText(/^\(광고\) Hanip/)).toBeOnTheScreen();
+  });
+
   test('opens its shop from a tap on its words too', async () => {
     await launchSignedIn();
     await receiveAlert(shop);

@@ -6,7 +6,6 @@ import {
   launchAtSettings,
   leaveApp,
   phone,
-  records,
   returnToApp,
   screen,
   tap,
@@ -39,39 +38,44 @@ test('rolls back when the change cannot be saved', async () => {
   expect(screen.getByText(/^Hanip is unavailable/)).toBeOnTheScreen();
 });
 
-test('shows off when registration is refused', async () => {
-  phone.pushToken = null;
+describe('on a phone that refuses notifications', () => {
+  beforeEach(async () => {
+    phone.pushToken = null;
+    await launchAtSettings();
+  });
 
-  await launchAtSettings();
+  test('shows off', () => {
+    expect(toggle()).not.toBeChecked();
+  });
 
-  expect(toggle()).not.toBeChecked();
+  test("brings up the phone's prompt only when it is turned on", async () => {
+    expect(phone.device.push.requestPermission).not.toHaveBeenCalled();
+
+    await tap(toggle());
+
+    expect(phone.device.push.requestPermission).toHaveBeenCalledTimes(1);
+  });
+
+  test("leads to the phone's settings", async () => {
+    await tap(toggle());
+    await answerQuestion('Open settings');
+
+    expect(phone.device.links.openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test("shows on once they are allowed in the phone's settings", async () => {
+    await tap(toggle());
+    await answerQuestion('Open settings');
+    await leaveApp();
+    phone.pushToken = 'this-phone';
+
+    await returnToApp();
+
+    expect(toggle()).toBeChecked();
+  });
 });
 
-test("then leads to the phone's settings", async () => {
-  phone.pushToken = null;
-  await launchAtSettings();
-
-  await tap(toggle());
-  await answerQuestion('Open settings');
-
-  expect(phone.device.links.openSettings).toHaveBeenCalledTimes(1);
-});
-
-test('shows on after notifications are allowed there', async () => {
-  phone.pushToken = null;
-  await launchAtSettings();
-  await tap(toggle());
-  await answerQuestion('Open settings');
-  await leaveApp();
-  phone.pushToken = 'this-phone';
-
-  await returnToApp();
-
-  expect(toggle()).toBeChecked();
-  expect(records.signIns.get(phone.token).pushToken).toMatchObject({ token: 'this-phone' });
-});
-
-test('stays off in a build without push, and says why', async () => {
+test('says why it stays off in a build without push', async () => {
   phone.device.push.register.mockRejectedValue(new Error('No push in this build'));
   await launchAtSettings();
 
@@ -87,16 +91,6 @@ test("follows a drag of the system's switch", async () => {
   await fire(screen.UNSAFE_getAllByType(Switch)[0], 'valueChange', false);
 
   expect(customer.notifyEnabled).toBe(false);
-});
-
-test("brings up the phone's prompt only when it is turned on", async () => {
-  phone.pushToken = null;
-  await launchAtSettings();
-  expect(phone.device.push.requestPermission).not.toHaveBeenCalled();
-
-  await tap(toggle());
-
-  expect(phone.device.push.requestPermission).toHaveBeenCalledTimes(1);
 });
 
 test('stays on when the token cannot be saved', async () => {

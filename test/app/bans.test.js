@@ -1,4 +1,4 @@
-import { customer, fill, launch, press, records, screen, signInAs } from './support';
+import { customer, launch, records, screen, signInAs, signUpAs } from './support';
 
 const WHOM_TO_WRITE_TO = /^This account is banned .* write to help@example\.com\.$/;
 
@@ -14,14 +14,8 @@ test('a banned customer who signs in is told whom to write to', async () => {
 test('a banned customer who signs up again is told once the code is entered', async () => {
   records.ban(customer);
   await launch();
-  await press('Create an account');
-  await fill('Display name', 'Waffle Fan');
-  await fill('Email address', customer.email);
-  await fill('Password', 'long enough');
-  await press('Send code');
 
-  await fill('6-digit code', records.codes.get(customer.email).code);
-  await press('Create account');
+  await signUpAs(customer);
 
   expect(screen.getByRole('alert')).toHaveTextContent(WHOM_TO_WRITE_TO);
 });

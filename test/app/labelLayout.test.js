@@ -36,12 +36,11 @@ test('a label turns away from a neighbour that it would cover', () => {
   expect(sidesOf([shopAt('west', 0, 0), shopAt('east', 115, 0)])).toEqual(['left', 'right']);
 });
 
-test("a label turns away from the map's edge", () => {
-  expect(sidesOf([shopAt('edge', 450, 0)])).toEqual(['left']);
-});
-
-test('a label turns away from the Scan button', () => {
-  expect(sidesOf([shopAt('beside it', 0, -420)])).toEqual(['left']);
+test.each([
+  ["the map's edge", 450, 0],
+  ['the Scan button', 0, -420],
+])('a label turns away from %s', (_obstacle, east, north) => {
+  expect(sidesOf([shopAt('beside it', east, north)])).toEqual(['left']);
 });
 
 test('a label does not turn from the Scan button to run off the map', () => {

@@ -16,7 +16,6 @@ import {
   savedReviews,
   screen,
   signInAs,
-  signedInUser,
   traffic,
 } from './support';
 
@@ -41,9 +40,11 @@ async function loseSignIn() {
   await press('Submit review');
 }
 
-async function openSettings() {
+async function signOutAnyway() {
   await press('Back');
   await press('Settings');
+  await press('Sign out');
+  await answerQuestion('Sign out anyway');
 }
 
 beforeEach(async () => {
@@ -99,12 +100,11 @@ describe('a draft', () => {
     'outlives a submit that fails at %s',
     async (call) => {
       traffic.fail(call);
-
       await press('Submit review');
 
-      expect(screen.getByText('Your draft is kept on this phone.')).toBeOnTheScreen();
       await restart();
       await reopenForm();
+
       expectTheDraft();
     },
   );
@@ -138,21 +138,6 @@ describe('a draft', () => {
     expect(screen.getByLabelText('Your review')).toHaveDisplayValue('');
     expect(screen.getByText('0 of 3')).toBeOnTheScreen();
   });
-
-  test('makes signing out ask first', async () => {
-    await openSettings();
-
-    await press('Sign out');
-
-    expect(phone.question.message).toMatch(/^Review drafts you haven't submitted/);
-    expect(signedInUser()).toBe(customer);
-  });
-
-  async function signOutAnyway() {
-    await openSettings();
-    await press('Sign out');
-    await answerQuestion('Sign out anyway');
-  }
 
   test.each([
     ['it is submitted', () => press('Submit review')],

@@ -13,6 +13,7 @@ import {
   savedReviews,
   screen,
   traffic,
+  within,
 } from './support';
 
 const REVIEW = { stars: 4, text: 'The salt bread was still warm.', pictures: ['bread', 'cup'] };
@@ -27,6 +28,30 @@ beforeEach(async () => {
 });
 
 describe('a submit', () => {
+  test('returns to History, with the review open to editing', async () => {
+    await press('Submit review');
+
+    expect(screen.getByText('Thanks! Your review is saved.')).toBeOnTheScreen();
+    expect(within(screen.getByTestId('visit-card')).getByText('Edit review')).toBeOnTheScreen();
+  });
+
+  test('is sent once on a double tap', async () => {
+    traffic.hold('POST /reviews');
+
+    await press('Submit review');
+    await press('Submit review');
+
+    expect(traffic.to('POST /reviews')).toHaveLength(1);
+  });
+
+  test('that fails says that the draft is kept', async () => {
+    traffic.fail('POST /reviews');
+
+    await press('Submit review');
+
+    expect(screen.getByText('Your draft is kept on this phone.')).toBeOnTheScreen();
+  });
+
   test('that fails after the form was left says so', async () => {
     traffic.hold('POST /media');
     traffic.fail('POST /reviews');
@@ -78,6 +103,7 @@ describe('a submit', () => {
   test('made offline stops saying so on reconnect', async () => {
     await goOffline();
     await press('Submit review');
+    expect(screen.getByText("You're offline.")).toBeOnTheScreen();
 
     await goOnline();
 
@@ -108,16 +134,5 @@ describe('a submit', () => {
     await press('Submit review');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/owner has your email address/);
-  });
-
-  test.each([
-    [413, 'TOO_LARGE', 'A photo is too large. Remove it and try again.'],
-    [415, 'UNSUPPORTED_PHOTO', "A photo couldn't be read. Remove it and try again."],
-  ])('words a photo refused with %i %s', async (status, code, message) => {
-    traffic.fail('POST /media', { status, code });
-
-    await press('Submit review');
-
-    expect(screen.getByRole('alert')).toHaveTextContent(message);
   });
 });

@@ -19,6 +19,22 @@ test('shows who is signed in', async () => {
   expect(screen.getByText(customer.email)).toBeOnTheScreen();
 });
 
+test('shows a number as people write it', async () => {
+  Object.assign(customer, { email: null, phone: '+821023456789' });
+
+  await launchAtSettings();
+
+  expect(screen.getByText('010-2345-6789')).toBeOnTheScreen();
+});
+
+test('shows a whole flag as the avatar', async () => {
+  customer.displayName = '🇰🇷 Bagel Fan';
+
+  await launchAtSettings();
+
+  expect(screen.getByText('🇰🇷', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
 test('leads to the privacy policy', async () => {
   await launchAtSettings();
 

@@ -91,13 +91,6 @@ test('keeps the end of a long menu one press away', async () => {
   expect(screen.getByText('Dish 9')).toBeOnTheScreen();
 });
 
-test('shows the free item with its end time', async () => {
-  await launchAtShop(records.addOfferingShop({ offer: { serviceItemName: 'Salt bread' } }));
-
-  expect(screen.getByText('Salt bread')).toBeOnTheScreen();
-  expect(screen.getByText('Until 3:30 PM')).toBeOnTheScreen();
-});
-
 test("leads the offer with the item's photo", async () => {
   const menu = [{ id: 'bread', name: 'Salt bread', priceKrw: 3200, photoKey: 'loaf' }];
 
@@ -109,7 +102,7 @@ test("leads the offer with the item's photo", async () => {
 test.each([
   [3, ['Free now', '3 left', 'Americano', '₩4,500', 'Free', 'No purchase needed', 'Until 3:30 PM']],
   [6, ['Free now', 'Americano', '₩4,500', 'Free', 'No purchase needed', 'Until 3:30 PM · 6 left']],
-])('words an offer with %i left', async (quantity, texts) => {
+])('shows the free item and its end time, with %i left', async (quantity, texts) => {
   await launchAtShop(records.addOfferingShop({ offer: { quantity } }));
 
   expect(rows('offer-card')).toEqual([texts]);

@@ -135,6 +135,11 @@ describe('signing out with a draft', () => {
     await press('Sign out');
   });
 
+  test('asks first', () => {
+    expect(phone.question.message).toMatch(/^Review drafts you haven't submitted/);
+    expect(signedInUser()).toBe(customer);
+  });
+
   test('leaves one warning waiting after a double tap', async () => {
     await press('Sign out');
 

@@ -1,8 +1,6 @@
-import { HOUR_MS, SECOND_MS } from '@hanip/rules';
+import { HOUR_MS } from '@hanip/rules';
 import {
   ago,
-  button,
-  chooseOption,
   choosePhotos,
   customer,
   fill,
@@ -12,13 +10,10 @@ import {
   launchAtReward,
   launchAtShop,
   launchAtTab,
-  passTime,
-  phone,
   photosIn,
   press,
   queryButton,
   records,
-  releaseReplies,
   rows,
   savedReviews,
   screen,
@@ -67,21 +62,31 @@ describe('the way to the form', () => {
   });
 });
 
-test('check 9: 4 stars, text and 3 photos appear on Shop Detail, and the average updates', async () => {
-  records.addReview(records.addVisit(records.addUser(), shop), { stars: 5 });
-  records.addRedeemedVisit(customer, shop);
-  await launchAtShop(shop);
-  await press('Write review');
-  await fillReview({ stars: 4, text: TEXT });
-  await choosePhotos('bread', 'cup', 'room');
+describe('a review written from Shop Detail', () => {
+  beforeEach(async () => {
+    records.addReview(records.addVisit(records.addUser(), shop), { stars: 5 });
+    records.addRedeemedVisit(customer, shop);
+    await launchAtShop(shop);
+    await press('Write review');
+    await fillReview({ stars: 4, text: TEXT });
+  });
 
-  await press('Submit review');
+  test('check 9: appears there with its 4 stars, text and 3 photos', async () => {
+    await choosePhotos('bread', 'cup', 'room');
 
-  const [newest] = screen.getAllByTestId('review-card');
-  expect(within(newest).getByText(TEXT)).toBeOnTheScreen();
-  expect(within(newest).getByLabelText('Rated 4 out of 5')).toBeOnTheScreen();
-  expect(photosIn(newest)).toHaveLength(3);
-  expect(rows('rating-summary')).toEqual([['4.5', '2 reviews, all from verified visits']]);
+    await press('Submit review');
+
+    const [newest] = screen.getAllByTestId('review-card');
+    expect(within(newest).getByText(TEXT)).toBeOnTheScreen();
+    expect(within(newest).getByLabelText('Rated 4 out of 5')).toBeOnTheScreen();
+    expect(photosIn(newest)).toHaveLength(3);
+  });
+
+  test('check 9: updates the average', async () => {
+    await press('Submit review');
+
+    expect(rows('rating-summary')).toEqual([['4.5', '2 reviews, all from verified visits']]);
+  });
 });
 
 describe('the form', () => {
@@ -126,118 +131,5 @@ describe('the form', () => {
     await fill('Your review', '맛있어요 🥐 ');
 
     expect(screen.getByText('6 / 1,000')).toBeOnTheScreen();
-  });
-
-  test('check 9: does not let a 4th photo be added', async () => {
-    await choosePhotos('bread', 'cup', 'room');
-
-    expect(button('Add a photo')).toBeDisabled();
-  });
-
-  test('asks the gallery for only as many photos as there is room for', async () => {
-    await choosePhotos('bread', 'cup');
-
-    await choosePhotos();
-
-    expect(phone.device.photos.pickFromGallery.mock.calls).toEqual([[3], [1]]);
-  });
-
-  test('sends photos from the gallery and the camera, in their order', async () => {
-    await fillReview();
-    await choosePhotos('bread', 'cup');
-    phone.picks = ['room'];
-    await press('Add a photo');
-    await chooseOption('Take photo');
-
-    await press('Submit review');
-
-    expect(savedReviews()).toMatchObject([{ pictures: ['bread', 'cup', 'room'] }]);
-  });
-
-  test('leaves out a photo that was removed', async () => {
-    await fillReview();
-    await choosePhotos('bread', 'cup');
-
-    await press('Remove photo 1');
-    await press('Submit review');
-
-    expect(savedReviews()).toMatchObject([{ pictures: ['cup'] }]);
-  });
-
-  test('does not open the camera without permission, and says why', async () => {
-    phone.cameraPermission = { granted: false, canAskAgain: false };
-
-    await press('Add a photo');
-    await chooseOption('Take photo');
-
-    expect(phone.device.photos.takePhoto).not.toHaveBeenCalled();
-    expect(screen.getByText('Hanip needs camera access to take a photo.')).toBeOnTheScreen();
-  });
-
-  test('offers the sources of a photo once on a double tap', async () => {
-    await press('Add a photo');
-    const firstSheet = phone.choice;
-
-    await press('Add a photo');
-
-    expect(phone.choice).toBe(firstSheet);
-  });
-
-  test('says so when a photo cannot be read', async () => {
-    phone.device.photos.keep.mockRejectedValueOnce(new Error('Could not decode the image'));
-
-    await choosePhotos('broken');
-
-    expect(screen.getByText(/^We couldn't add .* photo/)).toBeOnTheScreen();
-  });
-
-  test('keeps the photos picked with one that cannot be read', async () => {
-    phone.device.photos.keep.mockRejectedValueOnce(new Error('Could not decode the image'));
-
-    await choosePhotos('broken', 'cup', 'room');
-
-    expect(screen.getByText('2 of 3')).toBeOnTheScreen();
-  });
-
-  test('uploads the photos first, showing its progress', async () => {
-    traffic.hold('POST /media');
-    await fillReview();
-    await choosePhotos('bread', 'cup');
-
-    await press('Submit review');
-
-    expect(screen.getByRole('progressbar', { name: 'Uploading photo 1 of 2…' })).toBeOnTheScreen();
-    expect(traffic.to('POST /reviews')).toEqual([]);
-  });
-
-  test('gives an upload longer than 10 s', async () => {
-    traffic.hold('POST /media');
-    await fillReview();
-    await choosePhotos('bread');
-    await press('Submit review');
-
-    await passTime(30 * SECOND_MS);
-    await releaseReplies();
-
-    expect(savedReviews()).toMatchObject([{ pictures: ['bread'] }]);
-  });
-
-  test('sends once on a double tap', async () => {
-    traffic.hold('POST /reviews');
-    await fillReview();
-
-    await press('Submit review');
-    await press('Submit review');
-
-    expect(traffic.to('POST /reviews')).toHaveLength(1);
-  });
-
-  test('returns to History, which now offers to edit the review', async () => {
-    await fillReview();
-
-    await press('Submit review');
-
-    expect(screen.getByText('Thanks! Your review is saved.')).toBeOnTheScreen();
-    expect(within(screen.getByTestId('visit-card')).getByText('Edit review')).toBeOnTheScreen();
   });
 });

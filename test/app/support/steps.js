@@ -3,12 +3,30 @@ import { screen } from '@testing-library/react-native';
 import { chooseOption } from './events';
 import { launchSignedIn } from './launch';
 import { fill, press, tap } from './touch';
-import { phone } from './world';
+import { phone, records } from './world';
 
 export async function signInAs({ email, password }) {
   await fill('Email address', email);
   await fill('Password', password);
   await press('Sign in');
+}
+
+export async function giveSignUpDetails({ displayName, email, password }) {
+  await press('Create an account');
+  await fill('Display name', displayName);
+  await fill('Email address', email);
+  await fill('Password', password);
+  await press('Send code');
+}
+
+export async function enterSignUpCode(code) {
+  await fill('6-digit code', code);
+  await press('Create account');
+}
+
+export async function signUpAs(details) {
+  await giveSignUpDetails(details);
+  await enterSignUpCode(records.codes.get(details.email).code);
 }
 
 export async function agreeToAll() {
