@@ -1,6 +1,7 @@
 import {
   agreementsSchema,
   emailStartSchema,
+  isMobilePhone,
   loginSchema,
   phoneStartSchema,
   phoneVerifySchema,
@@ -51,7 +52,11 @@ export function signInRoutes(records) {
   });
 
   router.post('/auth/phone/start', (request, response) => {
-    records.sendCode(parse(phoneStartSchema, request.body).phone, 'phone');
+    const { phone } = parse(phoneStartSchema, request.body);
+    if (!isMobilePhone(phone) && !records.users.some((user) => user.phone === phone)) {
+      refuse(400, 'INVALID', { fields: { phone: 'invalidPhone' } });
+    }
+    records.sendCode(phone, 'phone');
     response.sendStatus(204);
   });
 
