@@ -7,9 +7,10 @@ const HIDDEN_NOTICES = {
 };
 
 // A hidden review keeps its shape, with a notice for its text, so any client can draw it.
-export function asShown(review, visit, language = DEFAULT_LANGUAGE) {
+export function asShown(review, visit, language) {
   if (!visit.reviewHiddenUntil) return review;
-  return { ...review, stars: 0, text: HIDDEN_NOTICES[language], photoKeys: [], reply: null };
+  const text = HIDDEN_NOTICES[language ?? DEFAULT_LANGUAGE];
+  return { ...review, stars: 0, text, photoKeys: [], reply: null };
 }
 
 // What its author wrote, as it appears inside their visit.
@@ -19,7 +20,7 @@ export function presentReviewContent({ id, stars, text, photoKeys, updatedAt }) 
 }
 
 // `reader` is { id, language }.
-export function presentReview(review, reader = {}) {
+export function presentReview(review, reader) {
   const shown = asShown(review, review.visit, reader.language);
   const mine = review.userId === reader.id;
   return {

@@ -32,9 +32,9 @@ export class ShopReviewsController {
 
   @Get('owner/shops/:id/reviews')
   @Allow('owner')
-  @Bind(CurrentShop(), Cursor())
-  findPageForOwner(shop, cursor) {
-    return this.shopReviews.findPageForOwner(shop, cursor);
+  @Bind(CurrentShop(), Cursor(), Language())
+  findPageForOwner(shop, cursor, language) {
+    return this.shopReviews.findPageForOwner(shop, cursor, language);
   }
 
   @Put('owner/shops/:id/reviews/:reviewId/reply')

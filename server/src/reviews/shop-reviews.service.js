@@ -40,9 +40,10 @@ export class ShopReviewsService {
     return toPage(rows, { newestBy: 'createdAt', present });
   }
 
-  findPageForOwner(shop, cursor) {
+  findPageForOwner(shop, cursor, language) {
     const query = queryAsOwner(this.database.manager, shop);
-    return readPage(query, { newestBy: 'createdAt', cursor, present: presentToOwner });
+    const present = (review) => presentToOwner(review, language);
+    return readPage(query, { newestBy: 'createdAt', cursor, present });
   }
 
   // A null reply removes it.
@@ -76,7 +77,10 @@ function queryAsOwner(manager, { id: shopId, ownerId }) {
     .where({ shopId });
 }
 
-function presentToOwner(review) {
+function presentToOwner(review, language) {
   const [report] = review.visit.reports;
-  return { ...presentReview(review), report: report ? { settled: report.settled } : null };
+  return {
+    ...presentReview(review, { language }),
+    report: report ? { settled: report.settled } : null,
+  };
 }

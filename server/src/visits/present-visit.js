@@ -10,14 +10,14 @@ function presentReward(visit) {
 }
 
 // A visit as its customer sees it.
-export function presentVisit(visit) {
+export function presentVisit(visit, language) {
   return {
     ...presentReward(visit),
     shopId: visit.shopId,
     shopName: visit.shop.name,
     photoUrl: thumbUrl(visit.shop.photoKeys[0]),
     priceKrw: visit.priceKrw,
-    review: visit.review ? presentReviewContent(asShown(visit.review, visit)) : null,
+    review: visit.review ? presentReviewContent(asShown(visit.review, visit, language)) : null,
     reviewRemoved: visit.reviewRemoved,
     reviewHiddenUntil: visit.reviewHiddenUntil,
   };

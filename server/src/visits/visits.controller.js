@@ -1,7 +1,7 @@
 import { verificationSchema } from '@hanip/rules';
 import { Bind, Body, Controller, Dependencies, Get, Patch, Post } from '@nestjs/common';
 import { Allow } from '../common/access.js';
-import { CurrentUserId, Cursor, IdParam } from '../common/parameters.js';
+import { CurrentUserId, Cursor, IdParam, Language } from '../common/parameters.js';
 import { VerificationService } from './verification.service.js';
 import { VisitsService } from './visits.service.js';
 
@@ -21,9 +21,9 @@ export class VisitsController {
   }
 
   @Get()
-  @Bind(CurrentUserId(), Cursor())
-  findPage(userId, cursor) {
-    return this.visits.findPage(userId, cursor);
+  @Bind(CurrentUserId(), Cursor(), Language())
+  findPage(userId, cursor, language) {
+    return this.visits.findPage(userId, cursor, language);
   }
 
   @Get('summary')
@@ -33,14 +33,14 @@ export class VisitsController {
   }
 
   @Get(':id')
-  @Bind(CurrentUserId(), IdParam('id'))
-  findOne(userId, id) {
-    return this.visits.findOne(userId, id);
+  @Bind(CurrentUserId(), IdParam('id'), Language())
+  findOne(userId, id, language) {
+    return this.visits.findOne(userId, id, language);
   }
 
   @Patch(':id/redeem')
-  @Bind(CurrentUserId(), IdParam('id'))
-  redeem(userId, id) {
-    return this.visits.redeem(userId, id);
+  @Bind(CurrentUserId(), IdParam('id'), Language())
+  redeem(userId, id, language) {
+    return this.visits.redeem(userId, id, language);
   }
 }

@@ -22,15 +22,16 @@ export class VisitsService {
     this.jobRunner.everyMinute(QUEUES.expireVisits, () => this.expireOverdue());
   }
 
-  findPage(userId, cursor) {
+  findPage(userId, cursor, language) {
     const query = this.withShopAndReview({ userId });
-    return readPage(query, { newestBy: 'verifiedAt', cursor, present: presentVisit });
+    const present = (visit) => presentVisit(visit, language);
+    return readPage(query, { newestBy: 'verifiedAt', cursor, present });
   }
 
-  async findOne(userId, id) {
+  async findOne(userId, id, language) {
     const visit = await this.withShopAndReview({ id, userId }).getOne();
     if (!visit) throw notFound();
-    return presentVisit(visit);
+    return presentVisit(visit, language);
   }
 
   findLatest(manager, where) {
@@ -49,9 +50,9 @@ export class VisitsService {
     return { ...received, openRewards };
   }
 
-  async redeem(userId, id) {
+  async redeem(userId, id, language) {
     await this.markRedeemed({ id, userId }, 'customer');
-    return this.findOne(userId, id);
+    return this.findOne(userId, id, language);
   }
 
   // Redeeming twice changes nothing, since the customer and the staff may both press.

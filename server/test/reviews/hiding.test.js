@@ -24,10 +24,17 @@ beforeEach(async () => {
 });
 
 describe('a hidden review', () => {
-  test("leaves a notice in the reader's language", async () => {
-    const { body } = await reader.get(`/shops/${shop.id}/reviews`).set('Accept-Language', 'ko');
+  test.each([
+    ["the shop's reviews", () => reader.get(`/shops/${shop.id}/reviews`)],
+    ["the owner's reviews", () => shop.owner.get(`${shop.path}/reviews`)],
+    ["its author's history", () => author.get('/visits')],
+    ['its visit', () => author.get(`/visits/${review.visitId}`)],
+    ['the reply to redeeming', () => author.patch(`/visits/${review.visitId}/redeem`)],
+    ['the reply to a repeated edit', () => author.patch(`/reviews/${review.id}`, {})],
+  ])("leaves a notice in the caller's language in %s", async (_, call) => {
+    const { text } = await call().set('Accept-Language', 'ko');
 
-    expect(body.items).toMatchObject([{ text: '신고가 접수되어 임시로 가려진 리뷰예요.' }]);
+    expect(text).toContain('"text":"신고가 접수되어 임시로 가려진 리뷰예요."');
   });
 
   test('gives its words and photos to no reader, author or owner', async () => {
