@@ -12,6 +12,8 @@ import {
   traffic,
 } from './support';
 
+const NO_ALERTS = { notifyEnabled: false, nightAlerts: false };
+
 test('the night switch changes only the consent to alerts at night', async () => {
   await launchAtSettings();
 
@@ -28,9 +30,27 @@ test('the night switch cannot be turned on while alerts are off', async () => {
   expect(screen.getByRole('switch', { name: 'Alerts at night', checked: false })).toBeDisabled();
 });
 
+test('turning alerts off withdraws the consent to alerts at night too', async () => {
+  await launchAtSettings();
+
+  await press('Bookmark alerts', 'switch');
+
+  expect(customer).toMatchObject(NO_ALERTS);
+});
+
+test("turning alerts on doesn't bring back an earlier consent to alerts at night", async () => {
+  Object.assign(customer, { notifyEnabled: false, nightAlerts: true });
+  await launchAtSettings();
+
+  await press('Bookmark alerts', 'switch');
+
+  expect(customer).toMatchObject({ notifyEnabled: true, nightAlerts: false });
+});
+
 test.each([
-  ['Bookmark alerts', {}, 'You declined advertising alerts.'],
-  ['Bookmark alerts', { notifyEnabled: false }, 'You agreed to advertising alerts.'],
+  ['Bookmark alerts', {}, 'You declined advertising alerts. You declined advertising at night.'],
+  ['Bookmark alerts', { nightAlerts: false }, 'You declined advertising alerts.'],
+  ['Bookmark alerts', NO_ALERTS, 'You agreed to advertising alerts.'],
   ['Alerts at night', {}, 'You declined advertising at night.'],
   ['Alerts at night', { nightAlerts: false }, 'You agreed to advertising at night.'],
 ])('switching "%s" from %j is confirmed with the date', async (name, before, outcome) => {

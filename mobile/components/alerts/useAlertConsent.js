@@ -37,6 +37,12 @@ export default function useAlertConsent() {
     }
   }
 
+  // Alerts at night need a consent of their own, which never comes back with this one.
+  function chooseAlerts(wanted) {
+    const endsNightAlerts = nightAlerts && wanted !== notifyEnabled;
+    return choose({ notifyEnabled: wanted, ...(endsNightAlerts && { nightAlerts: false }) });
+  }
+
   async function askPhoneForAlerts() {
     await push.requestPermission();
     const { data: token, isError } = await pushToken.refetch();
@@ -55,8 +61,8 @@ export default function useAlertConsent() {
     isOn,
     isOnAtNight: isOn && nightAlerts,
     canTurnOn: Boolean(user) && !isOn && !hasNoPush,
-    turnOn: () => choose({ notifyEnabled: true }),
-    turnOff: () => choose({ notifyEnabled: false }),
+    turnOn: () => chooseAlerts(true),
+    turnOff: () => chooseAlerts(false),
     toggleNight: () => choose({ nightAlerts: !nightAlerts }),
   };
 }
