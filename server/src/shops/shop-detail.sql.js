@@ -1,4 +1,5 @@
 import { scheduleColumn } from '../offers/schedule.sql.js';
+import { reviewableSql } from '../visits/visit.entity.js';
 import { LISTED } from './shop.entity.js';
 
 const MENU = `
@@ -18,11 +19,9 @@ const LAST_VISIT = `
   FROM visits WHERE user_id = $2 AND shop_id = shop.id AND verified_at > $5
   ORDER BY verified_at DESC LIMIT 1`;
 
-// The latest visit that passes isReviewable() of rules/ and has no review yet.
 const REVIEWABLE_VISIT_ID = `
   SELECT id FROM visits
-  WHERE user_id = $2 AND shop_id = shop.id AND NOT review_removed AND review_hidden_until IS NULL
-    AND (status = 'redeemed' OR (status = 'verified' AND verified_at > $3))
+  WHERE user_id = $2 AND shop_id = shop.id AND ${reviewableSql('$3')}
     AND NOT EXISTS (SELECT FROM reviews WHERE visit_id = visits.id)
   ORDER BY verified_at DESC LIMIT 1`;
 

@@ -65,6 +65,12 @@ export function whereRewardIsOverdue() {
   return { status: 'verified', verifiedAt: LessThanOrEqual(expiryCutoff()) };
 }
 
+// isReviewable() of rules/ in SQL. Takes the query's parameter that holds expiryCutoff().
+export function reviewableSql(cutoff) {
+  return `(status = 'redeemed' OR (status = 'verified' AND verified_at > ${cutoff}))
+    AND NOT review_removed AND review_hidden_until IS NULL`;
+}
+
 // A reward verified at or before this time has expired.
 export function expiryCutoff() {
   return timeAfter(new Date(), -REWARD_LIFETIME_MS);
