@@ -4,6 +4,7 @@ import { defineConfig } from 'vitest/config';
 const SLOW = [
   // These wait out real time-outs, or fuzz.
   'test/{faults,properties}/**/*.test.js',
+  'test/running/finished-jobs.test.js',
   // These spend their time starting processes and migrating databases.
   'test/upgrade/*.test.js',
   'test/running/{deployment,migrations,restart,settings}.test.js',

@@ -46,6 +46,12 @@ export class Ageing {
     return this.moveBack('photos', ['created_at'], milliseconds, ['key', key]);
   }
 
+  async jobs(milliseconds) {
+    const columns = ['created_on', 'start_after', 'completed_on', 'keep_until'];
+    await this.moveBack('pgboss.archive', [...columns, 'archived_on'], milliseconds);
+    await this.moveBack('pgboss.job', columns, milliseconds);
+  }
+
   // The rest are stored under keyed hashes, so all of a kind age together.
 
   codes(milliseconds) {
