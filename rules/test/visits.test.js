@@ -43,6 +43,6 @@ test.each([
   ['redeemed', '13:00', { cooldownEndsAt: at('18:00'), openVisitId: null }],
   ['verified', '17:59:59.999', { cooldownEndsAt: at('18:00'), openVisitId: null }],
   ['verified', '18:00', { cooldownEndsAt: null, openVisitId: null }],
-])("a customer's cooldown after a %s noon visit, at %s", (stored, time, cooldown) => {
+])('a %s noon visit leaves its customer at %s with %j', (stored, time, cooldown) => {
   expect(cooldownAfterVisit(noonVisit(stored), at(time))).toEqual(cooldown);
 });

@@ -1,12 +1,16 @@
 import { expect, test } from 'vitest';
 import { mapQuerySchema } from '../../index.js';
 
-test('reads a box, with 200 shops of any category by default', () => {
-  expect(mapQuerySchema.parse({ bbox: '126.9, 37.5, 127, 37.6' })).toEqual({
-    bbox: { west: 126.9, south: 37.5, east: 127, north: 37.6 },
-    limit: 200,
-    category: null,
-  });
+test('reads a box as west, south, east and north', () => {
+  const { bbox } = mapQuerySchema.parse({ bbox: '126.9, 37.5, 127, 37.6' });
+
+  expect(bbox).toEqual({ west: 126.9, south: 37.5, east: 127, north: 37.6 });
+});
+
+test('asks for 200 shops of any category by default', () => {
+  const query = mapQuerySchema.parse({ bbox: '126.9,37.5,127,37.6' });
+
+  expect(query).toMatchObject({ limit: 200, category: null });
 });
 
 test.each([

@@ -32,7 +32,7 @@ test("a counter sees only the last day's arrivals", async () => {
   expect(await counter.pagesOf(`${shop.path}/visits`)).toMatchObject([[{ id }]]);
 });
 
-test("a counter's socket hears of its shop, and of none of the owner's others", async () => {
+test("a counter's socket hears only of its own shop among the owner's", async () => {
   const shop = await approvedShop();
   const older = await approvedShop({ owner: shop.owner });
   const counter = await shop.pairedCounter();

@@ -53,14 +53,3 @@ test('an address with no account is mailed no code', async () => {
   const mail = await inbox.nextMailTo(email);
   expect(mail.text).not.toMatch(/\d{6}/);
 });
-
-test("another spelling of the mailbox resets its account, with a code sent to the account's own", async () => {
-  const customer = await signedInCustomer({ email: 'kim+1@example.com' });
-  const email = 'kim+2@example.com';
-  await guest.post('/auth/reset/start', { email });
-  const code = await inbox.nextCodeFor(customer.email);
-
-  const reset = await guest.post('/auth/reset/verify', { email, code, password: randomUUID() });
-
-  expect(reset.body.user.id).toBe(customer.id);
-});

@@ -35,14 +35,23 @@ describe('a bookmark', () => {
     expect(await shop.read()).toMatchObject({ bookmarkCount: 1 });
   });
 
-  test('can be removed, also twice', async () => {
+  test('can be removed without the others', async () => {
     const [removed, kept] = [await approvedShop(), await approvedShop()];
     const customer = await followerOf(removed, kept);
 
     await customer.delete(`/bookmarks?shopId=${removed.id}`).expect(204);
-    await customer.delete(`/bookmarks?shopId=${removed.id}`).expect(204);
 
     expect(await bookmarksOf(customer)).toMatchObject([{ id: kept.id }]);
+  });
+
+  test('may be removed a second time', async () => {
+    const shop = await approvedShop();
+    const customer = await followerOf(shop);
+    await customer.delete(`/bookmarks?shopId=${shop.id}`).expect(204);
+
+    const reply = await customer.delete(`/bookmarks?shopId=${shop.id}`);
+
+    expect(reply.status).toBe(204);
   });
 
   test('stays when another customer removes theirs', async () => {

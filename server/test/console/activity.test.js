@@ -60,7 +60,7 @@ test("a shop's activity names the fields that its owner really changed", async (
   ]);
 });
 
-test("it can be narrowed to one operator's changes", async () => {
+test("the list can be narrowed to one operator's changes", async () => {
   const [actorName, subjectId] = [randomUUID(), randomUUID()];
   await insertEntries({ actorName, subjectId });
   await insertEntries({ actorName, isChange: false });
@@ -69,7 +69,7 @@ test("it can be narrowed to one operator's changes", async () => {
   expect(await activityWhere({ actorName, show: 'changes' })).toMatchObject([{ subjectId }]);
 });
 
-test('its pages give each entry once, even entries of the same moment', async () => {
+test("the list's pages give each entry once, even entries of the same moment", async () => {
   const subjectId = randomUUID();
   await insertEntries({ subjectId, count: 45 });
 
@@ -80,7 +80,9 @@ test('its pages give each entry once, even entries of the same moment', async ()
   expect(new Set(pages.flat().map(({ id }) => id)).size).toBe(45);
 });
 
-test('the database refuses to edit it', async () => {
+test('the database refuses to edit an entry', async () => {
+  await insertEntries({ subjectId: randomUUID() });
+
   await expect(database.query(`UPDATE activity SET reason = 'x'`)).rejects.toThrow('never edited');
 });
 

@@ -1,9 +1,13 @@
 import { dateInSeoul, DAY_MS, timeAfter } from '@hanip/rules';
-import { expect, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import { bodyOf } from '../support/client.js';
 import { stackForThisFile } from '../support/vitest.js';
 
-const { age, database, offeringShop, signedInCustomers, signedInOperator } = stackForThisFile();
+const { age, database, empty, offeringShop, signedInCustomers, signedInOperator } =
+  stackForThisFile();
+
+// The overview counts everything in the database.
+beforeEach(() => empty());
 
 async function overview() {
   return bodyOf((await signedInOperator()).get('/operator/overview'));
@@ -17,7 +21,6 @@ test("visits, new customers and new shops are counted by Seoul's days", async ()
     const { id } = await customer.visit(shop);
     await database.query('UPDATE visits SET verified_at = $2 WHERE id = $1', [id, times[index]]);
   }
-  await shop.endOffer();
 
   const { byDay } = await overview();
 

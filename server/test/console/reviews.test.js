@@ -69,8 +69,11 @@ describe("an owner's report", () => {
     ]);
   });
 
-  test('hides the review from nobody', async () => {
+  test('leaves the review up', async () => {
     expect(await author.reviewsOf(shop)).toEqual([review]);
+  });
+
+  test('shows the owner that it is waiting', async () => {
     expect((await shop.read('/reviews')).items).toMatchObject([{ report: { settled: false } }]);
   });
 

@@ -41,14 +41,20 @@ test('someone added on the command line sets a password and signs in', async () 
   expect(await isSignedIn(await signIn(login))).toBe(true);
 });
 
-test('a removed operator is signed out, and their activity stays', async () => {
-  const leaver = await signIn(await signedInOperator());
+test('a removed operator is signed out', async () => {
+  const leaver = await signedInOperator();
 
   await operator('operators', 'remove', leaver.email);
 
-  const colleague = await signedInOperator();
-  const { items } = await bodyOf(colleague.get('/operator/activity', { subjectId: leaver.id }));
   expect(await isSignedIn(leaver)).toBe(false);
+});
+
+test("a removed operator's activity stays", async () => {
+  const [leaver, colleague] = [await signIn(await signedInOperator()), await signedInOperator()];
+
+  await operator('operators', 'remove', leaver.email);
+
+  const { items } = await bodyOf(colleague.get('/operator/activity', { subjectId: leaver.id }));
   expect(items).toMatchObject([
     { action: 'operator.removed', subjectName: leaver.email },
     { action: 'operator.signedIn', actorName: leaver.email, origin: '127.0.0.1' },
@@ -80,12 +86,19 @@ test("a code for setting a password doesn't sign in", async () => {
   expect(reply).toBeRefused(401, 'UNAUTHORIZED');
 });
 
-test('setting a password gives no token, and ends the earlier ones', async () => {
+test('setting a password gives no token', async () => {
   const staff = await signedInOperator();
 
   const reply = await finish('password', { ...staff, password: NEW_PASSWORD });
 
   expect([reply.status, reply.text]).toEqual([204, '']);
+});
+
+test('setting a password ends the earlier sign-ins', async () => {
+  const staff = await signedInOperator();
+
+  await bodyOf(finish('password', { ...staff, password: NEW_PASSWORD }));
+
   expect(await isSignedIn(staff)).toBe(false);
 });
 
@@ -130,14 +143,23 @@ test('a sign-in ends after 30 minutes, although its page kept reading', async ()
   expect(await isSignedIn(staff)).toBe(false);
 });
 
-test('renewing gives a sign-in 30 minutes more', async () => {
+test.each([
+  [29, true],
+  [30, false],
+])('%i minutes after a renewal, being signed in is %s', async (minutes, isStillIn) => {
   const staff = await signIn(await signedInOperator());
   await age.signInsOf(staff, 29 * MINUTE_MS);
-
   await staff.post('/operator/sign-in/renew').expect(204);
 
-  await age.signInsOf(staff, 29 * MINUTE_MS);
-  expect(await isSignedIn(staff)).toBe(true);
-  await age.signInsOf(staff, MINUTE_MS);
+  await age.signInsOf(staff, minutes * MINUTE_MS);
+
+  expect(await isSignedIn(staff)).toBe(isStillIn);
+});
+
+test("a sign-in that has ended can't be renewed", async () => {
+  const staff = await signIn(await signedInOperator());
+
+  await age.signInsOf(staff, 30 * MINUTE_MS);
+
   expect(await staff.post('/operator/sign-in/renew')).toBeRefused(401, 'UNAUTHORIZED');
 });

@@ -32,16 +32,13 @@ describe('within 6 hours of its last visit', () => {
     expect(reply.body.remainingSeconds / 3600).toBeCloseTo(4, 1);
   });
 
-  test("a deleted mailbox can't sign up under another spelling", async () => {
-    await deleteAfterVisit(await signedInCustomer({ email: 'onemailbox@gmail.com' }), HOUR_MS);
+  test.each([
+    ['onemailbox@gmail.com', 'one.mailbox+2@gmail.com'],
+    ['kim+1@example.com', 'kim+2@example.com'],
+  ])("the deleted %s can't sign up as %s", async (email, otherSpelling) => {
+    await deleteAfterVisit(await signedInCustomer({ email }), HOUR_MS);
 
-    expect(await signUp({ email: 'one.mailbox+2@gmail.com' })).toBeRefused(409, 'RECENTLY_DELETED');
-  });
-
-  test("a deleted mailbox can't sign up with another +tag", async () => {
-    await deleteAfterVisit(await signedInCustomer({ email: 'kim+1@example.com' }), HOUR_MS);
-
-    expect(await signUp({ email: 'kim+2@example.com' })).toBeRefused(409, 'RECENTLY_DELETED');
+    expect(await signUp({ email: otherSpelling })).toBeRefused(409, 'RECENTLY_DELETED');
   });
 
   test('a block that 1.0 stored under a tagged address still holds', async () => {

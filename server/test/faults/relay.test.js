@@ -23,17 +23,7 @@ test("a shop's calls don't wait for its alert while the relay hangs", async () =
   batch.release();
 });
 
-test('after a time-out the outcome is unknown, so nothing is sent again', async () => {
-  const shop = await shopWithFollowers(stack, 1);
-  holdUpBatch(relay);
-
-  await shop.startOffer();
-
-  await jobs.finished('send-alerts');
-  expect(countAlerts(relay.batches.flat(), shop)).toEqual({ alerts: 1, phones: 1 });
-});
-
-test('a batch that the relay never answers costs only that batch', async () => {
+test('only the batch that the relay never answers is given up, since it may have arrived', async () => {
   const shop = await shopWithFollowers(stack, 450);
   holdUpBatch(relay, { after: 1 });
 

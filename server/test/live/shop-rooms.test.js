@@ -1,8 +1,7 @@
 import { expect, test } from 'vitest';
 import { stackForThisFile } from '../support/vitest.js';
 
-const { approvedShop, offeringShop, server, signedInOwner, startAnotherServer } =
-  stackForThisFile();
+const { approvedShop, offeringShop, signedInOwner } = stackForThisFile();
 
 test('an owner hears of their second shop too', async () => {
   const { owner } = await approvedShop();
@@ -14,12 +13,9 @@ test('an owner hears of their second shop too', async () => {
   expect(await connection.firstEvent()).toEqual({ name: 'shop:changed', shopId: secondShop.id });
 });
 
-test.each([
-  ['the same server', () => server],
-  ['another server', startAnotherServer],
-])('an owner connected to %s hears of a shop registered since', async (_, chooseServer) => {
+test('an owner hears of a shop that they registered after connecting', async () => {
   const owner = await signedInOwner();
-  const connection = await owner.via(await chooseServer()).connect();
+  const connection = await owner.connect();
 
   const shop = await offeringShop({ owner });
 

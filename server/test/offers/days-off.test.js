@@ -72,11 +72,14 @@ describe('on a day off', () => {
     await saveDaysOff([MONDAY]).expect(200);
   });
 
-  test('quiet hours start nothing, and `next` is the week after', async () => {
-    expect(await readAfterJobAt(MONDAY, '08:00')).toMatchObject({
-      session: null,
-      next: { startsAt: inSeoul(NEXT_MONDAY, '08:00') },
-    });
+  test('quiet hours start nothing', async () => {
+    expect(await readAfterJobAt(MONDAY, '08:00')).toMatchObject({ session: null });
+  });
+
+  test('`next` is the week after', async () => {
+    const { next } = await readAfterJobAt(MONDAY, '08:00');
+
+    expect(next).toMatchObject({ startsAt: inSeoul(NEXT_MONDAY, '08:00') });
   });
 
   test('taking the day back starts the run that is under way', async () => {

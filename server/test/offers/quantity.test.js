@@ -40,7 +40,7 @@ test('a shop that ran out can start again', async () => {
   expect(await shop.startOffer({ quantity: 5 })).toMatchObject({ quantity: 5, remaining: 5 });
 });
 
-test('40 customers racing for 10 items, over two servers, make 10 visits and the pin goes', async () => {
+test('40 customers racing for 10 items, over two servers, get exactly 10', async () => {
   const shop = await offeringShop({ offer: { quantity: 10 } });
   const otherServer = await startAnotherServer();
   const here = await signedInCustomers(20);

@@ -20,14 +20,20 @@ async function reportedList() {
   return stdout;
 }
 
-test('the list shows reported reviews only, with their text and reason', async () => {
-  const { shop, reporter, review } = await reportedReview();
-  const unreported = await reporter.visitAndReview(shop);
+test('the list shows a reported review, with its text and reason', async () => {
+  const { review } = await reportedReview();
 
   const list = await reportedList();
 
   for (const text of [review.id, 'Cheap watches here', 'spam']) expect(list).toContain(text);
-  expect(list).not.toContain(unreported.id);
+});
+
+test('the list leaves out a review that nobody reported', async () => {
+  const { shop, reporter } = await reportedReview();
+
+  const unreported = await reporter.visitAndReview(shop);
+
+  expect(await reportedList()).not.toContain(unreported.id);
 });
 
 test('a removed review goes for everyone, with its photos', async () => {
@@ -79,24 +85,63 @@ test('removing with one unknown id removes none, and names it', async () => {
   expect(await author.reviewsOf(shop)).toEqual([review]);
 });
 
-test('a kept review stays up, hidden only from its reporter', async () => {
-  const { shop, author, reporter, review } = await reportedReview();
+describe('a kept review', () => {
+  async function keptReview() {
+    const reported = await reportedReview();
+    expect(await operator('reviews', 'keep', reported.review.id)).toMatchObject({ exitCode: 0 });
+    return reported;
+  }
 
-  expect(await operator('reviews', 'keep', review.id)).toMatchObject({ exitCode: 0 });
+  async function keptAndSaved(text) {
+    const kept = await keptReview();
+    await kept.author.patch(`/reviews/${kept.review.id}`, { text }).expect(200);
+    return kept;
+  }
 
-  expect(await author.reviewsOf(shop)).toEqual([review]);
-  expect(await reporter.reviewsOf(shop)).toEqual([]);
-});
+  test('stays up', async () => {
+    const { shop, author, review } = await keptReview();
 
-test('a kept review leaves the list until someone else reports it', async () => {
-  const { review } = await reportedReview();
-  await operator('reviews', 'keep', review.id);
-  expect(await reportedList()).not.toContain(review.id);
+    expect(await author.reviewsOf(shop)).toEqual([review]);
+  });
 
-  const nextReporter = await signedInCustomer();
-  await nextReporter.report(review);
+  test('stays hidden from its reporter', async () => {
+    const { shop, reporter } = await keptReview();
 
-  expect(await reportedList()).toContain(review.id);
+    expect(await reporter.reviewsOf(shop)).toEqual([]);
+  });
+
+  test('stays hidden from its reporter, even with new words', async () => {
+    const { shop, reporter } = await keptAndSaved('Even cheaper watches here');
+
+    expect(await reporter.reviewsOf(shop)).toEqual([]);
+  });
+
+  test('leaves the list', async () => {
+    const { review } = await keptReview();
+
+    expect(await reportedList()).not.toContain(review.id);
+  });
+
+  test('stays off the list when it is saved unchanged', async () => {
+    const { review } = await keptAndSaved('Cheap watches here');
+
+    expect(await reportedList()).not.toContain(review.id);
+  });
+
+  test('returns to the list when it is saved with new words', async () => {
+    const { review } = await keptAndSaved('Even cheaper watches here');
+
+    expect(await reportedList()).toContain(review.id);
+  });
+
+  test('returns to the list when someone else reports it', async () => {
+    const { review } = await keptReview();
+    const nextReporter = await signedInCustomer();
+
+    await nextReporter.report(review);
+
+    expect(await reportedList()).toContain(review.id);
+  });
 });
 
 test('a review that is deleted and posted again is still on the list', async () => {
@@ -106,26 +151,4 @@ test('a review that is deleted and posted again is still on the list', async () 
   const { body: reposted } = await author.submitReview({ id: review.visitId });
 
   expect(await reportedList()).toContain(reposted.id);
-});
-
-describe('a kept review that is saved again', () => {
-  async function keptAndSaved(text) {
-    const reported = await reportedReview();
-    await operator('reviews', 'keep', reported.review.id);
-    await reported.author.patch(`/reviews/${reported.review.id}`, { text }).expect(200);
-    return reported;
-  }
-
-  test('with new words returns to the list, still hidden from its reporter', async () => {
-    const { shop, reporter, review } = await keptAndSaved('Even cheaper watches here');
-
-    expect(await reportedList()).toContain(review.id);
-    expect(await reporter.reviewsOf(shop)).toEqual([]);
-  });
-
-  test('unchanged stays off the list', async () => {
-    const { review } = await keptAndSaved('Cheap watches here');
-
-    expect(await reportedList()).not.toContain(review.id);
-  });
 });

@@ -4,13 +4,20 @@ import { stackForCommands } from './support.js';
 
 const { approvedShop, offeringShop, operator, pendingShop, signedInCustomer } = stackForCommands();
 
-test('the pending list shows the shops that wait, and who to ask', async () => {
-  const [waiting, approved] = [await pendingShop({ name: '아침빵집' }), await approvedShop()];
+test("the pending list shows a waiting shop, with its owner's address", async () => {
+  const shop = await pendingShop({ name: '아침빵집' });
 
   const { stdout } = await operator('shops', 'pending');
 
-  for (const text of [waiting.id, '아침빵집', waiting.owner.email]) expect(stdout).toContain(text);
-  expect(stdout).not.toContain(approved.id);
+  for (const text of [shop.id, '아침빵집', shop.owner.email]) expect(stdout).toContain(text);
+});
+
+test('the pending list leaves out an approved shop', async () => {
+  const shop = await approvedShop();
+
+  const result = await operator('shops', 'pending');
+
+  expect(result).toMatchObject({ exitCode: 0, stdout: expect.not.stringContaining(shop.id) });
 });
 
 test('a shop is found by a part of its name', async () => {

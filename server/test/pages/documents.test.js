@@ -18,11 +18,12 @@ describe.each(['/terms', '/location-terms', '/privacy', '/owner-terms', '/suppor
       expect(outlineOf(await read(path, 'ko'))).toEqual(outlineOf(await read(path, 'en')));
     });
 
-    test.each(['en', 'ko'])('in %s gives MAIL_FROM, and leaves no blank', async (language) => {
-      const { words } = await read(path, language);
+    test.each(['en', 'ko'])('in %s gives MAIL_FROM as the contact', async (language) => {
+      expect((await read(path, language)).words).toContain('hello@example.com');
+    });
 
-      expect(words).toContain('hello@example.com');
-      expect(words).not.toMatch(/undefined|null|NaN|[{}[\]]/);
+    test.each(['en', 'ko'])('in %s leaves no blank unfilled', async (language) => {
+      expect((await read(path, language)).words).not.toMatch(/undefined|null|NaN|[{}[\]]/);
     });
 
     test("gives the company's details as text", async () => {
@@ -33,11 +34,14 @@ describe.each(['/terms', '/location-terms', '/privacy', '/owner-terms', '/suppor
   },
 );
 
-test.each([DOCUMENT_PATHS.reviewRules, DOCUMENT_PATHS.nameSharing])('%s is there', async (link) => {
-  const [path, id] = link.split('#');
+test.each([DOCUMENT_PATHS.reviewRules, DOCUMENT_PATHS.nameSharing])(
+  'the link %s leads to a section',
+  async (link) => {
+    const [path, id] = link.split('#');
 
-  expect((await read(path)).html).toContain(`<section id="${id}">`);
-});
+    expect((await read(path)).html).toContain(`<section id="${id}">`);
+  },
+);
 
 test.each([
   ['/privacy', 'en', 'Where you verified a visit, for 24 hours.'],

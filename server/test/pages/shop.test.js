@@ -121,35 +121,54 @@ test.each([
   });
 });
 
-test.each(['suspended', 'pending'])(
-  'a shop that is %s now says so, with no photo',
-  async (status) => {
+describe.each(['suspended', 'pending'])('a shop that is %s now', (status) => {
+  function unlist({ id }) {
+    return database.query('UPDATE shops SET status = $2 WHERE id = $1', [id, status]);
+  }
+
+  test("says that it isn't on Hanip", async () => {
+    const shop = await approvedShop();
+
+    await unlist(shop);
+
+    expect((await pageOf(shop)).words).toContain("This shop isn't on Hanip now");
+  });
+
+  test('shows no photo', async () => {
     const { shop, photoKey } = await shopWithPhoto();
-    await database.query('UPDATE shops SET status = $2 WHERE id = $1', [shop.id, status]);
 
-    const page = await pageOf(shop);
+    await unlist(shop);
 
-    expect(page.words).toContain("This shop isn't on Hanip now");
-    expect(page.html).not.toContain(photoKey);
-  },
-);
+    expect((await pageOf(shop)).html).not.toContain(photoKey);
+  });
+});
 
-test('a review counts in the rating, and nothing shows of its author or of the owner', async () => {
-  const owner = await stack.signedInOwner({ displayName: 'Private owner' });
-  const shop = await offeringShop({ owner, offer: { endsAt } });
-  const customer = await signedInCustomer({ displayName: 'Private author' });
-  const { body: visit } = await customer.verifyAt(shop).expect(201);
-  const { body: review } = await customer.submitReview(visit, { stars: 4 }).expect(201);
-  const personal = [customer, shop.owner].flatMap(({ id, email, displayName }) => [
-    id,
-    email,
-    displayName,
-  ]);
+describe('a reviewed shop', () => {
+  async function reviewedShop() {
+    const owner = await stack.signedInOwner({ displayName: 'Private owner' });
+    const shop = await offeringShop({ owner, offer: { endsAt } });
+    const author = await signedInCustomer({ displayName: 'Private author' });
+    return { shop, author, review: await author.visitAndReview(shop, { stars: 4 }) };
+  }
 
-  const page = await pageOf(shop);
+  test('shows its rating', async () => {
+    const { shop } = await reviewedShop();
 
-  expect(page.words).toContain('4.0 (1 review)');
-  expect([...personal, review.text].filter((text) => page.html.includes(text))).toEqual([]);
+    expect((await pageOf(shop)).words).toContain('4.0 (1 review)');
+  });
+
+  test('shows nothing personal of the author or the owner', async () => {
+    const { shop, author, review } = await reviewedShop();
+    const personal = [author, shop.owner].flatMap(({ id, email, displayName }) => [
+      id,
+      email,
+      displayName,
+    ]);
+
+    const { html } = await pageOf(shop);
+
+    expect([...personal, review.text].filter((text) => html.includes(text))).toEqual([]);
+  });
 });
 
 test("the shop's text stays text", async () => {

@@ -26,10 +26,15 @@ test('the page may load and call only its own server, and runs no inline script'
   ]);
 });
 
-test("each load carries a nonce of its own for the theme's styles", async () => {
+test("the page carries its policy's nonce, for the theme's styles", async () => {
+  const { html, nonce } = await openPage();
+
+  expect(html).toContain(nonce);
+});
+
+test('each load has a nonce of its own', async () => {
   const [first, second] = [await openPage(), await openPage()];
 
-  expect(first.html).toContain(first.nonce);
   expect(second.nonce).not.toBe(first.nonce);
 });
 
@@ -39,13 +44,18 @@ test.each(['/owner-center', '/owner-center/menu'])('%s gives the page too', asyn
   expect(headers['content-type']).toContain('text/html');
 });
 
-test('its script may be cached for good, and the page that names it may not', async () => {
-  const page = await openPage();
+test('the page may not be cached', async () => {
+  const { headers } = await openPage();
 
-  const script = await guest.get(page.html.match(/src="(.+?\.js)"/)[1]).expect(200);
+  expect(headers['cache-control']).toBe('no-store');
+});
+
+test("the page's script may be cached for good", async () => {
+  const { html } = await openPage();
+
+  const script = await guest.get(html.match(/src="(.+?\.js)"/)[1]).expect(200);
 
   expect(script.headers['cache-control']).toContain('immutable');
-  expect(page.headers['cache-control']).toBe('no-store');
 });
 
 test("an earlier build's script is not found, rather than answered with the page", async () => {

@@ -42,6 +42,12 @@ function copy(shop, count) {
 }
 
 describe('search', () => {
+  async function shopGivingNow(name) {
+    const shop = await approvedShop({ menuItem: { name } });
+    await shop.startOffer({ endsAt: inSeoul(MONDAY, '09:00') });
+    return shop;
+  }
+
   async function shopGivingLater(name, changes) {
     const shop = await approvedShop(changes);
     const { id: menuItemId } = await shop.addMenuItem({ name });
@@ -67,14 +73,18 @@ describe('search', () => {
     expect(names).not.toContain('Unlisted');
   });
 
-  test('finds the item that is given now, until its offer ends', async () => {
-    const shop = await approvedShop({ menuItem: { name: 'Canelé' } });
-    await shop.startOffer({ endsAt: inSeoul(MONDAY, '09:00') });
+  test('finds the item that is given now', async () => {
+    const shop = await shopGivingNow('Canelé');
+
     expect(idsOf(await search(shop, 'canele'))).toEqual([shop.id]);
+  });
+
+  test("doesn't find an item whose offer has ended", async () => {
+    const shop = await shopGivingNow('Madeleine');
 
     await shop.endOffer();
 
-    expect(await search(shop, 'canele')).toEqual([]);
+    expect(await search(shop, 'madeleine')).toEqual([]);
   });
 
   test('finds the item that is given next', async () => {

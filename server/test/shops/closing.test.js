@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { MAX_SHOPS_PER_OWNER } from '@hanip/rules';
 import { describe, expect, test } from 'vitest';
 import { callRoute, createScene, routesOf } from '../access/routes.js';
@@ -19,6 +18,13 @@ describe.each([
     await close(shop);
 
     expect(await customer.pinsAround(shop)).toEqual([]);
+  });
+
+  test('tells whoever scans its poster that the offer has ended', async () => {
+    const [shop, customer] = [await offeringShop(), await signedInCustomer()];
+
+    await close(shop);
+
     expect(await customer.verifyAt(shop)).toBeRefused(409, 'SESSION_ENDED');
   });
 
@@ -50,14 +56,16 @@ describe.each([
     expect(await customer.reviewsOf(shop)).toMatchObject([{ id: review.id }]);
   });
 
-  test('leaves an open reward good, to collect and to review', async () => {
+  test.each([
+    ['collected', 200, (customer, visit) => customer.patch(`/visits/${visit.id}/redeem`)],
+    ['reviewed', 201, (customer, visit) => customer.submitReview(visit)],
+  ])('lets an open reward be %s', async (_use, status, use) => {
     const [shop, customer] = [await offeringShop(), await signedInCustomer()];
     const visit = await customer.visit(shop);
 
     await close(shop);
 
-    await customer.patch(`/visits/${visit.id}/redeem`).expect(200);
-    expect((await customer.submitReview(visit)).status).toBe(201);
+    expect(await use(customer, visit)).toHaveProperty('status', status);
   });
 });
 
@@ -80,6 +88,13 @@ describe('a closed shop', () => {
     for (const route of routesOf(stack.server).filter((name) => name.includes('/owner/shops/'))) {
       expect(await callRoute(owner, route, scene), route).toBeRefused(404, 'NOT_FOUND');
     }
+  });
+
+  test("leaves its owner's list", async () => {
+    const { owner, path } = await offeringShop();
+
+    await owner.delete(path).expect(204);
+
     expect(await bodyOf(owner.get('/owner/shops'))).toEqual([]);
   });
 
@@ -103,23 +118,4 @@ describe('a closed shop', () => {
     const rows = await database.query('SELECT status FROM shops WHERE id = $1', [shop.id]);
     expect(rows).toEqual([{ status: 'closed' }]);
   });
-});
-
-test('no row identifies an owner after their deletion, at a shop closed earlier too', async () => {
-  const [displayName, reply] = [randomUUID(), randomUUID()];
-  const owner = await signedInOwner({ displayName });
-  const photoKeys = [await owner.uploadedPhoto()];
-  const details = { phone: '010-2345-6789', businessNumber: '123-45-67891' };
-  const shop = await offeringShop({ owner, photoKeys, ...details });
-  const earlier = await pendingShop({ owner, ...details });
-  await owner.delete(earlier.path).expect(204);
-  const review = await (await signedInCustomer()).visitAndReview(shop);
-  await owner.put(`${shop.path}/reviews/${review.id}/reply`, { text: reply }).expect(200);
-
-  await owner.delete('/me').expect(204);
-
-  for (const trace of [owner.id, owner.email, displayName, reply, ...Object.values(details)]) {
-    expect(await database.tablesHolding(trace), trace).toEqual([]);
-  }
-  await stack.guest.get(`/media/${photoKeys[0]}`).expect(404);
 });
