@@ -174,16 +174,12 @@ describe('by phone', () => {
     },
   );
 
-<<<<<<< Updated upstream
   test('shows the number as it was read, on one line', async () => {
     await askForCode('+82 1023456789');
 
     expect(screen.getByText(/we sent to 010\u20112345\u20116789/)).toBeOnTheScreen();
   });
 
-  test('faults a number that cannot be one', async () => {
-    await askForCode('12345');
-=======
   test('signs in to an account that version 1.0 opened on an internet phone', async () => {
     customer.phone = '+827012345678';
     await askForCode('070-1234-5678');
@@ -195,7 +191,6 @@ describe('by phone', () => {
 
   test.each(['12345', '02-312-3456'])('faults %s, which is no mobile number', async (typed) => {
     await askForCode(typed);
->>>>>>> Stashed changes
 
     expect(screen.getByRole('alert')).toHaveTextContent(
       'Enter a mobile number like 010-1234-5678. Start a foreign one with + and its country code.',
