@@ -95,6 +95,34 @@ test("version 1.0's draft of photos spares one added since", async ({ center, st
   expect((await shop.read()).photoKeys).toEqual([added, drafted]);
 });
 
+for (const [edit, edited] of [
+  ['new order', ([first, second]) => [second, first]],
+  ['removal of one', ([, second]) => [second]],
+  ['removal of all', () => []],
+]) {
+  test(`version 1.0's draft of photos keeps its ${edit}`, async ({ center, stack }) => {
+    const shop = await stack.approvedShop();
+    const photoKeys = edited([await addPhoto(shop), await addPhoto(shop)]);
+    const drafts = { [`shop/${shop.id}`]: { changes: { photoKeys } } };
+    await center.openAs(shop.owner, `/shops/${shop.id}/details`, drafts);
+
+    await save(center, 'Shop details saved.');
+
+    expect((await shop.read()).photoKeys).toEqual(photoKeys);
+  });
+}
+
+test('a draft that names only the photos that it knew removes them', async ({ center, stack }) => {
+  const shop = await stack.approvedShop();
+  const [known, added] = [await addPhoto(shop), await addPhoto(shop)];
+  const drafts = { [`shop/${shop.id}`]: { changes: { knownPhotoKeys: [known] } } };
+  await center.openAs(shop.owner, `/shops/${shop.id}/details`, drafts);
+
+  await save(center, 'Shop details saved.');
+
+  expect((await shop.read()).photoKeys).toEqual([added]);
+});
+
 test('the form of an item that was removed says so', async ({ center, stack }) => {
   const shop = await stack.approvedShop();
   await center.openShop(shop, '/menu');

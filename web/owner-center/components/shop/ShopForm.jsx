@@ -9,13 +9,15 @@ import useWebForm from '../../../shared/components/forms/useWebForm';
 import askToConfirm from '../../../shared/components/modals/askToConfirm';
 import { useIsUploading } from '../../api/photos';
 import OptionalShopFields from './OptionalShopFields';
+import { NO_PHOTO_EDIT, wholePhotoEdit } from './photoEdit';
 import { formatPosition, needsApprovalAgain, typedPosition } from './position';
 import PositionField from './PositionField';
-import ShopPhotosField, { NO_PHOTO_EDIT } from './ShopPhotosField';
+import ShopPhotosField from './ShopPhotosField';
 
+const photoList = shopChangesSchema.shape.photoKeys.nullable();
 const schema = newShopSchema
   .omit({ lat: true, lng: true })
-  .extend({ position: typedPosition, knownPhotoKeys: shopChangesSchema.shape.knownPhotoKeys });
+  .extend({ position: typedPosition, knownPhotoKeys: photoList, photoKeys: photoList });
 
 const TEXTS = [
   'name',
@@ -36,6 +38,7 @@ function valuesOf(shop) {
 export default function ShopForm({ shop, submitLabel, send, onSent }) {
   const { t } = useTranslation();
   const isUploading = useIsUploading();
+  const savedKeys = shop?.photoKeys ?? [];
   const categories = CATEGORIES.map((value) => ({ value, label: t(`categories.${value}`) }));
 
   function confirmMove({ position }) {
@@ -55,8 +58,8 @@ export default function ShopForm({ shop, submitLabel, send, onSent }) {
     isEditing: Boolean(shop),
     faultsByCode: { REGION_CLOSED: { position: 'regionClosed' } },
     confirm: confirmMove,
-    // The server needs both lists of a photo edit, even if one of them is still empty.
-    send: ({ position, ...fields }) => send({ ...NO_PHOTO_EDIT, ...fields, ...position }),
+    send: ({ position, ...fields }) =>
+      send({ ...fields, ...position, ...wholePhotoEdit(fields, savedKeys) }),
     onSent,
   });
 
@@ -79,7 +82,7 @@ export default function ShopForm({ shop, submitLabel, send, onSent }) {
         />
         <PositionField shop={shop} />
         <OptionalShopFields />
-        <ShopPhotosField savedKeys={shop?.photoKeys ?? []} />
+        <ShopPhotosField savedKeys={savedKeys} />
       </Form>
     </Paper>
   );

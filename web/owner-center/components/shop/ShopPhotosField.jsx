@@ -2,15 +2,14 @@ import { MAX_SHOP_PHOTOS, mergePhotoKeys } from '@hanip/rules';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import PhotosField from '../forms/PhotosField';
+import { wholePhotoEdit } from './photoEdit';
 
-export const NO_PHOTO_EDIT = { knownPhotoKeys: [], photoKeys: [] };
-
-// The form holds an edit: the photos that were saved when it was made, and those wanted instead.
-// The field shows that edit applied to what is saved now, as the server will apply it.
+// Shows the form's edit applied to the photos that are saved now, as the server will apply it.
 export default function ShopPhotosField({ savedKeys }) {
   const { t } = useTranslation();
   const { field: known } = useController({ name: 'knownPhotoKeys' });
   const { field: wanted } = useController({ name: 'photoKeys' });
+  const edit = wholePhotoEdit({ knownPhotoKeys: known.value, photoKeys: wanted.value }, savedKeys);
 
   function change(keys) {
     known.onChange(savedKeys);
@@ -22,7 +21,11 @@ export default function ShopPhotosField({ savedKeys }) {
       label={t('shop.photos')}
       description={t('shop.photosHint', { max: MAX_SHOP_PHOTOS })}
       max={MAX_SHOP_PHOTOS}
-      keys={mergePhotoKeys({ known: known.value, wanted: wanted.value, current: savedKeys })}
+      keys={mergePhotoKeys({
+        known: edit.knownPhotoKeys,
+        wanted: edit.photoKeys,
+        current: savedKeys,
+      })}
       onChange={change}
     />
   );
