@@ -2,7 +2,6 @@ import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { LiveModule } from '../live/live.module.js';
 import { RegionsModule } from '../regions/regions.module.js';
-import { Shop } from '../shops/shop.entity.js';
 import { CoverageService } from './coverage.service.js';
 import { NextRunsService } from './next-runs.service.js';
 import { Offer } from './offer.entity.js';
@@ -14,7 +13,7 @@ import { ScheduleService } from './schedule.service.js';
 import { Slot } from './slot.entity.js';
 
 @Module({
-  imports: [TypeOrmModule.forFeature([Offer, Shop, Slot]), LiveModule, RegionsModule],
+  imports: [TypeOrmModule.forFeature([Offer, Slot]), LiveModule, RegionsModule],
   controllers: [OffersController, ScheduleController],
   providers: [CoverageService, NextRunsService, OffersService, QuietHoursStarter, ScheduleService],
   exports: [CoverageService, NextRunsService, OffersService, ScheduleService],

@@ -1,12 +1,13 @@
 import { Injectable } from '@nestjs/common';
 import { firstContaining } from './region-geometry.js';
+import { boundsHoldSql } from './region.entity.js';
 
 // The open regions whose bounding box holds the shop aliased `shop`, as a JSON list of
 // { id, version }. PostgreSQL gives a row a new xmin whenever it changes.
 export const OPEN_REGIONS_AROUND_SHOP = `
   SELECT coalesce(json_agg(region), '[]') FROM (
     SELECT id, xmin::text AS version FROM regions
-    WHERE enabled AND box(point(west, south), point(east, north)) @> box(point(shop.lng, shop.lat))
+    WHERE enabled AND ${boundsHoldSql('shop.lng', 'shop.lat')}
   ) region`;
 
 const OUTLINES_SQL = 'SELECT *, xmin::text AS version FROM regions WHERE id = ANY($1)';

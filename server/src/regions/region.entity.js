@@ -1,5 +1,11 @@
 import { EntitySchema } from 'typeorm';
 
+// Whether a region's bounding box holds a point, in the form that regions_by_bounds serves. Takes
+// columns or a query's parameters.
+export function boundsHoldSql(lng, lat) {
+  return `box(point(west, south), point(east, north)) @> box(point(${lng}, ${lat}))`;
+}
+
 export const Region = new EntitySchema({
   name: 'Region',
   tableName: 'regions',

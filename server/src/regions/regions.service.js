@@ -5,13 +5,11 @@ import { getRepositoryToken } from '@nestjs/typeorm';
 import { In } from 'typeorm';
 import { AppError, notFound } from '../common/errors.js';
 import { boundsOf, firstContaining, shareArea } from './region-geometry.js';
-import { Region } from './region.entity.js';
+import { boundsHoldSql, Region } from './region.entity.js';
 
 // One advisory lock stands for all the open regions. Locks on their rows would hold up every new
 // offer for as long as an import writes.
 const OPEN_REGIONS_LOCK = `hashtext('open regions')`;
-
-const BOUNDS_HOLD_POINT = 'box(point(west, south), point(east, north)) @> box(point(:lng, :lat))';
 
 @Injectable()
 @Dependencies(getRepositoryToken(Region))
@@ -96,7 +94,7 @@ function lockAgainstChanges(manager) {
 function findAround(manager, { lat, lng }) {
   return manager
     .createQueryBuilder(Region, 'region')
-    .where(BOUNDS_HOLD_POINT, { lng, lat })
+    .where(boundsHoldSql(':lng', ':lat'), { lng, lat })
     .orderBy({ 'region.enabled': 'DESC', 'region.name': 'ASC' })
     .getMany();
 }

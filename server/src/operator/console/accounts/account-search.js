@@ -5,7 +5,7 @@ import { FIRST_PAGE, ROWS_FOR_PAGE } from '../../../database/pages.js';
 
 const SAMPLE_SIZE = 4000;
 
-const COLUMNS = `id, role, display_name AS "displayName", email, phone, created_at AS "createdAt"`;
+const COLUMNS = `id, role, created_at AS "createdAt"`;
 const NAME_MATCHES = `strpos(bare_name(display_name), nullif(bare_name($2), '')) > 0`;
 const ADDRESS_MATCHES = `starts_with(email, lower($2)) OR mailbox = ${mailboxSql('$3')}
   OR starts_with(phone, $3) OR right(phone, 4) = $2`;
