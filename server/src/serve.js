@@ -7,6 +7,7 @@ import { AppError, exitWith } from './common/errors.js';
 import { migrate } from './database/migrate.js';
 import { CALLS_POOL, endOverdueConnections, JOBS_POOL } from './database/pool.js';
 import { configureHttp } from './http/configure-http.js';
+import { HttpAdapter } from './http/http-adapter.js';
 import { shutDownOnSignal } from './http/shut-down.js';
 import { JobRunner } from './jobs/job-runner.js';
 import { LiveGateway } from './live/live.gateway.js';
@@ -31,7 +32,7 @@ export async function serve(settings) {
 }
 
 async function createApp(settings) {
-  const app = await NestFactory.create(AppModule.withPool(CALLS_POOL), {
+  const app = await NestFactory.create(AppModule.withPool(CALLS_POOL), new HttpAdapter(), {
     logger,
     bodyParser: false,
   });
