@@ -1,15 +1,14 @@
 // A slot is a weekly quiet hour, { weekday (0 is Sunday), start, end }, in Seoul time as "HH:mm".
 // Each week's occurrence of a slot is a run, { startsAt, endsAt }.
 import { isOfferActive } from './offers.js';
-import { dateInSeoul, DAY_MS, HOUR_MS, MINUTE_MS, timeAfter } from './time.js';
+import { dateInSeoul, DAY_MS, HOUR_MS, MINUTE_MS } from './time.js';
 
 const WEEK_MS = 7 * DAY_MS;
 // Korea has no daylight saving time, so every week starts a whole number of weeks from this one.
-const A_WEEK_START = new Date('2023-01-01T00:00:00+09:00');
+const A_WEEK_START = Date.parse('2023-01-01T00:00:00+09:00');
 
 function sinceMidnight(clockTime) {
-  const [hours, minutes] = clockTime.split(':').map(Number);
-  return hours * HOUR_MS + minutes * MINUTE_MS;
+  return Number(clockTime.slice(0, 2)) * HOUR_MS + Number(clockTime.slice(3, 5)) * MINUTE_MS;
 }
 
 function sinceWeekStart(slot) {
@@ -34,10 +33,11 @@ export function slotsOverlap(slots) {
 
 // The slot's run that is under way now, or else its next one.
 export function comingRun(slot, now = new Date()) {
-  const firstEnd = timeAfter(A_WEEK_START, sinceWeekStart(slot) + slotLength(slot));
+  const length = slotLength(slot);
+  const firstEnd = A_WEEK_START + sinceWeekStart(slot) + length;
   const endedRuns = Math.floor((now - firstEnd) / WEEK_MS) + 1;
-  const endsAt = timeAfter(firstEnd, endedRuns * WEEK_MS);
-  return { startsAt: timeAfter(endsAt, -slotLength(slot)), endsAt };
+  const end = firstEnd + endedRuns * WEEK_MS;
+  return { startsAt: new Date(end - length), endsAt: new Date(end) };
 }
 
 // The slot's first run that is still owed an offer, given its shop's recent offers and days off.
@@ -45,7 +45,7 @@ export function comingRun(slot, now = new Date()) {
 // ahead. A run that passes midnight belongs to the day that it starts on.
 export function owedRun(slot, { offers, daysOff }, now = new Date()) {
   const isSkipped = ({ startsAt }) =>
-    daysOff.includes(dateInSeoul(startsAt)) ||
+    (daysOff.length > 0 && daysOff.includes(dateInSeoul(startsAt))) ||
     offers.some(({ skipRunsUntil }) => skipRunsUntil && startsAt <= skipRunsUntil);
 
   let run = comingRun(slot, now);
