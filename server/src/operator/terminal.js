@@ -1,6 +1,6 @@
 import { idField, MAX_REASON_LENGTH, reasonSchema } from '@hanip/rules';
-import Table from 'cli-table3';
 import { InvalidArgumentError, Option } from 'commander';
+import { getBorderCharacters, table } from 'table';
 import { AppError, printable } from '../common/errors.js';
 
 export const reasonOption = new Option('--reason <text>', 'why, for Activity').argParser(
@@ -23,9 +23,10 @@ export function printTable(head, rows, emptyMessage) {
     return;
   }
   const hasTallCells = rows[0].some(Array.isArray);
-  const table = new Table({ head, style: { head: [], border: [], compact: !hasTallCells } });
-  for (const row of rows) table.push(row.map(toCell));
-  console.log(table.toString());
+  const cells = rows.map((row) => row.map(toCell));
+  const drawHorizontalLine = (index, count) => hasTallCells || index <= 1 || index === count;
+  const border = getBorderCharacters('norc');
+  console.log(table([head, ...cells], { border, drawHorizontalLine }).trimEnd());
 }
 
 function toCell(value) {
