@@ -4,59 +4,51 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { getRepositoryToken } from '@nestjs/typeorm';
 import { DataSource, Not } from 'typeorm';
 import { recordOwnersChange } from '../activity/actor.js';
-import { Bookmark } from '../bookmarks/bookmark.entity.js';
 import { invalid, limitReached } from '../common/errors.js';
 import { lockUser } from '../database/locks.js';
 import { LiveGateway } from '../live/live.gateway.js';
 import { PhotosService } from '../media/photos.service.js';
-import { NextRunsService } from '../offers/next-runs.service.js';
 import { OffersService } from '../offers/offers.service.js';
-import { presentOffer } from '../offers/present-offer.js';
 import { RegionsService } from '../regions/regions.service.js';
-import { Visit, whereRewardIsOpen } from '../visits/visit.entity.js';
 import { hasMoved, statusAfterEdit } from './check-queue.js';
-import { MenuService } from './menu.service.js';
-import { presentOwnMenuItem, presentShop, presentToCounter } from './present-shop.js';
+import { OwnerViewsService } from './owner-views.service.js';
+import { presentToCounter } from './present-shop.js';
 import { QrService } from './qr.service.js';
 import { entryAbout } from './shop-activity.js';
 import { lockShopForEdit } from './shop-refusals.js';
 import { Shop } from './shop.entity.js';
 
-// Shops as their owners register, edit and see them.
+// Shops as their owners register, list and edit them.
 @Injectable()
 @Dependencies(
   DataSource,
   getRepositoryToken(Shop),
-  getRepositoryToken(Bookmark),
-  MenuService,
+  OwnerViewsService,
   QrService,
   PhotosService,
   RegionsService,
   OffersService,
-  NextRunsService,
   LiveGateway,
 )
 export class OwnerShopsService {
-  constructor(database, shops, bookmarks, menu, qr, photos, regions, offers, nextRuns, live) {
+  constructor(database, shops, views, qr, photos, regions, offers, live) {
     this.database = database;
     this.shops = shops;
-    this.bookmarks = bookmarks;
-    this.menu = menu;
+    this.views = views;
     this.qr = qr;
     this.photos = photos;
     this.regions = regions;
     this.offers = offers;
-    this.nextRuns = nextRuns;
     this.live = live;
   }
 
   async findAll(ownerId) {
     const shops = await this.shops.find({ where: whereOpen(ownerId), order: { createdAt: 'ASC' } });
-    return Promise.all(shops.map((shop) => this.present(shop)));
+    return this.views.presentAll(shops);
   }
 
   async findOne({ role }, shop) {
-    const ownersView = await this.present(shop);
+    const ownersView = await this.views.present(shop);
     return role === 'owner' ? ownersView : presentToCounter(ownersView);
   }
 
@@ -76,7 +68,7 @@ export class OwnerShopsService {
     });
 
     this.live.shopCreated(shop);
-    if (!isRepeat) return this.present(shop);
+    if (!isRepeat) return this.views.present(shop);
 
     // The owner may have changed the form before sending it again after a lost reply.
     return this.update(shop.id, form);
@@ -101,7 +93,7 @@ export class OwnerShopsService {
 
     // If the shop moved, the maps that showed its pin are those around its old position.
     this.live.offerChanged(before);
-    return this.present(after);
+    return this.views.present(after);
   }
 
   async save(manager, fields) {
@@ -109,38 +101,6 @@ export class OwnerShopsService {
     const keys = shop.photoKeys;
     await this.photos.attach(manager, { holderId: shop.id, uploaderId: shop.ownerId, keys });
     return shop;
-  }
-
-  async present(shop) {
-    const region = await this.regions.check(shop);
-    const menu = await this.menu.findAll(shop.id);
-    const offer = await this.offers.findActive(shop.id);
-    const nextByShop = await this.nextRuns.findNext([shop.id]);
-    return {
-      ...presentShop(shop),
-      businessNumber: shop.businessNumber,
-      status: shop.status,
-      statusReason: shop.statusReason,
-      regionOpen: region.enabled,
-      photoKeys: shop.photoKeys,
-      requestId: shop.requestId,
-      menu: menu.map(presentOwnMenuItem),
-      session: presentOffer(offer),
-      lastSession: presentOffer(offer ?? (await this.offers.findLatest(shop.id))),
-      next: nextByShop.get(shop.id),
-      bookmarkCount: await this.bookmarks.countBy({ shopId: shop.id }),
-      openRewards: await this.countOpenRewards(shop.id),
-    };
-  }
-
-  countOpenRewards(shopId) {
-    return this.database
-      .createQueryBuilder(Visit, 'visit')
-      .select('visit.serviceItemName', 'serviceItemName')
-      .addSelect('count(*)', 'count')
-      .where({ shopId, ...whereRewardIsOpen() })
-      .groupBy('visit.serviceItemName')
-      .getRawMany();
   }
 }
 

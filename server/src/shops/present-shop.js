@@ -23,7 +23,7 @@ export function presentMenuItem({ id, shopId, name, priceKrw, photoKey }) {
 }
 
 export function presentOwnMenuItem(item) {
-  return { ...presentMenuItem(item), hasAlcohol: item.hasAlcohol, requestId: item.requestId };
+  return { hasAlcohol: item.hasAlcohol, requestId: item.requestId, ...presentMenuItem(item) };
 }
 
 // Takes the shop as its owner sees it. Each field is named, so a new one reaches no counter unasked.

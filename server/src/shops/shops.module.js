@@ -18,6 +18,7 @@ import { MenuController } from './menu.controller.js';
 import { MenuService } from './menu.service.js';
 import { OwnerShopsController } from './owner-shops.controller.js';
 import { OwnerShopsService } from './owner-shops.service.js';
+import { OwnerViewsService } from './owner-views.service.js';
 import { QrService } from './qr.service.js';
 import { SearchService } from './search.service.js';
 import { ShopCardsService } from './shop-cards.service.js';
@@ -46,6 +47,7 @@ import { ShopsService } from './shops.service.js';
     MapService,
     MenuService,
     OwnerShopsService,
+    OwnerViewsService,
     QrService,
     SearchService,
     ShopCardsService,
