@@ -1,4 +1,5 @@
 import { idField } from '@hanip/rules';
+import { Any } from 'typeorm';
 import * as z from 'zod';
 
 export const PAGE_SIZE = 20;
@@ -33,6 +34,13 @@ export const FIRST_PAGE = {
   cursorId: '00000000-0000-0000-0000-000000000000',
 };
 
+// Narrows a query for readPage() to one shop. With `=`, the planner may look for a busy shop's rows
+// in the index of all rows by time, and read the whole table to learn that a page is the last.
+// Sorting by a list of one shop leaves it only the index by shop.
+export function ofShop(query, shopId) {
+  return query.andWhere({ shopId: Any([shopId]) }).orderBy(`${query.alias}.shopId`, 'DESC');
+}
+
 // Takes a query builder, because find() with both `take` and `relations` costs a second query.
 export async function readPage(query, { newestBy, oldestFirst, cursor, present }) {
   const time = `${query.alias}.${newestBy}`;
@@ -41,7 +49,8 @@ export async function readPage(query, { newestBy, oldestFirst, cursor, present }
   if (cursor) query.andWhere(`(${time}, ${id}) ${after} (:cursorTime, :cursorId)`, cursor);
 
   const rows = await query
-    .orderBy({ [time]: direction, [id]: direction })
+    .addOrderBy(time, direction)
+    .addOrderBy(id, direction)
     .limit(ROWS_FOR_PAGE)
     .getMany();
   return toPage(rows, { newestBy, present });

@@ -1,7 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { DataSource, Not } from 'typeorm';
 import { notFound } from '../common/errors.js';
-import { FIRST_PAGE, readPage, ROWS_FOR_PAGE, toPage } from '../database/pages.js';
+import { FIRST_PAGE, ofShop, readPage, ROWS_FOR_PAGE, toPage } from '../database/pages.js';
 import { poolOf } from '../database/pool.js';
 import { LiveGateway } from '../live/live.gateway.js';
 import { lockShopForEdit } from '../shops/shop-refusals.js';
@@ -69,12 +69,12 @@ export class ShopReviewsService {
 
 // Of each visit's reports, it loads only the owner's own.
 function queryAsOwner(manager, { id: shopId, ownerId }) {
-  return manager
+  const query = manager
     .createQueryBuilder(Review, 'review')
     .innerJoinAndSelect('review.author', 'author')
     .innerJoinAndSelect('review.visit', 'visit')
-    .leftJoinAndSelect('visit.reports', 'report', 'report.reporterId = :ownerId', { ownerId })
-    .where({ shopId });
+    .leftJoinAndSelect('visit.reports', 'report', 'report.reporterId = :ownerId', { ownerId });
+  return ofShop(query, shopId);
 }
 
 function presentToOwner(review, language) {

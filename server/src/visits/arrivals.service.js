@@ -3,7 +3,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { getRepositoryToken } from '@nestjs/typeorm';
 import { MoreThan } from 'typeorm';
 import { AppError, notFound } from '../common/errors.js';
-import { readPage } from '../database/pages.js';
+import { ofShop, readPage } from '../database/pages.js';
 import { LiveGateway } from '../live/live.gateway.js';
 import { presentArrival } from './present-visit.js';
 import { Visit } from './visit.entity.js';
@@ -20,17 +20,17 @@ export class ArrivalsService {
   }
 
   findPage(signIn, shopId, cursor) {
-    const query = this.withCustomer(whereSeenBy(signIn, shopId));
+    const query = ofShop(this.withCustomer(whereSeenBy(signIn)), shopId);
     return readPage(query, { newestBy: 'verifiedAt', cursor, present: presentArrival });
   }
 
   async redeem(signIn, shopId, id) {
-    await this.visits.markRedeemed({ id, ...whereSeenBy(signIn, shopId) }, 'shop');
+    await this.visits.markRedeemed({ id, shopId, ...whereSeenBy(signIn) }, 'shop');
     return presentArrival(await this.withCustomer({ id }).getOne());
   }
 
   async noteSpent(signIn, shopId, id, spentKrw) {
-    const visit = await this.withCustomer({ id, ...whereSeenBy(signIn, shopId) }).getOne();
+    const visit = await this.withCustomer({ id, shopId, ...whereSeenBy(signIn) }).getOne();
     if (!visit) throw notFound();
     if (visit.status !== 'redeemed') {
       throw new AppError('NOT_REDEEMED', "The item hasn't been handed over.");
@@ -50,7 +50,7 @@ export class ArrivalsService {
 }
 
 // A counter sees only recent arrivals, since the whole list would add up to the shop's results.
-function whereSeenBy({ role }, shopId) {
-  if (role !== 'counter') return { shopId };
-  return { shopId, verifiedAt: MoreThan(timeAfter(new Date(), -COUNTER_HISTORY_MS)) };
+function whereSeenBy({ role }) {
+  if (role !== 'counter') return {};
+  return { verifiedAt: MoreThan(timeAfter(new Date(), -COUNTER_HISTORY_MS)) };
 }
