@@ -12,9 +12,9 @@ function shopAt(id, east, north, width = 130) {
   return { id, east, north, width, lat, lng: CENTRE.lng + east / METRES_PER_LNG };
 }
 
-function placesOf(shops, { metresPerPoint = 2.6, pannedEast = 0, previous } = {}) {
+function placesOf(shops, { metresPerPoint = 2.6, pannedEast = 0, pannedNorth = 0, previous } = {}) {
   const viewport = {
-    latitude: CENTRE.lat,
+    latitude: CENTRE.lat + pannedNorth / METRES_PER_LAT,
     longitude: CENTRE.lng + pannedEast / METRES_PER_LNG,
     latitudeDelta: (MAP_HEIGHT * metresPerPoint) / METRES_PER_LAT,
     longitudeDelta: (MAP_WIDTH * metresPerPoint) / METRES_PER_LNG,
@@ -41,6 +41,27 @@ test.each([
   ['the Scan button', 0, -420],
 ])('a label turns away from %s', (_obstacle, east, north) => {
   expect(sidesOf([shopAt('beside it', east, north)])).toEqual(['left']);
+});
+
+test("a label that a pan takes to the map's edge turns away from it", () => {
+  const shops = [shopAt('middle', 0, 0)];
+
+  expect(sidesOf(shops, { pannedEast: -450, previous: layOut(shops) })).toEqual(['left']);
+});
+
+test('a label that a pan takes out of view stays as it was', () => {
+  const shops = [shopAt('middle', 0, 0)];
+
+  expect(sidesOf(shops, { pannedEast: -600, previous: layOut(shops) })).toEqual(['right']);
+});
+
+test.each([
+  ['east', 450, 300],
+  ['west', -450, -300],
+])("a shop hemmed in between a neighbour and the map's %s edge is a dot", (_edge, at, beside) => {
+  const [side] = sidesOf([shopAt('hemmed in', at, 0), shopAt('neighbour', beside, 0)]);
+
+  expect(side).toBe('dot');
 });
 
 test('a label does not turn from the Scan button to run off the map', () => {
@@ -149,13 +170,17 @@ describe.each([0.3, 1, 2.6, 10, 40])('in 40 random streets, at %s m a point', (m
     expect(hidden).toEqual([]);
   });
 
-  test('a pan that changes which shop is nearest moves no label', () => {
+  test('a pan north that changes which shop is nearest moves no label', () => {
+    const drawn = ({ side, offsetY }) => ({ side, offsetY });
+
     for (const shops of streets) {
       const previous = layOut(shops, { metresPerPoint });
 
-      const places = layOut([...shops].reverse(), { metresPerPoint, pannedEast: 300, previous });
+      const places = layOut([...shops].reverse(), { metresPerPoint, pannedNorth: 300, previous });
 
-      expect([...previous.keys()].map((id) => places.get(id))).toEqual([...previous.values()]);
+      expect([...previous.keys()].map((id) => drawn(places.get(id)))).toEqual(
+        [...previous.values()].map(drawn),
+      );
     }
   });
 });

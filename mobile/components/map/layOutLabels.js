@@ -11,9 +11,9 @@ const STACK_REACH_METRES = 150;
 const METRES_PER_DEGREE = 111_320;
 
 // Gives a Map from a shop's id to its pin's place. A label's is { side, offsetY, lat }: in a stack
-// it stands `offsetY` below its shop, at latitude `lat`. No label overlaps another, or covers a
-// shop beyond its own disc. A shop with no room for one is a dot, and has a place, { lat, lng },
-// only if it was moved out from under such a disc.
+// it stands `offsetY` below its shop, at latitude `lat`. No label overlaps another, covers a shop
+// beyond its own disc, or runs off the side of the map. A shop with no room for one is a dot, and
+// has a place, { lat, lng }, only if it was moved out from under such a disc.
 // `shops` are { id, lat, lng, width }, nearest first. Places in `previous` are kept if they fit.
 export default function layOutLabels(shops, { viewport, mapWidth, previous = new Map() }) {
   const { pointOf, positionOf, metresPerPoint, mapBottom } = projectionOf(viewport, mapWidth);
@@ -21,13 +21,17 @@ export default function layOutLabels(shops, { viewport, mapWidth, previous = new
   const waiting = new Map(pins.map((pin) => [pin.id, pin]));
   const labels = [];
 
-  function fits(pin, box) {
+  function fits(pin, place) {
+    const box = boxAt(pin, place);
+    const isInView = pin.x >= 0 && pin.x <= mapWidth;
+    const runsOff = place.side === 'right' ? box.right > mapWidth : box.left < 0;
+    if (isInView && runsOff) return false;
     if (labels.some((label) => overlap(label.box, box))) return false;
     return !pins.some((other) => contains(box, other) && distance(pin, other) > DISC_RADIUS);
   }
 
   function takeFirstFree(pin, places) {
-    const place = places.find((candidate) => fits(pin, boxAt(pin, candidate)));
+    const place = places.find((candidate) => fits(pin, candidate));
     if (!place) return;
     const lat = pin.lat - (place.offsetY * metresPerPoint) / METRES_PER_DEGREE;
     labels.push({ pin, place: { ...place, lat }, box: boxAt(pin, place) });
@@ -47,12 +51,11 @@ export default function layOutLabels(shops, { viewport, mapWidth, previous = new
     if (place.side && isAnchored) takeFirstFree(pin, [place]);
   }
 
-  // Then each shop tries both sides: the right first, unless the edge or the buttons would hide it.
+  // Then each shop tries both sides: the right first, unless the buttons would hide it.
   for (const pin of waiting.values()) {
     const { right, bottom } = boxAt(pin, { side: 'right', offsetY: 0 });
-    const clearWidth = bottom > mapBottom - BUTTONS.height ? mapWidth - BUTTONS.width : mapWidth;
-    const hasRoomOnLeft = boxAt(pin, { side: 'left', offsetY: 0 }).left >= 0;
-    const sides = right > clearWidth && hasRoomOnLeft ? ['left', 'right'] : ['right', 'left'];
+    const isUnderButtons = bottom > mapBottom - BUTTONS.height && right > mapWidth - BUTTONS.width;
+    const sides = isUnderButtons ? ['left', 'right'] : ['right', 'left'];
     const places = sides.map((side) => ({ side, offsetY: 0 }));
     takeFirstFree(pin, places);
   }
