@@ -8,6 +8,7 @@ const LOOKS = {
   primary: { fill: 'orange', border: 'orange', content: 'ink' },
   secondary: { fill: 'white', border: 'orange', content: 'link' },
   neutral: { fill: 'chip', border: 'chip', content: 'text' },
+  dark: { fill: 'ink', border: 'ink', content: 'white' },
   danger: { fill: 'bad', border: 'bad', content: 'white' },
   disabled: { fill: 'chip', border: 'chip', content: 'quiet' },
 };
@@ -20,7 +21,9 @@ export default function Button({
   busy = false,
   disabled,
   locked,
+  maxFontSizeMultiplier,
   onPress,
+  style,
 }) {
   const { fill, border, content } = LOOKS[disabled ? 'disabled' : look];
   return (
@@ -29,11 +32,17 @@ export default function Button({
       aria-busy={busy}
       disabled={disabled || locked || busy}
       onPress={onPress}
-      style={[styles.button, { backgroundColor: colors[fill], borderColor: colors[border] }]}
+      style={[styles.button, { backgroundColor: colors[fill], borderColor: colors[border] }, style]}
     >
       {busy && <ActivityIndicator aria-hidden color={colors[content]} />}
       {icon && !busy && <Icon name={icon} size={22} color={content} />}
-      <Text bold centred color={content} style={styles.title}>
+      <Text
+        bold
+        centred
+        color={content}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.title}
+      >
         {title}
       </Text>
     </Touchable>

@@ -1,30 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Icon from '../Icon';
-import Text from '../Text';
-import { GUTTER, colors, radii, shadows } from '../themes';
-import Touchable from '../Touchable';
+import Button from '../Button';
+import { GUTTER, TOUCH_TARGET, shadows } from '../themes';
 
 export default function ScanButton({ onPress }) {
   const { t } = useTranslation();
   return (
-    <Touchable onPress={onPress} style={styles.button}>
-      <Icon name="qrcode-scan" size={20} color="white" />
-      <Text bold color="white" maxFontSizeMultiplier={1.5}>
-        {t('map.scan')}
-      </Text>
-    </Touchable>
+    <Button
+      look="dark"
+      icon="qrcode-scan"
+      title={t('map.scan')}
+      maxFontSizeMultiplier={1.5}
+      onPress={onPress}
+      style={styles.button}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  button: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    paddingHorizontal: GUTTER,
-    borderRadius: radii.round,
-    backgroundColor: colors.ink,
-    boxShadow: shadows.floating,
-  },
+  button: { minHeight: TOUCH_TARGET, paddingHorizontal: GUTTER, boxShadow: shadows.floating },
 });
