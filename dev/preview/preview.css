@@ -156,3 +156,8 @@ img {
 input:focus-visible {
   outline: none;
 }
+
+/* A phone breaks a word that is too long for its row, where a browser would widen the row. */
+div[dir='auto'] {
+  min-width: 0;
+}

@@ -18,7 +18,7 @@ export default function MapHeader({ category, onSelectCategory, onSearch }) {
       <TopBar>
         <Touchable onPress={onSearch} style={styles.wide}>
           <SearchPill>
-            <Text color="quiet" numberOfLines={1} maxFontSizeMultiplier={1.5} style={styles.wide}>
+            <Text color="quiet" numberOfLines={1} maxFontSizeMultiplier={1.5} style={styles.label}>
               {t('search.label')}
             </Text>
           </SearchPill>
@@ -32,5 +32,6 @@ export default function MapHeader({ category, onSelectCategory, onSearch }) {
 
 const styles = StyleSheet.create({
   wide: { flex: 1 },
+  label: { flex: 1, marginRight: 12 },
   categories: { top: -4 },
 });
