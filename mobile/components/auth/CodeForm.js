@@ -1,10 +1,13 @@
 import { useClearRefusalOnEdit, useCodeEntry, useServerForm } from '@hanip/client';
-import { CODE_LIFETIME_MINUTES, formatPhone } from '@hanip/rules';
+import { CODE_LIFETIME_MINUTES, DOUBLE_TAP_MS, formatPhone } from '@hanip/rules';
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
+import { useThrottledCallback } from 'use-debounce';
 import { useSendCode, useVerifyCode } from '../../api/accounts';
 import useAnnouncement from '../../hooks/useAnnouncement';
+import useDoubleTapLock from '../../hooks/useDoubleTapLock';
 import Form from '../form/Form';
 import SubmitButton from '../form/SubmitButton';
 import Row from '../layout/Row';
@@ -22,6 +25,24 @@ function SentNotice({ email, phone }) {
     <Text centred color="quiet">
       {notice}
     </Text>
+  );
+}
+
+function CodeLinks({ addressName, isBusy, onResend, onChangeAddress }) {
+  const { t } = useTranslation();
+  const isLocked = useDoubleTapLock() || isBusy;
+  // The second code of a double tap would cancel the first.
+  const resendOnce = useThrottledCallback(onResend, DOUBLE_TAP_MS, { trailing: false });
+
+  return (
+    <Row style={styles.links}>
+      <LinkButton title={t('auth.resend')} disabled={isLocked} onPress={resendOnce} />
+      <LinkButton
+        title={t(`auth.change.${addressName}`)}
+        disabled={isLocked}
+        onPress={onChangeAddress}
+      />
+    </Row>
   );
 }
 
@@ -48,6 +69,12 @@ export default function CodeForm({ purpose, addressName, defaultValues, start, v
     faultsByCode: entry.faultsByCode,
   });
   useClearRefusalOnEdit(form, sentTo ? 'code' : addressName);
+
+  const isBusy = sendCode.isPending || verifyCode.isPending;
+  // Back leads from the code to the first step, which still holds what was typed.
+  usePreventRemove(Boolean(sentTo), () => {
+    if (!isBusy) changeAddress();
+  });
 
   async function sendFirstCode(values) {
     const recipient = { [addressName]: values[addressName] };
@@ -90,10 +117,12 @@ export default function CodeForm({ purpose, addressName, defaultValues, start, v
       <SentNotice {...sentTo} />
       {verify.fields}
       <SubmitButton title={verify.title} />
-      <Row style={styles.links}>
-        <LinkButton title={t('auth.resend')} disabled={sendCode.isPending} onPress={resend} />
-        <LinkButton title={t(`auth.change.${addressName}`)} onPress={changeAddress} />
-      </Row>
+      <CodeLinks
+        addressName={addressName}
+        isBusy={isBusy}
+        onResend={resend}
+        onChangeAddress={changeAddress}
+      />
     </Form>
   );
 }

@@ -1,6 +1,6 @@
 import { useFormState } from 'react-hook-form';
 import useErrorMessage from '../../hooks/useErrorMessage';
-import Button from '../Button';
+import IrreversibleButton from '../IrreversibleButton';
 import ErrorText from './ErrorText';
 import { useSubmit } from './Form';
 
@@ -11,7 +11,7 @@ export default function SubmitButton(props) {
   return (
     <>
       {errors.root && <ErrorText centred message={messageFor(errors.root)} />}
-      <Button busy={isSubmitting} onPress={submit} {...props} />
+      <IrreversibleButton busy={isSubmitting} onPress={submit} {...props} />
     </>
   );
 }

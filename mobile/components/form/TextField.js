@@ -15,8 +15,15 @@ export default function TextField({ name, label, icon, hint, limits, next, acces
   const {
     field: { ref, value, onChange },
     fieldState: { error },
+    formState: { isSubmitting },
   } = useController({ name });
   const [isFocused, setIsFocused] = useState(false);
+
+  // While the form is being sent, it must go on showing what was sent. `readOnly` would do that
+  // too, but would close the keyboard, and keep a refusal from focusing its field.
+  function change(text) {
+    if (!isSubmitting) onChange(text);
+  }
 
   return (
     <View style={styles.field}>
@@ -28,7 +35,7 @@ export default function TextField({ name, label, icon, hint, limits, next, acces
           placeholder={label}
           placeholderTextColor={colors.quiet}
           value={value}
-          onChangeText={onChange}
+          onChangeText={change}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           enterKeyHint={next ? 'next' : 'done'}
