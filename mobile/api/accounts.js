@@ -39,10 +39,9 @@ export function useUpdateMe() {
   return useMutation({
     mutationFn: (changes) => api.patch('/me', changes),
     scope: { id: 'me' },
-    onSuccess(user) {
-      queryClient.setQueryData(keys.me, user);
-      refresh(queryClient, [keys.me, keys.reviews]);
-    },
+    onSuccess: (user) => queryClient.setQueryData(keys.me, user),
+    // After a failure too: the server may have made the change, and only its reply was lost.
+    onSettled: () => refresh(queryClient, [keys.me, keys.reviews]),
   });
 }
 

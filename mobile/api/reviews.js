@@ -49,6 +49,8 @@ function useOwnReviewChange(visitId, mutationFn) {
   const dispatch = useDispatch();
   return useMutation({
     mutationKey: keys.ownReview(visitId),
+    // One at a time, so that a deletion can't overtake a save that is still uploading.
+    scope: { id: `review:${visitId}` },
     mutationFn,
     async onSuccess(review) {
       queryClient.setQueryData(keys.visit(visitId), (visit) => visit && { ...visit, review });
@@ -158,7 +160,7 @@ export function useUnhideAuthor(authorId) {
       queryClient.setQueryData(keys.hiddenAuthors, (authors) =>
         authors?.filter(({ id }) => id !== authorId),
       );
-      refresh(queryClient, [keys.reviews]);
     },
+    onSettled: () => refresh(queryClient, [keys.hiddenAuthors, keys.reviews]),
   });
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'react-redux';
 import { useVisit } from '../api/visits';
 import IconButton from '../components/IconButton';
 import Header from '../components/layout/Header';
@@ -11,6 +12,7 @@ import Skeleton from '../components/states/Skeleton';
 import SkeletonRows from '../components/states/SkeletonRows';
 import { radii } from '../components/themes';
 import { showToast } from '../components/Toasts';
+import { selectDraft } from '../redux/slices/drafts.slice';
 
 function FormSkeleton() {
   return (
@@ -38,6 +40,7 @@ function DeleteButton({ visit, onDeleted }) {
 
 export default function WriteReviewView({ navigation, route }) {
   const { t } = useTranslation();
+  const store = useStore();
   const query = useVisit(route.params.visitId);
   const visit = query.data;
 
@@ -52,7 +55,9 @@ export default function WriteReviewView({ navigation, route }) {
   }
 
   function handleFailed() {
-    if (!navigation.isFocused()) showToast(t('writeReview.failed'));
+    // Signing out fails a submit too, and leaves no draft to speak of.
+    const hasDraft = Boolean(selectDraft(store.getState(), visit.id));
+    if (hasDraft && !navigation.isFocused()) showToast(t('writeReview.failed'));
   }
 
   return (

@@ -1,4 +1,5 @@
 import {
+  answerQuestion,
   choosePhotos,
   customer,
   fillReview,
@@ -61,7 +62,21 @@ describe('a submit', () => {
 
     await releaseReplies();
 
-    expect(screen.getByText(/^Your review wasn't saved/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Your review may not have been saved/)).toBeOnTheScreen();
+  });
+
+  test('that a sign-out cuts short does not say that its draft is kept', async () => {
+    traffic.hold('POST /media');
+    await press('Submit review');
+    await press('Back');
+    await press('Settings');
+    await press('Sign out');
+    await answerQuestion('Sign out anyway');
+    traffic.mend('POST /media');
+
+    await releaseReplies();
+
+    expect(screen.queryByText(/draft is kept/)).toBeNull();
   });
 
   test('that failed can be made again', async () => {

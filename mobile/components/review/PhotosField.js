@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import useDevice from '../../hooks/useDevice';
+import useDoubleTapLock from '../../hooks/useDoubleTapLock';
 import Halo from '../Halo';
 import Icon from '../Icon';
 import Row from '../layout/Row';
@@ -15,6 +16,8 @@ import PhotoTiles from './PhotoTiles';
 function RemovablePhoto({ photo, number, isLocked, onRemove }) {
   const { t } = useTranslation();
   const { photos } = useDevice();
+  // When a photo is removed, the next one appears in its tile, under the same finger.
+  const hasJustAppeared = useDoubleTapLock();
 
   return (
     <>
@@ -25,7 +28,7 @@ function RemovablePhoto({ photo, number, isLocked, onRemove }) {
       )}
       <Touchable
         aria-label={t('writeReview.removePhoto', { number })}
-        disabled={isLocked}
+        disabled={isLocked || hasJustAppeared}
         onPress={onRemove}
         style={styles.remove}
       >

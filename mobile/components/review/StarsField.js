@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import useDoubleTapLock from '../../hooks/useDoubleTapLock';
 import FieldError from '../form/FieldError';
 import Icon from '../Icon';
 import Row from '../layout/Row';
@@ -9,6 +10,7 @@ import Touchable from '../Touchable';
 
 export default function StarsField({ value, error, isLocked, onChange }) {
   const { t } = useTranslation();
+  const hasJustAppeared = useDoubleTapLock();
 
   return (
     <View style={styles.field}>
@@ -22,7 +24,7 @@ export default function StarsField({ value, error, isLocked, onChange }) {
             role="radio"
             aria-label={t('reviews.stars', { count })}
             aria-checked={count === value}
-            disabled={isLocked}
+            disabled={isLocked || hasJustAppeared}
             onPress={() => onChange(count)}
           >
             <Icon name={count <= value ? 'star' : 'star-outline'} size={46} color="orange" />
