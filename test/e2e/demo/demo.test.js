@@ -60,19 +60,21 @@ test('a bookmarked shop that starts without an offer has one coming up', async (
   expect(next).toMatchObject({ startsAt: expect.any(String) });
 });
 
-test("an older demo gains its shops' details, and keeps those that its user gave", async () => {
-  const owner = await signIn(TEST_OWNER);
-  const { id } = await testOwnersShop('Noodle Alley');
-  await bodyOf(owner.patch(`/owner/shops/${id}`, { phone: null, hoursText: 'Dusk to dawn' }));
-  await stack.database.query("DELETE FROM demo_seed WHERE part = 'quiet hours and details'");
+for (const [outcome, before, after] of [
+  ['gains a detail that its shop lacks', { phone: null }, { phone: '02-000-1002' }],
+  ['keeps a detail that its user gave', { hoursText: 'All night' }, { hoursText: 'All night' }],
+]) {
+  test(`an older demo ${outcome}`, async () => {
+    const owner = await signIn(TEST_OWNER);
+    const { id } = await testOwnersShop('Noodle Alley');
+    await bodyOf(owner.patch(`/owner/shops/${id}`, before));
+    await stack.database.query("DELETE FROM demo_seed WHERE part = 'quiet hours and details'");
 
-  await startDemo();
+    await startDemo();
 
-  expect(await testOwnersShop('Noodle Alley')).toMatchObject({
-    phone: '02-000-1002',
-    hoursText: 'Dusk to dawn',
+    expect(await testOwnersShop('Noodle Alley')).toMatchObject(after);
   });
-});
+}
 
 test('a demo that has no test operator gains one at its next start', async () => {
   await stack.database.query("DELETE FROM users WHERE role = 'operator'");
@@ -144,13 +146,24 @@ test('a shop placed on the other side of the world can be visited', async () => 
   expect(reply.status).toBe(201);
 });
 
-test("the test owner's first shop has a counter, days off and sales of two items", async () => {
-  const [owner, shop] = [await signIn(TEST_OWNER), await testOwnersShop('Morning Moon')];
-  const read = (part) => bodyOf(owner.get(`/owner/shops/${shop.id}/${part}`));
+test.describe("the test owner's first shop", () => {
+  async function read(part) {
+    const owner = await signIn(TEST_OWNER);
+    const { id } = await testOwnersShop('Morning Moon');
+    return bodyOf(owner.get(`/owner/shops/${id}/${part}`));
+  }
 
-  expect(await read('counters')).toMatchObject([{ paired: true }]);
-  expect((await read('days-off')).dates).not.toEqual([]);
-  expect((await read('results?days=30')).byItem.filter((item) => item.spentKrw > 0)).toHaveLength(
-    2,
-  );
+  test('has a counter', async () => {
+    expect(await read('counters')).toMatchObject([{ paired: true }]);
+  });
+
+  test('has days off', async () => {
+    expect((await read('days-off')).dates).not.toEqual([]);
+  });
+
+  test('has sales of two items', async () => {
+    const { byItem } = await read('results?days=30');
+
+    expect(byItem.filter((item) => item.spentKrw > 0)).toHaveLength(2);
+  });
 });

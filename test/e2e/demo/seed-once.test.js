@@ -32,20 +32,38 @@ function failingPart(name) {
   return { name, seed };
 }
 
-test('a demo that version 1.0 seeded gains only the later parts, and keeps what it has', async () => {
-  await database.query('CREATE TABLE demo_seed (finished_at timestamptz NOT NULL)');
-  await database.query('INSERT INTO demo_seed VALUES (now())');
-  await addUser('signed up since');
+test.describe('a demo that version 1.0 seeded', () => {
+  test.beforeEach(async () => {
+    await database.query('CREATE TABLE demo_seed (finished_at timestamptz NOT NULL)');
+    await database.query('INSERT INTO demo_seed VALUES (now())');
+  });
 
-  await seedOnce(demo, { reset: false }, [part('neighbourhood'), part('block')]);
+  test('gains only the later parts', async () => {
+    await seedOnce(demo, { reset: false }, [part('neighbourhood'), part('block')]);
 
-  expect(await database.query('SELECT name FROM users')).toEqual([
-    { name: 'signed up since' },
-    { name: 'block' },
-  ]);
+    expect(await database.query('SELECT name FROM users')).toEqual([{ name: 'block' }]);
+  });
+
+  test('keeps what it has', async () => {
+    await addUser('signed up since');
+
+    await seedOnce(demo, { reset: false }, [part('neighbourhood'), part('block')]);
+
+    expect(await database.query('SELECT name FROM users')).toContainEqual({
+      name: 'signed up since',
+    });
+  });
 });
 
-test('a new part that fails lets the demo start, and is tried again at the next start', async () => {
+test('a new part that fails lets the demo start', async () => {
+  await seedOnce(demo, { reset: false }, [part('first')]);
+
+  const start = seedOnce(demo, { reset: false }, [part('first'), failingPart('later')]);
+
+  await expect(start).resolves.toBeUndefined();
+});
+
+test('a new part that fails is tried again at the next start', async () => {
   await seedOnce(demo, { reset: false }, [part('first')]);
   await seedOnce(demo, { reset: false }, [part('first'), failingPart('later')]);
 
