@@ -12,7 +12,8 @@ export function visitStatus(visit, now = new Date()) {
 }
 
 export function isReviewable(visit, now = new Date()) {
-  return visitStatus(visit, now) !== 'expired' && !visit.reviewRemoved && !visit.reviewHiddenUntil;
+  const isBarred = visit.ownShop || visit.reviewRemoved || visit.reviewHiddenUntil;
+  return !isBarred && visitStatus(visit, now) !== 'expired';
 }
 
 // From a customer's latest visit to a shop, if any: when they may verify there again, and the

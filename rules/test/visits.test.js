@@ -34,6 +34,10 @@ test("a visit whose review the operator removed can't be reviewed again", () => 
   expect(isReviewable({ ...noonVisit('redeemed'), reviewRemoved: true }, at('13:00'))).toBe(false);
 });
 
+test("a visit to the customer's own shop can't be reviewed", () => {
+  expect(isReviewable({ ...noonVisit('redeemed'), ownShop: true }, at('13:00'))).toBe(false);
+});
+
 test('a customer who never visited has no cooldown and no open visit', () => {
   expect(cooldownAfterVisit(null)).toEqual({ cooldownEndsAt: null, openVisitId: null });
 });

@@ -27,6 +27,7 @@ describe.each(bothServers())('the $name server', (server) => {
       redeemedBy: null,
       priceKrw: 4500,
       review: null,
+      ownShop: false,
       reviewRemoved: false,
       reviewHiddenUntil: null,
     });

@@ -38,9 +38,15 @@ export function cardReply(records, shop, user) {
   return { ...pinReply(records, shop), ...listingOf(shop, user) };
 }
 
+export function isOwnShop({ shop, user }) {
+  return shop.owner.email === user.email;
+}
+
 export function shopReply(records, shop, user) {
   const visits = visitsOf(records, user).filter((visit) => visit.shop === shop);
-  const reviewable = visits.find((visit) => isReviewable(visit) && !reviewOf(records, visit));
+  const reviewable = visits.find(
+    (visit) => isReviewable(visit) && !isOwnShop(visit) && !reviewOf(records, visit),
+  );
   return {
     ...shopBasics(records, shop),
     ...cooldownAfterVisit(visits[0]),
@@ -108,6 +114,7 @@ export function visitReply(records, visit) {
     redeemedAt,
     redeemedBy: visit.redeemedBy,
     review: review && reviewBasics(review),
+    ownShop: isOwnShop(visit),
     reviewRemoved,
     reviewHiddenUntil: visit.reviewHiddenUntil,
   };

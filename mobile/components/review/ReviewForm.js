@@ -31,6 +31,7 @@ const FINAL_REFUSALS = ['NO_VERIFIED_VISIT', 'OWN_SHOP', 'REVIEW_HIDDEN', 'REVIE
 // The error that says why the visit can't be reviewed, or null if it can.
 function useFinalRefusal(visit, submitError) {
   const { canReview } = useVisitStatus(visit);
+  if (visit.ownShop) return { code: 'OWN_SHOP' };
   if (visit.reviewHiddenUntil) return { code: 'REVIEW_HIDDEN' };
   if (!canReview) return { code: visit.reviewRemoved ? 'REVIEW_REMOVED' : 'NO_VERIFIED_VISIT' };
   return FINAL_REFUSALS.includes(submitError?.code) ? submitError : null;

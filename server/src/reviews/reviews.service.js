@@ -2,11 +2,11 @@ import { isDeepStrictEqual } from 'node:util';
 import { isReviewable } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Any, DataSource, IsNull, Not } from 'typeorm';
-import { User } from '../accounts/user.entity.js';
 import { AppError, notFound } from '../common/errors.js';
 import { lockShop, lockShops, lockUser } from '../database/locks.js';
 import { ShopAnnouncer } from '../live/shop-announcer.js';
 import { PhotosService } from '../media/photos.service.js';
+import { isOwnShop } from '../shops/own-shop.js';
 import { ShopsService } from '../shops/shops.service.js';
 import { Visit } from '../visits/visit.entity.js';
 import { presentReview } from './present-review.js';
@@ -111,10 +111,8 @@ export function refuseIfHidden({ reviewHiddenUntil: hiddenUntil }) {
   throw new AppError('REVIEW_HIDDEN', "This visit's review is hidden for now.", { hiddenUntil });
 }
 
-// An owner may also have a customer account, under any spelling of the same mailbox.
 async function refuseOwner(manager, shop, author) {
-  if (!shop.ownerId) return;
-  if (await manager.existsBy(User, { id: shop.ownerId, mailbox: author.mailbox })) {
+  if (await isOwnShop(manager, shop.id, author.id)) {
     throw new AppError(
       'OWN_SHOP',
       "This shop's owner has your email address, so you can't review it.",

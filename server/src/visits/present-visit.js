@@ -18,6 +18,7 @@ export function presentVisit(visit, language) {
     photoUrl: thumbUrl(visit.shop.photoKeys[0]),
     priceKrw: visit.priceKrw,
     review: visit.review ? presentReviewContent(asShown(visit.review, visit, language)) : null,
+    ownShop: visit.ownShop,
     reviewRemoved: visit.reviewRemoved,
     reviewHiddenUntil: visit.reviewHiddenUntil,
   };

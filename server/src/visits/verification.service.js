@@ -8,6 +8,7 @@ import { lockShop, lockUser } from '../database/locks.js';
 import { LiveGateway } from '../live/live.gateway.js';
 import { LocationUsesService } from '../location/location-uses.service.js';
 import { OffersService } from '../offers/offers.service.js';
+import { isOwnShop } from '../shops/own-shop.js';
 import { ShopQr } from '../shops/shop-qr.entity.js';
 import { presentVisit } from './present-visit.js';
 import { Visit, whereRewardIsOpen } from './visit.entity.js';
@@ -38,6 +39,7 @@ export class VerificationService {
     await this.rateLimits.consume({ verificationsPerAccount: userId });
     // Outside the transaction, because a refused attempt has used the position too.
     await this.locationUses.record(userId, 'verification');
+    const ownShop = await isOwnShop(this.database.manager, attempt.shopId, userId);
     const { visit, shop, offer } = await this.database.transaction((manager) =>
       this.recordVisit(manager, userId, attempt),
     );
@@ -45,7 +47,7 @@ export class VerificationService {
     this.live.visitChanged(visit);
     // A whole neighbourhood hears this, so a larger stock is left to the screens' own polling.
     if (offer.quantity && offer.remaining - 1 <= FEW_LEFT) this.live.pinChanged(shop);
-    return presentVisit({ ...visit, shop });
+    return presentVisit({ ...visit, shop, ownShop });
   }
 
   async recordVisit(manager, userId, attempt) {

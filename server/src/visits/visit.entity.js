@@ -1,5 +1,6 @@
 import { REWARD_LIFETIME_MS, timeAfter } from '@hanip/rules';
 import { EntitySchema, LessThanOrEqual, MoreThan } from 'typeorm';
+import { ownShopSql } from '../shops/own-shop.js';
 
 export const Visit = new EntitySchema({
   name: 'Visit',
@@ -23,6 +24,13 @@ export const Visit = new EntitySchema({
     reviewRemoved: { type: 'boolean', default: false },
     // Set while the operator has its review hidden. A job clears it when that time comes.
     reviewHiddenUntil: { type: 'timestamptz', nullable: true },
+    // Not stored: a query that selects it works it out.
+    ownShop: {
+      type: 'boolean',
+      virtualProperty: true,
+      select: false,
+      query: (visit) => ownShopSql(`${visit}.shop_id`, `${visit}.user_id`),
+    },
     // Where the customer stood, until PositionSweeper blanks it.
     lat: { type: 'double precision', nullable: true, select: false },
     lng: { type: 'double precision', nullable: true, select: false },
@@ -68,7 +76,8 @@ export function whereRewardIsOverdue() {
 // isReviewable() of rules/ in SQL. Takes the query's parameter that holds expiryCutoff().
 export function reviewableSql(cutoff) {
   return `(status = 'redeemed' OR (status = 'verified' AND verified_at > ${cutoff}))
-    AND NOT review_removed AND review_hidden_until IS NULL`;
+    AND NOT review_removed AND review_hidden_until IS NULL
+    AND NOT ${ownShopSql('visits.shop_id', 'visits.user_id')}`;
 }
 
 // A reward verified at or before this time has expired.

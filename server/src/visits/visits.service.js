@@ -93,6 +93,7 @@ export class VisitsService {
   withShopAndReview(where) {
     return this.visits
       .createQueryBuilder('visit')
+      .addSelect('visit.ownShop')
       .innerJoinAndSelect('visit.shop', 'shop')
       .leftJoinAndSelect('visit.review', 'review')
       .where(where);

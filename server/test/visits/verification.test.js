@@ -25,6 +25,7 @@ test('a customer at an offering shop gets a reward for 2 hours', async () => {
     redeemedBy: null,
     priceKrw: 4500,
     review: null,
+    ownShop: false,
     reviewRemoved: false,
     reviewHiddenUntil: null,
   });

@@ -10,7 +10,7 @@ import { Router } from 'express';
 import multer from 'multer';
 import { pageOf, reviewOf, reviewsOf, visitsOf } from '../queries.js';
 import { findById, parse, refuse } from '../refusals.js';
-import { reviewReply } from '../replies.js';
+import { isOwnShop, reviewReply } from '../replies.js';
 
 const JPEG_OR_PNG_START = /^(ffd8ff|89504e47)/;
 
@@ -45,7 +45,7 @@ export function reviewRoutes(records) {
     if (visit) refuseIfHidden(visit);
     if (visit?.reviewRemoved) refuse(409, 'REVIEW_REMOVED');
     if (!visit || !isReviewable(visit)) refuse(403, 'NO_VERIFIED_VISIT');
-    if (visit.shop.owner.email === user.email) refuse(403, 'OWN_SHOP');
+    if (isOwnShop(visit)) refuse(403, 'OWN_SHOP');
     checkPhotos(fields.photoKeys, user);
     return records.addReview(visit, fields);
   }
