@@ -1,5 +1,5 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js';
-import { isValidPhoneNumber as isValidMobileNumber } from 'libphonenumber-js/mobile';
+// This build of the library takes only mobile numbers as valid.
+import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
 import * as z from 'zod';
 import { withoutInvisibles } from '../text.js';
 import { codeField } from './fields.js';
@@ -14,15 +14,11 @@ const phone = z
   .trim()
   .min(1, 'required')
   .transform((typed) => parsePhoneNumberFromString(typed, 'KR'))
-  .refine((number) => number?.isValid(), 'invalidPhone')
+  .refine((number) => number?.isValid() && !SHORT_010.test(number.number), 'invalidPhone')
   .transform((number) => number.format('E.164'));
 
 export const phoneStartSchema = z.object({ phone });
 export const phoneVerifySchema = z.object({ phone, code: codeField });
-
-export function isMobilePhone(e164) {
-  return isValidMobileNumber(e164) && !SHORT_010.test(e164);
-}
 
 export function isKoreanPhone(e164) {
   return e164.startsWith('+82');

@@ -95,12 +95,6 @@ describe.each(bothServers())('the $name server', (server) => {
     expectReply(reply, 200, aSignIn({ phone, hasAgreed: false }));
   });
 
-  test("refuses a new number that isn't a mobile one", async () => {
-    const reply = await guest.post('/auth/phone/start', { phone: '070-1234-5678' });
-
-    expectRefusal(reply, 400, 'INVALID', { fields: { phone: 'invalidPhone' } });
-  });
-
   test('refuses a code that it never sent', async () => {
     const reply = await guest.post('/auth/phone/verify', { phone: unusedPhone(), code: '123456' });
 

@@ -1,9 +1,6 @@
 import { randomInt } from 'node:crypto';
-import { isMobilePhone } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
-import { invalid } from '../common/errors.js';
-import { RateLimitsService } from '../common/rate-limits.service.js';
 import { lockUser } from '../database/locks.js';
 import { CodesService } from './codes.service.js';
 import { SignInsService } from './sign-ins.service.js';
@@ -22,24 +19,17 @@ const NAME_WORDS = {
 };
 
 @Injectable()
-@Dependencies(DataSource, UsersService, SignInsService, CodesService, RateLimitsService)
+@Dependencies(DataSource, UsersService, SignInsService, CodesService)
 export class PhoneAuthService {
-  constructor(database, users, signIns, codes, rateLimits) {
+  constructor(database, users, signIns, codes) {
     this.database = database;
     this.users = users;
     this.signIns = signIns;
     this.codes = codes;
-    this.rateLimits = rateLimits;
   }
 
-  // A new account needs a mobile number. Version 1.0 took any kind, and those accounts still sign in.
-  async start({ phone }, caller) {
+  start({ phone }, caller) {
     const identity = phoneIdentity(phone);
-    if (!isMobilePhone(phone) && !(await this.users.findByIdentity(identity))) {
-      // Counted, so that nobody can try numbers in bulk to find those accounts.
-      await this.rateLimits.consume({ codesPerIp: caller.ip });
-      throw invalid({ phone: 'invalidPhone' });
-    }
     return this.codes.send('phone', { ...caller, identity, recipient: { phone } });
   }
 

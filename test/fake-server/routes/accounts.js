@@ -1,7 +1,6 @@
 import {
   agreementsSchema,
   emailStartSchema,
-  isMobilePhone,
   loginSchema,
   phoneStartSchema,
   phoneVerifySchema,
@@ -52,11 +51,7 @@ export function signInRoutes(records) {
   });
 
   router.post('/auth/phone/start', (request, response) => {
-    const { phone } = parse(phoneStartSchema, request.body);
-    if (!isMobilePhone(phone) && !records.users.some((user) => user.phone === phone)) {
-      refuse(400, 'INVALID', { fields: { phone: 'invalidPhone' } });
-    }
-    records.sendCode(phone, 'phone');
+    records.sendCode(parse(phoneStartSchema, request.body).phone, 'phone');
     response.sendStatus(204);
   });
 
