@@ -17,9 +17,10 @@ const UNCOMPILED = [
 ];
 
 // Screens learn the platform only from the device that they are handed, so one preset serves them.
+// The app's config is read in a process of its own, for both platforms at once.
 const TESTS = {
   ios: ['<rootDir>/{app,device}/**/*.test.js'],
-  android: ['<rootDir>/device/**/*.test.js'],
+  android: ['<rootDir>/device/**/*.test.js', '!**/appConfig.test.js'],
 };
 
 const gestureHandler = path.dirname(require.resolve('react-native-gesture-handler/package.json'));

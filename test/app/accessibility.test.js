@@ -38,7 +38,10 @@ const SCREENS = [
   ["If you don't agree", launchWithoutAgreeing, ["I don't agree"]],
   ['the permissions step', signInForTheFirstTime, []],
   ['Map', launchWithoutLocation, []],
+  ['Search', launchSignedIn, ['Search shops and free items']],
   ['Shop Detail', openShop, []],
+  ['Menu', openShopWithLongMenu, ['See all 9 items']],
+  ['Report a problem', openShop, ['Report a problem']],
   ['the photo viewer', openShop, ['Open photo 1 of 2']],
   ['the report dialog', openShop, ['Report the review by Waffle Fan']],
   ['Write Review', openShop, ['Edit review']],
@@ -51,6 +54,8 @@ const SCREENS = [
   ['the name dialog', launchAtSettings, ['Change name']],
   ['the account deletion dialog', launchAtSettings, ['Delete account']],
   ['Location use', launchAtSettings, ['Location use']],
+  ['Hidden reviewers', launchAtSettings, ['Hidden reviewers']],
+  ['Help', launchAtSettings, ['Help']],
 ];
 
 async function askForPhoneCode() {
@@ -79,6 +84,11 @@ function openShop() {
   return launchAtShop(shop);
 }
 
+function openShopWithLongMenu() {
+  for (let id = 1; id <= 8; id += 1) shop.menu.push({ id, name: `Dish ${id}`, priceKrw: 9000 });
+  return openShop();
+}
+
 async function scanTooSoon() {
   await launchAtScanner(shop);
   await scanCodeOf(shop);
@@ -101,6 +111,7 @@ function fields() {
 beforeEach(() => {
   shop = records.addOfferingShop({ photoKeys: ['front', 'counter'] });
   customer.bookmarks.add(shop);
+  customer.hiddenAuthors.add(records.addUser());
   records.addReview(records.addVisit(customer, shop), { photoKeys: ['room'] });
   const anotherVisit = records.addVisit(records.addUser({ displayName: 'Waffle Fan' }), shop);
   records.addReview(anotherVisit, { photoKeys: ['bread', 'cup'] });

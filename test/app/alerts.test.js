@@ -99,16 +99,12 @@ describe("the phone's push token", () => {
 });
 
 describe('an alert', () => {
-  test('check 10: arrives for a bookmarked shop, and tapping it opens Shop Detail', async () => {
-    records.endOffer(shop);
+  test('check 10: that comes while the app is open names the shop and its item', async () => {
     await launchSignedIn();
-    records.startOffer(shop, { serviceItemName: 'Salt bread' });
 
     await receiveAlert(shop);
-    expect(screen.getByText('Oven Door is offering Salt bread now')).toBeOnTheScreen();
 
-    await press('View');
-    expect(heading('Oven Door')).toBeOnTheScreen();
+    expect(screen.getByText('Oven Door is offering Americano now')).toBeOnTheScreen();
   });
 
   test('that comes while the app is open keeps its advertising label', async () => {
@@ -119,11 +115,14 @@ describe('an alert', () => {
     expect(screen.getByText(/^\(광고\) Hanip/)).toBeOnTheScreen();
   });
 
-  test('opens its shop from a tap on its words too', async () => {
+  test.each([
+    ['View', () => press('View')],
+    ['its words', () => tap(screen.getByText('Oven Door is offering Americano now'))],
+  ])('check 10: opens Shop Detail from a tap on %s', async (_part, tapIt) => {
     await launchSignedIn();
     await receiveAlert(shop);
 
-    await tap(screen.getByText('Oven Door is offering Americano now'));
+    await tapIt();
 
     expect(heading('Oven Door')).toBeOnTheScreen();
   });

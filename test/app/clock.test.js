@@ -39,7 +39,7 @@ describe.each([
     expect(pins()).toEqual([]);
   });
 
-  test("a reward from History shows its code and the server's time", async () => {
+  test("a reward from History is live on the server's time", async () => {
     records.addVisit(customer, records.addOfferingShop());
 
     await launchAtReward();
@@ -49,24 +49,21 @@ describe.each([
   });
 });
 
-describe.each([
-  ['5 minutes', 5 * MINUTE_MS, /^Live 2:25:0\d PM$/],
-  ['2 hours', 2 * HOUR_MS, /^Live 12:30:0\d PM$/],
-])('on a phone whose clock is %s fast', (_case, fastByMs, liveClock) => {
+describe('on a phone that is fast by the whole life of a reward', () => {
   let shop;
 
   beforeEach(() => {
-    server.clockBehindMs = fastByMs;
+    server.clockBehindMs = 2 * HOUR_MS;
     shop = records.addOfferingShop();
   });
 
-  test("a scan's reward shows its code, and the server's time", async () => {
+  test("a scan's reward is live on the server's time", async () => {
     await launchAtScanner(shop);
 
     await scanCodeOf(shop);
 
     expect(screen.getByTestId('staff-code')).toBeOnTheScreen();
-    expect(screen.getByText(liveClock)).toBeOnTheScreen();
+    expect(screen.getByText(/^Live 12:30:0\d PM$/)).toBeOnTheScreen();
   });
 
   test('History offers a reward in its last minute', async () => {

@@ -15,7 +15,7 @@ test("a reader sees only a notice in a hidden review's place", async () => {
   );
 });
 
-test('History tells its author, and offers no edit', async () => {
+test('History shows its author a notice in place of Edit review', async () => {
   hiddenReviewBy(customer);
 
   await launchAtTab('History');

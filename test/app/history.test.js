@@ -75,7 +75,7 @@ test('keeps a review written in time open to editing after its visit expires', a
   ]);
 });
 
-test('offers the reward, but no new review, once the operator has removed the review', async () => {
+test('offers no new review once the operator has removed one', async () => {
   records.addVisit(customer, records.addShop(), { reviewRemoved: true });
 
   await launchAtTab('History');

@@ -29,11 +29,13 @@ describe('on a Korean phone', () => {
     expect(heading('지금 서비스 중 1곳')).toBeOnTheScreen();
   });
 
-  test('prices and times are Korean', async () => {
+  test.each([
+    ['prices', /4,500원/],
+    ['times', /오후 3:30까지/],
+  ])('%s are Korean', async (_kind, text) => {
     await launchAtShop(records.addOfferingShop());
 
-    expect(screen.getByTestId('offer-card')).toHaveTextContent(/4,500원/);
-    expect(screen.getByText('오후 3:30까지')).toBeOnTheScreen();
+    expect(screen.getByTestId('offer-card')).toHaveTextContent(text);
   });
 
   test('dates are Korean', async () => {

@@ -109,13 +109,20 @@ describe.each(SCREENS)('$name', ({ call, approach, open, content }) => {
     expect(screen.getByText(content)).toBeOnTheScreen();
   });
 
-  test('says offline until the connection is back, then loads by itself', async () => {
+  test('says so when it is opened offline', async () => {
     await goOffline();
 
     await open();
+
     expect(screen.getByText("You're offline.")).toBeOnTheScreen();
+  });
+
+  test('loads by itself once the connection is back', async () => {
+    await goOffline();
+    await open();
 
     await goOnline();
+
     expect(screen.getByText(content)).toBeOnTheScreen();
   });
 });

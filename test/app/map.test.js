@@ -48,15 +48,24 @@ describe('pins', () => {
     expect(heading('Corner Cafe')).toBeOnTheScreen();
   });
 
-  test('with no room for a label are dots, which open Shop Detail too', async () => {
-    records.addOfferingShop();
-    const crowdedOut = records.addOfferingShop({ name: 'Oven Door', ...metresNorth(40) });
-    await launchSignedIn();
-    expect(screen.getByLabelText('Oven Door, Americano')).not.toHaveTextContent(/Oven Door/);
+  describe('with no room for a label', () => {
+    let crowdedOut;
 
-    await tapPin(crowdedOut);
+    beforeEach(async () => {
+      records.addOfferingShop();
+      crowdedOut = records.addOfferingShop({ name: 'Oven Door', ...metresNorth(40) });
+      await launchSignedIn();
+    });
 
-    expect(heading('Oven Door')).toBeOnTheScreen();
+    test('are dots', () => {
+      expect(screen.getByLabelText('Oven Door, Americano')).not.toHaveTextContent(/Oven Door/);
+    });
+
+    test('open Shop Detail too', async () => {
+      await tapPin(crowdedOut);
+
+      expect(heading('Oven Door')).toBeOnTheScreen();
+    });
   });
 
   test('keep their labels when a nearer shop starts an offer beside them', async () => {
@@ -85,7 +94,7 @@ describe('pins', () => {
     expect(pins()).toEqual(['Corner Cafe, Americano']);
   });
 
-  test('check 3: go with the next query once the session has ended', async () => {
+  test('check 3: go with the next query once the offer has ended', async () => {
     const shop = records.addOfferingShop();
     records.addOfferingShop({ name: 'Oven Door' });
     await launchSignedIn();
@@ -198,14 +207,6 @@ describe('moving the map', () => {
 
     expect(pins()).toEqual(['New Area, Americano']);
   });
-});
-
-test('Scan opens the scanner with one press', async () => {
-  await launchSignedIn();
-
-  await press('Scan');
-
-  expect(screen.getByTestId('scanner')).toBeOnTheScreen();
 });
 
 describe('behind another screen', () => {

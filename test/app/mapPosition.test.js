@@ -146,23 +146,34 @@ describe('with location denied', () => {
     phone.locationAccess = DENIED;
   });
 
-  test('the map opens on the default region, and says why', async () => {
-    await launchSignedIn();
+  describe('at a first launch', () => {
+    beforeEach(launchSignedIn);
 
-    expect(map()).toHaveProp('initialRegion', centredOn({ lat: 37.5563, lng: 126.9236 }));
-    expect(screen.getByText('Location is off, so the map starts in Hongdae.')).toBeOnTheScreen();
+    test('the map opens on Hongdae', () => {
+      expect(map()).toHaveProp('initialRegion', centredOn({ lat: 37.5563, lng: 126.9236 }));
+    });
+
+    test('a banner says why the map is there', () => {
+      expect(screen.getByText('Location is off, so the map starts in Hongdae.')).toBeOnTheScreen();
+    });
   });
 
-  test('the map opens on the last region viewed, and says why', async () => {
-    await launchSignedIn();
-    await panTo(GANGNAM);
+  describe('at a later launch', () => {
+    beforeEach(async () => {
+      await launchSignedIn();
+      await panTo(GANGNAM);
+      await restart();
+    });
 
-    await restart();
+    test('the map opens on the last area viewed', () => {
+      expect(map()).toHaveProp('initialRegion', centredOn(GANGNAM));
+    });
 
-    expect(map()).toHaveProp('initialRegion', centredOn(GANGNAM));
-    expect(
-      screen.getByText('Location is off, so this is the last area you viewed.'),
-    ).toBeOnTheScreen();
+    test('a banner says why the map is there', () => {
+      expect(
+        screen.getByText('Location is off, so this is the last area you viewed.'),
+      ).toBeOnTheScreen();
+    });
   });
 
   test.each(['Open settings', 'Go to my location'])(

@@ -40,13 +40,21 @@ describe("one's own review", () => {
     expect(screen.getByText('2 of 3')).toBeOnTheScreen();
   });
 
-  test('shows an edit, and the average follows', async () => {
+  test('shows its new text after an edit', async () => {
     await press('Edit review');
-    await fillReview({ stars: 2, text: 'My second thoughts.' });
+    await fillReview({ text: 'My second thoughts.' });
 
     await press('Save changes');
 
     expect(screen.getByText('My second thoughts.')).toBeOnTheScreen();
+  });
+
+  test('moves the average when its stars are edited', async () => {
+    await press('Edit review');
+    await press('2 stars', 'radio');
+
+    await press('Save changes');
+
     expect(rows('rating-summary')).toEqual([['2.0', '1 review, from a verified visit']]);
   });
 

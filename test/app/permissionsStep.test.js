@@ -24,13 +24,12 @@ describe('the permissions step', () => {
     expect(phone.device.push.requestPermission).not.toHaveBeenCalled();
   });
 
-  test.each(['Your location', 'Camera', 'Photos', 'Notifications'])(
-    'lists %s as optional',
-    (name) => {
+  test('lists the four permissions as optional', () => {
+    for (const name of ['Your location', 'Camera', 'Photos', 'Notifications']) {
       expect(heading(name)).toBeOnTheScreen();
-      expect(screen.getByText(/^All four are optional/)).toBeOnTheScreen();
-    },
-  );
+    }
+    expect(screen.getByText(/^All four are optional/)).toBeOnTheScreen();
+  });
 
   test('asks for notifications only once location has been answered', async () => {
     const answerLocation = leavePending(phone.device.location.requestAccess);

@@ -48,8 +48,11 @@ describe.each([
     await press('View draft');
   });
 
-  test("can be read, and says why it can't be submitted", () => {
+  test('can still be read', () => {
     expect(screen.getByLabelText('Your review')).toHaveDisplayValue(TEXT);
+  });
+
+  test("says why it can't be submitted", () => {
     expect(screen.getByRole('alert')).toHaveTextContent(reason);
     expect(queryButton('Submit review')).toBeNull();
   });

@@ -22,7 +22,13 @@ const NOT_LIVE = 'Reconnecting. Staff need to see the clock running.';
 
 let visit;
 
+function setFontScale(fontScale) {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+}
+
 beforeEach(() => {
+  // React Native's mock starts at 2, and this screen has another layout for large text.
+  setFontScale(1);
   const verifiedAt = ago(10 * MINUTE_MS);
   visit = records.addVisit(customer, records.addOfferingShop(), { code: '0482', verifiedAt });
 });
@@ -36,13 +42,38 @@ test('shows the item, the shop, the time and the staff code', async () => {
   expect(screen.getByText('Valid until 4:20 PM')).toBeOnTheScreen();
 });
 
-test('puts the code above the names when the text is large', async () => {
-  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 2 } });
+describe('the code', () => {
+  const CODE = 'Show this code to the staff';
 
-  await launchAtReward();
+  function topToBottom() {
+    const isWanted = (text) => [CODE, visit.serviceItemName].includes(text);
+    return screen
+      .getAllByText(/\S/)
+      .map((text) => text.props.children)
+      .filter(isWanted);
+  }
 
-  const [first] = screen.getAllByText(/^(Show this code to the staff|Americano)$/);
-  expect(first).toHaveTextContent('Show this code to the staff');
+  test("stands below the item's name", async () => {
+    await launchAtReward();
+
+    expect(topToBottom()).toEqual(['Americano', CODE]);
+  });
+
+  test('comes first when the text is large', async () => {
+    setFontScale(2);
+
+    await launchAtReward();
+
+    expect(topToBottom()).toEqual([CODE, 'Americano']);
+  });
+
+  test('comes first when the names are long', async () => {
+    visit.serviceItemName = 'Salt bread with whipped butter and red bean paste';
+
+    await launchAtReward();
+
+    expect(topToBottom()).toEqual([CODE, visit.serviceItemName]);
+  });
 });
 
 test('names the day when it is valid past midnight', async () => {

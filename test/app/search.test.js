@@ -119,15 +119,22 @@ describe('before typing', () => {
     expect(names()).toEqual(['In Gangnam', 'In Hongdae']);
   });
 
-  test('a closed region says so, and leads to an open one', async () => {
-    addPlanningShop();
-    phone.position = { ...phone.position, ...JEJU };
-    await launchAtSearch();
-    expect(screen.getByText("Service isn't available in this area yet.")).toBeOnTheScreen();
+  describe('in a closed region', () => {
+    beforeEach(async () => {
+      addPlanningShop();
+      phone.position = { ...phone.position, ...JEJU };
+      await launchAtSearch();
+    });
 
-    await press('See Hongdae');
+    test('a notice says that it is closed', () => {
+      expect(screen.getByText("Service isn't available in this area yet.")).toBeOnTheScreen();
+    });
 
-    expect(heading('Coming up nearby')).toBeOnTheScreen();
+    test('See Hongdae lists the offers there', async () => {
+      await press('See Hongdae');
+
+      expect(heading('Coming up nearby')).toBeOnTheScreen();
+    });
   });
 
   test('a skeleton shows until both lists have come', async () => {
@@ -216,15 +223,22 @@ describe('typing', () => {
     expect(traffic.to('GET /shops/search')).toEqual([]);
   });
 
-  test("offline shows no other word's shops, and searches on reconnecting", async () => {
-    await searchFor('salt');
-    await goOffline();
-    await searchFor('카페');
-    expect(screen.getByText("You're offline.")).toBeOnTheScreen();
-    expect(names()).toEqual([]);
+  describe('a new word offline', () => {
+    beforeEach(async () => {
+      await searchFor('salt');
+      await goOffline();
+      await searchFor('카페');
+    });
 
-    await goOnline();
+    test("says offline in place of the last word's shops", () => {
+      expect(screen.getByText("You're offline.")).toBeOnTheScreen();
+      expect(names()).toEqual([]);
+    });
 
-    expect(names()).toEqual(['골목 카페']);
+    test('searches for it on reconnecting', async () => {
+      await goOnline();
+
+      expect(names()).toEqual(['골목 카페']);
+    });
   });
 });

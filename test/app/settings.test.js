@@ -51,10 +51,15 @@ describe('changing the name', () => {
     await press('Save');
   }
 
-  test('saves it, tidied, and shows it', async () => {
+  test('saves it with its spaces tidied', async () => {
     await rename('  Waffle   Fan ');
 
     expect(customer.displayName).toBe('Waffle Fan');
+  });
+
+  test('shows the new one', async () => {
+    await rename('Waffle Fan');
+
     expect(screen.getByText('Waffle Fan')).toBeOnTheScreen();
   });
 

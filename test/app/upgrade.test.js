@@ -1,6 +1,7 @@
 // Today's app opens on all that version 1.0 left on a phone.
 import { tokenStore } from '@hanip/mobile/device/tokenStore';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { keychain } from '../device/support/secureStore';
 import stored from '../fixtures/1.0/phone.json';
 import {
   GANGNAM,
@@ -21,13 +22,7 @@ import {
   traffic,
 } from './support';
 
-let mockSecureStore;
-
-jest.mock('expo-secure-store', () => ({
-  getItemAsync: async (key) => mockSecureStore.get(key) ?? null,
-  setItemAsync: async (key, value) => mockSecureStore.set(key, value),
-  deleteItemAsync: async (key) => mockSecureStore.delete(key),
-}));
+jest.mock('expo-secure-store', () => jest.requireActual('../device/support/secureStore'));
 
 const { userId, visitId, reviewedVisitId, reviewPhotoKey } = stored.onServer;
 
@@ -35,7 +30,8 @@ beforeEach(async () => {
   jest.setSystemTime(new Date(stored.closedAt));
   await AsyncStorage.multiSet(Object.entries(stored.asyncStorage));
   phone.documents = new Map(Object.entries(stored.documents));
-  mockSecureStore = new Map(Object.entries(stored.secureStore));
+  keychain.clear();
+  Object.entries(stored.secureStore).forEach(([key, value]) => keychain.set(key, value));
   phone.device.tokenStore = tokenStore;
 
   customer.id = userId;

@@ -3,12 +3,12 @@ import { formatQrPayload } from '@hanip/rules';
 import {
   button,
   customer,
-  fire,
   heading,
   launchSignedIn,
   metresNorth,
   press,
   records,
+  scan,
   scanCodeOf,
   screen,
   traffic,
@@ -16,10 +16,6 @@ import {
 } from './support';
 
 let shop;
-
-function scan(text) {
-  return fire(screen.getByTestId('scanner'), 'scan', text);
-}
 
 beforeEach(async () => {
   shop = records.addOfferingShop({ name: 'Butter Lane', offer: { serviceItemName: 'Salt bread' } });
@@ -47,7 +43,7 @@ test.each([
   expect(screen.getByText(/Butter Lane/)).toBeOnTheScreen();
 });
 
-test('a poster that the shop has replaced is the wrong code, and names the shop', async () => {
+test('the refusal of a poster that was replaced names the shop', async () => {
   await scan(formatQrPayload({ shopId: shop.id, secret: 'replaced' }));
 
   expect(screen.getByText(/^That isn't the current code for Butter Lane/)).toBeOnTheScreen();
@@ -62,14 +58,19 @@ test('a refusal leads to the shop, where it can be bookmarked', async () => {
   expect(button('Bookmark')).toBeOnTheScreen();
 });
 
-test("a code that isn't Hanip's says so, and is never sent", async () => {
-  await scan('WIFI:T:WPA;S:Guests;P:password;;');
+describe("a code that isn't Hanip's", () => {
+  beforeEach(() => scan('WIFI:T:WPA;S:Guests;P:password;;'));
 
-  expect(heading('Not a Hanip code')).toBeOnTheScreen();
-  expect(traffic.to('POST /visits')).toEqual([]);
+  test('is called that', () => {
+    expect(heading('Not a Hanip code')).toBeOnTheScreen();
+  });
+
+  test('is never sent', () => {
+    expect(traffic.to('POST /visits')).toEqual([]);
+  });
 });
 
-test("after a code that isn't Hanip's, the shop's can be scanned", async () => {
+test("after another site's code, the shop's can be scanned", async () => {
   await scan('https://example.com/menu');
 
   await press('Scan again');

@@ -41,7 +41,7 @@ test("Android's back button answers no", async () => {
   expect(await answer).toBe(false);
 });
 
-test('the second tap of a double tap is no answer, and the question is asked again', async () => {
+test('asks again when the answer is the second tap of a double tap', async () => {
   const answer = confirm(QUESTION);
 
   await pressAfter(200, 'Delete');

@@ -1,15 +1,9 @@
 import { tokenStore } from '@hanip/mobile/device/tokenStore';
-import { getItemAsync } from 'expo-secure-store';
+import { getItemAsync, keychain } from './support/secureStore';
 
-const mockKeychain = new Map();
+jest.mock('expo-secure-store', () => jest.requireActual('./support/secureStore'));
 
-jest.mock('expo-secure-store', () => ({
-  getItemAsync: jest.fn(async (key) => mockKeychain.get(key) ?? null),
-  setItemAsync: async (key, value) => mockKeychain.set(key, value),
-  deleteItemAsync: async (key) => mockKeychain.delete(key),
-}));
-
-beforeEach(() => mockKeychain.clear());
+beforeEach(() => keychain.clear());
 
 test('has no token at first', async () => {
   expect(await tokenStore.read()).toBeNull();
@@ -24,13 +18,13 @@ test('gives back the token that was written', async () => {
 test('keeps the token in the keychain', async () => {
   await tokenStore.write('secret');
 
-  expect([...mockKeychain.values()]).toEqual(['secret']);
+  expect([...keychain.values()]).toEqual(['secret']);
 });
 
 test('keeps ended tokens in the keychain, since the server still takes them', async () => {
   await tokenStore.writeEnded(['secret']);
 
-  expect([...mockKeychain.values()]).toEqual([expect.stringContaining('secret')]);
+  expect([...keychain.values()]).toEqual([expect.stringContaining('secret')]);
 });
 
 test('leaves nothing in the keychain once cleared', async () => {
@@ -38,7 +32,7 @@ test('leaves nothing in the keychain once cleared', async () => {
 
   await tokenStore.clear();
 
-  expect(mockKeychain.size).toBe(0);
+  expect(keychain.size).toBe(0);
 });
 
 test('has no ended tokens at first', async () => {

@@ -68,8 +68,12 @@ export function chooseOption(label) {
   return happen(() => resolve(label === cancelLabel ? null : labels.indexOf(label)));
 }
 
+export function scan(text) {
+  return fire(screen.getByTestId('scanner'), 'scan', text);
+}
+
 export function scanCodeOf(shop) {
-  return fire(screen.getByTestId('scanner'), 'scan', qrPayloadOf(shop));
+  return scan(qrPayloadOf(shop));
 }
 
 export function readyMap() {
