@@ -42,8 +42,7 @@ function realServer() {
       return photoKey;
     },
     hideReview: async (review) => decideOn(await signedInOperator(), review, 'hide'),
-    replyTo: (review, shop, text) =>
-      bodyOf(shop.owner.put(`${shop.path}/reviews/${review.id}/reply`, { text })),
+    replyTo: (review, shop, text) => bodyOf(shop.replyTo(review, text)),
   };
 }
 

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@hanip/rules';
 import { expect, test } from 'vitest';
 import { unusedEmail, unusedPhone } from '../support/account-fixtures.js';
+import { codeOtherThan } from '../support/inbox.js';
 import { countStatuses, inParallel, inTurn } from '../support/parallel.js';
 import { stackForThisFile } from '../support/vitest.js';
 
@@ -17,7 +18,7 @@ function enter(proof, path = '/auth/signup/verify') {
 }
 
 function mistyped({ email, code }) {
-  return { email, code: code === '000000' ? '111111' : '000000' };
+  return { email, code: codeOtherThan(code) };
 }
 
 test('a wrong code is refused', async () => {

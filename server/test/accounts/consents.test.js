@@ -1,10 +1,10 @@
 import { CONSENT_VERSIONS, REQUIRED_CONSENTS } from '@hanip/rules';
 import { describe, expect, test } from 'vitest';
-import { AGREEING_TO_ALL, unusedEmail, unusedPhone } from '../support/account-fixtures.js';
+import { AGREEING_TO_ALL, unusedPhone } from '../support/account-fixtures.js';
 import { bodyOf } from '../support/client.js';
 import { stackForThisFile } from '../support/vitest.js';
 
-const { database, guest, inbox, offeringShop, signedInCustomer, signInByPhone, withToken } =
+const { database, offeringShop, signedInCustomer, signInByPhone, signUp, withToken } =
   stackForThisFile();
 
 async function newcomer() {
@@ -79,10 +79,8 @@ test('a customer whose app has no agreements screen can still verify a visit', a
 
 describe("an owner's sign-up", () => {
   async function signUpOwner(choices) {
-    const form = { email: unusedEmail(), role: 'owner', password: 'long enough', displayName: 'A' };
-    await guest.post('/auth/signup/start', form);
-    const code = await inbox.nextCodeFor(form.email);
-    return (await bodyOf(guest.post('/auth/signup/verify', { ...form, ...choices, code }))).user;
+    const { user } = await bodyOf(signUp({ role: 'owner', ...choices }));
+    return user;
   }
 
   test("records their agreement to the owners' terms", async () => {

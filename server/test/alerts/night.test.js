@@ -24,6 +24,5 @@ test.each([
   await shop.startOffer({ endsAt: timeAfter(now, HOUR_MS) });
   await jobs.finished('send-alerts');
 
-  const alerts = relay.delivered.filter(({ tokens }) => tokens.includes(follower.pushToken));
-  expect(alerts).toHaveLength(count);
+  expect(relay.deliveredTo(follower.pushToken)).toHaveLength(count);
 });

@@ -1,23 +1,15 @@
 import { afterEach, expect, test } from 'vitest';
+import { firstTry } from '../faults/support/followers.js';
 import { stackForThisFile } from '../support/vitest.js';
 import { waitFor } from '../support/wait-for.js';
 
-const { approvedShop, database, followerWithPhone, jobs, relay, server } = stackForThisFile();
+const stack = stackForThisFile();
+const { approvedShop, database, followerWithPhone, jobs, relay, server } = stack;
 
 afterEach(() => {
   relay.override = null;
   relay.disabledPlatforms.clear();
 });
-
-// Starts an offer with one follower, and waits for the first try at their phone.
-async function firstTry({ error } = {}) {
-  const shop = await approvedShop();
-  const { pushToken } = await followerWithPhone(shop);
-  relay.tokenErrors.set(pushToken, error);
-  await shop.startOffer();
-  await waitFor('the first try', () => relay.postedTo(pushToken)[0]);
-  return { shop, pushToken };
-}
 
 async function outcomeFor(pushToken) {
   await jobs.finished('send-alerts');
@@ -36,7 +28,7 @@ test.each([
   'Requested entity was not found.',
   'The registration token is not a valid FCM registration token',
 ])('a token reported as "%s" is dropped', async (error) => {
-  const { pushToken } = await firstTry({ error });
+  const { pushToken } = await firstTry(stack, error);
 
   expect(await outcomeFor(pushToken)).toMatchObject({ posted: 1, isTokenKept: false });
 });
@@ -44,7 +36,7 @@ test.each([
 test.each(['BadDeviceToken', 'DeviceTokenNotForTopic'])(
   'a token reported as "%s" is kept, since the relay may be set up wrongly',
   async (error) => {
-    const { pushToken } = await firstTry({ error });
+    const { pushToken } = await firstTry(stack, error);
 
     expect(await outcomeFor(pushToken)).toMatchObject({ posted: 1, isTokenKept: true });
   },
@@ -65,7 +57,7 @@ test('an overloaded relay is sent again only the alerts that it failed', async (
 
 test('a request that the relay refuses is sent again', async () => {
   relay.override = (request, response) => response.sendStatus(503);
-  const { pushToken } = await firstTry();
+  const { pushToken } = await firstTry(stack);
 
   relay.override = null;
 
@@ -85,7 +77,7 @@ test('a relay that is down and then returns still delivers', async () => {
 });
 
 test('nothing is sent once the offer is over', async () => {
-  const { shop, pushToken } = await firstTry({ error: 'max capacity reached' });
+  const { shop, pushToken } = await firstTry(stack, 'max capacity reached');
 
   await shop.endOffer();
   relay.tokenErrors.delete(pushToken);
@@ -98,7 +90,7 @@ test.each([
   ["a proxy's time-out", (request, response) => response.sendStatus(504)],
 ])('after %s the outcome is unknown, so nothing is sent again', async (_, override) => {
   relay.override = override;
-  const { pushToken } = await firstTry();
+  const { pushToken } = await firstTry(stack);
 
   relay.override = null;
 
@@ -106,7 +98,7 @@ test.each([
 });
 
 test("after the relay's own time-out the outcome is unknown, so nothing is sent again", async () => {
-  const { pushToken } = await firstTry({ error: 'context deadline exceeded' });
+  const { pushToken } = await firstTry(stack, 'context deadline exceeded');
 
   expect(await outcomeFor(pushToken)).toMatchObject({ posted: 1, isTokenKept: true });
 });
@@ -125,7 +117,7 @@ test('an error that quotes the token is logged without it', async () => {
 test('alerts for a platform that the relay has switched off are not sent again', async () => {
   relay.disabledPlatforms.add(1);
 
-  const { pushToken } = await firstTry();
+  const { pushToken } = await firstTry(stack);
 
   expect(await outcomeFor(pushToken)).toEqual({ posted: 1, delivered: 0, isTokenKept: true });
 });

@@ -3,6 +3,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { unusedPhone } from '../support/account-fixtures.js';
 import { bodyOf } from '../support/client.js';
 import { stackForThisFile } from '../support/vitest.js';
+import { shopDecisions } from './deciding.js';
 
 const stack = stackForThisFile();
 const { age, database, jobs, signedInCustomer } = stack;
@@ -21,8 +22,8 @@ function decide(decision, { id }) {
 }
 
 async function approve(shop) {
-  const { version } = await bodyOf(operator.get(`/operator/shops/${shop.id}`));
-  return operator.post(`/operator/shops/${shop.id}/approve`, { version });
+  const send = await shopDecisions(stack).look(shop);
+  return send('approve');
 }
 
 async function bannedCustomer() {

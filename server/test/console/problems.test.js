@@ -19,7 +19,7 @@ const answer = ({ id }, text) => operator.post(`/operator/problems/${id}/answer`
 describe('the operator', () => {
   test('sees the visit, and who marked it received', async () => {
     const visit = await customer.visit(shop);
-    await shop.owner.patch(`${shop.path}/visits/${visit.id}/redeem`).expect(200);
+    await shop.handOver(visit).expect(200);
 
     const { id } = await report({ visitId: visit.id, kind: 'notReceived' });
 

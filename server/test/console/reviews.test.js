@@ -15,7 +15,6 @@ beforeEach(async () => {
   });
 });
 
-const replyWith = (text) => shop.owner.put(`${shop.path}/reviews/${review.id}/reply`, { text });
 const reportAsOwner = (form) => shop.owner.post(`${shop.path}/reviews/${review.id}/report`, form);
 
 async function listed(query) {
@@ -100,7 +99,7 @@ test.each(['keep', 'remove', 'remove-reply', 'hide'])('%s ends the wait', async 
 
 describe('removing only the reply', () => {
   beforeEach(async () => {
-    await replyWith('We know where you live.');
+    await shop.replyTo(review, 'We know where you live.');
     await reporter.report(review);
     await decideOn(operator, review, 'remove-reply');
   });
@@ -110,7 +109,7 @@ describe('removing only the reply', () => {
   });
 
   test('brings the review back to the operator if the owner replies again', async () => {
-    await replyWith('We know where you live.');
+    await shop.replyTo(review, 'We know where you live.');
 
     expect(await listed()).toContain(review.id);
   });
@@ -118,7 +117,7 @@ describe('removing only the reply', () => {
 
 test.each([
   ['an edit', () => author.patch(`/reviews/${review.id}`, { text: 'Sorry, it was fine.' })],
-  ['a reply', () => replyWith('Not true.')],
+  ['a reply', () => shop.replyTo(review, 'Not true.')],
   ['another report', () => reportAsOwner({ reason: 'rights' })],
 ])("a decision is refused after %s that the operator hasn't seen", async (_, change) => {
   await reporter.report(review);

@@ -15,7 +15,7 @@ test('no row identifies an owner after their deletion, at a shop closed earlier 
   const earlier = await pendingShop({ owner, ...details });
   await owner.delete(earlier.path).expect(204);
   const review = await (await signedInCustomer()).visitAndReview(shop);
-  await owner.put(`${shop.path}/reviews/${review.id}/reply`, { text: reply }).expect(200);
+  await shop.replyTo(review, reply).expect(200);
 
   await owner.delete('/me').expect(204);
 

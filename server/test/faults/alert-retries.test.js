@@ -1,20 +1,13 @@
 import { expect, test } from 'vitest';
 import { stackForThisFile } from '../support/vitest.js';
 import { waitFor } from '../support/wait-for.js';
+import { firstTry } from './support/followers.js';
 
-const { approvedShop, followerWithPhone, jobs, relay } = stackForThisFile();
-
-async function offerToPhoneWith(error) {
-  const shop = await approvedShop();
-  const follower = await followerWithPhone(shop);
-  relay.tokenErrors.set(follower.pushToken, error);
-  await shop.startOffer();
-  await waitFor('the first try', () => relay.postedTo(follower.pushToken)[0]);
-  return { shop, follower, pushToken: follower.pushToken };
-}
+const stack = stackForThisFile();
+const { followerWithPhone, jobs, relay } = stack;
 
 test('a phone with an unlisted error is given up after three retries', async () => {
-  const { pushToken } = await offerToPhoneWith('SenderId mismatch');
+  const { pushToken } = await firstTry(stack, 'SenderId mismatch');
 
   await jobs.finished('send-alerts');
 
@@ -24,7 +17,7 @@ test('a phone with an unlisted error is given up after three retries', async () 
 test.each(['max capacity reached', 'golang-queue: maximum size limit reached'])(
   'an alert refused with "%s" is not given up after three retries',
   async (error) => {
-    const { pushToken } = await offerToPhoneWith(error);
+    const { pushToken } = await firstTry(stack, error);
     await waitFor('three retries', () => relay.postedTo(pushToken).length === 4);
 
     relay.tokenErrors.delete(pushToken);
@@ -35,7 +28,7 @@ test.each(['max capacity reached', 'golang-queue: maximum size limit reached'])(
 );
 
 test("a retry doesn't go through the shop's other followers", async () => {
-  const { shop, pushToken } = await offerToPhoneWith('InternalServerError');
+  const { shop, pushToken } = await firstTry(stack, 'InternalServerError');
   const newcomer = await followerWithPhone(shop);
 
   relay.tokenErrors.delete(pushToken);
@@ -46,7 +39,7 @@ test("a retry doesn't go through the shop's other followers", async () => {
 });
 
 test('a follower who turns alerts off before the retry is not alerted', async () => {
-  const { follower, pushToken } = await offerToPhoneWith('max capacity reached');
+  const { follower, pushToken } = await firstTry(stack, 'max capacity reached');
 
   await follower.patch('/me', { notifyEnabled: false });
   relay.tokenErrors.delete(pushToken);

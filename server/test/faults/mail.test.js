@@ -76,7 +76,7 @@ describe("when the mail server takes a text but doesn't acknowledge it in time",
 
   test('it counts towards the limit', async () => {
     const phone = unusedPhone();
-    const ask = () => guest.post('/auth/phone/start', { phone });
+    const ask = () => askForCode(phone);
     expect(countStatuses(await inParallel(5, ask))).toEqual({ 204: 5 });
 
     expect(await ask()).toBeRefused(429, 'RATE_LIMITED');

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@hanip/rules';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { unusedEmail } from '../support/account-fixtures.js';
+import { codeOtherThan } from '../support/inbox.js';
 import { countStatuses, inParallel, inTurn } from '../support/parallel.js';
 import { stackForThisFile } from '../support/vitest.js';
 import { multiplyCallsSoFar } from './support.js';
@@ -27,7 +28,7 @@ async function accountWithCode() {
   const { email } = await signedInCustomer();
   await holder.askForCode(email).expect(204);
   const code = await inbox.nextCodeFor(email);
-  return { email, code, wrongCode: code === '000000' ? '111111' : '000000' };
+  return { email, code, wrongCode: codeOtherThan(code) };
 }
 
 describe("a stranger can't", () => {

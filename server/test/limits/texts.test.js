@@ -28,9 +28,8 @@ describe("the day's texts", () => {
   test("don't hold up mail", async () => {
     await inTurn(3, () => text().expect(204));
 
-    expect(await guest.post('/auth/reset/start', { email: unusedEmail() })).toHaveProperty(
-      'status',
-      204,
-    );
+    const reply = await guest.post('/auth/reset/start', { email: unusedEmail() });
+
+    expect(reply.status).toBe(204);
   });
 });

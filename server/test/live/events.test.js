@@ -155,7 +155,7 @@ test('a customer hears when the staff hand their item over', async () => {
   const visit = await customer.visit(shop);
   const phone = await customer.connect();
 
-  await shop.owner.patch(`${shop.path}/visits/${visit.id}/redeem`);
+  await shop.handOver(visit);
 
   expect(await phone.firstEvent()).toEqual({ name: 'visits:changed' });
 });

@@ -6,14 +6,9 @@ import { stackForThisFile } from '../support/vitest.js';
 import { inSeoul, MONDAY, MONDAY_MORNING, NEXT_MONDAY } from './week.js';
 
 const stack = stackForThisFile(clockAt(inSeoul(MONDAY, '07:30')));
-const { approvedShop, database, jobs, pendingShop, region, server, signedInCustomer } = stack;
+const { database, jobs, pendingShop, region, server, shopWithQuietHours, signedInCustomer } = stack;
 
 beforeEach(() => server.moveClockTo(inSeoul(MONDAY, '07:30')));
-
-async function withMondayMornings(shop) {
-  await shop.requestSchedule([MONDAY_MORNING]).expect(200);
-  return shop;
-}
 
 async function readAfterJobAt(time, shop) {
   await server.moveClockTo(inSeoul(MONDAY, time));
@@ -22,7 +17,7 @@ async function readAfterJobAt(time, shop) {
 }
 
 test('`next` names the item and the times of the coming run', async () => {
-  const shop = await withMondayMornings(await approvedShop());
+  const shop = await shopWithQuietHours([MONDAY_MORNING]);
 
   expect((await shop.read()).next).toEqual({
     serviceItemName: 'Americano',
@@ -33,7 +28,8 @@ test('`next` names the item and the times of the coming run', async () => {
 });
 
 test('a pending shop has no `next`', async () => {
-  const shop = await withMondayMornings(await pendingShop());
+  const shop = await pendingShop();
+  await shop.requestSchedule([MONDAY_MORNING]).expect(200);
 
   expect(await shop.read()).toMatchObject({ next: null });
 });
@@ -42,7 +38,7 @@ describe('in a closed region', () => {
   async function shopInClosedRegion() {
     const spot = unservedSpot();
     const { id } = await region({ name: randomUUID(), ...boxAround(spot) });
-    const shop = await withMondayMornings(await approvedShop(spot));
+    const shop = await shopWithQuietHours([MONDAY_MORNING], spot);
     await database.query('UPDATE regions SET enabled = false WHERE id = $1', [id]);
     return shop;
   }
@@ -65,7 +61,7 @@ describe("when the owner's own offer runs into quiet hours", () => {
   let shop;
 
   beforeEach(async () => {
-    shop = await withMondayMornings(await approvedShop());
+    shop = await shopWithQuietHours([MONDAY_MORNING]);
     await shop.startOffer({ endsAt: inSeoul(MONDAY, '09:00'), quantity: 1 });
     await server.moveClockTo(inSeoul(MONDAY, '08:30'));
   });

@@ -13,8 +13,16 @@ import {
   SUNDAY,
 } from './week.js';
 
-const { approvedShop, database, jobs, pendingShop, server, settingsWith, startAnotherServer } =
-  stackForThisFile(clockAt(inSeoul(SUNDAY, '12:00')));
+const {
+  approvedShop,
+  database,
+  jobs,
+  pendingShop,
+  server,
+  settingsWith,
+  shopWithQuietHours,
+  startAnotherServer,
+} = stackForThisFile(clockAt(inSeoul(SUNDAY, '12:00')));
 
 function setClock(day, time) {
   return server.moveClockTo(inSeoul(day, time));
@@ -23,12 +31,6 @@ function setClock(day, time) {
 async function stopServerUntil(day, time) {
   await server.stop();
   await server.start(settingsWith(clockAt(inSeoul(day, time))));
-}
-
-async function shopWithSlot(slot) {
-  const shop = await approvedShop();
-  await shop.requestSchedule([slot]).expect(200);
-  return shop;
 }
 
 async function offerAfterJob(shop) {
@@ -41,14 +43,14 @@ describe('a slot', () => {
   test('starts nothing a minute early', async () => {
     await setClock(MONDAY, '07:59');
 
-    const shop = await shopWithSlot(MONDAY_MORNING);
+    const shop = await shopWithQuietHours([MONDAY_MORNING]);
 
     expect(await offerAfterJob(shop)).toBeNull();
   });
 
   test('starts its offer when its time comes in Seoul', async () => {
     await setClock(MONDAY, '07:59');
-    const shop = await shopWithSlot({ ...MONDAY_MORNING, quantity: 10 });
+    const shop = await shopWithQuietHours([{ ...MONDAY_MORNING, quantity: 10 }]);
     await jobs.run('start-quiet-hours');
 
     await setClock(MONDAY, '08:00');
@@ -62,7 +64,7 @@ describe('a slot', () => {
 
   test('starts late after an outage', async () => {
     await setClock(SUNDAY, '12:00');
-    const shop = await shopWithSlot(MONDAY_MORNING);
+    const shop = await shopWithQuietHours([MONDAY_MORNING]);
 
     await stopServerUntil(MONDAY, '09:59');
 
@@ -71,7 +73,7 @@ describe('a slot', () => {
 
   test('is skipped after an outage that outlasts it', async () => {
     await setClock(SUNDAY, '12:00');
-    const shop = await shopWithSlot(MONDAY_MORNING);
+    const shop = await shopWithQuietHours([MONDAY_MORNING]);
 
     await stopServerUntil(MONDAY, '10:00');
 
@@ -84,7 +86,7 @@ describe('a slot', () => {
   ])('across midnight may start %s it, and ends on the second day', async (_, day, time) => {
     await setClock(day, time);
 
-    const shop = await shopWithSlot(SATURDAY_NIGHT);
+    const shop = await shopWithQuietHours([SATURDAY_NIGHT]);
 
     expect(await offerAfterJob(shop)).toMatchObject({ endsAt: inSeoul(SUNDAY, '01:00') });
   });
@@ -116,8 +118,7 @@ describe('a slot', () => {
 
   test('starts late after the slot before was extended into it', async () => {
     await setClock(MONDAY, '08:00');
-    const shop = await approvedShop();
-    await shop.requestSchedule([MONDAY_MORNING, MONDAY_BRUNCH]).expect(200);
+    const shop = await shopWithQuietHours([MONDAY_MORNING, MONDAY_BRUNCH]);
     await jobs.run('start-quiet-hours');
     const endsAt = inSeoul(MONDAY, '10:30');
     await shop.owner.patch(`${shop.path}/session`, { endsAt }).expect(200);
@@ -146,7 +147,7 @@ describe('a slot', () => {
     'edited during its offer, to %s until noon, starts no second one',
     async (start) => {
       await setClock(MONDAY, '08:00');
-      const shop = await shopWithSlot(MONDAY_MORNING);
+      const shop = await shopWithQuietHours([MONDAY_MORNING]);
       await jobs.run('start-quiet-hours');
       await setClock(MONDAY, '08:30');
       await shop.requestSchedule([{ ...MONDAY_MORNING, start, end: '12:00' }]).expect(200);
@@ -168,7 +169,7 @@ describe('a slot', () => {
 
   test('starts once with two servers running', async () => {
     await setClock(MONDAY, '07:59');
-    const shops = await inParallel(30, () => shopWithSlot(MONDAY_MORNING));
+    const shops = await inParallel(30, () => shopWithQuietHours([MONDAY_MORNING]));
 
     await Promise.all([
       setClock(MONDAY, '08:00'),
@@ -187,7 +188,7 @@ describe('a slot', () => {
 describe('a slot that the owner ended early', () => {
   async function endedEarly() {
     await setClock(MONDAY, '08:00');
-    const shop = await shopWithSlot(MONDAY_MORNING);
+    const shop = await shopWithQuietHours([MONDAY_MORNING]);
     expect(await offerAfterJob(shop)).not.toBeNull();
     await shop.endOffer();
     return shop;

@@ -37,8 +37,7 @@ describe('the offer', () => {
     [6, '23:00', '01:00', 'en', /Sat, \w+ \d+, 11:00 PM to 1:00 AM the next day/],
     [2, '11:00', '12:30', 'ko', /다음 서비스 Americano 4,500원 .* 내일 오전 11:00 ~ 오후 12:30/],
   ])('on weekday %i from %s to %s is next, in %s', async (weekday, start, end, language, words) => {
-    const shop = await approvedShop();
-    await shop.requestSchedule([{ weekday, start, end }]).expect(200);
+    const shop = await stack.shopWithQuietHours([{ weekday, start, end }]);
 
     expect((await pageOf(shop, { 'Accept-Language': language })).words).toMatch(words);
   });
@@ -122,14 +121,10 @@ test.each([
 });
 
 describe.each(['suspended', 'pending'])('a shop that is %s now', (status) => {
-  function unlist({ id }) {
-    return database.query('UPDATE shops SET status = $2 WHERE id = $1', [id, status]);
-  }
-
   test("says that it isn't on Hanip", async () => {
     const shop = await approvedShop();
 
-    await unlist(shop);
+    await stack.setStatus(shop, status);
 
     expect((await pageOf(shop)).words).toContain("This shop isn't on Hanip now");
   });
@@ -137,7 +132,7 @@ describe.each(['suspended', 'pending'])('a shop that is %s now', (status) => {
   test('shows no photo', async () => {
     const { shop, photoKey } = await shopWithPhoto();
 
-    await unlist(shop);
+    await stack.setStatus(shop, status);
 
     expect((await pageOf(shop)).html).not.toContain(photoKey);
   });

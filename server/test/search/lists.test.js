@@ -5,9 +5,8 @@ import { eastOf, northOf, unusedSpot } from '../support/places.js';
 import { clockAt } from '../support/server.js';
 import { stackForThisFile } from '../support/vitest.js';
 
-const { approvedShop, database, pendingShop, signedInCustomer } = stackForThisFile(
-  clockAt(inSeoul(MONDAY, '07:30')),
-);
+const { approvedShop, database, pendingShop, setStatus, shopWithQuietHours, signedInCustomer } =
+  stackForThisFile(clockAt(inSeoul(MONDAY, '07:30')));
 
 let customer;
 
@@ -19,12 +18,6 @@ const idsOf = (shops) => shops.map(({ id }) => id);
 const pagesAround = ({ lat, lng }, q) => customer.pagesOf('/shops/search', { lat, lng, q });
 const search = async (point, q) => (await pagesAround(point, q)).flat();
 const upcomingAround = ({ lat, lng }) => bodyOf(customer.get('/shops/upcoming', { lat, lng }));
-
-async function shopWithQuietHours(slots, changes) {
-  const shop = await approvedShop(changes);
-  await shop.requestSchedule(slots).expect(200);
-  return shop;
-}
 
 // Fills the shop's building with others that have its name and its quiet hours.
 function copy(shop, count) {
@@ -66,7 +59,7 @@ describe('search', () => {
   test.each([undefined, 'Unlisted'])('for %s leaves out shops that are not approved', async (q) => {
     const pending = await pendingShop({ name: 'Unlisted' });
     const suspended = await approvedShop({ name: 'Unlisted' });
-    await database.query(`UPDATE shops SET status = 'suspended' WHERE id = $1`, [suspended.id]);
+    await setStatus(suspended, 'suspended');
 
     const names = (await search(pending, q)).map(({ name }) => name);
 

@@ -5,9 +5,8 @@ import { boxAround, northOf, ringOf, unservedSpot } from '../support/places.js';
 import { clockAt } from '../support/server.js';
 import { stackForThisFile } from '../support/vitest.js';
 
-const { approvedShop, database, region, signedInCustomer } = stackForThisFile(
-  clockAt(inSeoul(MONDAY, '07:30')),
-);
+const { approvedShop, database, region, setStatus, shopWithQuietHours, signedInCustomer } =
+  stackForThisFile(clockAt(inSeoul(MONDAY, '07:30')));
 
 async function detailOf(shop) {
   return (await signedInCustomer()).detailOf(shop);
@@ -20,18 +19,12 @@ async function bookmarkOf(shop) {
   return card;
 }
 
-async function shopWithMondayMornings(changes) {
-  const shop = await approvedShop(changes);
-  await shop.requestSchedule([MONDAY_MORNING]).expect(200);
-  return shop;
-}
-
 describe.each([
   ["a shop's detail", detailOf],
   ['a bookmark', bookmarkOf],
 ])('%s', (_subject, read) => {
   test('names the next offer', async () => {
-    const shop = await shopWithMondayMornings();
+    const shop = await shopWithQuietHours([MONDAY_MORNING]);
 
     expect((await read(shop)).next).toEqual({
       serviceItemName: 'Americano',
@@ -44,9 +37,9 @@ describe.each([
   test.each(['pending', 'suspended'])(
     'is unlisted, with no next offer, while %s',
     async (status) => {
-      const shop = await shopWithMondayMornings();
+      const shop = await shopWithQuietHours([MONDAY_MORNING]);
 
-      await database.query('UPDATE shops SET status = $2 WHERE id = $1', [shop.id, status]);
+      await setStatus(shop, status);
 
       expect(await read(shop)).toMatchObject({ listed: false, next: null });
     },
@@ -63,7 +56,7 @@ describe.each([
 test("the next offer goes once a region's new outline leaves the shop out", async () => {
   const spot = unservedSpot();
   const { id } = await region({ name: 'Udo', ...boxAround(spot) });
-  const shop = await shopWithMondayMornings(spot);
+  const shop = await shopWithQuietHours([MONDAY_MORNING], spot);
   expect((await detailOf(shop)).next).not.toBeNull();
 
   const coordinates = [[ringOf(boxAround(northOf(spot, 500), 100))]];

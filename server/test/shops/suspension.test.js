@@ -5,13 +5,9 @@ import { stackForThisFile } from '../support/vitest.js';
 
 const stack = stackForThisFile();
 
-function suspend(shop) {
-  return stack.database.query(`UPDATE shops SET status = 'suspended' WHERE id = $1`, [shop.id]);
-}
-
 test('a suspended shop is refused just the calls that change what customers see', async () => {
   const scene = await createScene(stack);
-  await suspend(scene.shop);
+  await stack.setStatus(scene.shop, 'suspended');
 
   const refused = [];
   for (const route of routesOf(stack.server).filter(isForOwners)) {
@@ -33,7 +29,7 @@ test('a suspended shop is refused just the calls that change what customers see'
 test("a suspended shop can't be renamed by repeating its registration", async () => {
   const shop = await stack.approvedShop({ name: 'Morning Moon', requestId: randomUUID() });
   const form = { ...(await shop.read()), name: 'Evening Sun' };
-  await suspend(shop);
+  await stack.setStatus(shop, 'suspended');
 
   expect(await shop.owner.post('/owner/shops', form)).toBeRefused(403, 'SHOP_SUSPENDED');
   expect(await shop.read()).toMatchObject({ name: 'Morning Moon' });

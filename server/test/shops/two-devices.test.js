@@ -1,10 +1,11 @@
 import { expect, test } from 'vitest';
+import { inParallel } from '../support/parallel.js';
 import { stackForThisFile } from '../support/vitest.js';
 
 const { approvedShop, signedInCustomer } = stackForThisFile();
 
-function uploadedPhotos(shop, length) {
-  return Promise.all(Array.from({ length }, () => shop.owner.uploadedPhoto()));
+function uploadedPhotos(shop, count) {
+  return inParallel(count, () => shop.owner.uploadedPhoto());
 }
 
 test("a photo that the caller didn't know of outlives its change of the others", async () => {

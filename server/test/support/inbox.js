@@ -5,6 +5,10 @@ import { waitFor } from './wait-for.js';
 
 export const SMS_GATEWAY_DOMAIN = 'sms.example.com';
 
+export function codeOtherThan(code) {
+  return code === '000000' ? '111111' : '000000';
+}
+
 // A real SMTP server that keeps what it gets. After stop(), start() takes the same port again.
 export class Inbox {
   port = 0;

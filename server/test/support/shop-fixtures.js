@@ -46,5 +46,16 @@ export function shopFixtures({ database, signedInOwner }) {
     return shop;
   }
 
-  return { region, pendingShop, approvedShop, offeringShop };
+  async function shopWithQuietHours(slots, changes) {
+    const shop = await approvedShop(changes);
+    await bodyOf(shop.requestSchedule(slots));
+    return shop;
+  }
+
+  // Changes the status alone: unlike the operator's decision, it ends no offer and sends no mail.
+  function setStatus(shop, status) {
+    return database.query('UPDATE shops SET status = $2 WHERE id = $1', [shop.id, status]);
+  }
+
+  return { region, pendingShop, approvedShop, offeringShop, shopWithQuietHours, setStatus };
 }

@@ -11,7 +11,7 @@ export class Shop {
     return `${this.path}/menu/${this.menuItem.id}`;
   }
 
-  // These three give the reply, whatever it is.
+  // These give the reply, whatever it is.
 
   requestOffer(changes) {
     return this.owner.post(`${this.path}/session`, {
@@ -26,8 +26,16 @@ export class Shop {
     return this.owner.put(`${this.path}/schedule`, { slots });
   }
 
+  handOver(visit) {
+    return this.owner.patch(`${this.path}/visits/${visit.id}/redeem`);
+  }
+
   noteSpent(visit, spentKrw) {
     return this.owner.put(`${this.path}/visits/${visit.id}/spent`, { spentKrw });
+  }
+
+  replyTo(review, text) {
+    return this.owner.put(`${this.path}/reviews/${review.id}/reply`, { text });
   }
 
   // The rest give the reply's body, and throw on a refusal.

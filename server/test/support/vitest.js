@@ -25,7 +25,7 @@ const worker = test.extend('template', { scope: 'worker' }, ({}, { onCleanup }) 
   return inject('templateDatabase');
 });
 
-// An empty stack that the test file has to itself. A server that a test adds ends with that test.
+// An empty stack that the test file has to itself.
 // The next file takes it over, unless this one gave it settings, stopped its server or failed.
 export function stackForThisFile(extraSettings) {
   const stack = spare && !extraSettings ? spare : createStack(extraSettings);
@@ -55,6 +55,11 @@ export function stackForThisFile(extraSettings) {
     else await stack.stop();
   });
 
+  return withServersPerTest(stack);
+}
+
+// The same stack, but a server that a test adds ends with that test.
+export function withServersPerTest(stack) {
   async function startAnotherServer(changes) {
     const server = await stack.startAnotherServer(changes);
     onTestFinished(() => server.stop());

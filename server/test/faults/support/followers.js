@@ -1,3 +1,5 @@
+import { waitFor } from '../../support/wait-for.js';
+
 const INSERT_FOLLOWERS_SQL = `
   WITH followers AS (
     INSERT INTO users (role, address, display_name)
@@ -20,6 +22,18 @@ export async function shopWithFollowers({ approvedShop, database }, count) {
   const shop = await approvedShop();
   await database.query(INSERT_FOLLOWERS_SQL, [shop.id, count]);
   return shop;
+}
+
+// Starts an offer with one follower, and waits for the first try at their phone. Given an error, the
+// relay fails every try with it.
+export async function firstTry({ approvedShop, followerWithPhone, relay }, error) {
+  const shop = await approvedShop();
+  const follower = await followerWithPhone(shop);
+  const { pushToken } = follower;
+  relay.tokenErrors.set(pushToken, error);
+  await shop.startOffer();
+  await waitFor('the first try', () => relay.postedTo(pushToken)[0]);
+  return { shop, follower, pushToken };
 }
 
 // Counts a shop's alerts and the phones they are for. The two are equal unless one was doubled.

@@ -1,8 +1,8 @@
 import { REQUEST_TIMEOUT_MS } from '@hanip/rules';
-import { afterAll, afterEach, beforeAll, inject, onTestFinished } from 'vitest';
+import { afterAll, afterEach, beforeAll, inject } from 'vitest';
 import { MAINLAND } from '../../support/places.js';
 import { createStack } from '../../support/stack.js';
-import '../../support/vitest.js';
+import { withServersPerTest } from '../../support/vitest.js';
 import { waitFor } from '../../support/wait-for.js';
 import { TcpProxy } from './tcp-proxy.js';
 
@@ -53,10 +53,5 @@ export function stackBehindProxies() {
     await stack.stop();
   });
 
-  async function startAnotherServer() {
-    const server = await stack.startAnotherServer();
-    onTestFinished(() => server.stop());
-    return server;
-  }
-  return { ...stack, databaseProxy, mailProxy, startAnotherServer };
+  return { ...withServersPerTest(stack), databaseProxy, mailProxy };
 }
