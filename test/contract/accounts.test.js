@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { unusedEmail, unusedPhone } from '../../server/test/support/account-fixtures.js';
+import { codeOtherThan } from '../../server/test/support/inbox.js';
 import { inTurn } from '../../server/test/support/parallel.js';
 import { aTime, anId, expectRefusal, expectReply } from './matchers.js';
 import { bothServers } from './servers.js';
@@ -105,7 +106,7 @@ describe.each(bothServers())('the $name server', (server) => {
     const phone = unusedPhone();
     await guest.post('/auth/phone/start', { phone });
     const code = await codeSentTo(phone);
-    const guess = { phone, code: code === '000000' ? '111111' : '000000' };
+    const guess = { phone, code: codeOtherThan(code) };
     await inTurn(5, () => guest.post('/auth/phone/verify', guess));
 
     const reply = await guest.post('/auth/phone/verify', { phone, code });

@@ -89,7 +89,10 @@ describe("an owner's sign-up", () => {
     expect(await choicesOf(owner)).toEqual([aChoice('ownerTerms', true)]);
   });
 
-  test('records none that they did not give', async () => {
-    expect(await signUpOwner()).toMatchObject({ role: 'owner', hasAgreed: false });
+  test('records no agreement that they did not give', async () => {
+    const owner = await signUpOwner();
+
+    expect(owner).toMatchObject({ role: 'owner', hasAgreed: false });
+    expect(await choicesOf(owner)).not.toContainEqual(aChoice('ownerTerms', true));
   });
 });

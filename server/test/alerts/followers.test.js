@@ -101,7 +101,7 @@ describe('after an alert', () => {
     return { shop, follower };
   }
 
-  test("the shop's next offer is silent just short of 6 hours, sweep or no sweep", async () => {
+  test("the shop's next offer is silent just short of 6 hours, even after a sweep", async () => {
     const { shop } = await alertedAgo(6 * HOUR_MS - 2 * MINUTE_MS);
 
     await jobs.run('sweep-alerts');

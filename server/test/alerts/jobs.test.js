@@ -74,8 +74,13 @@ test('the every-minute jobs run without being asked', async () => {
         'expire-visits',
         'start-quiet-hours',
         'sweep-accounts',
+        'sweep-activity',
         'sweep-alerts',
+        'sweep-location-uses',
         'sweep-photos',
+        'sweep-positions',
+        'sweep-problems',
+        'unhide-reviews',
       ]),
     );
 });

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { inParallel } from '../support/parallel.js';
 import { stackForThisFile } from '../support/vitest.js';
 
@@ -13,7 +13,7 @@ async function alertFor(phone) {
   return { shop, pushToken, alert: await relay.firstAlertTo(pushToken) };
 }
 
-test("an iPhone's alert names the app, and lapses with the offer", async () => {
+test("an iPhone's alert has all that Apple's push service needs", async () => {
   const { shop, pushToken, alert } = await alertFor({ platform: 'ios' });
 
   expect(alert).toEqual({
@@ -59,16 +59,26 @@ test('a phone that registered in Korean is alerted in Korean', async () => {
   });
 });
 
-test('more than 100 phones are posted in batches, each alert with an id of its own', async () => {
-  const shop = await approvedShop();
-  const followers = await inParallel(60, () => followerWithPhone(shop));
-  await Promise.all(followers.map((follower) => follower.registerPhone()));
-  const batchesBefore = relay.batches.length;
+describe('an offer to 60 followers with two phones each', () => {
+  let batches;
 
-  await shop.startOffer();
-  await jobs.finished('send-alerts');
+  beforeAll(async () => {
+    const shop = await approvedShop();
+    const followers = await inParallel(60, () => followerWithPhone(shop));
+    await Promise.all(followers.map((follower) => follower.registerPhone()));
+    const batchesBefore = relay.batches.length;
 
-  const batches = relay.batches.slice(batchesBefore);
-  expect(new Set(batches.map((batch) => batch.length))).toEqual(new Set([100, 20]));
-  expect(new Set(batches.flat().map((alert) => alert.notif_id)).size).toBe(120);
+    await shop.startOffer();
+    await jobs.finished('send-alerts');
+
+    batches = relay.batches.slice(batchesBefore);
+  });
+
+  test('is posted in batches of 100 at most', () => {
+    expect(new Set(batches.map((batch) => batch.length))).toEqual(new Set([100, 20]));
+  });
+
+  test('gives each alert an id of its own', () => {
+    expect(new Set(batches.flat().map((alert) => alert.notif_id)).size).toBe(120);
+  });
 });

@@ -47,16 +47,24 @@ test("a change that can't be recorded isn't made", async () => {
   expect(await shop.read()).toMatchObject({ status: 'pending' });
 });
 
+test("an owner's entry holds neither their name nor their IP address", async () => {
+  const shop = await pendingShop();
+
+  expect(await activityWhere({ subjectId: shop.id })).toMatchObject([
+    { action: 'shop.registered', actorKind: 'owner', actorName: null, origin: null },
+  ]);
+});
+
 test("a shop's activity names the fields that its owner really changed", async () => {
   const shop = await pendingShop();
   const form = { name: shop.name, addressText: '27 Wausan-ro' };
 
-  await shop.owner.patch(`/owner/shops/${shop.id}`, form).expect(200);
-  await shop.owner.patch(`/owner/shops/${shop.id}`, form).expect(200);
+  await shop.change(form);
+  await shop.change(form);
 
   expect(await activityWhere({ subjectId: shop.id })).toMatchObject([
     { action: 'shop.edited', actorKind: 'owner', details: { fields: ['addressText'] } },
-    { action: 'shop.registered', actorKind: 'owner', actorName: null, origin: null },
+    { action: 'shop.registered' },
   ]);
 });
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { afterAll, beforeEach, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { collection, feature, squareAround } from '../operator/geojson.js';
 import { bodyOf } from '../support/client.js';
 import { boxAround, northOf, unservedSpot } from '../support/places.js';
@@ -15,7 +15,7 @@ const { approvedShop, offeringShop, region, signedInOperator } = stackForThisFil
 });
 
 let operator;
-beforeEach(async () => {
+beforeAll(async () => {
   operator = await signedInOperator();
 });
 
@@ -50,48 +50,84 @@ test("a file's properties come with an example and their number of values", asyn
   });
 });
 
-test('a preview says what would change, and changes nothing', async () => {
-  const [name, centre] = [randomUUID(), unservedSpot()];
-  const parts = [centre, northOf(centre, 2000)].map((spot) => area({ name }, squareAround(spot)));
+describe('a preview of a new region in two parts', () => {
+  const name = randomUUID();
+  let plan;
 
-  const plan = await bodyOf(sendFile('preview', collection(...parts)));
+  beforeAll(async () => {
+    const centre = unservedSpot();
+    const parts = [centre, northOf(centre, 2000)].map((spot) => area({ name }, squareAround(spot)));
+    plan = await bodyOf(sendFile('preview', collection(...parts)));
+  });
 
-  expect(plan).toMatchObject({ added: [name], merged: [{ name, featureCount: 2 }] });
-  expect(await regionsNamed(name)).toEqual([]);
+  test('says what would change', () => {
+    expect(plan).toMatchObject({ added: [name], merged: [{ name, featureCount: 2 }] });
+  });
+
+  test('adds no region', async () => {
+    expect(await regionsNamed(name)).toEqual([]);
+  });
 });
 
-test('a preview counts the offers that a smaller shape would end, and ends none', async () => {
-  const centre = unservedSpot();
-  const { name } = await region({ name: randomUUID(), ...boxAround(centre, 500) });
-  await offeringShop(centre);
-  const leftOut = await offeringShop(northOf(centre, 200));
+describe('a preview of a smaller shape', () => {
+  const name = randomUUID();
+  let leftOut, plan;
 
-  const smaller = collection(area({ name }, squareAround(centre, 100)));
-  const plan = await bodyOf(sendFile('preview', smaller));
+  beforeAll(async () => {
+    const centre = unservedSpot();
+    await region({ name, ...boxAround(centre, 500) });
+    await offeringShop(centre);
+    leftOut = await offeringShop(northOf(centre, 200));
+    const smaller = collection(area({ name }, squareAround(centre, 100)));
+    plan = await bodyOf(sendFile('preview', smaller));
+  });
 
-  expect(plan).toMatchObject({ reshaped: [name], endedOfferCount: 1 });
-  expect(await leftOut.read()).toMatchObject({ regionOpen: true, session: leftOut.offer });
+  test('counts the offers that it would end', () => {
+    expect(plan).toMatchObject({ reshaped: [name], endedOfferCount: 1 });
+  });
+
+  test('ends no offer', async () => {
+    expect(await leftOut.read()).toMatchObject({ regionOpen: true, session: leftOut.offer });
+  });
 });
 
-test("an import adds a closed region, in its operator's name", async () => {
+describe('an import', () => {
   const city = randomUUID();
+  let added;
 
-  await sendFile('import', collection(area({ city, gu: '중구' })), ['city', 'gu']).expect(200);
+  beforeAll(async () => {
+    await sendFile('import', collection(area({ city, gu: '중구' })), ['city', 'gu']).expect(200);
+    [added] = await regionsNamed(city);
+  });
 
-  const [added] = await regionsNamed(city);
-  const { items } = await bodyOf(operator.get('/operator/activity', { subjectId: added.id }));
-  expect(added).toMatchObject({ name: `${city} 중구`, enabled: false });
-  expect(items).toMatchObject([{ action: 'region.added', actorName: operator.email }]);
+  test('adds a closed region', () => {
+    expect(added).toMatchObject({ name: `${city} 중구`, enabled: false });
+  });
+
+  test("is recorded in its operator's name", async () => {
+    const { items } = await bodyOf(operator.get('/operator/activity', { subjectId: added.id }));
+
+    expect(items).toMatchObject([{ action: 'region.added', actorName: operator.email }]);
+  });
 });
 
-test('a faulty file is refused with its cause and place, and is not kept', async () => {
-  const inMetres = squareAround(unservedSpot()).map(([lng, lat]) => [lng * 7500, lat * 58_000]);
+describe('a faulty file', () => {
+  let reply;
 
-  const reply = await sendFile('preview', collection(area({ name: 'Town' }, inMetres)));
+  beforeAll(async () => {
+    const inMetres = squareAround(unservedSpot()).map(([lng, lat]) => [lng * 7500, lat * 58_000]);
+    reply = await sendFile('preview', collection(area({ name: 'Town' }, inMetres)));
+  });
 
-  const details = { fields: { file: 'projected' }, feature: 'Feature 1 ("Town")' };
-  expect(reply).toBeRefused(400, 'INVALID', details);
-  expect(await readdir(uploadFolder)).toEqual([]);
+  test('is refused with its cause and place', () => {
+    const details = { fields: { file: 'projected' }, feature: 'Feature 1 ("Town")' };
+
+    expect(reply).toBeRefused(400, 'INVALID', details);
+  });
+
+  test('is not kept', async () => {
+    expect(await readdir(uploadFolder)).toEqual([]);
+  });
 });
 
 test.each([

@@ -145,6 +145,8 @@ describe('a search', () => {
   });
 });
 
-test("a shop's list has its unreported reviews, and no other shop's", async () => {
+test("a shop's list has just its own reviews, though nobody reported them", async () => {
+  await author.visitAndReview(await offeringShop());
+
   expect(await listed({ shopId: shop.id })).toEqual([review.id]);
 });

@@ -23,7 +23,7 @@ async function deleteAfterVisit(customer, milliseconds) {
 }
 
 describe('within 6 hours of its last visit', () => {
-  test("a deleted email can't sign up again, and is told the time left", async () => {
+  test("a deleted email's sign-up is refused with the time left", async () => {
     const { email } = await deleteAfterVisit(await signedInCustomer(), 2 * HOUR_MS);
 
     const reply = await signUp({ email });

@@ -33,9 +33,12 @@ describe('watching the map', () => {
 
   test('is not for owners', async () => {
     const owner = await signedInOwner();
-    const counter = await owner.connect();
+    const connection = await owner.connect();
 
-    expect(await counter.watchMapAround(DEFAULT_CENTRE)).toEqual({ ok: false, code: 'FORBIDDEN' });
+    expect(await connection.watchMapAround(DEFAULT_CENTRE)).toEqual({
+      ok: false,
+      code: 'FORBIDDEN',
+    });
   });
 });
 

@@ -75,16 +75,23 @@ test('a hole is not part of its region', async () => {
   expect(await regionAt(northOf(CENTRE, 500))).toMatchObject({ name: 'Ring road' });
 });
 
-test('features of one name are merged, and the command says which', async () => {
+describe('two islands of one name', () => {
   const west = unservedSpot();
   const east = eastOf(west, 80_000);
   const islands = [east, west].map((island) => feature('Islands', squareAround(island)));
 
-  const { stdout } = await importRegions(stack, collection(TOWN, ...islands));
+  test('are one region', async () => {
+    await importRegions(stack, collection(TOWN, ...islands));
 
-  expect(stdout.match(/^Merged.*/gm)).toEqual(['Merged 2 features into Islands']);
-  expect(await regionAt(east)).toMatchObject({ name: 'Islands' });
-  expect(await regionAt(west)).toMatchObject({ name: 'Islands' });
+    expect(await regionAt(east)).toMatchObject({ name: 'Islands' });
+    expect(await regionAt(west)).toMatchObject({ name: 'Islands' });
+  });
+
+  test('are reported as merged', async () => {
+    const { stdout } = await importRegions(stack, collection(TOWN, ...islands));
+
+    expect(stdout.match(/^Merged.*/gm)).toEqual(['Merged 2 features into Islands']);
+  });
 });
 
 describe('features of one name that lie apart', () => {

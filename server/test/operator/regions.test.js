@@ -29,13 +29,21 @@ test('the list shows each region with its state', async () => {
 });
 
 describe('opening', () => {
-  test('serves every region named, also in decomposed Hangul', async () => {
+  test('serves every region named', async () => {
     const first = await island('Udo island', { enabled: false });
-    const second = await island('마라도', { enabled: false });
+    const second = await island('Seopseom', { enabled: false });
 
-    await operator('regions', 'open', 'Udo island', '마라도'.normalize('NFD'));
+    await operator('regions', 'open', 'Udo island', 'Seopseom');
 
     expect([await isServed(first), await isServed(second)]).toEqual([true, true]);
+  });
+
+  test('takes a name in decomposed Hangul', async () => {
+    const centre = await island('마라도', { enabled: false });
+
+    await operator('regions', 'open', '마라도'.normalize('NFD'));
+
+    expect(await isServed(centre)).toBe(true);
   });
 
   test('with one unknown name opens none, and names it', async () => {
@@ -92,12 +100,19 @@ describe('importing an open region again', () => {
     expect([await isServed(before), await isServed(after)]).toEqual([false, true]);
   });
 
-  test('ends the offers that the new shape leaves out, and says so', async () => {
+  test('ends the offers that the new shape leaves out', async () => {
+    const shop = await offeringShop(await island('Spit', { enabled: true }));
+
+    await importAround('Spit', northOf(shop, 1500));
+
+    expect(await shop.read()).toMatchObject({ session: null });
+  });
+
+  test('says how many offers the new shape ended', async () => {
     const shop = await offeringShop(await island('Dunes', { enabled: true }));
 
     const { stdout } = await importAround('Dunes', northOf(shop, 1500));
 
-    expect(await shop.read()).toMatchObject({ session: null });
     expect(stdout).toMatch(/Reshaped Dunes\n.*\nOffers ended: 1\./);
   });
 

@@ -36,32 +36,40 @@ test('the list leaves out a review that nobody reported', async () => {
   expect(await reportedList()).not.toContain(unreported.id);
 });
 
-test('a removed review goes for everyone, with its photos', async () => {
+async function removedReview() {
   const { shop, author, review } = await reportedReview();
-
   await operator('reviews', 'remove', review.id);
+  return { shop, author, review, visit: { id: review.visitId } };
+}
+
+test('a removed review is gone, even for its author', async () => {
+  const { shop, author } = await removedReview();
 
   expect(await author.reviewsOf(shop)).toEqual([]);
+});
+
+test("a removed review's photos leave the disk", async () => {
+  const { review } = await removedReview();
+
   expect(await photosOnDisk(review.photoKeys)).toEqual([]);
 });
 
 describe('the visit of a removed review', () => {
-  async function removedReview() {
-    const { shop, author, review } = await reportedReview();
-    await operator('reviews', 'remove', review.id);
-    return { shop, author, visit: { id: review.visitId } };
-  }
-
   test("can't be reviewed again", async () => {
     const { author, visit } = await removedReview();
 
     expect(await author.submitReview(visit)).toBeRefused(409, 'REVIEW_REMOVED');
   });
 
-  test('is no longer offered for review, by the shop or the history', async () => {
+  test('is no longer offered for review by the shop', async () => {
     const { shop, author } = await removedReview();
 
     expect(await author.detailOf(shop)).toMatchObject({ reviewableVisitId: null });
+  });
+
+  test("is marked in its author's history", async () => {
+    const { author } = await removedReview();
+
     expect(await author.pagesOf('/visits')).toMatchObject([[{ reviewRemoved: true }]]);
   });
 

@@ -19,7 +19,7 @@ beforeEach(async () => {
   const photoKeys = [await author.uploadedPhoto()];
   review = await author.visitAndReview(shop, { stars: 1, text: TEXT, photoKeys });
   await shop.owner.post(`${shop.path}/reviews/${review.id}/report`, { reason: 'rights' });
-  await shop.owner.put(`${shop.path}/reviews/${review.id}/reply`, { text: `"${TEXT}" Not so.` });
+  await shop.replyTo(review, `"${TEXT}" Not so.`);
   await decideOn(operator, review, 'hide');
 });
 
@@ -83,7 +83,7 @@ describe('a hidden review', () => {
 
   test.each([
     ['edited', () => author.patch(`/reviews/${review.id}`, { stars: 2 })],
-    ['answered', () => shop.owner.put(`${shop.path}/reviews/${review.id}/reply`, { text: 'No' })],
+    ['answered', () => shop.replyTo(review, 'No')],
     [
       'hidden for longer',
       async () => sendDecision(operator, await caseOf(operator, review), 'hide'),

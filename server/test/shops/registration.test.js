@@ -25,6 +25,12 @@ describe('a new shop', () => {
     });
   });
 
+  test('shows its owner the business number that they gave', async () => {
+    const shop = await pendingShop({ businessNumber: '1234567891' });
+
+    expect(await shop.read()).toMatchObject({ businessNumber: '123-45-67891' });
+  });
+
   test("can't approve or rate itself", async () => {
     const shop = await pendingShop({ status: 'approved', ratingAvg: 5 });
 
