@@ -2,8 +2,8 @@ import { isHiddenFromAccessibility } from '@testing-library/react-native';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import {
   JEJU,
+  askForPhoneCode,
   customer,
-  fill,
   goOffline,
   launch,
   launchAtReward,
@@ -12,7 +12,6 @@ import {
   launchAtShop,
   launchAtTab,
   launchSignedIn,
-  openTab,
   panTo,
   phone,
   press,
@@ -33,7 +32,7 @@ const SCREENS = [
   ['Sign-in', launch, []],
   ['Create account', launch, ['Create an account']],
   ['Reset password', launch, ['Forgot password?']],
-  ['the code step', askForPhoneCode, []],
+  ['the code step', launchAtCodeStep, []],
   ['Agreements', launchWithoutAgreeing, []],
   ["If you don't agree", launchWithoutAgreeing, ["I don't agree"]],
   ['the permissions step', signInForTheFirstTime, []],
@@ -58,11 +57,9 @@ const SCREENS = [
   ['Help', launchAtSettings, ['Help']],
 ];
 
-async function askForPhoneCode() {
+async function launchAtCodeStep() {
   await launch();
-  await openTab('Phone');
-  await fill('Phone number', '010-2345-6789');
-  await press('Send code');
+  await askForPhoneCode();
 }
 
 async function signInForTheFirstTime() {

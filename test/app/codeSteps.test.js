@@ -1,6 +1,8 @@
 import {
   button,
+  enterSignUpCode,
   fill,
+  giveSignUpDetails,
   launch,
   press,
   records,
@@ -11,35 +13,28 @@ import {
   traffic,
 } from './support';
 
-const EMAIL = 'new@example.com';
+const NEWCOMER = { displayName: 'Waffle Fan', email: 'new@example.com', password: 'long enough' };
 const SENDING = 'POST /auth/signup/start';
 
-beforeEach(async () => {
-  await launch();
-  await press('Create an account');
-  await fill('Display name', 'Waffle Fan');
-  await fill('Email address', EMAIL);
-  await fill('Password', 'long enough');
-});
+beforeEach(launch);
 
-async function enterCode() {
-  await fill('6-digit code', records.codes.get(EMAIL).code);
-  await press('Create account');
+function enterCode() {
+  return enterSignUpCode(records.codes.get(NEWCOMER.email).code);
 }
 
 test('a code works though its address was typed over while it was being sent', async () => {
   traffic.hold(SENDING);
-  await press('Send code');
+  await giveSignUpDetails(NEWCOMER);
   await fill('Email address', 'other@example.com');
   await releaseReplies();
 
   await enterCode();
 
-  expect(signedInUser()).toMatchObject({ email: EMAIL });
+  expect(signedInUser()).toMatchObject({ email: NEWCOMER.email });
 });
 
 test('Back from the code shows the details as they were typed', async () => {
-  await press('Send code');
+  await giveSignUpDetails(NEWCOMER);
 
   await press('Back');
 
@@ -47,7 +42,7 @@ test('Back from the code shows the details as they were typed', async () => {
 });
 
 test.each(['Back', 'Change email'])('%s waits while the code is being checked', async (name) => {
-  await press('Send code');
+  await giveSignUpDetails(NEWCOMER);
   traffic.hold('POST /auth/signup/verify');
   await enterCode();
 
@@ -58,7 +53,7 @@ test.each(['Back', 'Change email'])('%s waits while the code is being checked', 
 
 describe('the second half of a double tap', () => {
   test('on "Send code" does not fault the empty code', async () => {
-    await press('Send code');
+    await giveSignUpDetails(NEWCOMER);
 
     await tap(button('Create account'));
 
@@ -66,7 +61,7 @@ describe('the second half of a double tap', () => {
   });
 
   test('on "Send code" does not ask for a new code', async () => {
-    await press('Send code');
+    await giveSignUpDetails(NEWCOMER);
 
     await tap(button('Send a new code'));
 
@@ -77,7 +72,7 @@ describe('the second half of a double tap', () => {
     ['Send a new code', 'Send a new code'],
     ['Change email', 'Send code'],
   ])('on "%s" sends no code', async (name, nameUnderFinger) => {
-    await press('Send code');
+    await giveSignUpDetails(NEWCOMER);
     await press(name);
     traffic.forget();
 

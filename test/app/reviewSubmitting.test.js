@@ -45,13 +45,16 @@ describe('a submit', () => {
     expect(traffic.to('POST /reviews')).toHaveLength(1);
   });
 
-  test('that fails says that the draft is kept', async () => {
-    traffic.fail('POST /reviews');
+  test.each(['POST /media', 'POST /reviews'])(
+    'that fails at %s says that the draft is kept',
+    async (call) => {
+      traffic.fail(call);
 
-    await press('Submit review');
+      await press('Submit review');
 
-    expect(screen.getByText('Your draft is kept on this phone.')).toBeOnTheScreen();
-  });
+      expect(screen.getByText('Your draft is kept on this phone.')).toBeOnTheScreen();
+    },
+  );
 
   test('that fails after the form was left says so', async () => {
     traffic.hold('POST /media');

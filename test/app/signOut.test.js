@@ -29,13 +29,20 @@ import {
 } from './support';
 
 describe('signing out', () => {
-  test('ends the sign-in on the phone and on the server', async () => {
+  test('ends the sign-in on the phone', async () => {
     await launchAtSettings();
 
     await press('Sign out');
 
     expect(button('Sign in')).toBeOnTheScreen();
     expect(phone.token).toBeNull();
+  });
+
+  test('ends the sign-in on the server', async () => {
+    await launchAtSettings();
+
+    await press('Sign out');
+
     expect(records.signIns.size).toBe(0);
   });
 

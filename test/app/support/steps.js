@@ -11,6 +11,12 @@ export async function signInAs({ email, password }) {
   await press('Sign in');
 }
 
+export async function askForPhoneCode(typedNumber = '010-2345-6789') {
+  await openTab('Phone');
+  await fill('Phone number', typedNumber);
+  await press('Send code');
+}
+
 export async function giveSignUpDetails({ displayName, email, password }) {
   await press('Create an account');
   await fill('Display name', displayName);

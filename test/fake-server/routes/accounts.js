@@ -26,7 +26,7 @@ export function signInRoutes(records) {
   function refuseIfBanned(person) {
     const addressOf = ({ email, phone }) => mailboxOf(email) ?? phone;
     const isBanned = records.bannedUsers.some((user) => addressOf(user) === addressOf(person));
-    if (isBanned) refuse(403, 'BANNED', { contactEmail: 'help@example.com' });
+    if (isBanned) refuse(403, 'BANNED', { contactEmail: records.contact.email });
   }
 
   function signIn(user) {
