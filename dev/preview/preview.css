@@ -153,7 +153,8 @@ img {
   -webkit-user-drag: none;
 }
 
-input:focus-visible {
+input:focus-visible,
+textarea:focus-visible {
   outline: none;
 }
 
