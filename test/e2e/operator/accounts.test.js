@@ -8,25 +8,47 @@ async function decide(desk, button, action) {
   await expect(desk.page.getByRole('dialog')).toBeHidden();
 }
 
-test('a customer is found, banned and deleted, and the ban then lifted', async ({
-  allowInConsole,
-  desk,
-  stack,
-}) => {
-  allowInConsole('status of 404');
-  const displayName = '<b>Bold</b> & Co';
-  const { email } = await stack.signedInCustomer({ displayName });
-  await desk.openAs(await stack.signedInOperator(), '/activity');
+async function openBannedCustomer({ desk, stack }) {
+  const [{ id }, operator] = [await stack.signedInCustomer(), await stack.signedInOperator()];
+  await operator.post(`/operator/accounts/${id}/ban`, { reason: 'Abuse' }).expect(204);
+  await desk.openAs(operator, `/accounts/${id}`);
+}
+
+test('an account is found by its email', async ({ desk, stack }) => {
+  const { email } = await stack.signedInCustomer({ displayName: 'Night owl' });
+  await desk.openAs(await stack.signedInOperator(), '/company');
 
   await desk.search(email);
-  await desk.row(displayName).click();
+  await desk.link('Night owl').click();
+
+  await expect(desk.card('Night owl')).toContainText(email);
+});
+
+test('a banned account says that it cannot sign in', async ({ desk, stack }) => {
+  const { id } = await stack.signedInCustomer();
+  await desk.openAs(await stack.signedInOperator(), `/accounts/${id}`);
+
   await decide(desk, 'Ban…', 'Ban the account');
+
   await expect(desk.announced("They can't sign in")).toBeVisible();
+});
+
+test('a deleted account still shows its ban', async ({ allowInConsole, desk, stack }) => {
+  allowInConsole('status of 404');
+  await openBannedCustomer({ desk, stack });
+
   await decide(desk, 'Delete…', 'Delete the account');
+
   await expect(desk.announced("can't sign up again until")).toBeVisible();
+});
+
+test('a lifted ban leaves the account', async ({ desk, stack }) => {
+  await openBannedCustomer({ desk, stack });
+
   await decide(desk, 'Lift the ban…', 'Lift the ban');
 
   await expect(desk.row('Lifted the ban')).toBeVisible();
+  await expect(desk.announced("They can't sign in")).toBeHidden();
 });
 
 test("an account's data is saved as a file", async ({ desk, page, stack }) => {
@@ -39,20 +61,4 @@ test("an account's data is saved as a file", async ({ desk, page, stack }) => {
   const download = await saving;
   expect(download.suggestedFilename()).toBe(`hanip-${id}.json`);
   expect(await json(await download.createReadStream())).toMatchObject({ account: { email } });
-});
-
-test('the owner center tells a banned owner whom to write to', async ({
-  allowInConsole,
-  center,
-  stack,
-}) => {
-  allowInConsole('status of 403');
-  const [owner, operator] = [await stack.signedInOwner(), await stack.signedInOperator()];
-  await operator.post(`/operator/accounts/${owner.id}/ban`, { reason: 'Abuse' }).expect(204);
-  const { body: company } = await operator.get('/operator/company');
-  await center.open();
-
-  await center.signIn(owner);
-
-  await expect(center.announced('This account is banned')).toContainText(company.contactEmail);
 });

@@ -1,29 +1,36 @@
 import { randomUUID } from 'node:crypto';
-import { collection, feature, squareAround } from '../../../server/test/operator/geojson.js';
 import { boxAround, unservedSpot } from '../../../server/test/support/places.js';
 import { expect, test } from './support/test.js';
 
-test('a region is imported, found and opened', async ({ desk, page, stack }) => {
-  const [name, centre] = [randomUUID(), unservedSpot()];
-  const file = collection({ ...feature('', squareAround(centre)), properties: { district: name } });
+test("a file's preview draws its regions", async ({ desk, page, stack }) => {
   await desk.openAs(await stack.signedInOperator(), '/regions');
 
-  await desk.link('Import a file').click();
-  await desk.chooseRegionFile(file);
-  await desk.field('district').check();
-  await desk.button('Preview').click();
+  await desk.previewRegion(randomUUID(), unservedSpot());
+
   await expect(page.getByRole('img', { name: 'Outline of 1 region' })).toBeVisible();
-  await desk.button('Import…').click();
-  await desk.confirm('Import');
-  await expect(desk.heading('Import a file')).toBeHidden();
+});
+
+test('a region is found by its name', async ({ desk, stack }) => {
+  const name = randomUUID();
+  await stack.region({ name, ...boxAround(unservedSpot()) });
+  await desk.openAs(await stack.signedInOperator(), '/company');
+
   await desk.search(name);
-  await expect(desk.heading('Search')).toBeVisible();
   await desk.link(name).click();
+
+  await expect(desk.card(name)).toBeVisible();
+});
+
+test('an opened region is open to customers', async ({ desk, stack }) => {
+  const [name, centre] = [randomUUID(), unservedSpot()];
+  const { id } = await stack.region({ name, ...boxAround(centre), enabled: false });
+  const customer = await stack.signedInCustomer();
+  await desk.openAs(await stack.signedInOperator(), `/regions/${id}`);
+
   await desk.button('Open…').click();
   await desk.confirm('Open the region');
 
   await expect(desk.row('Opened the region')).toBeVisible();
-  const customer = await stack.signedInCustomer();
   expect(await customer.regionAt(centre)).toEqual({ name, enabled: true });
 });
 

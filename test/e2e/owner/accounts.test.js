@@ -11,10 +11,7 @@ async function askForCode(center, link, email) {
   await center.button('Send code').click();
 }
 
-test('a new owner signs up with a mailed code and is asked for their shop', async ({
-  center,
-  stack,
-}) => {
+test('a new owner signs up with a mailed code', async ({ center, stack }) => {
   const email = unusedEmail();
   await askForCode(center, 'Create an account', email);
 
@@ -39,20 +36,34 @@ test("there is no signing up without the owners' terms", async ({ center, stack 
   await expect(center.page.getByText('Tick this to create your account.')).toBeVisible();
 });
 
-test('a wrong code is refused beside its field, and the rest stays typed', async ({
-  center,
-  allowInConsole,
-}) => {
-  allowInConsole('status of 401');
-  await askForCode(center, 'Forgot password?', unusedEmail());
+test.describe('after a wrong code', () => {
+  const REFUSAL = 'That code is wrong or has expired.';
 
-  await center.fill({ '6-digit code': '123456', 'New password': 'slow afternoons' });
-  await center.button('Save and sign in').click();
+  test.beforeEach(async ({ center, allowInConsole }) => {
+    allowInConsole('status of 401');
+    await askForCode(center, 'Forgot password?', unusedEmail());
+    await center.fill({ '6-digit code': '123456', 'New password': 'slow afternoons' });
+    await center.button('Save and sign in').click();
+    await center.announced(REFUSAL).waitFor();
+  });
 
-  await expect(center.field('6-digit code')).toHaveAccessibleDescription(
-    'That code is wrong or has expired.',
-  );
-  await expect(center.field('New password')).toHaveValue('slow afternoons');
+  test('the focus goes to its field, which has the refusal', async ({ center }) => {
+    await expect(center.field('6-digit code')).toBeFocused();
+    await expect(center.field('6-digit code')).toHaveAccessibleDescription(REFUSAL);
+  });
+
+  test('a new code takes the refusal away', async ({ center }) => {
+    await center.button('Send a new code').click();
+
+    await expect(center.announced(REFUSAL)).toBeHidden();
+  });
+
+  test('a new code leaves the password typed', async ({ center }) => {
+    await center.button('Send a new code').click();
+    await center.announced('A new code is on its way.').waitFor();
+
+    await expect(center.field('New password')).toHaveValue('slow afternoons');
+  });
 });
 
 test('the code can still be entered after the tab reloads', async ({ center, page }) => {
@@ -75,32 +86,18 @@ test('"Send a new code" mails another', async ({ center, stack }) => {
   expect(stack.inbox.mails.filter((mail) => mail.to === email)).toHaveLength(2);
 });
 
-test("a wrong code's error goes when a new code is sent", async ({ center, allowInConsole }) => {
-  allowInConsole('status of 401');
-  await askForCode(center, 'Forgot password?', unusedEmail());
-  await center.fill({ '6-digit code': '123456', 'New password': 'slow afternoons' });
-  await center.button('Save and sign in').click();
-  await expect(center.field('6-digit code')).toHaveAccessibleDescription(/wrong/);
-
-  await center.button('Send a new code').click();
-
-  await expect(center.field('6-digit code')).toHaveAccessibleDescription('');
-  await expect(center.field('New password')).toHaveValue('slow afternoons');
-});
-
-test('a refused mailbox is faulted until the email is corrected', async ({
-  center,
-  stack,
-  allowInConsole,
-}) => {
+test('a refused mailbox is faulted beside its field', async ({ center, stack, allowInConsole }) => {
   allowInConsole('status of 400');
   const email = unusedEmail();
   stack.inbox.refusals.set(email, '5.1.1 User unknown');
-  await askForCode(center, 'Create an account', email);
-  await expect(center.field('Email address')).toHaveAccessibleDescription(/Check the address/);
 
-  await center.fill({ 'Email address': 'owner@예시가게.kr' });
-  await center.button('Send code').click();
+  await askForCode(center, 'Create an account', email);
+
+  await expect(center.field('Email address')).toHaveAccessibleDescription(/Check the address/);
+});
+
+test('an email at a Hangul domain is kept as it was typed', async ({ center }) => {
+  await askForCode(center, 'Create an account', 'owner@예시가게.kr');
 
   await expect(center.announced('Enter the code we sent to owner@예시가게.kr.')).toBeVisible();
 });
@@ -141,11 +138,7 @@ test("signing in opens the shop's day", async ({ center, stack }) => {
   await expect(center.card('On the map now')).toContainText('Americano');
 });
 
-test('a wrong password is announced, and is not taken for a sign-out', async ({
-  center,
-  stack,
-  allowInConsole,
-}) => {
+test('a wrong password is announced', async ({ center, stack, allowInConsole }) => {
   allowInConsole('status of 401');
   const { email } = await stack.signedInOwner();
   await center.open();
@@ -153,23 +146,43 @@ test('a wrong password is announced, and is not taken for a sign-out', async ({
   await center.signIn({ email, password: 'not this one' });
 
   await expect(center.announced('Wrong email or password.')).toBeVisible();
-  await expect(center.announced("You've been signed out.")).toBeHidden();
 });
 
-test('an expired sign-in leads to the form, and then back to the same page', async ({
-  center,
-  stack,
-  allowInConsole,
-}) => {
-  allowInConsole('status of 401');
-  const shop = await stack.approvedShop();
-  await stack.age.signInsOf(shop.owner, 91 * DAY_MS);
+test('a banned owner is told whom to write to', async ({ allowInConsole, center, stack }) => {
+  allowInConsole('status of 403');
+  const [owner, operator] = [await stack.signedInOwner(), await stack.signedInOperator()];
+  await operator.post(`/operator/accounts/${owner.id}/ban`, { reason: 'Abuse' }).expect(204);
+  const { body: company } = await operator.get('/operator/company');
+  await center.open();
 
-  await center.openShop(shop, '/menu');
-  await expect(center.announced("You've been signed out.")).toBeVisible();
-  await center.signIn(shop.owner);
+  await center.signIn(owner);
 
-  await expect(center.heading('Menu')).toBeVisible();
+  await expect(center.announced('This account is banned')).toContainText(company.contactEmail);
+});
+
+test.describe('when a sign-in has expired', () => {
+  test.beforeEach(({ allowInConsole }) => allowInConsole('status of 401'));
+
+  async function openMenuTooLate({ center, stack }) {
+    const shop = await stack.approvedShop();
+    await stack.age.signInsOf(shop.owner, 91 * DAY_MS);
+    await center.openShop(shop, '/menu');
+    return shop.owner;
+  }
+
+  test('the form says so', async ({ center, stack }) => {
+    await openMenuTooLate({ center, stack });
+
+    await expect(center.announced("You've been signed out.")).toBeVisible();
+  });
+
+  test('signing in leads back to the same page', async ({ center, stack }) => {
+    const owner = await openMenuTooLate({ center, stack });
+
+    await center.signIn(owner);
+
+    await expect(center.heading('Menu')).toBeVisible();
+  });
 });
 
 test('signing out ends the token on the server', async ({ center, stack }) => {

@@ -17,24 +17,34 @@ function countWakeLocks() {
   };
 }
 
-test('after a reload, the chime asks for a tap and then rings at an arrival', async ({
-  center,
-  page,
-  stack,
-}) => {
-  const [shop, customer] = [await stack.offeringShop(), await stack.signedInCustomer()];
-  const request = page.getByText('Tap the page once to allow sound.');
-  await page.addInitScript(countNotes);
-  await center.openShop(shop);
-  await page.getByRole('switch', { name: 'Chime at each arrival' }).check();
-  await page.reload();
-  await expect(request).toBeVisible();
-  await center.heading('At the counter').click();
-  await expect(request).toBeHidden();
+test.describe('after a reload, the chime', () => {
+  async function reloadWithChimeOn({ center, page, stack }) {
+    const shop = await stack.offeringShop();
+    await center.openShop(shop);
+    await page.getByRole('switch', { name: 'Chime at each arrival' }).check();
+    await page.reload();
+    return shop;
+  }
 
-  await customer.visit(shop);
+  test('asks for a tap until it gets one', async ({ center, page, stack }) => {
+    const request = page.getByText('Tap the page once to allow sound.');
+    await reloadWithChimeOn({ center, page, stack });
+    await expect(request).toBeVisible();
 
-  await expect.poll(() => page.evaluate(() => window.noteCount)).toBe(2);
+    await center.heading('At the counter').click();
+
+    await expect(request).toBeHidden();
+  });
+
+  test('rings at an arrival', async ({ center, page, stack }) => {
+    await page.addInitScript(countNotes);
+    const shop = await reloadWithChimeOn({ center, page, stack });
+    await page.getByText('No visitors yet').click();
+
+    await (await stack.signedInCustomer()).visit(shop);
+
+    await expect.poll(() => page.evaluate(() => window.noteCount)).toBe(2);
+  });
 });
 
 test('the screen is kept awake only during an offer', async ({ center, page, stack }) => {

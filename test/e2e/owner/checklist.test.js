@@ -2,16 +2,28 @@ import { withoutMenu } from './support/shops.js';
 import { expect, test } from './support/test.js';
 
 test.describe('the checklist', () => {
-  test('leads to the menu, and counts it once it has an item', async ({ center, page, stack }) => {
+  test('leads to the menu', async ({ center, stack }) => {
     await center.openShop(await withoutMenu(await stack.pendingShop()));
-    await expect(page.getByText('1 of 5 done')).toBeVisible();
 
     await center.link('Add your menu').click();
-    await center.button('Add item').click();
-    await center.fill({ 'Item name': 'Cookie', Price: '3000' });
-    await center.button('Save').click();
-    await expect(center.card('Cookie')).toBeVisible();
+
+    await expect(center.heading('Menu')).toBeVisible();
+  });
+
+  test('is a press away from the menu', async ({ center, stack }) => {
+    await center.openShop(await stack.pendingShop(), '/menu');
+
     await center.link('Back to your checklist').click();
+
+    await expect(center.card('Get ready for your first visitor')).toBeVisible();
+  });
+
+  test('counts the menu once it has an item to give away', async ({ center, page, stack }) => {
+    const shop = await stack.pendingShop({ menuItem: { name: 'Beer', hasAlcohol: true } });
+    await center.openShop(shop);
+    await expect(page.getByText('1 of 5 done')).toBeVisible();
+
+    await shop.addMenuItem({ name: 'Cookie' });
 
     await expect(page.getByText('Add your menu (done)')).toBeVisible();
   });
@@ -27,7 +39,7 @@ test.describe('the checklist', () => {
     await expect(center.button('Start free service')).toBeVisible();
   });
 
-  test('leads to the poster, and counts it once it is printed', async ({ center, page, stack }) => {
+  test('counts the poster once it is printed', async ({ center, page, stack }) => {
     await center.openShop(await stack.approvedShop());
 
     await center.link('Print your QR poster').click();

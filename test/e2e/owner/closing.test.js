@@ -1,9 +1,6 @@
 import { expect, test } from './support/test.js';
 
-test('the warning names open rewards, and its button waits for a tick', async ({
-  center,
-  stack,
-}) => {
+test('the warning names open rewards', async ({ center, stack }) => {
   const shop = await stack.offeringShop();
   await (await stack.signedInCustomer()).visit(shop);
   await center.openShop(shop, '/details');
@@ -11,6 +8,13 @@ test('the warning names open rewards, and its button waits for a tick', async ({
   await center.button('Close this shop…').click();
 
   await expect(center.announced('1 reward is still open')).toContainText('Americano × 1');
+});
+
+test('"Close for good" waits for a tick', async ({ center, stack }) => {
+  await center.openShop(await stack.approvedShop(), '/details');
+
+  await center.button('Close this shop…').click();
+
   await expect(center.button('Close for good')).toBeDisabled();
 });
 

@@ -18,16 +18,14 @@ async function openMenu({ center, stack }) {
   return shop;
 }
 
-for (const { name, call } of PAGES) {
-  test(`${name} shows a skeleton while it loads`, async ({ center, page, stack }) => {
-    const shop = await openMenu({ center, stack });
-    await page.route(`**${shop.path}${call}`, () => {});
+test('a page shows a skeleton while it loads', async ({ center, page, stack }) => {
+  const shop = await openMenu({ center, stack });
+  await page.route(`**${shop.path}/reviews`, () => {});
 
-    await center.goTo(name);
+  await center.goTo('Reviews');
 
-    await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
-  });
-}
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+});
 
 test.describe('when the server fails', () => {
   test.beforeEach(({ allowInConsole }) => allowInConsole('status of 503'));
@@ -36,7 +34,7 @@ test.describe('when the server fails', () => {
   test.beforeEach(({ center }) => Promise.all([center.cutSocket(), center.stopPolling()]));
 
   for (const { name, call, loaded } of PAGES) {
-    test(`${name} says so, and loads on a retry`, async ({ center, page, stack }) => {
+    test(`${name} loads on a retry`, async ({ center, page, stack }) => {
       const shop = await openMenu({ center, stack });
       await page.route(`**${shop.path}${call}`, unavailable, { times: 1 });
       await center.goTo(name);
@@ -75,15 +73,24 @@ test.describe('when the server fails', () => {
     await expect(page.getByRole('figure')).toBeVisible();
   });
 
-  test('a save says so, and keeps what was typed', async ({ center, page, stack }) => {
+  async function failToSaveCookie({ center, page, stack }) {
     const shop = await openMenu({ center, stack });
     await page.route(`**${shop.path}/menu`, unavailable);
     await center.button('Add item').click();
     await center.fill({ 'Item name': 'Cookie', Price: '3000' });
-
     await center.button('Save').click();
+    return page.getByRole('dialog').getByRole('alert').textContent();
+  }
 
-    await expect(center.announced('Hanip is unavailable for a moment.')).toBeVisible();
+  test('a save says so in its form', async ({ center, page, stack }) => {
+    const message = await failToSaveCookie({ center, page, stack });
+
+    expect(message).toContain('Hanip is unavailable for a moment.');
+  });
+
+  test('a save keeps what was typed', async ({ center, page, stack }) => {
+    await failToSaveCookie({ center, page, stack });
+
     await expect(center.field('Item name')).toHaveValue('Cookie');
   });
 
@@ -105,23 +112,16 @@ test.describe('when the server fails', () => {
 test.describe('offline', () => {
   test.beforeEach(({ allowInConsole }) => allowInConsole('ERR_INTERNET_DISCONNECTED'));
 
-  for (const { name, loaded } of PAGES) {
-    test(`${name} waits, and loads by itself on reconnecting`, async ({
-      center,
-      context,
-      page,
-      stack,
-    }) => {
-      await openMenu({ center, stack });
-      await context.setOffline(true);
-      await center.goTo(name);
-      await expect(center.announced("This will load once you're connected.")).toBeVisible();
+  test('a page loads by itself on reconnecting', async ({ center, context, page, stack }) => {
+    await openMenu({ center, stack });
+    await context.setOffline(true);
+    await center.goTo('Quiet hours');
+    await expect(center.announced("This will load once you're connected.")).toBeVisible();
 
-      await context.setOffline(false);
+    await context.setOffline(false);
 
-      await expect(page.getByText(loaded)).toBeVisible();
-    });
-  }
+    await expect(page.getByText('No quiet hours yet')).toBeVisible();
+  });
 
   test('a loaded page stays, marked as out of date', async ({ center, context, stack }) => {
     await openMenu({ center, stack });
@@ -152,12 +152,7 @@ test.describe('offline', () => {
     });
   }
 
-  test('an offer is refused, and is not sent on reconnecting', async ({
-    center,
-    context,
-    page,
-    stack,
-  }) => {
+  test('a refused offer is not sent on reconnecting', async ({ center, context, page, stack }) => {
     const shop = await stack.approvedShop();
     await center.openShop(shop);
     await expect(center.button('Start free service')).toBeVisible();

@@ -1,33 +1,43 @@
 import { OwnerCenter } from './support/owner-center.js';
 import { expect, test } from './support/test.js';
 
-test("the owner's link gives another device Today, and no other page", async ({
-  browser,
-  center,
-  stack,
-}) => {
-  await center.openShop(await stack.offeringShop(), '/counters');
-  await center.button('Add device').click();
-  await center.fill({ 'Device name': 'Tablet' });
-  await center.button('Show QR code').click();
-  const tablet = new OwnerCenter(await browser.newPage(), center.origin);
-
-  await tablet.page.goto(await center.field('Link').inputValue());
-  await tablet.button('Connect this device').click();
-
-  await expect(tablet.card('On the map now')).toBeVisible();
-  await expect(tablet.page.getByRole('link')).toHaveCount(0);
-  await expect(center.announced('The device is connected')).toBeVisible();
-  await tablet.page.close();
-});
-
-test('a link that was removed on another device is no longer shown', async ({ center, stack }) => {
-  const shop = await stack.approvedShop();
+async function showLink(center, shop) {
   await center.openShop(shop, '/counters');
   await center.button('Add device').click();
   await center.fill({ 'Device name': 'Tablet' });
   await center.button('Show QR code').click();
-  await expect(center.field('Link')).toBeVisible();
+  return new URL(await center.field('Link').inputValue());
+}
+
+test("the owner's link gives another device Today", async ({ browser, center, stack }) => {
+  const link = await showLink(center, await stack.offeringShop());
+  const tablet = new OwnerCenter(await browser.newPage(), center.origin);
+
+  await tablet.page.goto(link.href);
+  await tablet.button('Connect this device').click();
+
+  await expect(tablet.card('On the map now')).toBeVisible();
+  await tablet.page.close();
+});
+
+test('the owner is told when the device has connected', async ({ center, stack }) => {
+  const link = await showLink(center, await stack.approvedShop());
+
+  await stack.guest.post('/auth/counter', { pairingCode: link.hash.slice(1) }).expect(200);
+
+  await expect(center.announced('The device is connected')).toBeVisible();
+});
+
+test('a counter has no link to another page', async ({ center, page, stack }) => {
+  await center.openAsCounter(await stack.offeringShop());
+
+  await expect(center.card('On the map now')).toBeVisible();
+  await expect(page.getByRole('link')).toHaveCount(0);
+});
+
+test('a link that was removed on another device is no longer shown', async ({ center, stack }) => {
+  const shop = await stack.approvedShop();
+  await showLink(center, shop);
   const [{ id }] = await shop.read('/counters');
 
   await shop.owner.delete(`${shop.path}/counters/${id}`).expect(204);

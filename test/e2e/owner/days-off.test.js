@@ -5,52 +5,59 @@ import { expect, test } from './support/test.js';
 
 test.beforeEach(letMidnightPass);
 
-test("the calendar adds Seoul's today, and keeps a day that another device added meanwhile", async ({
-  center,
-  page,
-  stack,
-}) => {
+const today = () => dateInSeoul(new Date());
+
+async function pickToday({ center, page, stack }) {
   const shop = await stack.approvedShop();
-  const [today, later] = [new Date(), hoursFromNow(72)].map(dateInSeoul);
   await center.openShop(shop, '/quiet-hours');
   await center.button('Choose days off').click();
-  await shop.owner.put(`${shop.path}/days-off`, { dates: [later] }).expect(200);
-
   await page.locator('[aria-current=date]').click();
+  return shop;
+}
+
+function takeOff(shop, date) {
+  return shop.owner.put(`${shop.path}/days-off`, { dates: [date] }).expect(200);
+}
+
+async function shopWithQuietHours(stack) {
+  const shop = await stack.approvedShop();
+  await setQuietHours(shop, { weekday: inSeoul(hoursFromNow(72)).weekday });
+  return shop;
+}
+
+test("the calendar's today is Seoul's", async ({ center, page, stack }) => {
+  const shop = await pickToday({ center, page, stack });
+
   await center.button('Save').click();
 
-  await expect.poll(() => shop.read('/days-off')).toEqual({ dates: [today, later] });
+  await expect.poll(() => shop.read('/days-off')).toEqual({ dates: [today()] });
 });
 
-test('picks outlive closing the calendar, and undo no day that was added since', async ({
-  center,
-  page,
-  stack,
-}) => {
-  const shop = await stack.approvedShop();
-  const [today, later] = [new Date(), hoursFromNow(72)].map(dateInSeoul);
-  await center.openShop(shop, '/quiet-hours');
-  await center.button('Choose days off').click();
-  await page.locator('[aria-current=date]').click();
-  await page.keyboard.press('Escape');
-  await expect(page.getByRole('dialog')).toBeHidden();
-  await shop.owner.put(`${shop.path}/days-off`, { dates: [later] }).expect(200);
+test('a save keeps a day that another device added meanwhile', async ({ center, page, stack }) => {
+  const later = dateInSeoul(hoursFromNow(72));
+  const shop = await pickToday({ center, page, stack });
+  await takeOff(shop, later);
+
+  await center.button('Save').click();
+
+  await expect.poll(() => shop.read('/days-off')).toEqual({ dates: [today(), later] });
+});
+
+test('a kept draft adds its picks to the days added since', async ({ center, page, stack }) => {
+  const later = dateInSeoul(hoursFromNow(72));
+  const shop = await pickToday({ center, page, stack });
+  await center.button('Close').click();
+  await takeOff(shop, later);
   await page.reload();
 
   await center.button('Choose days off').click();
-  await expect(page.getByText('We kept your draft.')).toBeVisible();
   await center.button('Save').click();
 
-  await expect.poll(() => shop.read('/days-off')).toEqual({ dates: [today, later] });
+  await expect.poll(() => shop.read('/days-off')).toEqual({ dates: [today(), later] });
 });
 
-test('"Skip today" takes the day off, and "Undo" gives it back', async ({
-  center,
-  page,
-  stack,
-}) => {
-  const shop = await stack.approvedShop();
-  await setQuietHours(shop, { weekday: inSeoul(hoursFromNow(72)).weekday });
+test('"Skip today" takes the day off', async ({ center, page, stack }) => {
+  const shop = await shopWithQuietHours(stack);
   // Whatever the hour of the test, the page is told of a run that is still to start today.
   const { next, ...fields } = await shop.read();
   const json = { ...fields, next: { ...next, startsAt: new Date() } };
@@ -58,7 +65,15 @@ test('"Skip today" takes the day off, and "Undo" gives it back', async ({
   await center.openShop(shop);
 
   await center.button('Skip today').click();
-  await expect.poll(() => shop.read('/days-off')).toEqual({ dates: [dateInSeoul(new Date())] });
+
+  await expect.poll(() => shop.read('/days-off')).toEqual({ dates: [today()] });
+});
+
+test('"Undo" gives a skipped day back', async ({ center, stack }) => {
+  const shop = await shopWithQuietHours(stack);
+  await takeOff(shop, today());
+  await center.openShop(shop);
+
   await center.button('Undo').click();
 
   await expect.poll(() => shop.read('/days-off')).toEqual({ dates: [] });

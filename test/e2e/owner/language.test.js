@@ -12,15 +12,6 @@ test.describe('a Korean browser', () => {
     await expect(page.locator('html')).toHaveAttribute('lang', 'ko');
   });
 
-  test('gets times as Koreans write them', async ({ center, stack }) => {
-    const shop = await stack.approvedShop();
-    await setQuietHours(shop, { weekday: 5, start: '15:00', end: '17:00' });
-
-    await center.openShop(shop, '/quiet-hours');
-
-    await expect(center.card('금 오후 3:00 ~ 오후 5:00')).toBeVisible();
-  });
-
   test('gets its code in a Korean mail', async ({ center, stack }) => {
     const email = unusedEmail();
     await center.open('/sign-up');

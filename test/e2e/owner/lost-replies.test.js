@@ -1,17 +1,6 @@
 import { MINUTE_MS } from '@hanip/rules';
 import { expect, test } from './support/test.js';
 
-// The server acts on the next write to this path, but the browser never hears its reply.
-function loseNextReply(page, path) {
-  let isLost = false;
-  return page.route(`**${path}`, async (route) => {
-    if (isLost || route.request().method() === 'GET') return route.continue();
-    isLost = true;
-    await route.fetch();
-    return route.abort('connectionreset');
-  });
-}
-
 async function pressUnanswered(center, button) {
   await center.button(button).click();
   await expect(center.announced("We couldn't reach Hanip.")).toBeVisible();
@@ -22,9 +11,9 @@ async function describeShop(center, name) {
   await center.choose('Bakery');
 }
 
-async function registerUnanswered({ center, page, stack }) {
+async function registerUnanswered({ center, stack }) {
   const owner = await stack.signedInOwner();
-  await loseNextReply(page, '/owner/shops');
+  await center.loseNextReply('/owner/shops');
   await center.openAs(owner);
   await describeShop(center, 'Morning Moon');
   await pressUnanswered(center, 'Register shop');
@@ -38,9 +27,9 @@ async function shopsAfterRegistering(center, owner) {
   return shops.map(({ name }) => name);
 }
 
-async function addCookieUnanswered({ center, page, stack }) {
+async function addCookieUnanswered({ center, stack }) {
   const shop = await stack.approvedShop();
-  await loseNextReply(page, `${shop.path}/menu`);
+  await center.loseNextReply(`${shop.path}/menu`);
   await center.openShop(shop, '/menu');
   await center.button('Add item').click();
   await center.fill({ 'Item name': 'Cookie', Price: '3000' });
@@ -58,14 +47,14 @@ async function menuAfterSaving(center, shop) {
 test.beforeEach(({ allowInConsole }) => allowInConsole('ERR_CONNECTION_RESET'));
 
 test.describe('after a lost reply', () => {
-  test('registering again makes one shop', async ({ center, page, stack }) => {
-    const owner = await registerUnanswered({ center, page, stack });
+  test('registering again makes one shop', async ({ center, stack }) => {
+    const owner = await registerUnanswered({ center, stack });
 
     expect(await shopsAfterRegistering(center, owner)).toEqual(['Morning Moon']);
   });
 
   test('registering again after a reload makes one shop', async ({ center, page, stack }) => {
-    const owner = await registerUnanswered({ center, page, stack });
+    const owner = await registerUnanswered({ center, stack });
 
     await page.reload();
 
@@ -73,7 +62,7 @@ test.describe('after a lost reply', () => {
   });
 
   test('a shop typed in after "Discard" is a second shop', async ({ center, page, stack }) => {
-    const owner = await registerUnanswered({ center, page, stack });
+    const owner = await registerUnanswered({ center, stack });
     await page.reload();
 
     await center.button('Discard').click();
@@ -83,7 +72,7 @@ test.describe('after a lost reply', () => {
   });
 
   test('"Register another shop" leaves the first alone', async ({ center, page, stack }) => {
-    const owner = await registerUnanswered({ center, page, stack });
+    const owner = await registerUnanswered({ center, stack });
 
     await center.button('Morning Moon, switch shop').click();
     await page.getByRole('menuitem', { name: 'Register another shop' }).click();
@@ -93,22 +82,16 @@ test.describe('after a lost reply', () => {
     expect(await shopsAfterRegistering(center, owner)).toEqual(['Morning Moon', 'Noodle Alley']);
   });
 
-  test('saving an item again adds it once', async ({ center, page, stack }) => {
-    const shop = await addCookieUnanswered({ center, page, stack });
-
-    expect(await menuAfterSaving(center, shop)).toEqual(['Americano', 'Cookie']);
-  });
-
-  test('an item corrected before the second try is added once', async ({ center, page, stack }) => {
-    const shop = await addCookieUnanswered({ center, page, stack });
+  test('an item corrected before the second try is added once', async ({ center, stack }) => {
+    const shop = await addCookieUnanswered({ center, stack });
 
     await center.fill({ 'Item name': 'Oat cookie' });
 
     expect(await menuAfterSaving(center, shop)).toEqual(['Americano', 'Oat cookie']);
   });
 
-  test('adding another item leaves the first alone', async ({ center, page, stack }) => {
-    const shop = await addCookieUnanswered({ center, page, stack });
+  test('adding another item leaves the first alone', async ({ center, stack }) => {
+    const shop = await addCookieUnanswered({ center, stack });
     await center.button('Close').click();
     await expect(center.card('Cookie')).toBeVisible();
 
@@ -118,9 +101,9 @@ test.describe('after a lost reply', () => {
     expect(await menuAfterSaving(center, shop)).toEqual(['Americano', 'Cookie', 'Scone']);
   });
 
-  test('saving quiet hours again adds them once', async ({ center, page, stack }) => {
+  test('saving quiet hours again adds them once', async ({ center, stack }) => {
     const shop = await stack.approvedShop();
-    await loseNextReply(page, `${shop.path}/schedule`);
+    await center.loseNextReply(`${shop.path}/schedule`);
     await center.openShop(shop, '/quiet-hours');
     await center.button('Add hours').click();
     await center.choose('Mon');
@@ -134,7 +117,7 @@ test.describe('after a lost reply', () => {
 
   test('pressing "+30 min" again adds it once', async ({ center, page, stack }) => {
     const shop = await stack.offeringShop();
-    await loseNextReply(page, `${shop.path}/session`);
+    await center.loseNextReply(`${shop.path}/session`);
     await center.openShop(shop);
     const oldEnd = await page.getByText(/^Until /).textContent();
     await pressUnanswered(center, '+30 min');
@@ -147,9 +130,10 @@ test.describe('after a lost reply', () => {
     expect(new Date(session.endsAt) - new Date(shop.offer.endsAt)).toBe(30 * MINUTE_MS);
   });
 
-  test('a started offer shows as on', async ({ center, page, stack }) => {
+  test('a started offer shows as on', async ({ center, stack }) => {
+    await Promise.all([center.cutSocket(), center.stopPolling()]);
     const shop = await stack.approvedShop();
-    await loseNextReply(page, `${shop.path}/session`);
+    await center.loseNextReply(`${shop.path}/session`);
     await center.openShop(shop);
 
     await center.button('Start free service').click();

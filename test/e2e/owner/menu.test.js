@@ -9,21 +9,17 @@ async function addCookie({ center, stack }, price) {
 }
 
 // The tests in rules/ have the other ways of writing a price.
-for (const price of [' 4,500 원 ', '￦４５００']) {
-  test(`an item priced "${price}" costs ₩4,500`, async ({ center, stack }) => {
-    await addCookie({ center, stack }, price);
+test('an item priced " 4,500 원 " costs ₩4,500', async ({ center, stack }) => {
+  await addCookie({ center, stack }, ' 4,500 원 ');
 
-    await expect(center.card('Cookie').getByText('₩4,500', { exact: true })).toBeVisible();
-  });
-}
+  await expect(center.card('Cookie').getByText('₩4,500', { exact: true })).toBeVisible();
+});
 
-for (const price of ['4.500', '']) {
-  test(`the price "${price}" is refused with an example`, async ({ center, stack }) => {
-    await addCookie({ center, stack }, price);
+test('the price "4.500" is refused with an example', async ({ center, stack }) => {
+  await addCookie({ center, stack }, '4.500');
 
-    await expect(center.announced('Enter a price in whole won, like 4,500.')).toBeVisible();
-  });
-}
+  await expect(center.announced('Enter a price in whole won, like 4,500.')).toBeVisible();
+});
 
 test('an edited item shows its new price', async ({ center, stack }) => {
   await center.openShop(await stack.approvedShop(), '/menu');

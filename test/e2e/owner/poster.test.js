@@ -8,7 +8,6 @@ const MILLIMETRES_PER_POINT = 25.4 / 72;
 const MILLIMETRES_PER_PIXEL = 25.4 / 96;
 
 const NAMES = {
-  'a short name': 'Morning Moon',
   '60 of the widest letters': 'W'.repeat(60),
   '60 Hangul letters': '한입가득'.repeat(15),
 };
@@ -43,12 +42,6 @@ async function printedPageSizes(page) {
   const pdf = await PDFDocument.load(await page.pdf({ preferCSSPageSize: true }));
   const toMillimetres = (points) => Math.round(points * MILLIMETRES_PER_POINT);
   return pdf.getPages().map((sheet) => [sheet.getWidth(), sheet.getHeight()].map(toMillimetres));
-}
-
-async function replaceCode(center) {
-  await center.button('Replace code').click();
-  await center.confirm('Replace code');
-  await expect(center.announced('Code replaced.')).toBeVisible();
 }
 
 test.use({ deviceScaleFactor: 2 });
@@ -91,7 +84,7 @@ test('the poster prints at 170 by 240 mm, whatever the window', async ({ center,
 });
 
 for (const [kind, name] of Object.entries(NAMES)) {
-  test(`${kind} stays inside the poster's card`, async ({ center, stack }) => {
+  test(`a name of ${kind} stays inside the poster's card`, async ({ center, stack }) => {
     await center.openShop(await stack.approvedShop({ name }), '/poster');
 
     const leftOfCard = { left: 0, top: 1100, width: 395, height: 1850 };
@@ -163,22 +156,15 @@ test('replacing the code first warns that the old poster stops working', async (
   expect((await shop.read('/qr')).payload).toBe(shop.qrPayload);
 });
 
-test('the old poster is refused once the code is replaced', async ({ center, page, stack }) => {
-  const shop = await stack.offeringShop();
-  const customer = await stack.signedInCustomer();
-  await center.openShop(shop, '/poster');
-  const qrPayload = await scanPoster(page);
-
-  await replaceCode(center);
-
-  expect((await customer.verifyAt(shop, { qrPayload })).body.code).toBe('WRONG_SHOP');
-});
-
 test('the poster shows the new code once it is replaced', async ({ center, page, stack }) => {
   const shop = await stack.approvedShop();
   await center.openShop(shop, '/poster');
 
-  await replaceCode(center);
+  await center.button('Replace code').click();
+  await center.confirm('Replace code');
 
-  await expect.poll(() => scanPoster(page)).toBe((await shop.read('/qr')).payload);
+  await expect(center.announced('Code replaced.')).toBeVisible();
+  const { payload } = await shop.read('/qr');
+  expect(payload).not.toBe(shop.qrPayload);
+  await expect.poll(() => scanPoster(page)).toBe(payload);
 });

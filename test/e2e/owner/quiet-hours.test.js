@@ -129,7 +129,7 @@ test('hours that take in this moment start an offer by themselves', async ({ cen
   await expect(center.card('On the map now')).toContainText(`Until ${end.spoken}`);
 });
 
-test('editing hours that are under way says when it applies, and leads to Today', async ({
+test('an edit of hours that are under way points to the live offer on Today', async ({
   center,
   stack,
 }) => {

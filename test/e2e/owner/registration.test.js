@@ -35,14 +35,6 @@ test('a registered shop waits for approval', async ({ center, stack }) => {
 });
 
 // The tests in web/ have the other ways of writing a position.
-test('a shop is placed by pasting a position in brackets', async ({ center, stack }) => {
-  const owner = await startRegistering({ center, stack });
-
-  await center.fill({ Position: '(37.5563, 126.9236)' });
-
-  expect(await finishRegistering(center, owner)).toMatchObject([HONGDAE]);
-});
-
 for (const [pasted, message] of [
   ['126.9236, 37.5563', 'These numbers look swapped.'],
   [`37°33'22.7"N 126°55'25.0"E`, 'Enter two decimal numbers'],

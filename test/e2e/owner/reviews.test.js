@@ -1,12 +1,17 @@
+import { caseOf, decideOn } from '../../../server/test/support/moderation.js';
 import { expect, test } from './support/test.js';
 
 async function openOneReview({ center, stack }) {
   const shop = await stack.offeringShop();
   const customer = await stack.signedInCustomer({ displayName: 'Latte fan' });
   const photoKeys = [await customer.uploadedPhoto()];
-  await customer.visitAndReview(shop, { stars: 4, text: 'Quiet at three, good beans.', photoKeys });
+  const review = await customer.visitAndReview(shop, {
+    stars: 4,
+    text: 'Quiet at three, good beans.',
+    photoKeys,
+  });
   await center.openShop(shop, '/reviews');
-  return { shop, customer };
+  return { shop, customer, review };
 }
 
 async function postReply(center, opener, text) {
@@ -26,8 +31,7 @@ test('a review shows its stars, text, photo and free item', async ({ center, sta
 });
 
 test('a review says that its item was collected', async ({ center, stack, page }) => {
-  const { shop, customer } = await openOneReview({ center, stack });
-  const [review] = await customer.reviewsOf(shop);
+  const { customer, review } = await openOneReview({ center, stack });
 
   await customer.patch(`/visits/${review.visitId}/redeem`);
   await page.reload();
@@ -36,8 +40,7 @@ test('a review says that its item was collected', async ({ center, stack, page }
 });
 
 test('an edited review says so', async ({ center, stack, page }) => {
-  const { shop, customer } = await openOneReview({ center, stack });
-  const [review] = await customer.reviewsOf(shop);
+  const { customer, review } = await openOneReview({ center, stack });
 
   await customer.patch(`/reviews/${review.id}`, { stars: 5 });
   await page.reload();
@@ -112,4 +115,25 @@ test("an author's avatar shows a whole flag", async ({ center, page, stack }) =>
   await center.openShop(shop, '/reviews');
 
   await expect(page.getByText('🇰🇷', { exact: true })).toBeVisible();
+});
+
+test('a report reaches the operator', async ({ center, stack }) => {
+  const { review } = await openOneReview({ center, stack });
+
+  await center.button('Report this review').click();
+  await center.choose('Violates my rights');
+  await center.fill({ 'Tell us more (optional)': 'Nobody said that.' });
+  await center.button('Report').click();
+
+  await expect(center.card('Latte fan')).toContainText("Reported. We'll look into it");
+  const { reports } = await caseOf(await stack.signedInOperator(), review);
+  expect(reports).toMatchObject([{ reason: 'rights', note: 'Nobody said that.' }]);
+});
+
+test("a notice takes a hidden review's place", async ({ center, stack }) => {
+  const { review } = await openOneReview({ center, stack });
+
+  await decideOn(await stack.signedInOperator(), review, 'hide');
+
+  await expect(center.card('Latte fan')).toContainText('is hidden until');
 });

@@ -6,10 +6,10 @@ async function switchShop({ center, page }, name) {
   await page.getByRole('menuitem', { name }).click();
 }
 
-async function suspend(operator, shop) {
+async function decideOn(operator, shop, decision) {
   const path = `/operator/shops/${shop.id}`;
   const { version } = (await operator.get(path)).body;
-  await operator.post(`${path}/suspend`, { version, reason: 'Complaints' }).expect(204);
+  await operator.post(`${path}/${decision}`, { version, reason: 'Wrong address' }).expect(204);
 }
 
 test('an owner with two shops switches between them', async ({ center, page, stack }) => {
@@ -98,14 +98,36 @@ test.describe('moving an approved shop', () => {
   });
 });
 
-test('a pending shop is told what to do meanwhile, and has no offer form', async ({
-  center,
-  stack,
-}) => {
-  await center.openShop(await stack.pendingShop());
+for (const [kind, makeShop, advice] of [
+  ['a pending shop', (stack) => stack.pendingShop(), 'Get your menu and poster ready'],
+  ['a shop whose region has closed', shopInClosedRegion, 'Offers can start again when it reopens'],
+]) {
+  test(`${kind} has advice in place of the offer form`, async ({ center, stack }) => {
+    await center.openShop(await makeShop(stack));
 
-  await expect(center.announced('Get your menu and poster ready')).toBeVisible();
-  await expect(center.button('Start free service')).toBeHidden();
+    await expect(center.announced(advice)).toBeVisible();
+    await expect(center.button('Start free service')).toBeHidden();
+  });
+}
+
+test.describe('a shop that is sent back', () => {
+  test.beforeEach(async ({ center, stack }) => {
+    const shop = await stack.pendingShop();
+    await center.openShop(shop);
+    await decideOn(await stack.signedInOperator(), shop, 'send-back');
+  });
+
+  test("shows the operator's reason", async ({ center }) => {
+    await expect(center.announced('Your shop needs a change')).toContainText('Wrong address');
+  });
+
+  test('waits for approval again once it is edited', async ({ center }) => {
+    await center.link('Edit shop details').click();
+    await center.fill({ Address: '8 Donggyo-ro' });
+    await center.button('Save').click();
+
+    await expect(center.announced('Waiting for approval')).toBeVisible();
+  });
 });
 
 test('a suspension takes the place of the offer that was on', async ({ center, stack }) => {
@@ -117,16 +139,6 @@ test('a suspension takes the place of the offer that was on', async ({ center, s
 
   await expect(center.announced('Your shop is suspended')).toContainText('to have it reviewed');
   await expect(center.card('On the map now')).toBeHidden();
-});
-
-test('a shop whose region has closed is told so, and has no offer form', async ({
-  center,
-  stack,
-}) => {
-  await center.openShop(await shopInClosedRegion(stack));
-
-  await expect(center.announced('Hanip is closed in your area')).toContainText('when it reopens');
-  await expect(center.button('Start free service')).toBeHidden();
 });
 
 for (const [path, button] of [
@@ -141,7 +153,7 @@ for (const [path, button] of [
     await center.openShop(shop, path);
     await expect(enabledButton).toBeVisible();
 
-    await suspend(await stack.signedInOperator(), shop);
+    await decideOn(await stack.signedInOperator(), shop, 'suspend');
 
     await expect(center.announced('Your shop is suspended')).toBeVisible();
     await expect(enabledButton).toBeHidden();

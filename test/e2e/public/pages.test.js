@@ -54,10 +54,7 @@ for (const { name, viewport, locale } of BROWSERS) {
   });
 }
 
-test('the pages download no script, and nothing of the owner center or the console', async ({
-  page,
-  stack,
-}) => {
+test('the pages download only their own styles, pictures and fonts', async ({ page, stack }) => {
   const shop = await stack.offeringShop();
   const paths = [...PATHS, `/s/${shop.id}`];
   const requested = new Set();

@@ -1,4 +1,5 @@
 import { MINUTE_MS, OPERATOR_IDLE_MINUTES, timeAfter } from '@hanip/rules';
+import { collection, feature, squareAround } from '../../../../server/test/operator/geojson.js';
 import { OwnerCenter } from '../../owner/support/owner-center.js';
 import { openWithStorage } from '../../support/open-with-storage.js';
 
@@ -35,6 +36,15 @@ export class OperatorConsole extends OwnerCenter {
     await this.button('Choose a file').click();
     const file = { name: 'regions.geojson', mimeType: 'application/geo+json' };
     await (await chooser).setFiles({ ...file, buffer: Buffer.from(content) });
+  }
+
+  // Goes from Regions to the preview of a file that holds this one region.
+  async previewRegion(name, centre) {
+    const region = { ...feature('', squareAround(centre)), properties: { district: name } };
+    await this.link('Import a file').click();
+    await this.chooseRegionFile(collection(region));
+    await this.field('district').check();
+    await this.button('Preview').click();
   }
 
   async signIn({ email, password }, inbox) {

@@ -46,6 +46,17 @@ export class OwnerCenter {
     });
   }
 
+  // The server acts on the next write to this path, but the browser never hears its reply.
+  loseNextReply(path) {
+    let isLost = false;
+    return this.page.route(`**${path}`, async (route) => {
+      if (isLost || route.request().method() === 'GET') return route.continue();
+      isLost = true;
+      await route.fetch();
+      return route.abort('connectionreset');
+    });
+  }
+
   button(name) {
     return this.page.getByRole('button', { name, exact: true });
   }
