@@ -174,7 +174,7 @@ test("in large text, a served customer's name keeps to one line", async ({
   await customer.redeemedVisit(shop);
   await center.openShop(shop);
 
-  await page.evaluate(() => document.documentElement.style.setProperty('font-size', '22px'));
+  await center.setTextSize(22);
 
   const { height } = await page.getByText('Latte fan').boundingBox();
   expect(height).toBeLessThan(2 * 22);

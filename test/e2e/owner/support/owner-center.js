@@ -57,6 +57,24 @@ export class OwnerCenter {
     });
   }
 
+  // Presses a dialog's button, and closes the dialog. Gives the request to `path` that the press
+  // made, which has not reached the server yet.
+  async pressAndClose(button, path) {
+    const request = new Promise((resolve) => this.page.route(`**${path}`, resolve, { times: 1 }));
+    await this.button(button).click();
+    await this.button('Close').click();
+    await this.page.getByRole('dialog').waitFor({ state: 'hidden' });
+    return request;
+  }
+
+  // As the browser's own setting would. The usual size is 16.
+  setTextSize(pixels) {
+    return this.page.evaluate(
+      (size) => document.documentElement.style.setProperty('font-size', size),
+      `${pixels}px`,
+    );
+  }
+
   button(name) {
     return this.page.getByRole('button', { name, exact: true });
   }

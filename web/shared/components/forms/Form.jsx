@@ -1,11 +1,12 @@
-import { Button, Stack } from '@mantine/core';
+import { Button, Fieldset, Stack } from '@mantine/core';
 import { mdiAlertCircleOutline, mdiHistory } from '@mdi/js';
 import { FormProvider, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { errorMessage } from '../../config/errorMessages';
 import Notice from '../Notice';
 
-// Draws a form made by useWebForm: its fields, then any refusal, then its button.
+// Draws a form made by useWebForm: its fields, then any refusal, then its button. The fields are
+// locked while they are being sent, since a change made then would not be saved.
 export default function Form({ form, submitLabel, isWaiting = false, children }) {
   const { t } = useTranslation();
   const { errors, isSubmitting } = useFormState({ control: form.methods.control });
@@ -19,18 +20,22 @@ export default function Form({ form, submitLabel, isWaiting = false, children })
   return (
     <FormProvider {...form.methods}>
       <Stack component="form" noValidate onSubmit={form.submit}>
-        {form.draft.isRestored && (
-          <Notice icon={mdiHistory} action={discardButton}>
-            {t('forms.restored')}
-          </Notice>
-        )}
-        {children}
+        <Fieldset variant="unstyled" m={0} miw={0} disabled={form.isSending}>
+          <Stack>
+            {form.draft.isRestored && (
+              <Notice icon={mdiHistory} action={discardButton}>
+                {t('forms.restored')}
+              </Notice>
+            )}
+            {children}
+          </Stack>
+        </Fieldset>
         {errors.root && (
           <Notice tone="problem" icon={mdiAlertCircleOutline}>
             {errorMessage(errors.root)}
           </Notice>
         )}
-        <Button type="submit" loading={isSubmitting} disabled={isWaiting}>
+        <Button type="submit" loading={isSubmitting || form.isSending} disabled={isWaiting}>
           {submitLabel}
         </Button>
       </Stack>

@@ -3,6 +3,7 @@ import { useEffect, useRef } from 'react';
 import { dropDraft } from '../../config/store';
 import { showErrorToast } from '../toasts';
 import useDraft, { changedFields } from './useDraft';
+import useSending from './useSending';
 
 // A form for <Form> to draw. With a `draftKey`, what is typed is kept until it has been sent.
 // `isAdding` sends a `requestId` too, and `isEditing` sends only the fields that were changed.
@@ -27,6 +28,11 @@ export default function useWebForm({
     };
   }, []);
 
+  function finish(reply, values) {
+    if (isShown.current) onSent?.(reply, values);
+  }
+  const { isSending, waitFor } = useSending(draftKey, finish);
+
   function toRequest(values) {
     if (isAdding) return { ...values, requestId: draft.requestId };
     if (!isEditing) return values;
@@ -37,9 +43,9 @@ export default function useWebForm({
   async function sendValues(values) {
     if (!(await confirm(values))) return;
     try {
-      const reply = await send(toRequest(values));
+      const reply = await waitFor(send(toRequest(values)));
       dropDraft(draftKey);
-      if (isShown.current) onSent?.(reply, values);
+      finish(reply, values);
     } catch (error) {
       // The sign-in page explains an ended sign-in itself.
       if (!isShown.current && error.code !== 'UNAUTHORIZED') showErrorToast(error);
@@ -47,5 +53,5 @@ export default function useWebForm({
     }
   }
 
-  return { methods, draft, submit };
+  return { methods, draft, isSending, submit };
 }

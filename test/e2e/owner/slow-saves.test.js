@@ -1,0 +1,89 @@
+import { expect, test } from './support/test.js';
+
+async function describeCookie({ center, stack }) {
+  const shop = await stack.approvedShop();
+  await center.openShop(shop, '/menu');
+  await center.button('Add item').click();
+  await center.fill({ 'Item name': 'Cookie', Price: '3000' });
+  return shop;
+}
+
+async function closeFormWhileSaving({ center, stack }) {
+  const shop = await describeCookie({ center, stack });
+  return center.pressAndClose('Save', `${shop.path}/menu`);
+}
+
+test('a form takes no changes while it is being saved', async ({ center, page, stack }) => {
+  const shop = await describeCookie({ center, stack });
+  await page.route(`**${shop.path}/menu`, () => {});
+
+  await center.button('Save').click();
+
+  await expect(center.field('Price')).toBeDisabled();
+});
+
+test('a save that fails after its form was closed says so', async ({
+  allowInConsole,
+  center,
+  stack,
+}) => {
+  allowInConsole('ERR_CONNECTION_RESET');
+  const request = await closeFormWhileSaving({ center, stack });
+
+  await request.abort('connectionreset');
+
+  await expect(center.announced("We couldn't reach Hanip.")).toBeVisible();
+});
+
+test('a save that succeeds after its form was closed leaves the next form open', async ({
+  center,
+  stack,
+}) => {
+  const request = await closeFormWhileSaving({ center, stack });
+  await center.button('Edit Americano').click();
+
+  await request.continue();
+
+  await expect(center.announced('Item saved.')).toBeVisible();
+  await expect(center.field('Item name')).toHaveValue('Americano');
+});
+
+test.describe('a form that is opened again during its save', () => {
+  async function reopenWhileSaving({ center, stack }) {
+    const request = await closeFormWhileSaving({ center, stack });
+    await center.button('Add item').click();
+    await center.field('Item name').waitFor();
+    return request;
+  }
+
+  test('takes no changes', async ({ center, stack }) => {
+    await reopenWhileSaving({ center, stack });
+
+    await expect(center.field('Item name')).toBeDisabled();
+  });
+
+  test('closes when the save succeeds, so that the next item is a new one', async ({
+    center,
+    page,
+    stack,
+  }) => {
+    const request = await reopenWhileSaving({ center, stack });
+
+    await request.continue();
+    await center.button('Add item').click();
+    await center.fill({ 'Item name': 'Scone', Price: '4000' });
+    await center.button('Save').click();
+
+    await expect(page.getByRole('article')).toContainText(['Americano', 'Cookie', 'Scone']);
+  });
+
+  test('can be sent again when the save fails', async ({ allowInConsole, center, stack }) => {
+    allowInConsole('ERR_CONNECTION_RESET');
+    const request = await reopenWhileSaving({ center, stack });
+
+    await request.abort('connectionreset');
+    await center.button('Save').click();
+
+    await expect(center.card('Cookie')).toBeVisible();
+  });
+});
