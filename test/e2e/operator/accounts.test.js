@@ -33,6 +33,40 @@ test('a banned account says that it cannot sign in', async ({ desk, stack }) => 
   await expect(desk.announced("They can't sign in")).toBeVisible();
 });
 
+test('a slow ban is announced as a ban, though "Delete…" was opened since', async ({
+  desk,
+  stack,
+}) => {
+  const { id } = await stack.signedInCustomer();
+  await desk.openAs(await stack.signedInOperator(), `/accounts/${id}`);
+  await desk.button('Ban…').click();
+  await desk.fill({ Reason: 'Abuse' });
+  const request = await desk.pressAndClose('Ban the account', `/accounts/${id}/ban`);
+  await desk.button('Delete…').click();
+
+  await request.continue();
+
+  await expect(desk.announced('The account is')).toHaveText('The account is banned.');
+});
+
+test("a long name scrolls out of the reason's way in a low window", async ({
+  desk,
+  page,
+  stack,
+}) => {
+  const displayName = '한입가득'.repeat(5);
+  const { id } = await stack.signedInCustomer({ displayName });
+  await page.setViewportSize({ width: 360, height: 400 });
+  await desk.openAs(await stack.signedInOperator(), `/accounts/${id}`);
+  await desk.setTextSize(22);
+  await desk.button('Ban…').click();
+
+  await desk.button('Ban the account').scrollIntoViewIfNeeded();
+
+  await expect(desk.heading(`Ban ${displayName}?`)).toBeAttached();
+  await expect(desk.heading(`Ban ${displayName}?`)).not.toBeInViewport();
+});
+
 test('a deleted account still shows its ban', async ({ allowInConsole, desk, stack }) => {
   allowInConsole('status of 404');
   await openBannedCustomer({ desk, stack });

@@ -6,11 +6,14 @@ import Form from '../../shared/components/forms/Form';
 import useWebForm from '../../shared/components/forms/useWebForm';
 import Dialog from '../../shared/components/modals/Dialog';
 
+// The title holds a name, which in large text could cover the field if it stayed on top.
+const SCROLLING_TITLE = { header: { position: 'static' } };
+
 // Says what a decision will do, asks why it is made, and calls `send({ reason })`.
 // Under its `draftKey`, the reason outlives closing the dialog and being timed out.
 export default function ReasonDialog({ opened, title, onClose, ...form }) {
   return (
-    <Dialog opened={opened} title={title} onClose={onClose}>
+    <Dialog opened={opened} title={title} styles={SCROLLING_TITLE} onClose={onClose}>
       <ReasonForm {...form} onSent={onClose} />
     </Dialog>
   );

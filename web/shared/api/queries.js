@@ -17,23 +17,27 @@ export function useRead(path, { params, ...options } = {}) {
   });
 }
 
-// A mutation that refetches every query on the screen, which are few, and then shows a toast.
-// It stays pending until the refetch is done.
+// A mutation that refetches every query on the screen, which are few, and then shows a toast,
+// unless `toastKey` is null. It stays pending until the refetch is done.
 export function useWrite(toastKey, request) {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
 
-  const { isPending, mutateAsync: send } = useMutation({
+  const { isPending, mutateAsync } = useMutation({
     mutationFn: request,
-    async onSuccess() {
-      await queryClient.invalidateQueries();
-      showToast(t(toastKey));
-    },
+    onSuccess: () => queryClient.invalidateQueries(),
     // After a refusal the screen is often out of date, and after a lost reply the change may be saved.
     onError() {
       queryClient.invalidateQueries();
     },
   });
+
+  // The toast isn't in `onSuccess`, which would take the key of whatever was chosen since.
+  async function send(values) {
+    const reply = await mutateAsync(values);
+    if (toastKey) showToast(t(toastKey));
+    return reply;
+  }
 
   // Forms call `send` and show its error themselves. A button outside a form calls this.
   const sendOrToast = (values) => send(values).catch(showErrorToast);
