@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { nameField } from './fields.js';
+import { idField, nameField } from './fields.js';
 
-export const newCounterSchema = z.object({ name: nameField });
+export const newCounterSchema = z.object({ name: nameField, requestId: idField.optional() });
 export const pairingSchema = z.object({ pairingCode: z.string('required').trim() });

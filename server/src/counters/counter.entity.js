@@ -10,6 +10,7 @@ export const Counter = new EntitySchema({
     name: { type: 'text' },
     // Null once a device has used the code.
     pairingCodeHash: { type: 'text', nullable: true, unique: true },
+    requestId: { type: 'uuid', nullable: true },
     createdAt: { type: 'timestamptz', createDate: true },
   },
   relations: {

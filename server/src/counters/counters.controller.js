@@ -20,8 +20,8 @@ export class CountersController {
 
   @Post('owner/shops/:id/counters')
   @Bind(CurrentSignIn(), CurrentShop(), Body({ schema: newCounterSchema }))
-  create(signIn, shop, { name }) {
-    return this.counters.create(signIn, shop.id, name);
+  create(signIn, shop, form) {
+    return this.counters.create(signIn, shop.id, form);
   }
 
   @Delete('owner/shops/:id/counters/:counterId')

@@ -26,18 +26,24 @@ export class CountersService {
     return counters.map(presentCounter);
   }
 
-  async create(ownerSignIn, shopId, name) {
+  // A code isn't stored, so a retry can't be given the first try's. It replaces that counter.
+  async create(ownerSignIn, shopId, { name, requestId }) {
     const pairingCode = randomSecret(PAIRING_CODE_BYTES);
     const pairingCodeHash = this.hasher.hash('pairing', pairingCode);
     const expiresAt = timeAfter(new Date(), CODE_LIFETIME_MINUTES * MINUTE_MS);
 
-    const id = await this.database.transaction(async (manager) => {
+    const { id, replaced } = await this.database.transaction(async (manager) => {
       const signInId = await this.signIns.reserve(manager, ownerSignIn, { shopId, expiresAt });
-      const others = await findUnexpired(manager, { signIn: { shopId } });
+      const counters = await findUnexpired(manager, { signIn: { shopId } });
+      const earlier = counters.find(
+        (counter) => counter.requestId === requestId && !isPaired(counter),
+      );
+      const others = counters.filter((counter) => counter !== earlier);
       if (others.length >= MAX_COUNTERS) throw limitReached(MAX_COUNTERS, 'counters');
-      await manager.insert(Counter, { signInId, name, pairingCodeHash });
-      return signInId;
+      await manager.insert(Counter, { signInId, name, pairingCodeHash, requestId });
+      return { id: signInId, replaced: earlier };
     });
+    if (replaced) await this.signIns.end({ id: replaced.signInId });
     this.live.shopChanged(shopId);
     return { id, pairingCode };
   }
@@ -74,9 +80,13 @@ function findUnexpired(manager, { signIn, ...where }) {
   });
 }
 
-function presentCounter({ signIn, name, pairingCodeHash, createdAt }) {
-  const { id, expiresAt } = signIn;
-  return { id, name, paired: pairingCodeHash === null, createdAt, expiresAt };
+function isPaired(counter) {
+  return counter.pairingCodeHash === null;
+}
+
+function presentCounter(counter) {
+  const { signIn, name, createdAt } = counter;
+  return { id: signIn.id, name, paired: isPaired(counter), createdAt, expiresAt: signIn.expiresAt };
 }
 
 function unusableCode() {

@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { MAX_COUNTERS, MINUTE_MS } from '@hanip/rules';
 import { describe, expect, test } from 'vitest';
+import { bodyOf } from '../support/client.js';
 import { inParallel } from '../support/parallel.js';
 import { stackForThisFile } from '../support/vitest.js';
 
@@ -78,6 +80,39 @@ test('a shop has 10 counters at most, even if more are added at once', async () 
 
   expect(replies.find((reply) => !reply.ok)).toBeRefused(409, 'LIMIT_REACHED', { limit: 10 });
   expect(await shop.read('/counters')).toHaveLength(10);
+});
+
+describe('adding a counter again with the same requestId', () => {
+  const form = { name: 'Tablet', requestId: randomUUID() };
+  const add = (shop) => bodyOf(shop.owner.post(`${shop.path}/counters`, form));
+
+  test('replaces the first', async () => {
+    const shop = await approvedShop();
+    await add(shop);
+
+    const { id } = await add(shop);
+
+    expect(await shop.read('/counters')).toMatchObject([{ id }]);
+  });
+
+  test('works though the first took the last place', async () => {
+    const shop = await approvedShop();
+    await inParallel(MAX_COUNTERS - 1, () => shop.addCounter());
+    await add(shop);
+
+    const invitation = await add(shop);
+
+    expect((await pair(invitation)).status).toBe(200);
+  });
+
+  test('leaves the first alone once it has paired', async () => {
+    const shop = await approvedShop();
+    await pair(await add(shop)).expect(200);
+
+    await add(shop);
+
+    expect(await shop.read('/counters')).toMatchObject([{ paired: true }, { paired: false }]);
+  });
 });
 
 describe.each([

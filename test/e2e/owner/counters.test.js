@@ -45,6 +45,20 @@ test('a link that was removed on another device is no longer shown', async ({ ce
   await expect(center.announced('This link no longer works')).toBeVisible();
 });
 
+test('a link whose dialog was closed is not announced as ready', async ({ center, stack }) => {
+  const shop = await stack.approvedShop();
+  await Promise.all([center.cutSocket(), center.stopPolling()]);
+  await center.openShop(shop, '/counters');
+  await center.button('Add device').click();
+  await center.fill({ 'Device name': 'Tablet' });
+  const request = await center.pressAndClose('Show QR code', `${shop.path}/counters`);
+
+  await request.continue();
+
+  await expect(center.card('Tablet')).toBeVisible();
+  expect(await center.announced(/\S/).allTextContents()).toEqual([]);
+});
+
 test('a counter hands an item over', async ({ center, stack }) => {
   const [shop, customer] = [await stack.offeringShop(), await stack.signedInCustomer()];
   await center.openAsCounter(shop);

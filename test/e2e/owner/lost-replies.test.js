@@ -101,6 +101,20 @@ test.describe('after a lost reply', () => {
     expect(await menuAfterSaving(center, shop)).toEqual(['Americano', 'Cookie', 'Scone']);
   });
 
+  test('adding a device again lists it once', async ({ center, stack }) => {
+    const shop = await stack.approvedShop();
+    await center.loseNextReply(`${shop.path}/counters`);
+    await center.openShop(shop, '/counters');
+    await center.button('Add device').click();
+    await center.fill({ 'Device name': 'Tablet' });
+    await pressUnanswered(center, 'Show QR code');
+
+    await center.button('Show QR code').click();
+
+    await expect(center.field('Link')).toBeVisible();
+    expect(await shop.read('/counters')).toMatchObject([{ name: 'Tablet' }]);
+  });
+
   test('saving quiet hours again adds them once', async ({ center, stack }) => {
     const shop = await stack.approvedShop();
     await center.loseNextReply(`${shop.path}/schedule`);

@@ -7,8 +7,9 @@ export function useCounters(shopId) {
   return useRead(shopPath(shopId, '/counters'), { refetchInterval: POLL_MS });
 }
 
+// It has no toast: the link shows in its dialog, and is of no use if that has been closed.
 export function useAddCounter(shopId) {
-  return useWrite('toasts.counterAdded', (form) => api.post(shopPath(shopId, '/counters'), form));
+  return useWrite(null, (form) => api.post(shopPath(shopId, '/counters'), form));
 }
 
 export function useRemoveCounter(shopId, id) {

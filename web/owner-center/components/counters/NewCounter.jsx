@@ -15,6 +15,7 @@ export default function NewCounter({ shop, onDone }) {
   const form = useWebForm({
     schema: newCounterSchema,
     defaultValues: { name: '' },
+    isAdding: true,
     send: useAddCounter(shop.id).send,
     onSent: setInvitation,
   });
