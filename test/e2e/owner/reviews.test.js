@@ -137,3 +137,44 @@ test("a notice takes a hidden review's place", async ({ center, stack }) => {
 
   await expect(center.card('Latte fan')).toContainText('is hidden until');
 });
+
+test.describe('a long review', () => {
+  async function openLines({ center, stack }, { count, textSize }) {
+    const [shop, customer] = [await stack.offeringShop(), await stack.signedInCustomer()];
+    await customer.visitAndReview(shop, { text: Array(count).fill('Good beans').join('\n') });
+    await center.openShop(shop);
+    await center.setTextSize(textSize);
+    await center.goTo('Reviews');
+    return center.page.getByText('Good beans');
+  }
+
+  test.use({ viewport: { width: 360, height: 1200 } });
+
+  for (const textSize of [12, 22]) {
+    test(`of 9 lines unfolds in ${textSize} px text`, async ({ center, stack }) => {
+      const text = await openLines({ center, stack }, { count: 9, textSize });
+
+      await center.button('Read all').click();
+
+      await expect(text).toBeInViewport({ ratio: 1 });
+    });
+  }
+
+  test('stays in view when it is folded again', async ({ center, page, stack }) => {
+    await openLines({ center, stack }, { count: 90, textSize: 16 });
+    // Stands for the reviews below it, without which the page would scroll back by itself.
+    await page.evaluate(() => document.body.style.setProperty('padding-bottom', '200vh'));
+    await center.button('Read all').click();
+
+    await center.button('Show less').click();
+
+    await expect(center.button('Read all')).toBeInViewport();
+  });
+
+  test('of 8 lines has nothing to unfold, even in large text', async ({ center, stack }) => {
+    const text = await openLines({ center, stack }, { count: 8, textSize: 22 });
+
+    await expect(text).toBeInViewport({ ratio: 1 });
+    await expect(center.button('Read all')).toBeHidden();
+  });
+});
