@@ -1,4 +1,4 @@
-import { withoutMenu } from './support/shops.js';
+import { decideOnShop, withoutMenu } from './support/shops.js';
 import { expect, test } from './support/test.js';
 
 test.describe('the checklist', () => {
@@ -39,6 +39,16 @@ test.describe('the checklist', () => {
     await expect(center.button('Start free service')).toBeVisible();
   });
 
+  test('leads a shop that was sent back to its details', async ({ center, stack }) => {
+    const shop = await stack.pendingShop();
+    await decideOnShop(await stack.signedInOperator(), shop, 'send-back');
+    await center.openShop(shop);
+
+    await center.link('Make the change that we asked for').click();
+
+    await expect(center.heading('Shop details')).toBeVisible();
+  });
+
   test('counts the poster once it is printed', async ({ center, page, stack }) => {
     await center.openShop(await stack.approvedShop());
 
@@ -47,6 +57,17 @@ test.describe('the checklist', () => {
     await center.link('Back to your checklist').click();
 
     await expect(page.getByText('Print your QR poster (done)')).toBeVisible();
+  });
+
+  test('asks for a new poster once the code is replaced', async ({ center, stack }) => {
+    await center.openShop(await stack.approvedShop(), '/poster');
+    await center.print();
+
+    await center.button('Replace code').click();
+    await center.confirm('Replace code');
+    await center.link('Back to your checklist').click();
+
+    await expect(center.link('Print your QR poster')).toBeVisible();
   });
 
   test('goes with the first offer', async ({ center, stack }) => {

@@ -7,6 +7,12 @@ export function setQuietHours(shop, ...changes) {
   return bodyOf(shop.owner.put(`${shop.path}/schedule`, { slots }));
 }
 
+export async function decideOnShop(operator, shop, decision) {
+  const path = `/operator/shops/${shop.id}`;
+  const { version } = await bodyOf(operator.get(path));
+  await operator.post(`${path}/${decision}`, { version, reason: 'Wrong address' }).expect(204);
+}
+
 export async function withoutMenu(shop) {
   await bodyOf(shop.owner.delete(shop.menuItemPath));
   return shop;

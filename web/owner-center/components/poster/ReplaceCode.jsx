@@ -3,7 +3,14 @@ import { useTranslation } from 'react-i18next';
 import askToConfirm from '../../../shared/components/modals/askToConfirm';
 import Section from '../../../shared/components/Section';
 import { formatDate } from '../../../shared/config/format';
+import { useStore } from '../../../shared/config/store';
 import { useRotateQr } from '../../api/qr';
+
+function untickInChecklist(shopId) {
+  const printedPosters = { ...useStore.getState().printedPosters };
+  delete printedPosters[shopId];
+  useStore.setState({ printedPosters });
+}
 
 export default function ReplaceCode({ shop, qr }) {
   const { t } = useTranslation();
@@ -15,7 +22,10 @@ export default function ReplaceCode({ shop, qr }) {
       message: t('poster.replaceWarning'),
       action: t('poster.replace'),
     });
-    if (isConfirmed) rotateQr.sendOrToast();
+    if (!isConfirmed) return;
+    // Not after the reply, which may be lost though the code is replaced.
+    untickInChecklist(shop.id);
+    rotateQr.sendOrToast();
   }
 
   return (

@@ -21,7 +21,9 @@ export default function Checklist({ shop }) {
   const steps = [
     { name: 'register', isDone: true },
     { name: 'menu', isDone: offerableItems(shop).length > 0, to: 'menu' },
-    { name: 'approval', isDone: shop.status === 'approved' },
+    shop.status === 'sentBack'
+      ? { name: 'correction', isDone: false, to: 'details' }
+      : { name: 'approval', isDone: shop.status === 'approved' },
     { name: 'poster', isDone: hasPrinted, to: 'poster' },
     { name: 'offer', isDone: false },
   ];
