@@ -83,3 +83,28 @@ test('the keyboard moves an item several places in a row', async ({ center, page
 
   await expect(page.getByRole('article')).toContainText(['Cookie', 'Scone', 'Americano']);
 });
+
+test.describe('in large text', () => {
+  const TEXT_SIZE = 22;
+
+  test.beforeEach(async ({ center, stack }) => {
+    const shop = await stack.approvedShop();
+    await shop.addMenuItem({ name: 'Wedding cake', priceKrw: 1_250_000 });
+    await center.openShop(shop, '/menu');
+    await center.setTextSize(TEXT_SIZE);
+  });
+
+  test('a price keeps to one line', async ({ page }) => {
+    const { height } = await page.getByText('₩1,250,000').boundingBox();
+
+    expect(height).toBeLessThan(2 * TEXT_SIZE);
+  });
+
+  test('the reordering buttons leave a name its line', async ({ center, page }) => {
+    await center.button('Reorder').click();
+
+    const { height } = await page.getByRole('dialog').getByText('Wedding cake').boundingBox();
+    // One line and its padding.
+    expect(height).toBeLessThan(2.5 * TEXT_SIZE);
+  });
+});

@@ -53,7 +53,7 @@ export default function MenuView() {
           />
         </Paper>
       )}
-      <SimpleGrid cols={{ base: 2, xs: 3, md: 4 }} spacing="sm">
+      <SimpleGrid minColWidth="max(8.5rem, 21%)" spacing="sm">
         {shop.menu.map((item) => (
           <MenuItemCard
             key={item.id}

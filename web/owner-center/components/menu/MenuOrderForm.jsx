@@ -35,16 +35,18 @@ export default function MenuOrderForm({ shop, onSaved }) {
     }
 
     return (
-      <Group key={id} component="li" gap={0} wrap="nowrap" pl="sm" bg={colours.ground} bdrs="md">
-        <Text size="sm" fw={600} flex={1} py={6}>
+      <Group key={id} component="li" gap={0} justify="end" pl="sm" bg={colours.ground} bdrs="md">
+        <Text size="sm" fw={600} flex="1 6rem" py={6}>
           {name}
         </Text>
-        <IconButton
-          icon={mdiArrowCollapseUp}
-          label={t('menu.moveFirst', { name })}
-          onClick={() => reorder(moveInList(ids, index, 0))}
-        />
-        <MoveButtons list={ids} index={index} name={name} onChange={reorder} />
+        <Group gap={0} wrap="nowrap">
+          <IconButton
+            icon={mdiArrowCollapseUp}
+            label={t('menu.moveFirst', { name })}
+            onClick={() => reorder(moveInList(ids, index, 0))}
+          />
+          <MoveButtons list={ids} index={index} name={name} onChange={reorder} />
+        </Group>
       </Group>
     );
   }
