@@ -22,6 +22,43 @@ test('a form takes no changes while it is being saved', async ({ center, page, s
   await expect(center.field('Price')).toBeDisabled();
 });
 
+for (const [place, find] of [
+  ['field', (center) => center.field('Price')],
+  ['button', (center) => center.button('Save')],
+]) {
+  test(`a failed save gives the focus back to the ${place} that sent it`, async ({
+    allowInConsole,
+    center,
+    page,
+    stack,
+  }) => {
+    allowInConsole('ERR_CONNECTION_RESET');
+    const shop = await describeCookie({ center, stack });
+    const request = new Promise((resolve) => page.route(`**${shop.path}/menu`, resolve));
+    await find(center).press('Enter');
+    await expect(find(center)).not.toBeFocused();
+
+    await (await request).abort('connectionreset');
+
+    await expect(find(center)).toBeFocused();
+  });
+}
+
+test('a refused field takes the focus', async ({ allowInConsole, center, stack }) => {
+  allowInConsole('status of 422');
+  await center.openAs(await stack.signedInOwner());
+  await center.fill({
+    'Shop name': 'Moon',
+    Address: '1 Jungang-ro',
+    Position: '33.4996, 126.5312',
+  });
+  await center.choose('Bakery');
+
+  await center.button('Register shop').click();
+
+  await expect(center.field('Position')).toBeFocused();
+});
+
 test('a save that fails after its form was closed says so', async ({
   allowInConsole,
   center,
