@@ -20,12 +20,42 @@ test("the owner's link gives another device Today", async ({ browser, center, st
   await tablet.page.close();
 });
 
-test('the owner is told when the device has connected', async ({ center, stack }) => {
+test('the owner is told when the link has been used', async ({ center, stack }) => {
   const link = await showLink(center, await stack.approvedShop());
 
   await stack.guest.post('/auth/counter', { pairingCode: link.hash.slice(1) }).expect(200);
 
-  await expect(center.announced('The device is connected')).toBeVisible();
+  await expect(center.announced('A device has used the link')).toBeVisible();
+});
+
+test.describe('when the reply to connecting is lost', () => {
+  async function connectUnanswered(device, link) {
+    await device.loseNextReply('/auth/counter');
+    await device.page.goto(link.href);
+    await device.button('Connect this device').click();
+    await expect(device.announced("We couldn't reach Hanip.")).toBeVisible();
+  }
+
+  test('the owner is told how to start over', async ({ browser, center, stack }) => {
+    const link = await showLink(center, await stack.approvedShop());
+    const tablet = new OwnerCenter(await browser.newPage(), center.origin);
+
+    await connectUnanswered(tablet, link);
+
+    await expect(center.announced('remove the device here and add it again')).toBeVisible();
+    await tablet.page.close();
+  });
+
+  test('a second press says to ask for a new link', async ({ browser, center, stack }) => {
+    const link = await showLink(center, await stack.approvedShop());
+    const tablet = new OwnerCenter(await browser.newPage(), center.origin);
+    await connectUnanswered(tablet, link);
+
+    await tablet.button('Connect this device').click();
+
+    await expect(tablet.announced('Ask the owner for a new one.')).toBeVisible();
+    await tablet.page.close();
+  });
 });
 
 test('a counter has no link to another page', async ({ center, page, stack }) => {

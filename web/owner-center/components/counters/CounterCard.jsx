@@ -30,7 +30,7 @@ export default function CounterCard({ shop, counter }) {
         <Stack gap={4} flex={1}>
           <Text fw={700}>{name}</Text>
           {paired ? (
-            <Tag tone="good">{t('counters.connected', { date: formatDate(expiresAt) })}</Tag>
+            <Tag tone="good">{t('counters.allowed', { date: formatDate(expiresAt) })}</Tag>
           ) : (
             <Tag tone="note">{t('counters.waiting', { time: formatTime(expiresAt) })}</Tag>
           )}

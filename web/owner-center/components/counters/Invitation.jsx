@@ -15,6 +15,7 @@ export default function Invitation({ shop, invitation, onRetry, onDone }) {
   // Browsers never send what follows the #, so the code reaches no log and no link preview.
   const link = window.location.origin + useHref(`/pair#${invitation.pairingCode}`);
 
+  // The server knows that the link was used, but not whether its reply reached the device.
   if (counter?.paired) {
     return (
       <EmptyState
