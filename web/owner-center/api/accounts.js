@@ -11,6 +11,7 @@ export const SIGNED_OUT = {
   lastShopId: null,
   printedPosters: {},
   drafts: {},
+  answeredRequestIds: [],
   answeredReviews: [],
 };
 

@@ -3,7 +3,10 @@ import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
 export const useStore = create(
-  persist(() => ({ token: null, drafts: {} }), { version: 1, skipHydration: true }),
+  persist(() => ({ token: null, drafts: {}, answeredRequestIds: [] }), {
+    version: 1,
+    skipHydration: true,
+  }),
 );
 
 // Each entry keeps its store under its own localStorage key, so that their sign-ins stay apart.
@@ -14,7 +17,8 @@ export function openStore(name) {
   window.addEventListener('storage', () => useStore.persist.rehydrate());
 }
 
-// A draft is { requestId, changes }: the fields that were changed in its form.
+// A draft is { changes, requestId }: the fields that were changed in its form, and the id under which
+// it was sent to be added, if it has been.
 export function saveDraft(key, draft) {
   useStore.setState(({ drafts }) => ({ drafts: { ...drafts, [key]: draft } }));
 }
@@ -25,8 +29,16 @@ export function dropDraft(key) {
   useStore.setState({ drafts });
 }
 
-// A draft keeps its `requestId`. Drop the draft once the server has it, even if the reply was lost,
-// so that the next shop or item gets a new id instead of replacing the saved one.
+export function markAnswered(requestId) {
+  useStore.setState((last) => ({ answeredRequestIds: [...last.answeredRequestIds, requestId] }));
+}
+
+export function isAnswered(requestId) {
+  return useStore.getState().answeredRequestIds.includes(requestId);
+}
+
+// Drops the drafts that the server has saved though their replies were lost, so that the next shop
+// or item gets a new id instead of replacing the saved one.
 export function dropSavedDrafts(savedRecords) {
   const savedRequestIds = savedRecords.map(({ requestId }) => requestId);
   for (const [key, draft] of Object.entries(useStore.getState().drafts)) {

@@ -1,6 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { v4 as randomUuid } from 'uuid';
-import { dropDraft, saveDraft, useStore } from '../../config/store';
+import { dropDraft, isAnswered, markAnswered, saveDraft, useStore } from '../../config/store';
 
 // The [name, value] pairs of `values` that differ from `others`.
 export function changedFields(values, others) {
@@ -16,33 +16,55 @@ export default function useDraft(
   { getValues, setValue, reset, subscribe },
   { key, defaultValues },
 ) {
-  const [restored, setRestored] = useState(() => useStore.getState().drafts[key]);
-  // Lasts as long as the draft, so that the server can tell a retry from a new shop or item.
-  const [requestId, setRequestId] = useState(() => restored?.requestId ?? randomUuid());
+  const [isRestored, setIsRestored] = useState(() => key in useStore.getState().drafts);
   // As text, so that the effect runs only when a value has changed.
   const defaultsJson = JSON.stringify(defaultValues);
+
+  // The form works on its own copy, since the same form in another tab may replace the stored one.
+  const draft = useRef({});
+  useEffect(() => {
+    draft.current = useStore.getState().drafts[key] ?? {};
+  }, [key]);
 
   useEffect(() => {
     if (!key) return;
     const defaults = JSON.parse(defaultsJson);
-    const shown = { ...defaults, ...useStore.getState().drafts[key]?.changes };
+    const shown = { ...defaults, ...draft.current.changes };
     for (const [name, value] of changedFields(shown, getValues())) setValue(name, value);
 
     return subscribe({
       formState: { values: true },
       callback({ values }) {
         const fields = changedFields(values, defaults);
-        if (fields.length > 0) saveDraft(key, { requestId, changes: Object.fromEntries(fields) });
+        draft.current = { ...draft.current, changes: Object.fromEntries(fields) };
+        if (fields.length > 0) saveDraft(key, draft.current);
         else dropDraft(key);
       },
     });
-  }, [getValues, setValue, subscribe, key, defaultsJson, requestId]);
+  }, [getValues, setValue, subscribe, key, defaultsJson]);
+
+  // The server takes an id that it knows for a retry, and overwrites what that id added. So a draft
+  // gets its id when it is first sent, and keeps it only until a tab has had the reply.
+  function takeRequestId() {
+    const { requestId } = draft.current;
+    if (!requestId || isAnswered(requestId)) {
+      draft.current = { ...draft.current, requestId: randomUuid() };
+    }
+    if (key) saveDraft(key, draft.current);
+    return draft.current.requestId;
+  }
+
+  function markSaved() {
+    if (draft.current.requestId) markAnswered(draft.current.requestId);
+    draft.current = {};
+    dropDraft(key);
+  }
 
   function discard() {
-    setRestored(undefined);
-    setRequestId(randomUuid());
+    draft.current = {};
+    setIsRestored(false);
     reset(defaultValues);
   }
 
-  return { requestId, isRestored: Boolean(restored), discard };
+  return { isRestored, takeRequestId, markSaved, discard };
 }

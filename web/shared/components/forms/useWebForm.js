@@ -1,6 +1,5 @@
 import { useServerForm } from '@hanip/client';
 import { useEffect, useRef } from 'react';
-import { dropDraft } from '../../config/store';
 import { showErrorToast } from '../toasts';
 import useDraft, { changedFields } from './useDraft';
 import useSending from './useSending';
@@ -34,7 +33,7 @@ export default function useWebForm({
   const { isSending, waitFor } = useSending(draftKey, finish);
 
   function toRequest(values) {
-    if (isAdding) return { ...values, requestId: draft.requestId };
+    if (isAdding) return { ...values, requestId: draft.takeRequestId() };
     if (!isEditing) return values;
     const changed = changedFields(methods.getValues(), options.defaultValues);
     return Object.fromEntries(changed.map(([name]) => [name, values[name]]));
@@ -44,7 +43,7 @@ export default function useWebForm({
     if (!(await confirm(values))) return;
     try {
       const reply = await waitFor(send(toRequest(values)));
-      dropDraft(draftKey);
+      draft.markSaved();
       finish(reply, values);
     } catch (error) {
       // The sign-in page explains an ended sign-in itself.
