@@ -3,11 +3,12 @@ import { useWindowDimensions } from 'react-native';
 import { useDispatch } from 'react-redux';
 import NearbyPicture from '../components/auth/NearbyPicture';
 import WelcomeStep from '../components/auth/WelcomeStep';
+import Button from '../components/Button';
 import Explanation from '../components/Explanation';
-import IrreversibleButton from '../components/IrreversibleButton';
 import { useLocationPermission } from '../components/permissions';
 import { useErrorToast } from '../components/Toasts';
 import useDevice from '../hooks/useDevice';
+import useDoubleTapLock from '../hooks/useDoubleTapLock';
 import { permissionsSeen } from '../redux/slices/account.slice';
 
 const HEIGHT_WITH_PICTURE = 800;
@@ -28,6 +29,7 @@ export default function PermissionsView() {
   const location = useLocationPermission();
   const { push } = useDevice();
   const showError = useErrorToast();
+  const hasJustAppeared = useDoubleTapLock();
 
   async function askForAlerts() {
     await push.requestPermission().catch(showError);
@@ -36,9 +38,10 @@ export default function PermissionsView() {
 
   // It appears where "Agree and continue" was, so it must not take the second tap of a double tap.
   const button = (
-    <IrreversibleButton
+    <Button
       title={t('permissions.continue')}
       busy={location.wasAsked}
+      locked={hasJustAppeared}
       onPress={() => location.ask(undefined, { onSettled: askForAlerts })}
     />
   );

@@ -1,6 +1,7 @@
 import { useFormState } from 'react-hook-form';
+import useDoubleTapLock from '../../hooks/useDoubleTapLock';
 import useErrorMessage from '../../hooks/useErrorMessage';
-import IrreversibleButton from '../IrreversibleButton';
+import Button from '../Button';
 import ErrorText from './ErrorText';
 import { useSubmit } from './Form';
 
@@ -8,10 +9,11 @@ export default function SubmitButton(props) {
   const submit = useSubmit();
   const messageFor = useErrorMessage();
   const { errors, isSubmitting } = useFormState();
+  const hasJustAppeared = useDoubleTapLock();
   return (
     <>
       {errors.root && <ErrorText centred message={messageFor(errors.root)} />}
-      <IrreversibleButton busy={isSubmitting} onPress={submit} {...props} />
+      <Button busy={isSubmitting} locked={hasJustAppeared} onPress={submit} {...props} />
     </>
   );
 }

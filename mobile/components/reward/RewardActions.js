@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRedeemVisit } from '../../api/visits';
 import useDevice from '../../hooks/useDevice';
+import useDoubleTapLock from '../../hooks/useDoubleTapLock';
 import useErrorMessage from '../../hooks/useErrorMessage';
 import Button from '../Button';
 import ErrorText from '../form/ErrorText';
-import IrreversibleButton from '../IrreversibleButton';
 import ActionBar from '../layout/ActionBar';
 import useBottomInset from '../layout/useBottomInset';
 import useVisitStatus from './useVisitStatus';
@@ -21,6 +21,7 @@ export default function RewardActions({ visit, docked }) {
   useResetOnReconnect(redeem);
   const { isOpen, canReview } = useVisitStatus(visit);
   const paddingBottom = useBottomInset();
+  const hasJustAppeared = useDoubleTapLock();
 
   if (!isOpen && !canReview) return null;
 
@@ -28,9 +29,10 @@ export default function RewardActions({ visit, docked }) {
     <>
       {isOpen && redeem.error && <ErrorText centred message={messageFor(redeem.error)} />}
       {isOpen && (
-        <IrreversibleButton
+        <Button
           title={t('reward.markReceived')}
           busy={redeem.isPending}
+          locked={hasJustAppeared}
           onPress={() => redeem.mutate(visit.id, { onSuccess: () => haptics.success() })}
         />
       )}
