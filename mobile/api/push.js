@@ -17,9 +17,12 @@ export function usePushToken(options) {
 }
 
 export function useSavePushToken() {
-  const { api, device } = useServices();
+  const { account, api, device } = useServices();
   return useMutation({
-    mutationFn: (token) => api.put('/push-token', { token, platform: device.platform }),
+    async mutationFn(token) {
+      // A retry may come after the user has been signed out.
+      if (account.getToken()) await api.put('/push-token', { token, platform: device.platform });
+    },
     retry: 3,
   });
 }

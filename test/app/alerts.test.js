@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@hanip/rules';
 import {
   GANGNAM,
   customer,
@@ -10,6 +11,7 @@ import {
   launchSignedIn,
   leaveApp,
   leavePending,
+  passTime,
   phone,
   press,
   receiveAlert,
@@ -75,6 +77,27 @@ describe("the phone's push token", () => {
     await returnToApp();
 
     expect(registeredPushToken()).toMatchObject({ token: 'this-phone' });
+  });
+
+  test('is sent again by itself, if the server was down for a moment', async () => {
+    traffic.fail('PUT /push-token');
+    await launchSignedIn();
+    traffic.mend('PUT /push-token');
+
+    await passTime(MINUTE_MS);
+
+    expect(registeredPushToken()).toMatchObject({ token: 'this-phone' });
+  });
+
+  test('is not sent again after a sign-out', async () => {
+    traffic.fail('PUT /push-token');
+    await launchAtSettings();
+    await press('Sign out');
+    traffic.forget();
+
+    await passTime(MINUTE_MS);
+
+    expect(traffic.to('PUT /push-token')).toEqual([]);
   });
 
   test('is registered on the next return, if the server was down', async () => {
