@@ -1,8 +1,11 @@
 import { useResetOnReconnect } from '@hanip/client';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { useSelector } from 'react-redux';
 import useErrorMessage from '../hooks/useErrorMessage';
+import { selectStage } from '../redux/slices/account.slice';
 import useTabBarLayout from './layout/useTabBarLayout';
 import LinkButton from './LinkButton';
 import Text from './Text';
@@ -66,14 +69,18 @@ function Notice({ isVisible, text1: message, props: { action, error } }) {
   );
 }
 
+// A toast stands above the tabs. While signed out a form is there, so it covers the wordmark.
 export default function Toasts() {
+  const stage = useSelector(selectStage);
+  const insets = useSafeAreaInsets();
   const { clearance } = useTabBarLayout();
   const isMotionReduced = useReducedMotion();
   return (
     <Toast
       type="notice"
       config={{ notice: (toast) => <Notice {...toast} /> }}
-      position="bottom"
+      position={stage === 'signedOut' ? 'top' : 'bottom'}
+      topOffset={insets.top + 8}
       bottomOffset={clearance}
       animationConfig={isMotionReduced ? NO_MOTION : undefined}
     />

@@ -2,6 +2,7 @@ import {
   customer,
   enterSignUpCode,
   giveSignUpDetails,
+  goOffline,
   launch,
   press,
   records,
@@ -129,6 +130,14 @@ describe('a new code', () => {
 
     await press('Send a new code');
 
-    expect(screen.getByText(/Check the address/)).toBeOnTheScreen();
+    expect(screen.getByRole('alert')).toHaveTextContent(/Check the address/);
+  });
+
+  test('that is asked for offline shows the error in the form', async () => {
+    await goOffline();
+
+    await press('Send a new code');
+
+    expect(screen.getByRole('alert')).toHaveTextContent("You're offline.");
   });
 });

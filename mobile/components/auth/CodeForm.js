@@ -13,7 +13,7 @@ import SubmitButton from '../form/SubmitButton';
 import Row from '../layout/Row';
 import LinkButton from '../LinkButton';
 import Text from '../Text';
-import { showToast, useErrorToast } from '../Toasts';
+import { showToast } from '../Toasts';
 
 function SentNotice({ email, phone }) {
   const { t } = useTranslation();
@@ -50,7 +50,6 @@ function CodeLinks({ addressName, isBusy, onResend, onChangeAddress }) {
 // address, and `verify` takes that code and signs in.
 export default function CodeForm({ purpose, addressName, defaultValues, start, verify }) {
   const { t } = useTranslation();
-  const showError = useErrorToast();
   const sendCode = useSendCode(purpose);
   const verifyCode = useVerifyCode(purpose);
   // A phone has no password to sign in with, so after a lost reply it needs a new code.
@@ -71,7 +70,8 @@ export default function CodeForm({ purpose, addressName, defaultValues, start, v
   useClearRefusalOnEdit(form, sentTo ? 'code' : addressName);
 
   const isBusy = sendCode.isPending || verifyCode.isPending;
-  // Back leads from the code to the first step, which still holds what was typed.
+  // Back leads from the code to the first step, which still holds what was typed. Signing in isn't
+  // held up: it swaps the stack's screens, and only a navigation action can be prevented.
   usePreventRemove(Boolean(sentTo), () => {
     if (!isBusy) changeAddress();
   });
@@ -90,10 +90,11 @@ export default function CodeForm({ purpose, addressName, defaultValues, start, v
         entry.expectNewCode(form);
         showToast(t('auth.resent'));
       },
-      onError(error) {
-        const fault = error.details?.fields?.[addressName];
-        if (fault) showToast(t(`fieldErrors.${fault}`));
-        else showError(error);
+      onError({ code, details }) {
+        // The address has no field at this step, so its fault shows beside the code.
+        const fault = details?.fields?.[addressName];
+        if (fault) form.setError('code', { type: 'server', message: fault });
+        else form.setError('root', { type: 'server', code, details });
       },
     });
   }

@@ -79,6 +79,22 @@ test('a forgotten password is reset with the code from the mail', async ({ stack
   expect((await stack.logIn({ email, password })).status).toBe(200);
 });
 
+test('on a small phone, the news of a new code leaves the form clear', async ({ phone, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await phone.open();
+  await phone.press('Forgot password?');
+  await phone.fill('Email address', unusedEmail());
+  await phone.press('Send code');
+
+  await phone.press('Send a new code');
+
+  const toast = phone.text('A new code is on its way.');
+  await expect(toast).toBeInViewport({ ratio: 1 });
+  const { y, height } = await toast.boundingBox();
+  const firstField = await page.getByLabel('6-digit code').boundingBox();
+  expect(y + height).toBeLessThan(firstField.y);
+});
+
 test('a sign-out made offline takes the phone off the alerts once it is connected again', async ({
   stack,
   phone,
