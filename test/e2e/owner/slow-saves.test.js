@@ -22,6 +22,17 @@ test('a form takes no changes while it is being saved', async ({ center, page, s
   await expect(center.field('Price')).toBeDisabled();
 });
 
+test("a button's spinner is centred with reduced motion", async ({ center, page, stack }) => {
+  const shop = await describeCookie({ center, stack });
+  await page.route(`**${shop.path}/menu`, () => {});
+
+  await center.button('Save').click();
+
+  const spinner = await page.locator('.mantine-Button-loader').boundingBox();
+  const button = await center.button('Save').boundingBox();
+  expect(spinner.y + spinner.height / 2).toBeCloseTo(button.y + button.height / 2, 0);
+});
+
 for (const [place, find] of [
   ['field', (center) => center.field('Price')],
   ['button', (center) => center.button('Save')],

@@ -29,7 +29,10 @@ export const theme = createTheme({
     ActionIcon: {
       defaultProps: { size: 44, radius: 'xl', variant: 'subtle', color: 'ink' },
     },
-    Button: { defaultProps: { size: 'md', radius: 'xl' }, classNames: { root: classes.button } },
+    Button: {
+      defaultProps: { size: 'md', radius: 'xl' },
+      classNames: { root: classes.button, loader: classes.buttonLoader },
+    },
     Checkbox: { classNames: { label: classes.checkboxLabel } },
     Chip: { defaultProps: { icon: null }, classNames: { label: classes.chip } },
     CloseButton: { defaultProps: { size: 44, iconSize: 24, radius: 'xl' } },

@@ -6,6 +6,11 @@
   font-weight: 700;
 }
 
+/* Mantine centres the spinner in its transition, which doesn't run with reduced motion. */
+.buttonLoader {
+  transform: translate(-50%, -50%);
+}
+
 /* A press on the label ticks the box. The margin keeps its first line level with the box. */
 .checkboxLabel {
   position: relative;
