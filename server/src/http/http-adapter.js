@@ -6,6 +6,8 @@ import { ExpressAdapter } from '@nestjs/platform-express';
 // start, through Node's options for the purpose, which saves about a third of a short call's time.
 export class HttpAdapter extends ExpressAdapter {
   initHttpServer(options) {
+    // The server that this makes is replaced below. It is called because it also has replies close
+    // their connections during a shutdown.
     super.initHttpServer(options);
     const express = this.getInstance();
 

@@ -56,6 +56,17 @@ test('a request whose body is still on its way is answered before the server exi
   expect(await server.program.ended).toMatchObject({ exitCode: 0 });
 });
 
+test('a reply during the shutdown tells its caller not to reuse the connection', async () => {
+  const call = await requestWithoutItsBody();
+
+  await beginShutdown();
+  const [response] = await once(call.end('{"displayName":"Slow Signal"}'), 'response');
+  response.resume();
+  await server.program.ended;
+
+  expect(response.headers.connection).toBe('close');
+});
+
 test("a request whose body never comes doesn't keep the server from exiting", async () => {
   const call = await requestWithoutItsBody();
 

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { inParallel } from '../support/parallel.js';
+import { inParallel, inTurn } from '../support/parallel.js';
 import { clockAt } from '../support/server.js';
 import { stackForThisFile } from '../support/vitest.js';
 import {
@@ -12,6 +12,8 @@ import {
   SATURDAY_NIGHT,
   SUNDAY,
 } from './week.js';
+
+const SHOPS_PER_BATCH = 100;
 
 const {
   approvedShop,
@@ -245,4 +247,15 @@ describe('a slot that the owner ended early', () => {
 
     expect(await offerAfterJob(shop)).toMatchObject({ endsAt: inSeoul(NEXT_MONDAY, '10:00') });
   });
+});
+
+test('one run of the job starts more shops than fit in a batch', async () => {
+  await setClock(MONDAY, '07:59');
+  const shops = await inTurn(SHOPS_PER_BATCH + 1, () => shopWithQuietHours([MONDAY_MORNING]));
+  await setClock(MONDAY, '08:00');
+
+  await jobs.run('start-quiet-hours');
+
+  const sql = 'SELECT FROM service_sessions WHERE shop_id = ANY($1)';
+  expect(await database.query(sql, [shops.map((shop) => shop.id)])).toHaveLength(shops.length);
 });
