@@ -32,6 +32,10 @@ export class ErrorFilter {
   logger = new Logger('Errors');
 
   catch(error, host) {
+    const request = host.switchToHttp().getRequest();
+    // A phone that loses its signal during an upload is no fault of ours, and hears no reply.
+    if (request.destroyed && !request.complete) return;
+
     const response = host.switchToHttp().getResponse();
     const { code, message, details } = this.toAppError(error);
 

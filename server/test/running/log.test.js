@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, test } from 'vitest';
 import { unusedEmail } from '../support/account-fixtures.js';
 import { bodyOf } from '../support/client.js';
+import { jpeg, unfinishedUpload } from '../support/photos.js';
 import { stackForThisFile } from '../support/vitest.js';
 import { waitFor } from '../support/wait-for.js';
 
-const { database, guest, inbox, offeringShop, server, settingsWith, signedInCustomer } =
+const { database, guest, inbox, offeringShop, photoFiles, server, settingsWith, signedInCustomer } =
   stackForThisFile();
 
 // A call is logged after its reply, so one more call marks where the log is complete.
@@ -27,6 +28,17 @@ test('a call is logged by its route and status', async () => {
   await guest.get(`/shops/${randomUUID()}`);
 
   expect(await logSoFar()).toContain('"method":"GET","route":"/shops/:id","status":401');
+});
+
+test('an upload that its sender cuts off is not logged as an error', async () => {
+  const upload = unfinishedUpload(server, await signedInCustomer(), await jpeg());
+  await waitFor('the upload to arrive', async () => (await photoFiles()).length === 1);
+  server.resetLog();
+
+  upload.destroy();
+  await waitFor('its file to go', async () => (await photoFiles()).length === 0);
+
+  expect(await logSoFar()).not.toContain('"level":"error"');
 });
 
 test('the secret settings stay out of the log', async () => {
