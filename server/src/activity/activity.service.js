@@ -2,7 +2,7 @@ import { ACTIVITY_KEPT_YEARS } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { getRepositoryToken } from '@nestjs/typeorm';
 import { olderThan } from '../database/older-than.js';
-import { readPage } from '../database/pages.js';
+import { narrowTo, readPage } from '../database/pages.js';
 import { JobRunner } from '../jobs/job-runner.js';
 import { QUEUES } from '../jobs/queues.js';
 import { ActivityEntry } from './activity-entry.entity.js';
@@ -23,7 +23,7 @@ export class ActivityService {
   findPage({ subjectId, actorName, show }, cursor) {
     const query = this.entries.createQueryBuilder('entry');
     if (subjectId) query.andWhere({ subjectId });
-    if (actorName) query.andWhere({ actorName });
+    if (actorName) narrowTo(query, 'actorName', actorName);
     if (show === 'changes') query.andWhere({ isChange: true });
     return readPage(query, { newestBy: 'createdAt', cursor, present: (entry) => entry });
   }

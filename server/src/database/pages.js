@@ -34,11 +34,12 @@ export const FIRST_PAGE = {
   cursorId: '00000000-0000-0000-0000-000000000000',
 };
 
-// Narrows a query for readPage() to one shop. With `=`, the planner may look for a busy shop's rows
-// in the index of all rows by time, and read the whole table to learn that a page is the last.
-// Sorting by a list of one shop leaves it only the index by shop.
-export function ofShop(query, shopId) {
-  return query.andWhere({ shopId: Any([shopId]) }).orderBy(`${query.alias}.shopId`, 'DESC');
+// Narrows a newest-first query for readPage() to a value that may have many of the table's rows,
+// such as a busy shop. With `=`, the planner may look for them in the index of all rows by time, and
+// read the whole table to learn that a page is the last. Sorting by a list of one value leaves it
+// only the index that starts with that column.
+export function narrowTo(query, column, value) {
+  return query.andWhere({ [column]: Any([value]) }).orderBy(`${query.alias}.${column}`, 'DESC');
 }
 
 // Takes a query builder, because find() with both `take` and `relations` costs a second query.

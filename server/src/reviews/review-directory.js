@@ -3,7 +3,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { getRepositoryToken } from '@nestjs/typeorm';
 import { Any, DataSource } from 'typeorm';
 import { notFound } from '../common/errors.js';
-import { ofShop, readPage, ROWS_FOR_PAGE, toPage } from '../database/pages.js';
+import { narrowTo, readPage, ROWS_FOR_PAGE, toPage } from '../database/pages.js';
 import { PhotoFiles } from '../media/photo-files.js';
 import { entryAbout, findCases, presentCase, presentCaseRow } from './review-case.js';
 import { Review } from './review.entity.js';
@@ -49,7 +49,7 @@ export class ReviewDirectory {
       .innerJoinAndSelect('review.shop', 'shop')
       .innerJoinAndSelect('review.visit', 'visit');
     if (q) query.where({ id: Any(await this.findMatchingIds(q)) });
-    else if (shopId) ofShop(query, shopId);
+    else if (shopId) narrowTo(query, 'shopId', shopId);
     else if (state === 'hidden') query.where(IS_HIDDEN);
     else query.where(IS_REPORTED);
 

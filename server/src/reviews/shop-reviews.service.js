@@ -1,7 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { DataSource, Not } from 'typeorm';
 import { notFound } from '../common/errors.js';
-import { FIRST_PAGE, ofShop, readPage, ROWS_FOR_PAGE, toPage } from '../database/pages.js';
+import { FIRST_PAGE, narrowTo, readPage, ROWS_FOR_PAGE, toPage } from '../database/pages.js';
 import { poolOf } from '../database/pool.js';
 import { LiveGateway } from '../live/live.gateway.js';
 import { lockShopForEdit } from '../shops/shop-refusals.js';
@@ -74,7 +74,7 @@ function queryAsOwner(manager, { id: shopId, ownerId }) {
     .innerJoinAndSelect('review.author', 'author')
     .innerJoinAndSelect('review.visit', 'visit')
     .leftJoinAndSelect('visit.reports', 'report', 'report.reporterId = :ownerId', { ownerId });
-  return ofShop(query, shopId);
+  return narrowTo(query, 'shopId', shopId);
 }
 
 function presentToOwner(review, language) {

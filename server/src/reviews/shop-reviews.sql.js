@@ -1,5 +1,5 @@
 // Takes a shop's id, a reader's, a cursor's time and id, and the limit. Gives the reviews that the
-// reader hasn't hidden, newest first. For the list of one shop, see ofShop() in database/pages.js.
+// reader hasn't hidden, newest first. For the list of one shop, see narrowTo() in database/pages.js.
 export const SHOP_REVIEWS_SQL = `
   SELECT review.id, review.user_id AS "userId", review.visit_id AS "visitId", review.stars,
     review.text, review.reply, review.service_item_name AS "serviceItemName",

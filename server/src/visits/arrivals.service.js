@@ -3,7 +3,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { getRepositoryToken } from '@nestjs/typeorm';
 import { MoreThan } from 'typeorm';
 import { AppError, notFound } from '../common/errors.js';
-import { ofShop, readPage } from '../database/pages.js';
+import { narrowTo, readPage } from '../database/pages.js';
 import { LiveGateway } from '../live/live.gateway.js';
 import { presentArrival } from './present-visit.js';
 import { Visit } from './visit.entity.js';
@@ -20,7 +20,7 @@ export class ArrivalsService {
   }
 
   findPage(signIn, shopId, cursor) {
-    const query = ofShop(this.withCustomer(whereSeenBy(signIn)), shopId);
+    const query = narrowTo(this.withCustomer(whereSeenBy(signIn)), 'shopId', shopId);
     return readPage(query, { newestBy: 'verifiedAt', cursor, present: presentArrival });
   }
 
