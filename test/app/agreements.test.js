@@ -50,6 +50,12 @@ describe('after a first sign-in', () => {
     expect(tickedCount()).toBe(0);
   });
 
+  test('a double tap on "Sign in" agrees to nothing', async () => {
+    await tap(screen.getByRole('checkbox', { name: ALERTS }));
+
+    expect(tickedCount()).toBe(0);
+  });
+
   test('no position is used, though the phone allows it', () => {
     expect(phone.listenerCount('position')).toBe(0);
     expect(phone.device.location.getLastKnownPosition).not.toHaveBeenCalled();
@@ -154,7 +160,7 @@ describe('after a first sign-in', () => {
   test('someone who declines can delete the account', async () => {
     await press("I don't agree");
     await press('Delete account');
-    await tap(screen.getByRole('checkbox'));
+    await press('I understand, and want to delete my account', 'checkbox');
     await press('Delete');
 
     expect(records.users).toEqual([]);

@@ -18,6 +18,7 @@ import {
   restart,
   screen,
   signedInUser,
+  tap,
   traffic,
 } from './support';
 
@@ -61,6 +62,12 @@ describe('deleting the account', () => {
     await press('Delete');
 
     expect(signedInUser()).toBe(customer);
+  });
+
+  test('does not have its box ticked by a double tap on "Delete account"', async () => {
+    await tap(screen.getByRole('checkbox'));
+
+    expect(screen.getByRole('checkbox')).not.toBeChecked();
   });
 
   test.each([

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import useDoubleTapLock from '../../hooks/useDoubleTapLock';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
 import Row from '../layout/Row';
@@ -11,6 +12,7 @@ import useLinks from '../useLinks';
 export default function Agreement({ title, note, documentName, bold, checked, onPress, style }) {
   const { t } = useTranslation();
   const { openDocument } = useLinks();
+  const hasJustAppeared = useDoubleTapLock();
 
   return (
     <Row gap={0} style={style}>
@@ -18,6 +20,7 @@ export default function Agreement({ title, note, documentName, bold, checked, on
         role="checkbox"
         aria-label={note ? `${title} ${note}` : title}
         aria-checked={checked}
+        disabled={hasJustAppeared}
         onPress={onPress}
         style={styles.choice}
       >

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import useDoubleTapLock from '../../hooks/useDoubleTapLock';
 import Icon from '../Icon';
 import Text from '../Text';
 import Touchable from '../Touchable';
@@ -9,11 +10,13 @@ const ICONS = {
 };
 
 export default function Choice({ role, label, checked, onPress }) {
+  const hasJustAppeared = useDoubleTapLock();
   return (
     <Touchable
       role={role}
       aria-label={label}
       aria-checked={checked}
+      disabled={hasJustAppeared}
       onPress={onPress}
       style={styles.choice}
     >
