@@ -68,6 +68,15 @@ describe('the second half of a double tap', () => {
     expect(traffic.to(SENDING)).toHaveLength(1);
   });
 
+  test('on Back does not throw the details away', async () => {
+    await giveSignUpDetails(NEWCOMER);
+    await press('Back');
+
+    await tap(button('Back'));
+
+    expect(screen.getByLabelText('Display name')).toHaveDisplayValue('Waffle Fan');
+  });
+
   test.each([
     ['Send a new code', 'Send a new code'],
     ['Change email', 'Send code'],
