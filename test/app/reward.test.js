@@ -259,3 +259,11 @@ describe('the live clock', () => {
     expect(screen.getByText('Live 2:30:22 PM')).toBeOnTheScreen();
   });
 });
+
+test('a double tap on "Show reward" does not cover the code with the review form', async () => {
+  await launchAtReward();
+
+  await tap(button('Write review'));
+
+  expect(screen.getByTestId('staff-code')).toBeOnTheScreen();
+});

@@ -40,6 +40,7 @@ export default function RewardActions({ visit, docked }) {
         <Button
           title={visit.review ? t('reviews.edit') : t('reviews.write')}
           look={isOpen ? 'secondary' : 'primary'}
+          locked={hasJustAppeared}
           onPress={() => navigation.navigate('WriteReview', { visitId: visit.id })}
         />
       )}
