@@ -35,6 +35,17 @@ async function saveUnanswered(tab) {
   await expect(tab.announced("We couldn't reach Hanip.")).toBeVisible();
 }
 
+// Gives the kinds of question that the browser asked first.
+async function reload({ page }) {
+  const questions = [];
+  page.on('dialog', (dialog) => {
+    questions.push(dialog.type());
+    return dialog.accept();
+  });
+  await page.reload();
+  return questions;
+}
+
 async function menuOf(shop) {
   const { menu } = await shop.read();
   return menu.map(({ name }) => name);
@@ -127,4 +138,22 @@ test('a save in one tab leaves what is typed in the other', async ({ center, sta
 
   await expect(second.field('Shop name')).toHaveValue('Evening Sun');
   await expect(second.field('Address')).toHaveValue('8 Donggyo-ro');
+});
+
+test("a tab asks before a reload once the other tab's save has taken its draft", async ({
+  center,
+  stack,
+}) => {
+  await describeCookie({ center, stack });
+  const second = await describeSconeInSecondTab(center);
+  await press(center, 'Save');
+
+  expect(await reload(second)).toEqual(['beforeunload']);
+});
+
+test('a tab whose draft is the stored one reloads without asking', async ({ center, stack }) => {
+  await describeCookie({ center, stack });
+  const second = await describeSconeInSecondTab(center);
+
+  expect(await reload(second)).toEqual([]);
 });

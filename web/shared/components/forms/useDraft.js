@@ -1,3 +1,4 @@
+import { useWindowEvent } from '@mantine/hooks';
 import { useEffect, useRef, useState } from 'react';
 import { v4 as randomUuid } from 'uuid';
 import { dropDraft, isAnswered, markAnswered, saveDraft, useStore } from '../../config/store';
@@ -42,6 +43,13 @@ export default function useDraft(
       },
     });
   }, [getValues, setValue, subscribe, key, defaultsJson]);
+
+  // If another tab has replaced the stored draft, leaving would lose this one, so the browser asks.
+  useWindowEvent('beforeunload', (event) => {
+    const stored = useStore.getState().drafts[key];
+    const unstored = changedFields(draft.current.changes ?? {}, stored?.changes ?? {});
+    if (unstored.length > 0) event.preventDefault();
+  });
 
   // The server takes an id that it knows for a retry, and overwrites what that id added. So a draft
   // gets its id when it is first sent, and keeps it only until a tab has had the reply.
