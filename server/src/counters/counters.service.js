@@ -1,6 +1,6 @@
 import { CODE_LIFETIME_MINUTES, MAX_COUNTERS, MINUTE_MS, timeAfter } from '@hanip/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { DataSource, MoreThan } from 'typeorm';
+import { Any, DataSource, MoreThan } from 'typeorm';
 import { SignInsService } from '../accounts/sign-ins.service.js';
 import { limitReached, notFound, unauthorized } from '../common/errors.js';
 import { KeyedHasher } from '../common/keyed-hasher.js';
@@ -32,18 +32,18 @@ export class CountersService {
     const pairingCodeHash = this.hasher.hash('pairing', pairingCode);
     const expiresAt = timeAfter(new Date(), CODE_LIFETIME_MINUTES * MINUTE_MS);
 
-    const { id, replaced } = await this.database.transaction(async (manager) => {
+    const { id, replacedIds } = await this.database.transaction(async (manager) => {
       const signInId = await this.signIns.reserve(manager, ownerSignIn, { shopId, expiresAt });
       const counters = await findUnexpired(manager, { signIn: { shopId } });
-      const earlier = counters.find(
+      const earlier = counters.filter(
         (counter) => counter.requestId === requestId && !isPaired(counter),
       );
-      const others = counters.filter((counter) => counter !== earlier);
-      if (others.length >= MAX_COUNTERS) throw limitReached(MAX_COUNTERS, 'counters');
+      const otherCount = counters.length - earlier.length;
+      if (otherCount >= MAX_COUNTERS) throw limitReached(MAX_COUNTERS, 'counters');
       await manager.insert(Counter, { signInId, name, pairingCodeHash, requestId });
-      return { id: signInId, replaced: earlier };
+      return { id: signInId, replacedIds: earlier.map((counter) => counter.signInId) };
     });
-    if (replaced) await this.signIns.end({ id: replaced.signInId });
+    await this.signIns.end({ id: Any(replacedIds) });
     this.live.shopChanged(shopId);
     return { id, pairingCode };
   }

@@ -95,6 +95,16 @@ describe('adding a counter again with the same requestId', () => {
     expect(await shop.read('/counters')).toMatchObject([{ id }]);
   });
 
+  test('leaves one counter when the tries overlap', async () => {
+    const shop = await approvedShop();
+    const { id } = await add(shop);
+    const holdFirst = `SELECT FROM sign_ins WHERE id = '${id}' FOR UPDATE`;
+
+    await database.forceRaceAt(holdFirst, () => inParallel(2, () => add(shop)), 2);
+
+    expect(await shop.read('/counters')).toHaveLength(1);
+  });
+
   test('works though the first took the last place', async () => {
     const shop = await approvedShop();
     await inParallel(MAX_COUNTERS - 1, () => shop.addCounter());
