@@ -3,6 +3,7 @@ import {
   button,
   choosePhotos,
   customer,
+  fillReview,
   launchAtReviewForm,
   launchAtTab,
   press,
@@ -25,6 +26,17 @@ test('a double tap on Review chooses no star', async () => {
   await tap(screen.getByRole('radio', { name: '1 star' }));
 
   expect(screen.queryByRole('radio', { checked: true })).toBeNull();
+});
+
+test('a double tap on Review does not publish the draft', async () => {
+  await launchAtReviewForm();
+  await fillReview();
+  await press('Back');
+  await press('Review');
+
+  await tap(button('Submit review'));
+
+  expect(records.reviews).toEqual([]);
 });
 
 test('a double tap removes only one photo', async () => {

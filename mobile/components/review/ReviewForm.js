@@ -6,6 +6,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSubmitReview } from '../../api/reviews';
+import useDoubleTapLock from '../../hooks/useDoubleTapLock';
 import useErrorMessage from '../../hooks/useErrorMessage';
 import useFormat from '../../hooks/useFormat';
 import Button from '../Button';
@@ -56,6 +57,7 @@ export default function ReviewForm({ visit, onSaved, onFailed, onClose }) {
   const messageFor = useErrorMessage();
   const confirm = useConfirm();
   const bodyRef = useRef(null);
+  const hasJustAppeared = useDoubleTapLock();
 
   const draft = useDraft(visit);
   const [isResumed, setIsResumed] = useState(draft.isStored);
@@ -168,6 +170,7 @@ export default function ReviewForm({ visit, onSaved, onFailed, onClose }) {
             title={visit.review ? t('writeReview.submitChanges') : t('writeReview.submit')}
             busy={submission.isPending}
             disabled={picker.isBusy}
+            locked={hasJustAppeared}
             onPress={submit}
           />
         </ActionBar>
