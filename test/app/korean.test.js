@@ -10,8 +10,10 @@ import {
   launchSignedIn,
   leaveApp,
   phone,
+  press,
   records,
   returnToApp,
+  scanCodeOf,
   screen,
   traffic,
 } from './support';
@@ -44,6 +46,17 @@ describe('on a Korean phone', () => {
     await launchAtTab('방문 기록');
 
     expect(screen.getByText(/^Americano · 3월 5일 오후 \d:30$/)).toBeOnTheScreen();
+  });
+
+  test('a visit whose reply was lost is not said to have failed', async () => {
+    const shop = records.addOfferingShop();
+    traffic.drop('POST /visits');
+    await launchAtShop(shop);
+    await press('방문 인증');
+
+    await scanCodeOf(shop);
+
+    expect(heading('인증 결과를 받지 못했어요')).toBeOnTheScreen();
   });
 
   test('the server is asked for Korean alerts', async () => {
