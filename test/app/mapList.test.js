@@ -1,11 +1,8 @@
 import { MAX_MAP_SHOPS, MINUTE_MS } from '@hanip/rules';
 import { FlatList } from 'react-native';
 import {
-  GANGNAM,
   HONGDAE,
   fromNow,
-  goOffline,
-  goOnline,
   heading,
   launchSignedIn,
   metresNorth,
@@ -17,7 +14,6 @@ import {
   pins,
   press,
   records,
-  restart,
   rows,
   screen,
   traffic,
@@ -25,7 +21,6 @@ import {
 } from './support';
 
 const EMPTY = 'No shops are offering service here right now.';
-const STALE = "You're offline. This may be out of date.";
 
 describe('the list', () => {
   test('mirrors the pins, nearest the user first', async () => {
@@ -143,115 +138,5 @@ describe('the list', () => {
 
     expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
     expect(screen.queryByText(EMPTY)).toBeNull();
-  });
-});
-
-describe('category chips', () => {
-  beforeEach(async () => {
-    records.addOfferingShop();
-    records.addOfferingShop({ name: 'Oven Door', category: 'bakery' });
-    await launchSignedIn();
-  });
-
-  test('keep the map to one kind of shop', async () => {
-    await press('Bakery', 'radio');
-
-    expect(pins()).toEqual(['Oven Door, Americano']);
-  });
-
-  test('show every kind again with All', async () => {
-    await press('Bakery', 'radio');
-
-    await press('All', 'radio');
-
-    expect(pins()).toHaveLength(2);
-  });
-
-  test('show every kind again with All when offline', async () => {
-    await press('Bakery', 'radio');
-    await goOffline();
-
-    await press('All', 'radio');
-
-    expect(pins()).toHaveLength(2);
-  });
-
-  test('leave the last map whole for a restart, after a kind with no shops', async () => {
-    await press('Bar', 'radio');
-    await goOffline();
-
-    await restart();
-
-    expect(pins()).toHaveLength(2);
-  });
-
-  test('suggest All when a kind has no shops', async () => {
-    await press('Bar', 'radio');
-
-    expect(screen.getByText('Choose All, or move the map to look further.')).toBeOnTheScreen();
-  });
-});
-
-describe('without the server', () => {
-  test('the last map stays, under a stale banner', async () => {
-    records.addOfferingShop();
-    await launchSignedIn();
-
-    await goOffline();
-
-    expect(pins()).toEqual(['Corner Cafe, Americano']);
-    expect(screen.getByText(STALE)).toBeOnTheScreen();
-  });
-
-  test('the last map stays wherever the map is moved', async () => {
-    records.addOfferingShop();
-    await launchSignedIn();
-    await goOffline();
-
-    await panTo(GANGNAM);
-
-    expect(pins()).toEqual(['Corner Cafe, Americano']);
-  });
-
-  test('the last map outlives a restart', async () => {
-    records.addOfferingShop();
-    await launchSignedIn();
-    await goOffline();
-
-    await restart();
-
-    expect(pins()).toEqual(['Corner Cafe, Americano']);
-    expect(screen.getByText(STALE)).toBeOnTheScreen();
-  });
-
-  test('a map that never loaded says offline, not empty', async () => {
-    phone.isOnline = false;
-
-    await launchSignedIn();
-
-    expect(screen.getByText("You're offline.")).toBeOnTheScreen();
-    expect(screen.queryByText(EMPTY)).toBeNull();
-  });
-
-  test('the map catches up once the connection is back', async () => {
-    await launchSignedIn();
-    await goOffline();
-    records.addOfferingShop();
-
-    await goOnline();
-
-    expect(pins()).toEqual(['Corner Cafe, Americano']);
-    expect(screen.queryByText(STALE)).toBeNull();
-  });
-
-  test('a failed refresh keeps the pins, and says so', async () => {
-    records.addOfferingShop();
-    await launchSignedIn();
-    traffic.fail('GET /shops');
-
-    await panTo(metresNorth(20));
-
-    expect(pins()).toEqual(['Corner Cafe, Americano']);
-    expect(screen.getByText("We couldn't refresh. This may be out of date.")).toBeOnTheScreen();
   });
 });

@@ -5,5 +5,6 @@ export * from './events';
 export * from './launch';
 export * from './lists';
 export * from './places';
+export * from './reward';
 export * from './steps';
 export * from './touch';
